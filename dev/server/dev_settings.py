@@ -1,0 +1,33 @@
+"""Settings for `npm run dev` and the browser tests. Never use them in production."""
+
+import os
+
+os.environ.setdefault("SECRET_KEY", "development-only-secret-key-of-sufficient-length")
+os.environ.setdefault("ALLOWED_HOSTS", "*")
+os.environ.setdefault("REDIS_URL", "")
+
+from config import settings as production
+from config.settings import *  # noqa: F403
+
+INSTALLED_APPS = [*production.INSTALLED_APPS, "corsheaders"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production.MIDDLEWARE]
+
+# The browser preview is served from another port.
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_EXPOSE_HEADERS = ["Server-Time"]
+
+SESSION_COOKIE_SECURE = False
+CSRF_COOKIE_SECURE = False
+STATIC_ROOT = None
+WHITENOISE_USE_FINDERS = True
+
+# The seed and the browser tests sign in many times a minute, with published passwords.
+PASSWORD_HASHERS = [
+    "django.contrib.auth.hashers.MD5PasswordHasher",
+    "django.contrib.auth.hashers.PBKDF2PasswordHasher",
+]
+production.REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["sign_in"] = "1000/minute"
+
+if not production.REDIS_URL:
+    CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
+    CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}

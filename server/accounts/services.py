@@ -1,0 +1,40 @@
+from uuid import UUID
+
+from django.contrib.auth import authenticate
+from django.db import transaction
+from django.utils import timezone
+from rest_framework.exceptions import AuthenticationFailed
+
+from accounts.models import Device
+from stores.models import StaffMember
+from sync.revisions import lock_store
+
+
+@transaction.atomic
+def sign_in(*, email: str, password: str) -> Device:
+    """Register a new device for the account, in the account's store if it has one."""
+    user = authenticate(username=email, password=password)
+    if user is None:
+        raise AuthenticationFailed("That e-mail or password is not right.")
+
+    membership = StaffMember.objects.filter(auth_user=user).order_by("-active").first()
+    if membership and not membership.active:
+        raise AuthenticationFailed("Your access to this store has ended. Ask its manager.")
+
+    device = Device.objects.create(user=user)
+    if membership:
+        add_device_to_store(device=device, store_id=membership.store_id)
+    return device
+
+
+def add_device_to_store(*, device: Device, store_id: UUID) -> None:
+    with lock_store(store_id) as store_revision:
+        device.name = f"Device {Device.objects.filter(store_id=store_id).count() + 1}"
+        device.store_id = store_id
+        device.revision = store_revision.allocate()
+        device.save()
+
+
+def revoke_device(*, device: Device) -> None:
+    device.revoked_at = timezone.now()
+    device.save(update_fields=["revoked_at"])

@@ -1,0 +1,40 @@
+from django.db.models import Exists, OuterRef, Q
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import RefreshToken, Token
+
+from accounts.models import Device
+from stores.models import StaffMember
+
+DEVICE_CLAIM = "device_id"
+
+
+def issue_tokens(device: Device) -> dict[str, str]:
+    """Return a new token pair. Earlier pairs stay valid, so a lost response signs nobody out."""
+    refresh_token = RefreshToken()
+    refresh_token[DEVICE_CLAIM] = str(device.id)
+    return {"token": str(refresh_token.access_token), "refresh_token": str(refresh_token)}
+
+
+def get_active_device(device_id: str) -> Device:
+    """Return the device, or raise AuthenticationFailed if it or its account has lost access."""
+    active_membership = StaffMember.objects.filter(
+        store=OuterRef("store"), auth_user=OuterRef("user"), active=True
+    )
+    device = (
+        Device.objects.select_related("user")
+        .filter(Q(store=None) | Exists(active_membership))
+        .filter(id=device_id, revoked_at=None, user__is_active=True)
+        .first()
+    )
+    if device is None:
+        raise AuthenticationFailed("This device has been signed out. Sign in again.")
+    return device
+
+
+def authenticate_token(encoded_token: str, token_class: type[Token]) -> Device:
+    try:
+        token = token_class(encoded_token)  # type: ignore[arg-type]  # simplejwt mistypes it.
+    except TokenError as error:
+        raise AuthenticationFailed("Your sign-in has expired. Sign in again.") from error
+    return get_active_device(token[DEVICE_CLAIM])

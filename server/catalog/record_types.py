@@ -1,0 +1,43 @@
+from collections.abc import Iterable
+
+from catalog.models import Category, MenuItem, ModifierGroup, ModifierOption
+from catalog.serializers import CategorySerializer, MenuItemSerializer, ModifierGroupSerializer
+from orders.models import OrderLine
+from sync.changes import PushContext, Record
+from sync.record_type import ChildTable, RecordType
+from sync.references import Reference
+
+
+class CategoryRecordType(RecordType):
+    name = "category"
+    model = Category
+    serializer = CategorySerializer()
+
+
+class MenuItemRecordType(RecordType):
+    name = "menuItem"
+    model = MenuItem
+    serializer = MenuItemSerializer()
+
+    def list_references(self, record: Record) -> Iterable[Reference]:
+        yield Reference(Category, record["category_id"], must_exist=True)
+
+    def finalize(self, records: list[Record], context: PushContext) -> None:
+        """Turn the deletion of an item that has past orders into a deactivation."""
+        deleted_items = {item["id"]: item for item in records if item["deleted_at"]}
+        sold_lines = OrderLine.objects.filter(
+            item_id__in=deleted_items, order__store_id=context.store_id
+        )
+        for item_id in sold_lines.values_list("item_id", flat=True).distinct():
+            deleted_items[item_id].update(deleted_at=None, active=False)
+
+
+class ModifierGroupRecordType(RecordType):
+    name = "modifierGroup"
+    model = ModifierGroup
+    serializer = ModifierGroupSerializer()
+    child_tables = (ChildTable(key="options", model=ModifierOption, parent_column="group_id"),)
+
+    def list_references(self, record: Record) -> Iterable[Reference]:
+        for item_id in record["item_ids"]:
+            yield Reference(MenuItem, item_id)

@@ -1,0 +1,58 @@
+from typing import Any
+
+from django.db import models
+from inflection import camelize
+from rest_framework import serializers
+
+from core.fields import PastTimestampField
+
+
+class CamelCaseSerializer(serializers.Serializer[Any]):
+    """Uses camelCase keys on the wire and snake_case keys in Python."""
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        wire_fields = {}
+        for name, field in super().get_fields().items():
+            wire_name = camelize(name, uppercase_first_letter=False)
+            if wire_name != name:
+                field.source = name
+            wire_fields[wire_name] = field
+        return wire_fields
+
+
+class RecordSerializer(CamelCaseSerializer, serializers.ModelSerializer[Any]):
+    """Validates a whole record without querying the database.
+
+    A field is required unless its model field has a default. A field added to a released record
+    type therefore needs a default, so that changes queued by the earlier release stay valid.
+    """
+
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.DateTimeField: PastTimestampField,
+    }
+
+    id = serializers.UUIDField()
+
+    def build_standard_field(self, field_name: str, model_field: Any) -> tuple[Any, dict[str, Any]]:
+        field_class, field_kwargs = super().build_standard_field(field_name, model_field)
+        field_kwargs.pop("required", None)
+        if model_field.has_default():
+            field_kwargs["default"] = model_field.default
+        if model_field.null:
+            field_kwargs.pop("allow_blank", None)
+        return field_class, field_kwargs
+
+    def get_validators(self) -> list[Any]:
+        """Leave uniqueness to the database constraints; each validator would cost a query."""
+        return []
+
+
+class ErrorSerializer(CamelCaseSerializer):
+    code = serializers.CharField()
+    message = serializers.CharField(help_text="Text to show to the user as is.")
+
+
+def validate_unique_ids(rows: list[dict[str, Any]]) -> None:
+    if len({row["id"] for row in rows}) != len(rows):
+        raise serializers.ValidationError("The same entry appears twice.")

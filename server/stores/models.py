@@ -1,0 +1,59 @@
+from decimal import Decimal
+
+from django.conf import settings
+from django.core.validators import MaxValueValidator, MinValueValidator, RegexValidator
+from django.db import models
+from django.utils import timezone
+
+from core.models import StoreRecord, SyncedModel
+
+CURRENCY_CODES = ["USD", "CAD", "MXN", "GBP", "EUR", "CHF", "ILS", "AUD", "NZD", "JPY"]
+
+
+class Store(SyncedModel):
+    name = models.CharField(max_length=80)
+    tax_rate_pct = models.DecimalField(
+        max_digits=5, decimal_places=3, validators=[MinValueValidator(Decimal(0))]
+    )
+    currency = models.CharField(max_length=3, choices=[(code, code) for code in CURRENCY_CODES])
+    time_zone = models.CharField(max_length=64)
+    # Seven entries, Monday first.
+    opening_hours = models.JSONField()
+    late_threshold_min = models.PositiveSmallIntegerField(
+        default=10, validators=[MinValueValidator(1), MaxValueValidator(240)]
+    )
+    day_start_hour = models.PositiveSmallIntegerField(default=0, validators=[MaxValueValidator(23)])
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class Role(models.TextChoices):
+    MANAGER = "manager"
+    CASHIER = "cashier"
+    KITCHEN = "kitchen"
+    BAKER = "baker"
+
+
+class StaffMember(StoreRecord):
+    auth_user = models.ForeignKey(
+        settings.AUTH_USER_MODEL, on_delete=models.PROTECT, null=True, related_name="memberships"
+    )
+    display_name = models.CharField(max_length=60)
+    role = models.CharField(max_length=16, choices=Role.choices)
+    # Algorithm, iteration count, hex salt and hex digest.
+    pin_hash = models.CharField(
+        max_length=128,
+        validators=[RegexValidator(r"^pbkdf2_sha256\$[1-9]\d{0,4}\$[0-9a-f]{32}\$[0-9a-f]{64}$")],
+    )
+    active = models.BooleanField()
+    active_updated_at = models.DateTimeField()
+
+    class Meta(StoreRecord.Meta):
+        constraints = [
+            models.UniqueConstraint(fields=["store", "auth_user"], name="one_membership_per_store")
+        ]
+
+    def __str__(self) -> str:
+        return self.display_name

@@ -1,0 +1,85 @@
+from collections import defaultdict
+from dataclasses import dataclass, replace
+from datetime import UTC, datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet, Value
+from django.utils import timezone
+
+from stores.business_date import get_business_date, get_day_start
+from stores.models import Store
+from sync.changes import Record
+from sync.cursor import Cursor, InvalidCursorError
+from sync.models import StoreRevision
+from sync.registry import RECORD_TYPES
+from sync.repository import load_records
+
+
+@dataclass(frozen=True)
+class PullPage:
+    # Pairs of record type name and record.
+    records: list[tuple[str, Record]]
+    cursor: Cursor
+    has_more: bool
+    remaining_count: int
+
+
+def pull_records(*, store_id: UUID, cursor: Cursor | None, limit: int) -> PullPage:
+    """Return up to `limit` records changed after `cursor`; without one, start the working set."""
+    head_revision = StoreRevision.objects.get(store_id=store_id).revision
+    cursor = cursor or _create_first_cursor(store_id, head_revision)
+    if max(cursor.revision, cursor.snapshot_revision) > head_revision:
+        raise InvalidCursorError
+    if cursor.revision == head_revision:
+        return PullPage(records=[], cursor=cursor, has_more=False, remaining_count=0)
+
+    if cursor.revision < cursor.snapshot_revision:
+        end_revision = cursor.snapshot_revision
+        window_start = datetime.fromtimestamp(cursor.window_start_seconds, UTC)
+    else:
+        end_revision, window_start = head_revision, None
+
+    changed_keys = _query_changed_keys(store_id, (cursor.revision + 1, end_revision), window_start)
+    page_keys = list(changed_keys.order_by("revision")[:limit])
+    is_full_page = len(page_keys) == limit
+    reached_revision = page_keys[-1]["revision"] if is_full_page else end_revision
+    return PullPage(
+        records=_load_page(store_id, page_keys),
+        cursor=replace(cursor, revision=reached_revision),
+        has_more=reached_revision < head_revision,
+        remaining_count=max(0, changed_keys.count() - limit) if is_full_page else 0,
+    )
+
+
+def _create_first_cursor(store_id: UUID, head_revision: int) -> Cursor:
+    store = Store.objects.get(id=store_id)
+    yesterday = get_business_date(store, timezone.now()) - timedelta(days=1)
+    return Cursor(
+        revision=0,
+        snapshot_revision=head_revision,
+        window_start_seconds=int(get_day_start(store, yesterday).timestamp()),
+    )
+
+
+def _query_changed_keys(
+    store_id: UUID, revision_range: tuple[int, int], window_start: datetime | None
+) -> QuerySet[Any, dict[str, Any]]:
+    queries = []
+    for record_type in RECORD_TYPES.values():
+        rows = record_type.filter_by_store(store_id).filter(revision__range=revision_range)
+        if window_start:
+            rows = rows.filter(record_type.get_working_set_filter(window_start))
+        queries.append(rows.values("id", "revision", type_name=Value(record_type.name)))
+    return queries[0].union(*queries[1:], all=True)
+
+
+def _load_page(store_id: UUID, page_keys: list[dict[str, Any]]) -> list[tuple[str, Record]]:
+    ids_by_type = defaultdict(list)
+    for key in page_keys:
+        ids_by_type[key["type_name"]].append(key["id"])
+    return [
+        (type_name, record)
+        for type_name, ids in ids_by_type.items()
+        for record in load_records(RECORD_TYPES[type_name], store_id, ids).values()
+    ]

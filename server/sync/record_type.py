@@ -1,0 +1,54 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any, ClassVar
+from uuid import UUID
+
+from django.db import models
+
+from core.serializers import RecordSerializer
+from sync.changes import Change, PushContext, Record
+from sync.policies import merge_last_writer_wins
+from sync.references import Reference
+
+
+@dataclass(frozen=True)
+class ChildTable:
+    """A table whose rows are nested in a record under `key`, ordered by their `position` column."""
+
+    key: str
+    model: type[models.Model]
+    parent_column: str
+
+
+class RecordType:
+    """Describes one kind of synced record. The defaults suit a manager's settings record."""
+
+    name: ClassVar[str]
+    model: ClassVar[type[models.Model]]
+    # One shared instance: building a serializer's fields costs more than validating a record.
+    serializer: ClassVar[RecordSerializer]
+    child_tables: ClassVar[tuple[ChildTable, ...]] = ()
+    store_column: ClassVar[str] = "store_id"
+    requires_manager: ClassVar[bool] = True
+    is_creatable: ClassVar[bool] = True
+
+    def filter_by_store(self, store_id: UUID) -> models.QuerySet[Any]:
+        return self.model._default_manager.filter(**{self.store_column: store_id})
+
+    def get_working_set_filter(self, window_start: datetime) -> models.Q:
+        """Match the records of a first pull. `window_start` is the start of yesterday."""
+        return models.Q()
+
+    def list_references(self, record: Record) -> Iterable[Reference]:
+        return ()
+
+    def merge(self, stored: Record | None, change: Change, context: PushContext) -> Record:
+        """Return a new dictionary with the next version, or raise APIException to reject."""
+        return merge_last_writer_wins(stored, change)
+
+    def finalize(self, records: list[Record], context: PushContext) -> None:
+        """Set, in bulk and in place, the values of merged `records` that need a query."""
+
+    def verify_saved(self, context: PushContext) -> None:
+        """Raise APIException if the saved records break a store-wide invariant."""

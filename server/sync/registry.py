@@ -1,0 +1,18 @@
+from accounts.record_types import DeviceRecordType
+from catalog.record_types import CategoryRecordType, MenuItemRecordType, ModifierGroupRecordType
+from orders.record_types import OrderRecordType
+from stores.record_types import StaffMemberRecordType, StoreRecordType
+from sync.record_type import RecordType
+
+RECORD_TYPES: dict[str, RecordType] = {
+    record_type.name: record_type
+    for record_type in (
+        StoreRecordType(),
+        DeviceRecordType(),
+        StaffMemberRecordType(),
+        CategoryRecordType(),
+        MenuItemRecordType(),
+        ModifierGroupRecordType(),
+        OrderRecordType(),
+    )
+}

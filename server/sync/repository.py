@@ -1,0 +1,73 @@
+"""Loads and saves records with a fixed number of queries per table."""
+
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from django.db import IntegrityError, models
+
+from sync.changes import Record
+from sync.record_type import ChildTable, RecordType
+
+RecordsById = dict[UUID, Record]
+
+
+def load_records(record_type: RecordType, store_id: UUID, ids: Iterable[UUID]) -> RecordsById:
+    """Return those of `ids` that belong to the store, with their child rows."""
+    rows = record_type.filter_by_store(store_id).filter(id__in=set(ids)).values()
+    records = {row["id"]: row for row in rows}
+    for table in record_type.child_tables:
+        for record in records.values():
+            record[table.key] = []
+        children = table.model._default_manager.filter(**{f"{table.parent_column}__in": records})
+        for child in children.order_by("position").values():
+            del child["position"]
+            records[child.pop(table.parent_column)][table.key].append(child)
+    return records
+
+
+def save_records(record_type: RecordType, *, stored: RecordsById, merged: RecordsById) -> None:
+    """Write the difference between each record in `merged` and its version in `stored`."""
+    previous = {record_id: stored[record_id] for record_id in merged.keys() & stored.keys()}
+    _save_rows(
+        record_type.model,
+        _get_root_rows(record_type, previous),
+        _get_root_rows(record_type, merged),
+    )
+    for table in record_type.child_tables:
+        _save_rows(table.model, _get_child_rows(table, previous), _get_child_rows(table, merged))
+
+
+def _get_root_rows(record_type: RecordType, records: RecordsById) -> RecordsById:
+    child_keys = {table.key for table in record_type.child_tables}
+    return {
+        record_id: {column: value for column, value in record.items() if column not in child_keys}
+        for record_id, record in records.items()
+    }
+
+
+def _get_child_rows(table: ChildTable, records: RecordsById) -> RecordsById:
+    rows: RecordsById = {}
+    for record_id, record in records.items():
+        for position, child in enumerate(record[table.key]):
+            if child["id"] in rows:
+                raise IntegrityError(f"Two {table.model.__name__} rows have id {child['id']}.")
+            rows[child["id"]] = {**child, table.parent_column: record_id, "position": position}
+    return rows
+
+
+def _save_rows(model: type[models.Model], old_rows: RecordsById, new_rows: RecordsById) -> None:
+    manager: models.Manager[Any] = model._default_manager
+    if removed_ids := old_rows.keys() - new_rows.keys():
+        manager.filter(id__in=removed_ids).delete()
+
+    changed_rows = [row for row in new_rows.values() if row != old_rows.get(row["id"])]
+    # Only rows loaded from this store are upserted. Any other id is a plain INSERT, which the
+    # primary key refuses if the id belongs to another store or record.
+    manager.bulk_create(
+        [model(**row) for row in changed_rows if row["id"] in old_rows],
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=[field.name for field in model._meta.fields if not field.primary_key],
+    )
+    manager.bulk_create([model(**row) for row in changed_rows if row["id"] not in old_rows])

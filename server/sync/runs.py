@@ -1,0 +1,93 @@
+"""Applies a run: consecutive changes of one record type, merged in memory and saved in bulk."""
+
+from dataclasses import dataclass, field
+from itertools import chain
+from uuid import UUID
+
+from django.db import DataError, IntegrityError, transaction
+from rest_framework.exceptions import APIException, NotFound, PermissionDenied
+
+from core.errors import ConflictError
+from stores.models import StaffMember
+from sync.changes import Change, PushContext, Record
+from sync.models import StoreRevision
+from sync.record_type import RecordType
+from sync.references import Reference, ReferenceChecker
+from sync.repository import RecordsById, load_records, save_records
+
+
+@dataclass
+class RunResult:
+    saved_records: RecordsById = field(default_factory=dict)
+    errors_by_change_id: dict[UUID, APIException] = field(default_factory=dict)
+
+
+def apply_run(
+    record_type: RecordType, changes: list[Change], store_revision: StoreRevision
+) -> RunResult:
+    """Apply `changes` together or, if saving them fails, one at a time to isolate the fault."""
+    try:
+        with transaction.atomic():
+            return _merge_and_save(record_type, changes, store_revision)
+    except APIException as error:
+        rejection = error
+    except (IntegrityError, DataError):
+        rejection = ConflictError("It conflicts with something that is already saved.")
+
+    if len(changes) == 1:
+        return RunResult(errors_by_change_id={changes[0].id: rejection})
+    result = RunResult()
+    for change in changes:
+        change_result = apply_run(record_type, [change], store_revision)
+        result.saved_records |= change_result.saved_records
+        result.errors_by_change_id |= change_result.errors_by_change_id
+    return result
+
+
+def _merge_and_save(
+    record_type: RecordType, changes: list[Change], store_revision: StoreRevision
+) -> RunResult:
+    context = PushContext(store_revision.store_id)
+    stored = load_records(record_type, context.store_id, (change.record_id for change in changes))
+    references = {change.id: _list_references(record_type, change) for change in changes}
+    checker = ReferenceChecker(context.store_id, chain.from_iterable(references.values()))
+
+    merged: RecordsById = {}
+    errors_by_change_id = {}
+    for change in changes:
+        current = merged.get(change.record_id) or stored.get(change.record_id)
+        try:
+            checker.check_references(references[change.id])
+            merged[change.record_id] = _merge_change(record_type, current, change, context)
+        except APIException as error:
+            errors_by_change_id[change.id] = error
+
+    record_type.finalize(list(merged.values()), context)
+    for record in merged.values():
+        record["revision"] = store_revision.allocate()
+    save_records(record_type, stored=stored, merged=merged)
+    record_type.verify_saved(context)
+    return RunResult(merged, errors_by_change_id)
+
+
+def _list_references(record_type: RecordType, change: Change) -> list[Reference]:
+    return [
+        Reference(StaffMember, change.staff_id),
+        Reference(StaffMember, change.approved_by_id),
+        *record_type.list_references(change.record),
+    ]
+
+
+def _merge_change(
+    record_type: RecordType, current: Record | None, change: Change, context: PushContext
+) -> Record:
+    author_ids = {change.staff_id, change.approved_by_id}
+    if record_type.requires_manager and context.manager_ids.isdisjoint(author_ids):
+        raise PermissionDenied("Only a manager can make this change.")
+    if current is None and not record_type.is_creatable:
+        raise NotFound("It was not found in this store.")
+    return {
+        **record_type.merge(current, change, context),
+        record_type.store_column: context.store_id,
+        "updated_at": max(current["updated_at"], change.timestamp) if current else change.timestamp,
+    }

@@ -1,0 +1,73 @@
+"""Describes the sync routes in OpenAPI, with one union member per registered record type."""
+
+from typing import Any
+
+from drf_spectacular.utils import PolymorphicProxySerializer, inline_serializer
+from inflection import camelize
+from rest_framework import serializers
+
+from core.serializers import CamelCaseSerializer
+from sync.registry import RECORD_TYPES
+from sync.serializers import MAX_PUSH_SIZE, ChangeEnvelopeSerializer
+
+
+class ConfirmedEnvelopeSerializer(CamelCaseSerializer):
+    revision = serializers.IntegerField()
+    updated_at = serializers.DateTimeField()
+
+
+def _describe_record_union(
+    union_name: str, envelope_class: type[CamelCaseSerializer]
+) -> PolymorphicProxySerializer:
+    members: dict[str, Any] = {
+        type_name: type(
+            f"{camelize(type_name)}{union_name}",
+            (envelope_class,),
+            {"type": serializers.ChoiceField([type_name]), "record": record_type.serializer},
+        )
+        for type_name, record_type in RECORD_TYPES.items()
+    }
+    return PolymorphicProxySerializer(union_name, members, resource_type_field_name="type")
+
+
+_CHANGE = _describe_record_union("Change", ChangeEnvelopeSerializer)
+_CONFIRMED_RECORD = _describe_record_union("ConfirmedRecord", ConfirmedEnvelopeSerializer)
+
+_APPLIED_RESULT = inline_serializer(
+    "AppliedResult",
+    {
+        "changeId": serializers.UUIDField(),
+        "outcome": serializers.ChoiceField(["applied"]),
+        "confirmed": _CONFIRMED_RECORD,
+    },
+)
+_REJECTED_RESULT = inline_serializer(
+    "RejectedResult",
+    {
+        "changeId": serializers.UUIDField(),
+        "outcome": serializers.ChoiceField(["rejected"]),
+        "status": serializers.IntegerField(min_value=400, max_value=499),
+        "reason": serializers.CharField(),
+    },
+)
+_CHANGE_RESULT = PolymorphicProxySerializer(
+    "ChangeResult",
+    {"applied": _APPLIED_RESULT, "rejected": _REJECTED_RESULT},
+    resource_type_field_name="outcome",
+)
+
+PUSH_REQUEST = inline_serializer(
+    "PushRequest", {"changes": serializers.ListField(child=_CHANGE, max_length=MAX_PUSH_SIZE)}
+)
+PUSH_RESPONSE = inline_serializer(
+    "PushResponse", {"results": serializers.ListField(child=_CHANGE_RESULT)}
+)
+PULL_PAGE = inline_serializer(
+    "PullPage",
+    {
+        "records": serializers.ListField(child=_CONFIRMED_RECORD),
+        "cursor": serializers.CharField(),
+        "hasMore": serializers.BooleanField(),
+        "remainingCount": serializers.IntegerField(help_text="An estimate, for progress bars."),
+    },
+)

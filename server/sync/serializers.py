@@ -1,0 +1,73 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from core.fields import PastTimestampField, format_timestamp
+from core.serializers import CamelCaseSerializer
+from sync.changes import Record
+from sync.cursor import encode_cursor
+from sync.pull import PullPage
+from sync.push import ChangeOutcome
+from sync.registry import RECORD_TYPES
+
+MAX_PUSH_SIZE = 200
+MAX_PULL_SIZE = 500
+
+
+class ChangeEnvelopeSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    type = serializers.CharField(max_length=40)
+    record_id = serializers.UUIDField()
+    timestamp = PastTimestampField()
+    staff_id = serializers.UUIDField()
+    approved_by_id = serializers.UUIDField(allow_null=True, default=None)
+    # Validated later, per change, so that one malformed record does not fail the request.
+    record = serializers.DictField()
+
+
+class PushEnvelopeSerializer(CamelCaseSerializer):
+    changes: serializers.ListSerializer[Any] = serializers.ListSerializer(
+        child=ChangeEnvelopeSerializer(),
+        max_length=MAX_PUSH_SIZE,
+    )
+
+
+class PullQuerySerializer(CamelCaseSerializer):
+    since = serializers.CharField(
+        required=False, allow_blank=True, help_text="The previous page's cursor."
+    )
+    limit = serializers.IntegerField(min_value=1, max_value=MAX_PULL_SIZE, default=MAX_PULL_SIZE)
+
+
+def serialize_confirmed_record(type_name: str, record: Record) -> dict[str, Any]:
+    return {
+        "type": type_name,
+        "revision": record["revision"],
+        "updatedAt": format_timestamp(record["updated_at"]),
+        "record": RECORD_TYPES[type_name].serializer.to_representation(record),
+    }
+
+
+def serialize_outcome(outcome: ChangeOutcome) -> dict[str, Any]:
+    entry = outcome.log_entry
+    if outcome.record is None:
+        return {
+            "changeId": entry.change_id,
+            "outcome": "rejected",
+            "status": entry.rejection_status,
+            "reason": entry.rejection_reason,
+        }
+    return {
+        "changeId": entry.change_id,
+        "outcome": "applied",
+        "confirmed": serialize_confirmed_record(entry.record_type, outcome.record),
+    }
+
+
+def serialize_page(page: PullPage) -> dict[str, Any]:
+    return {
+        "records": [serialize_confirmed_record(*typed_record) for typed_record in page.records],
+        "cursor": encode_cursor(page.cursor),
+        "hasMore": page.has_more,
+        "remainingCount": page.remaining_count,
+    }

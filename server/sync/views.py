@@ -1,0 +1,47 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.authentication import get_store_scope
+from core.serializers import ErrorSerializer
+from core.views import validate_input
+from sync.changes import Change
+from sync.cursor import decode_cursor
+from sync.pull import pull_records
+from sync.push import push_changes
+from sync.schema import PULL_PAGE, PUSH_REQUEST, PUSH_RESPONSE
+from sync.serializers import (
+    PullQuerySerializer,
+    PushEnvelopeSerializer,
+    serialize_outcome,
+    serialize_page,
+)
+
+
+class SyncView(APIView):
+    @extend_schema(
+        operation_id="pullRecords",
+        parameters=[PullQuerySerializer],
+        responses={200: PULL_PAGE, "4XX": ErrorSerializer},
+    )
+    def get(self, request: Request) -> Response:
+        """Return one page of the records that changed after the cursor."""
+        scope = get_store_scope(request)
+        query = validate_input(PullQuerySerializer, request.query_params)
+        cursor = decode_cursor(query["since"]) if query.get("since") else None
+        page = pull_records(store_id=scope.store_id, cursor=cursor, limit=query["limit"])
+        return Response(serialize_page(page), headers={"Cache-Control": "no-store"})
+
+    @extend_schema(
+        operation_id="pushChanges",
+        request=PUSH_REQUEST,
+        responses={200: PUSH_RESPONSE, "4XX": ErrorSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        """Apply a queue of changes in order, and return one result per change."""
+        scope = get_store_scope(request)
+        body = validate_input(PushEnvelopeSerializer, request.data)
+        changes = [Change(**change) for change in body["changes"]]
+        outcomes = push_changes(scope=scope, changes=changes)
+        return Response({"results": [serialize_outcome(outcome) for outcome in outcomes]})
