@@ -1,0 +1,55 @@
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** Groups `items` by key. Keys and items keep their order of first appearance. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+/** Returns a copy of `items` in ascending key order. The sort is stable. */
+export function sortBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => number | string,
+): Item[] {
+  return items
+    .map(item => ({item, key: getKey(item)}))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({item}) => item);
+}
+
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  chunkSize: number,
+): Item[][] {
+  const chunks = [];
+  for (let index = 0; index < items.length; index += chunkSize) {
+    chunks.push(items.slice(index, index + chunkSize));
+  }
+  return chunks;
+}
+
+export function calculateMedian(values: readonly number[]): number | null {
+  if (values.length === 0) {
+    return null;
+  }
+  const sorted = sortBy(values, value => value);
+  const middleIndex = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middleIndex)] + sorted[Math.ceil(middleIndex)]) / 2;
+}

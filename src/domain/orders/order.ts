@@ -1,0 +1,72 @@
+import {createId} from '../ids';
+import type {ActionContext, Order, OrderState} from '../types';
+import type {Cart} from './cart';
+import {calculateTotals} from './totals';
+
+/** In merge order: an order only ever moves to a later state. */
+const ORDER_STATES: OrderState[] = [
+  'open',
+  'voided',
+  'paid',
+  'in_progress',
+  'ready',
+  'completed',
+  'refunded',
+];
+
+export function isLaterState(
+  state: OrderState,
+  otherState: OrderState,
+): boolean {
+  return ORDER_STATES.indexOf(state) > ORDER_STATES.indexOf(otherState);
+}
+
+export function isUnfinished({state}: Order): boolean {
+  return state !== 'voided' && isLaterState('completed', state);
+}
+
+/** Returns the time at which the order reached `state`, or null if it has not. */
+export function getStateTime(order: Order, state: OrderState): string | null {
+  return order.events.find(event => event.toState === state)?.at ?? null;
+}
+
+export function createOrder(
+  {orderId, ...content}: Cart,
+  taxRatePct: string,
+  context: ActionContext,
+): Order {
+  return {
+    id: orderId,
+    number: null,
+    provisionalNumber: null,
+    provisionalDeviceName: null,
+    businessDate: context.businessDate,
+    state: 'open',
+    ...content,
+    ...calculateTotals(content.lines, taxRatePct),
+    linesUpdatedAt: context.now,
+    payments: [],
+    events: [],
+    createdBy: context.staffId,
+    createdAt: context.now,
+  };
+}
+
+/** Moves the order to `toState` and logs the event. Returns `order` itself if that is not forward. */
+export function moveOrder(
+  order: Order,
+  toState: OrderState,
+  context: ActionContext,
+): Order {
+  if (!isLaterState(toState, order.state)) {
+    return order;
+  }
+  const event = {
+    id: createId(),
+    fromState: order.state,
+    toState,
+    staffId: context.staffId,
+    at: context.now,
+  };
+  return {...order, state: toState, events: [...order.events, event]};
+}

@@ -1,0 +1,51 @@
+/** Formats a count with its noun: "1 item", "2 items". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Folds case and accents, for searching and for comparing names. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}
+
+/** Whether every word of `query` occurs in `text`, ignoring case and accents. */
+export function matchesQuery(text: string, query: string): boolean {
+  const normalizedText = normalizeText(text);
+  return normalizeText(query)
+    .split(/\s+/)
+    .every(word => normalizedText.includes(word));
+}
+
+export function getInitials(name: string): string {
+  return name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0];
+}
+
+/** Trims `text` and replaces its control characters, which pasting can bring in, with spaces. */
+export function cleanText(text: string): string {
+  return text.replace(/[^ -~\u00a0-\uffff]/g, ' ').trim();
+}

@@ -1,0 +1,43 @@
+import {createOrder} from '../../domain/orders/order';
+import {payWithCash} from '../../domain/orders/payments';
+import {selectCart} from '../cart/selectors';
+import {clearCart} from '../cart/thunks';
+import {
+  numberIfOffline,
+  scheduleProvisionalNumber,
+} from '../orders/provisionalNumbers';
+import {selectRecord} from '../records/selectors';
+import {saveRecords} from '../records/thunks';
+import type {AppThunk} from '../reduxStore';
+import {selectStore} from '../session/selectors';
+
+/**
+ * Sells the cart for cash and resolves once the sale is on disk. A repeated call
+ * saves nothing. If the save fails, it rejects and keeps the cart.
+ */
+export function sellCartForCash(tenderedCents: number): AppThunk {
+  return async (dispatch, getState) => {
+    const cart = selectCart(getState());
+    const {taxRatePct} = selectStore(getState());
+    if (cart.lines.length === 0) {
+      return;
+    }
+    await dispatch(
+      saveRecords((state, context) => {
+        if (selectRecord(state, 'order', cart.orderId)) {
+          return [];
+        }
+        const order = payWithCash(
+          createOrder(cart, taxRatePct, context),
+          tenderedCents,
+          context,
+        );
+        return [{type: 'order', record: numberIfOffline(state, order)}];
+      }),
+    );
+    if (selectCart(getState()).orderId === cart.orderId) {
+      dispatch(clearCart());
+    }
+    dispatch(scheduleProvisionalNumber(cart.orderId));
+  };
+}

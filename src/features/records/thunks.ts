@@ -1,0 +1,55 @@
+import {getBusinessDate} from '../../domain/time';
+import type {
+  ActionContext,
+  RecordOf,
+  RecordType,
+  TypedRecord,
+} from '../../domain/types';
+import type {ChangeAuthor} from '../../sync/LocalDatabase';
+import type {AppThunk, RootState} from '../reduxStore';
+import {selectDevice, selectStore} from '../session/selectors';
+import {selectCurrentStaff} from '../staff/selectors';
+import {selectRequiredRecord} from './selectors';
+
+/**
+ * The only way to write records: persists them, updates Redux, then starts a sync.
+ * `buildRecords` runs after all earlier saves, so `state` holds the latest versions.
+ * Rejects, with nothing changed, if the device cannot write.
+ */
+export function saveRecords(
+  buildRecords: (state: RootState, context: ActionContext) => TypedRecord[],
+  author: Partial<ChangeAuthor> = {},
+): AppThunk {
+  return async (_dispatch, getState, runtime) => {
+    const {database, engine} = runtime.getConnection();
+    const {staffId = selectCurrentStaff(getState()).id, approvedById = null} =
+      author;
+    const now = runtime.clock.getNow();
+    const context = {
+      now,
+      businessDate: getBusinessDate(now, selectStore(getState())),
+      staffId,
+      deviceId: selectDevice(getState()).id,
+    };
+    await database.saveRecords(
+      () => buildRecords(getState(), context),
+      {staffId, approvedById},
+      now,
+    );
+    engine.requestSync();
+  };
+}
+
+/** Saves the next version of one record. Saves nothing if `update` returns its argument. */
+export function updateRecord<Type extends RecordType>(
+  type: Type,
+  id: string,
+  update: (record: RecordOf<Type>, context: ActionContext) => RecordOf<Type>,
+  author?: Partial<ChangeAuthor>,
+): AppThunk {
+  return saveRecords((state, context) => {
+    const current = selectRequiredRecord(state, type, id);
+    const record = update(current, context);
+    return record === current ? [] : [{type, record} as TypedRecord];
+  }, author);
+}

@@ -1,0 +1,105 @@
+import {addDays, getBusinessDate, getDayStart} from '../../domain/time';
+import {isRefusal, RefusalError, UnreachableError} from '../../services/errors';
+import {subscribeToLiveUpdates} from '../../sync/liveUpdates';
+import {LocalDatabase} from '../../sync/LocalDatabase';
+import {SyncEngine, type SyncListener} from '../../sync/SyncEngine';
+import {listExpiredRecords} from '../../sync/workingSet';
+import {discardStaleCart} from '../cart/thunks';
+import {assignProvisionalNumbers} from '../orders/provisionalNumbers';
+import {storeOpened} from '../preferences/slice';
+import {databaseUpdated} from '../records/reducer';
+import type {AppThunk} from '../reduxStore';
+import {pullProgressed, syncFailed, syncSucceeded} from '../syncStatus/slice';
+import {selectStore} from './selectors';
+import {phaseChanged} from './slice';
+
+/** Loads the store's local data and starts syncing it. Does not wait for the network. */
+export function openStore(
+  storeId: string,
+  onUnauthorized: (reason: string) => void,
+): AppThunk {
+  return async (dispatch, _getState, runtime) => {
+    const {platform, api, tokenStore} = runtime;
+    const database = new LocalDatabase(platform.storage, storeId, update =>
+      dispatch(databaseUpdated(update)),
+    );
+    await database.loadRecords();
+    dispatch(discardStaleCart(storeId));
+    dispatch(storeOpened(storeId));
+
+    const abortController = new AbortController();
+    const {signal} = abortController;
+    const engine = new SyncEngine(
+      api,
+      database,
+      dispatch(createSyncListener(database, onUnauthorized)),
+      signal,
+    );
+    runtime.closeConnection();
+    runtime.connection = {database, engine, abortController};
+    dispatch(
+      phaseChanged(
+        database.getPullPosition().hasCompletedFirstPull
+          ? 'ready'
+          : 'firstSync',
+      ),
+    );
+
+    const requestSync = () => engine.requestSync();
+    signal.addEventListener('abort', platform.network.subscribe(requestSync));
+    subscribeToLiveUpdates({
+      serverUrl: api.serverUrl,
+      openSocket: platform.openSocket,
+      tokenStore,
+      requestSync,
+      signal,
+    });
+    requestSync();
+  };
+}
+
+function createSyncListener(
+  database: LocalDatabase,
+  onUnauthorized: (reason: string) => void,
+): AppThunk<SyncListener> {
+  return (dispatch, getState, {clock}) => {
+    let prunedDate: string | null = null;
+
+    // Runs only after a successful cycle, when the clock offset is known to be right.
+    async function pruneOncePerDay(): Promise<void> {
+      const store = selectStore(getState());
+      const today = getBusinessDate(clock.getNow(), store);
+      if (today !== prunedDate) {
+        const windowStart = getDayStart(addDays(today, -1), store);
+        await database.pruneRecords(records =>
+          listExpiredRecords(records, windowStart),
+        );
+        prunedDate = today;
+      }
+    }
+
+    return {
+      onPullProgress: progress => dispatch(pullProgressed(progress)),
+      async onCycleSuccess() {
+        dispatch(syncSucceeded(clock.getNow()));
+        dispatch(phaseChanged('ready'));
+        await pruneOncePerDay();
+      },
+      onCycleFailure(error) {
+        if (isRefusal(error, 401)) {
+          onUnauthorized(error.message);
+          return;
+        }
+        const isServerFault =
+          error instanceof UnreachableError || error instanceof RefusalError;
+        dispatch(
+          syncFailed({
+            cause: isServerFault ? 'server' : 'storage',
+            since: clock.getNow(),
+          }),
+        );
+        dispatch(assignProvisionalNumbers());
+      },
+    };
+  };
+}

@@ -1,0 +1,20 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {defaultServerUrl} from '../../../app.json';
+import type {Platform} from '../types';
+import {openWebSocket} from '../webSocket';
+import {biometrics} from './biometrics';
+import {keepScreenAwake} from './keepAwake';
+import {network} from './network';
+import {secureStorage} from './secureStorage';
+
+export const nativePlatform: Platform = {
+  defaultServerUrl,
+  // The package's default export is the legacy store: 6 MB on Android, not atomic on iOS.
+  storage: createAsyncStorage('poppyseed'),
+  secureStorage,
+  network,
+  httpAdapter: 'xhr',
+  openSocket: openWebSocket,
+  biometrics,
+  keepScreenAwake,
+};

@@ -1,0 +1,39 @@
+import type {KeyValueStorage} from '../platform/types';
+import {readJson, writeJson} from './storage';
+
+const STORAGE_KEY = 'clockOffsetMs';
+// A smaller difference is network latency, and following it would make time jitter.
+const TOLERANCE_MS = 2000;
+
+/** The device's clock, corrected by its last known offset from the server's. */
+export class Clock {
+  private offsetMs = 0;
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  getNow(): string {
+    return new Date(Date.now() + this.offsetMs).toISOString();
+  }
+
+  async loadOffset(): Promise<void> {
+    this.offsetMs = (await readJson<number>(this.storage, STORAGE_KEY)) ?? 0;
+  }
+
+  /**
+   * `serverTime` was read between `sentAtMs` and now, both on the device's clock.
+   * The offset changes only if it contradicts that, so a response that was delayed,
+   * as by a suspended app, does not turn the clock back.
+   */
+  observeServerTime(serverTime: string, sentAtMs: number): void {
+    const minOffsetMs = Date.parse(serverTime) - Date.now();
+    const maxOffsetMs = Date.parse(serverTime) - sentAtMs;
+    if (
+      this.offsetMs < minOffsetMs - TOLERANCE_MS ||
+      this.offsetMs > maxOffsetMs + TOLERANCE_MS
+    ) {
+      this.offsetMs = minOffsetMs;
+      // If this write fails, the first response after a restart corrects the offset.
+      writeJson(this.storage, STORAGE_KEY, this.offsetMs).catch(() => {});
+    }
+  }
+}

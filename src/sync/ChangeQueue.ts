@@ -1,0 +1,91 @@
+import {sortBy} from '../domain/collections';
+import type {Change} from '../domain/types';
+import type {KeyValueStorage} from '../platform/types';
+import {readManyJson, removeKeys, writeManyJson} from '../services/storage';
+import {getRecordKey} from './recordKey';
+
+export interface QueueEntry {
+  sequence: number;
+  change: Change;
+  /** The server's reason, or null while the change is waiting to be pushed. */
+  rejectionReason: string | null;
+}
+
+/** The changes that the server has not applied, one storage key each. Memory follows the disk. */
+export class ChangeQueue {
+  // A Map iterates in insertion order, which is sequence order.
+  private readonly entries = new Map<number, QueueEntry>();
+  private readonly entriesByRecordKey = new Map<
+    string,
+    Map<number, QueueEntry>
+  >();
+  private lastSequence = 0;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly keyPrefix: string,
+  ) {}
+
+  async loadEntries(storageKeys: string[]): Promise<void> {
+    const entries = await readManyJson<QueueEntry>(
+      this.storage,
+      storageKeys.filter(key => key.startsWith(this.keyPrefix)),
+    );
+    for (const entry of sortBy(entries, ({sequence}) => sequence)) {
+      this.indexEntry(entry);
+      this.lastSequence = entry.sequence;
+    }
+  }
+
+  listEntries(): QueueEntry[] {
+    return [...this.entries.values()];
+  }
+
+  listRecordEntries(recordKey: string): QueueEntry[] {
+    return [...(this.entriesByRecordKey.get(recordKey)?.values() ?? [])];
+  }
+
+  appendChanges(changes: Change[]): Promise<void> {
+    return this.writeEntries(
+      changes.map(change => ({
+        sequence: ++this.lastSequence,
+        change,
+        rejectionReason: null,
+      })),
+    );
+  }
+
+  async writeEntries(entries: QueueEntry[]): Promise<void> {
+    await writeManyJson(
+      this.storage,
+      entries.map(entry => [this.keyPrefix + entry.sequence, entry]),
+    );
+    entries.forEach(entry => this.indexEntry(entry));
+  }
+
+  async removeEntries(entries: QueueEntry[]): Promise<void> {
+    await removeKeys(
+      this.storage,
+      entries.map(entry => this.keyPrefix + entry.sequence),
+    );
+    for (const {sequence, change} of entries) {
+      const recordKey = getRecordKey(change);
+      const recordEntries = this.entriesByRecordKey.get(recordKey);
+      this.entries.delete(sequence);
+      recordEntries?.delete(sequence);
+      if (recordEntries?.size === 0) {
+        this.entriesByRecordKey.delete(recordKey);
+      }
+    }
+  }
+
+  private indexEntry(entry: QueueEntry): void {
+    const recordKey = getRecordKey(entry.change);
+    const recordEntries = this.entriesByRecordKey.get(recordKey) ?? new Map();
+    this.entries.set(entry.sequence, entry);
+    this.entriesByRecordKey.set(
+      recordKey,
+      recordEntries.set(entry.sequence, entry),
+    );
+  }
+}

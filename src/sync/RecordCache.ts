@@ -1,0 +1,80 @@
+import type {ConfirmedRecord} from '../domain/types';
+import type {KeyValueStorage} from '../platform/types';
+import {
+  readJson,
+  readManyJson,
+  removeKeys,
+  writeManyJson,
+} from '../services/storage';
+import {getRecordKey} from './recordKey';
+
+export interface PullPosition {
+  cursor: string | null;
+  hasCompletedFirstPull: boolean;
+}
+
+/** The server's versions of the records, one storage key each. Memory follows the disk. */
+export class RecordCache {
+  position: PullPosition = {cursor: null, hasCompletedFirstPull: false};
+  private readonly records = new Map<string, ConfirmedRecord>();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly keyPrefix: string,
+    private readonly positionKey: string,
+  ) {}
+
+  async loadRecords(storageKeys: string[]): Promise<void> {
+    const records = await readManyJson<ConfirmedRecord>(
+      this.storage,
+      storageKeys.filter(key => key.startsWith(this.keyPrefix)),
+    );
+    records.forEach(record => this.records.set(getRecordKey(record), record));
+    this.position =
+      (await readJson(this.storage, this.positionKey)) ?? this.position;
+  }
+
+  getRecord(recordKey: string): ConfirmedRecord | undefined {
+    return this.records.get(recordKey);
+  }
+
+  listRecords(): ConfirmedRecord[] {
+    return [...this.records.values()];
+  }
+
+  /**
+   * Stores those `records` whose revision is higher than the cached one, and
+   * returns them. `position` is stored in the same write.
+   */
+  async writeRecords(
+    records: ConfirmedRecord[],
+    position = this.position,
+  ): Promise<ConfirmedRecord[]> {
+    const newerRecords = records.filter(
+      record =>
+        record.revision > (this.getRecord(getRecordKey(record))?.revision ?? 0),
+    );
+    const entries = newerRecords.map((record): [string, unknown] => [
+      this.keyPrefix + getRecordKey(record),
+      record,
+    ]);
+    if (position.cursor !== this.position.cursor) {
+      entries.push([this.positionKey, position]);
+    }
+    await writeManyJson(this.storage, entries);
+    newerRecords.forEach(record =>
+      this.records.set(getRecordKey(record), record),
+    );
+    this.position = position;
+    return newerRecords;
+  }
+
+  async removeRecords(records: ConfirmedRecord[]): Promise<void> {
+    const recordKeys = records.map(getRecordKey);
+    await removeKeys(
+      this.storage,
+      recordKeys.map(recordKey => this.keyPrefix + recordKey),
+    );
+    recordKeys.forEach(recordKey => this.records.delete(recordKey));
+  }
+}
