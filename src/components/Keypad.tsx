@@ -1,0 +1,108 @@
+import {createThemedStyles} from '../theme/createThemedStyles';
+import {radii, sizes} from '../theme/tokens';
+import {Icon} from './Icon';
+import {Column, Row} from './layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const DIGIT_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+
+interface KeypadProps {
+  onDigits(digits: string): void;
+  onDelete(): void;
+  /** Adds an Enter key in place of the 00 key. */
+  enterKey?: {disabled: boolean; onPress(): void};
+  disabled?: boolean;
+}
+
+/** A numeric keypad that grows to fill its parent's spare height. */
+export function Keypad({onDigits, onDelete, enterKey, disabled}: KeypadProps) {
+  const styles = useStyles();
+
+  const renderDigitKey = (digits: string) => (
+    <Touchable
+      key={digits}
+      label={digits}
+      disabled={disabled}
+      onPress={() => onDigits(digits)}
+      style={styles.key}>
+      <Text variant="title" style={styles.digit}>
+        {digits}
+      </Text>
+    </Touchable>
+  );
+  const deleteKey = (
+    <Touchable
+      label="Delete digit"
+      disabled={disabled}
+      onPress={onDelete}
+      style={styles.key}>
+      <Icon name="backspace-outline" size={26} />
+    </Touchable>
+  );
+
+  return (
+    <Column gap="sm" style={styles.grow}>
+      {DIGIT_ROWS.map(row => (
+        <Row key={row[0]} gap="sm" align="stretch" style={styles.grow}>
+          {row.map(renderDigitKey)}
+        </Row>
+      ))}
+      <Row gap="sm" align="stretch" style={styles.grow}>
+        {enterKey ? deleteKey : renderDigitKey('00')}
+        {renderDigitKey('0')}
+        {enterKey ? (
+          <Touchable
+            label="Enter"
+            disabled={disabled || enterKey.disabled}
+            onPress={enterKey.onPress}
+            style={[styles.key, styles.enterKey]}>
+            <Icon name="arrow-forward" size={26} color="onPrimary" />
+          </Touchable>
+        ) : (
+          deleteKey
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+interface IntegerKeypadProps {
+  value: number;
+  max: number;
+  onChange(value: number): void;
+}
+
+/** Edits an integer, such as cents, from its last digit. A key that would exceed `max` is ignored. */
+export function IntegerKeypad({value, max, onChange}: IntegerKeypadProps) {
+  function appendDigits(digits: string): void {
+    const nextValue = Number(`${value}${digits}`);
+    if (nextValue <= max) {
+      onChange(nextValue);
+    }
+  }
+  return (
+    <Keypad
+      onDigits={appendDigits}
+      onDelete={() => onChange(Math.floor(value / 10))}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  grow: {flexGrow: 1},
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.minTouchTarget,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  enterKey: {backgroundColor: colors.primary},
+  digit: {fontSize: 24, fontWeight: '700'},
+}));

@@ -1,0 +1,86 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {useGutter, useIsWide} from '../hooks/useIsWide';
+import {sizes} from '../theme/tokens';
+import {IconButton} from './Button';
+import {Column, Row, ScrollColumn} from './layout';
+import {Text} from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function Header({title, subtitle, leading, actions}: HeaderProps) {
+  return (
+    <Row style={styles.header}>
+      {leading}
+      <Column fill gap="xxs">
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+interface ScreenProps extends Omit<HeaderProps, 'leading'> {
+  onBack?(): void;
+  /** Scrolls the body. Leave it off for a body that holds its own list. */
+  scroll?: boolean;
+  /** Stays at the bottom, below the body. */
+  footer?: ReactNode;
+}
+
+/** A header above a padded body. */
+export function Screen({
+  onBack,
+  scroll,
+  footer,
+  children,
+  ...headerProps
+}: PropsWithChildren<ScreenProps>) {
+  const gutter = useGutter();
+  const gap = useIsWide() ? 'lg' : 'md';
+  const sidePadding = {paddingHorizontal: gutter};
+  return (
+    <Column fill gap={gap} style={{paddingTop: gutter - 4}}>
+      <Column style={sidePadding}>
+        <Header
+          {...headerProps}
+          leading={
+            onBack && (
+              <IconButton icon="arrow-back" label="Back" onPress={onBack} />
+            )
+          }
+        />
+      </Column>
+      {scroll ? (
+        <ScrollColumn
+          gap={gap}
+          contentContainerStyle={[sidePadding, {paddingBottom: gutter}]}>
+          {children}
+        </ScrollColumn>
+      ) : (
+        <Column fill gap={gap} style={sidePadding}>
+          {children}
+        </Column>
+      )}
+      {footer ? (
+        <Column gap="sm" style={[sidePadding, {paddingBottom: gutter}]}>
+          {footer}
+        </Column>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({header: {minHeight: sizes.minTouchTarget}});

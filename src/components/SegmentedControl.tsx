@@ -1,0 +1,78 @@
+import {createThemedStyles} from '../theme/createThemedStyles';
+import {radii, sizes, spacing} from '../theme/tokens';
+import type {Choice, ChoiceProps} from './choices';
+import {Icon} from './Icon';
+import {Row} from './layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export interface Segment<Value> extends Choice<Value> {
+  isIconOnly?: boolean;
+}
+
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  choices: Segment<Value>[];
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label={label} gap="none" style={styles.track}>
+      {choices.map(choice => {
+        const isSelected = choice.value === value;
+        const color = isSelected ? 'onPrimary' : 'textMuted';
+        return (
+          <Touchable
+            key={choice.value}
+            role="radio"
+            label={choice.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(choice.value)}
+            style={styles.segment}>
+            <Row
+              gap="sm"
+              justify="center"
+              style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              {choice.icon && <Icon name={choice.icon} color={color} />}
+              {!choice.isIconOnly && (
+                <Text
+                  variant="bodyStrong"
+                  color={color}
+                  align="center"
+                  style={styles.label}>
+                  {choice.label}
+                </Text>
+              )}
+            </Row>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.minTouchTarget,
+    paddingVertical: spacing.xs,
+  },
+  thumb: {
+    minHeight: sizes.minTouchTarget - 2 * spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control - spacing.xs,
+  },
+  selectedThumb: {backgroundColor: colors.primary},
+  label: {flexShrink: 1, fontSize: 14},
+}));

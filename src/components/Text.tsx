@@ -1,0 +1,61 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+} from 'react-native';
+import {useTheme} from '../theme/ThemeProvider';
+import {type ColorName, type TextVariant, typography} from '../theme/tokens';
+
+export const MAX_FONT_SCALE = 1.5;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Gives all digits one width, for money and timers. */
+  tabular?: boolean;
+  /** Takes the remaining space in its row. */
+  fill?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  tabular,
+  fill,
+  style,
+  ...props
+}: TextProps) {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles[variant],
+        {color: colors[color]},
+        align && styles[align],
+        tabular && styles.tabular,
+        fill && styles.fill,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function SectionLabel({children}: {children: string}) {
+  return (
+    <Text role="heading" variant="label" color="textMuted">
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+  tabular: {fontVariant: ['tabular-nums']},
+  fill: {flex: 1},
+});

@@ -1,0 +1,29 @@
+import {Row} from './layout';
+import {Text} from './Text';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  emphasis?: 'muted' | 'strong' | 'total';
+}
+
+const MUTED = {variant: 'body', color: 'textMuted'} as const;
+const TEXT_PROPS = {
+  muted: {label: MUTED, value: MUTED},
+  strong: {label: MUTED, value: {variant: 'bodyStrong'}},
+  total: {label: {variant: 'title'}, value: {variant: 'title'}},
+} as const;
+
+/** A label and its figure, which a screen reader announces together. */
+export function ValueRow({label, value, emphasis = 'strong'}: ValueRowProps) {
+  return (
+    <Row accessible role="group" aria-label={`${label} ${value}`}>
+      <Text fill {...TEXT_PROPS[emphasis].label}>
+        {label}
+      </Text>
+      <Text tabular {...TEXT_PROPS[emphasis].value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,25 @@
+import type {IconName} from './Icon';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  icon?: IconName;
+}
+
+/** The props shared by every single-choice control. */
+export interface ChoiceProps<Value> {
+  label: string;
+  choices: Choice<Value>[];
+  value: Value | null;
+  onChange(value: NoInfer<Value>): void;
+}
+
+export function listChoices<Value extends string>(
+  labels: Record<Value, string>,
+): Choice<Value>[] {
+  return (Object.keys(labels) as Value[]).map(value => ({
+    value,
+    label: labels[value],
+  }));
+}

@@ -1,0 +1,67 @@
+import type {PropsWithChildren} from 'react';
+import {
+  type FieldValues,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {Button} from '../Button';
+import {Sheet, type SheetProps} from '../overlays/Sheet';
+import {DISCARD_EDITS, useConfirm} from '../overlays/useConfirm';
+import {Text} from '../Text';
+
+interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
+  SheetProps,
+  'footer'
+> {
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel?: string;
+  /** The sheet closes when this resolves. If it rejects, a toast says why and the edits stay. */
+  onSubmit(values: Output): Promise<unknown> | void;
+}
+
+/** A sheet with a submit button, which asks before it drops edits. */
+export function FormSheet<Values extends FieldValues, Output>({
+  form,
+  submitLabel = 'Save',
+  onSubmit,
+  onClose,
+  ...sheetProps
+}: PropsWithChildren<FormSheetProps<Values, Output>>) {
+  const {isDirty, errors} = useFormState({control: form.control});
+  const {isRunning, runAction} = useAsyncAction('Not saved');
+  const confirm = useConfirm();
+
+  const submitForm = form.handleSubmit(async values => {
+    await onSubmit(values);
+    onClose();
+  });
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirm(DISCARD_EDITS))) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={requestClose}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && (
+            <Text variant="caption" color="dangerText" align="center">
+              Check the fields marked above.
+            </Text>
+          )}
+          <Button
+            size="large"
+            label={submitLabel}
+            busy={isRunning}
+            onPress={() => runAction(submitForm)}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import {useState} from 'react';
+import type {ChoiceProps} from '../choices';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {ChoiceSheet} from './ChoiceSheet';
+import {Field, type FieldProps, useFieldStyles} from './Field';
+
+export type SelectFieldProps<Value> = FieldProps &
+  ChoiceProps<Value> & {placeholder?: string};
+
+export function SelectField<Value extends string | number>({
+  hint,
+  error,
+  placeholder = 'Choose',
+  ...choiceProps
+}: SelectFieldProps<Value>) {
+  const fieldStyles = useFieldStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const {label, choices, value} = choiceProps;
+  const selectedLabel = choices.find(choice => choice.value === value)?.label;
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Touchable
+        label={`${label}: ${selectedLabel ?? placeholder}`}
+        onPress={() => setIsOpen(true)}
+        style={[fieldStyles.box, !!error && fieldStyles.invalidBox]}>
+        <Text fill color={selectedLabel ? 'text' : 'textMuted'}>
+          {selectedLabel ?? placeholder}
+        </Text>
+        <Icon name="chevron-down" color="textMuted" />
+      </Touchable>
+      {isOpen && (
+        <ChoiceSheet {...choiceProps} onClose={() => setIsOpen(false)} />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,124 @@
+import {Children, type ReactNode} from 'react';
+import {
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import {splitIntoChunks} from '../domain/collections';
+import {useTheme} from '../theme/ThemeProvider';
+import {spacing, type SpacingName} from '../theme/tokens';
+
+interface StackProps extends ViewProps {
+  gap?: SpacingName;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the remaining space in its parent. */
+  fill?: boolean;
+}
+
+export function Column({
+  gap = 'none',
+  align,
+  justify,
+  fill,
+  style,
+  ...props
+}: StackProps) {
+  return (
+    <View
+      style={[
+        {gap: spacing[gap], alignItems: align, justifyContent: justify},
+        fill && styles.fill,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function Row({
+  gap = 'md',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: StackProps & {wrap?: boolean}) {
+  return (
+    <Column
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, style]}
+      {...props}
+    />
+  );
+}
+
+interface GridProps {
+  columnCount: number;
+  gap?: SpacingName;
+  /** Stretches the rows over the parent's spare height. */
+  grow?: boolean;
+  children: ReactNode;
+}
+
+/** Lays `children` out in equal columns. It renders them all, so use a list for long data. */
+export function Grid({columnCount, gap = 'md', grow, children}: GridProps) {
+  return (
+    <Column gap={gap} style={grow && styles.grow}>
+      {splitIntoChunks(Children.toArray(children), columnCount).map(
+        (cells, rowIndex) => (
+          <Row
+            key={rowIndex}
+            gap={gap}
+            align="stretch"
+            style={grow && styles.grow}>
+            {Array.from({length: columnCount}, (_, columnIndex) => (
+              <View key={columnIndex} style={styles.fill}>
+                {cells[columnIndex]}
+              </View>
+            ))}
+          </Row>
+        ),
+      )}
+    </Column>
+  );
+}
+
+/** A scrolling column whose controls respond to the first tap while the keyboard is open. */
+export function ScrollColumn({
+  gap = 'lg',
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & {gap?: SpacingName}) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.grow,
+        {gap: spacing[gap]},
+        contentContainerStyle,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function Divider() {
+  const {colors} = useTheme();
+  return <View style={[styles.divider, {backgroundColor: colors.border}]} />;
+}
+
+export function Spacer() {
+  return <View style={styles.grow} />;
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  wrap: {flexWrap: 'wrap'},
+  fill: {flex: 1},
+  grow: {flexGrow: 1},
+  divider: {height: 1},
+});

@@ -1,0 +1,157 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useEffect,
+} from 'react';
+import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsWide} from '../../hooks/useIsWide';
+import {createThemedStyles} from '../../theme/createThemedStyles';
+import {MOTION_DURATION_MS, radii, spacing} from '../../theme/tokens';
+import {IconButton} from '../Button';
+import {Column, ScrollColumn} from '../layout';
+import {Header, type HeaderProps} from '../Screen';
+import {DialogOutlet} from './dialogs';
+import {ToastHost} from './toasts';
+
+const DIALOG_WIDTHS = {narrow: 420, regular: 560, wide: 720};
+
+/** While false, the sheets below it are hidden, so that none covers the lock screen. */
+export const SheetVisibilityContext = createContext(true);
+
+export interface SheetProps extends Omit<HeaderProps, 'actions'> {
+  onClose(): void;
+  /** Stays at the bottom, below the body. */
+  footer?: ReactNode;
+  /** The dialog's width in the tablet layout. */
+  width?: keyof typeof DIALOG_WIDTHS;
+  /** Gives the sheet its full height and does not scroll the body, which holds its own list. */
+  holdsList?: boolean;
+}
+
+/** A bottom sheet on a phone and a centered dialog on a tablet. It is open while mounted. */
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  if (!useContext(SheetVisibilityContext)) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={props.onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centeredScrim]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => props.onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <SheetPanel {...props} />
+      </KeyboardAvoidingView>
+      <ToastHost />
+      <DialogOutlet />
+    </Modal>
+  );
+}
+
+function SheetPanel({
+  onClose,
+  footer,
+  width = 'regular',
+  holdsList,
+  children,
+  ...headerProps
+}: PropsWithChildren<SheetProps>) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle();
+  const padding = isWide ? spacing.xl : spacing.lg;
+  const sidePadding = {paddingHorizontal: padding};
+  const frameStyle = isWide
+    ? [
+        styles.dialog,
+        {
+          maxWidth: DIALOG_WIDTHS[width],
+          marginBottom: insets.bottom + spacing.xl,
+        },
+      ]
+    : {paddingBottom: insets.bottom + padding};
+
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        {marginTop: insets.top + spacing.xl},
+        frameStyle,
+        holdsList && styles.fullHeight,
+        entranceStyle,
+      ]}>
+      <Column style={sidePadding}>
+        <Header
+          {...headerProps}
+          actions={<IconButton icon="close" label="Close" onPress={onClose} />}
+        />
+      </Column>
+      {holdsList ? (
+        <Column fill gap="md" style={sidePadding}>
+          {children}
+        </Column>
+      ) : (
+        <ScrollColumn contentContainerStyle={sidePadding}>
+          {children}
+        </ScrollColumn>
+      )}
+      {footer ? (
+        <Column gap="sm" style={sidePadding}>
+          {footer}
+        </Column>
+      ) : null}
+    </Animated.View>
+  );
+}
+
+/** Slides the panel in. Reanimated skips the motion if the system asks for reduced motion. */
+function useEntranceStyle() {
+  const offset = useSharedValue(spacing.xl);
+  useEffect(() => {
+    offset.value = withTiming(0, {duration: MOTION_DURATION_MS});
+  }, [offset]);
+  return useAnimatedStyle(() => ({transform: [{translateY: offset.value}]}));
+}
+
+const useStyles = createThemedStyles(colors => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centeredScrim: {justifyContent: 'center'},
+  panel: {
+    flexShrink: 1,
+    gap: spacing.lg,
+    width: '100%',
+    maxWidth: DIALOG_WIDTHS.wide,
+    paddingTop: 20,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: {paddingBottom: spacing.xl, borderRadius: radii.sheet},
+  fullHeight: {flexGrow: 1, flexBasis: 0},
+}));

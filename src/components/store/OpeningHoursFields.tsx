@@ -1,0 +1,123 @@
+import {useController} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import type {z} from 'zod';
+import {
+  formatTimeOfDay,
+  listTimesOfDay,
+  WEEKDAY_NAMES,
+} from '../../domain/openingHours';
+import type {openingHoursSchema} from '../../domain/storeSettings';
+import type {DayHours} from '../../domain/types';
+import {sizes, spacing} from '../../theme/tokens';
+import {Button} from '../Button';
+import {ChoiceSheet} from '../form/ChoiceSheet';
+import {Icon} from '../Icon';
+import {Column, Row} from '../layout';
+import {useDialog} from '../overlays/dialogs';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+
+/** The field of `openingHoursSchema`. It needs a FormProvider above it. */
+export function OpeningHoursFields() {
+  const {value: week, onChange} = useController<
+    z.input<typeof openingHoursSchema>,
+    'openingHours'
+  >({name: 'openingHours'}).field;
+
+  function changeDay(dayIndex: number, fields: Partial<DayHours>): void {
+    onChange(
+      week.map((hours, index) =>
+        index === dayIndex ? {...hours, ...fields} : hours,
+      ),
+    );
+  }
+
+  return (
+    <Column gap="sm">
+      {week.map(({isOpen, opensAt, closesAt}, dayIndex) => {
+        const dayName = WEEKDAY_NAMES[dayIndex];
+        return (
+          <Row key={dayName} gap="sm">
+            <Touchable
+              role="checkbox"
+              label={`Open on ${dayName}`}
+              aria-checked={isOpen}
+              onPress={() => changeDay(dayIndex, {isOpen: !isOpen})}
+              style={styles.day}>
+              <Icon
+                name={isOpen ? 'checkbox' : 'square-outline'}
+                size={24}
+                color={isOpen ? 'primaryText' : 'textMuted'}
+              />
+              <Text variant="bodyStrong">{dayName.slice(0, 3)}</Text>
+            </Touchable>
+            {isOpen ? (
+              <>
+                <TimeButton
+                  label={`${dayName} opens`}
+                  value={opensAt}
+                  onChange={time => changeDay(dayIndex, {opensAt: time})}
+                />
+                <TimeButton
+                  label={`${dayName} closes`}
+                  value={closesAt}
+                  onChange={time => changeDay(dayIndex, {closesAt: time})}
+                />
+              </>
+            ) : (
+              <Text fill color="textMuted" align="center">
+                Closed
+              </Text>
+            )}
+          </Row>
+        );
+      })}
+      <Button
+        variant="plain"
+        label="Use Monday’s hours every day"
+        onPress={() => onChange(week.map(() => week[0]))}
+      />
+    </Column>
+  );
+}
+
+interface TimeButtonProps {
+  label: string;
+  value: string;
+  onChange(timeOfDay: string): void;
+}
+
+function TimeButton(props: TimeButtonProps) {
+  const showDialog = useDialog();
+  const time = formatTimeOfDay(props.value);
+
+  function chooseTime(): void {
+    const choices = listTimesOfDay(15).map(value => ({
+      value,
+      label: formatTimeOfDay(value),
+    }));
+    showDialog(close => (
+      <ChoiceSheet {...props} choices={choices} onClose={close} />
+    ));
+  }
+
+  return (
+    <Button
+      fill
+      variant="secondary"
+      label={time}
+      accessibilityLabel={`${props.label}: ${time}`}
+      onPress={chooseTime}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minWidth: 76,
+    minHeight: sizes.minTouchTarget,
+  },
+});

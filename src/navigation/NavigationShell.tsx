@@ -1,0 +1,63 @@
+import type {NavigationAction, NavigationState} from '@react-navigation/native';
+import type {PropsWithChildren} from 'react';
+import {Banner} from '../components/Banner';
+import {Column, Row} from '../components/layout';
+import {locksWhenIdle, type Section} from '../domain/permissions';
+import {formatCount} from '../domain/text';
+import {selectRejectedCount} from '../features/syncStatus/selectors';
+import {useAppSelector} from '../hooks/redux';
+import {useIsWide} from '../hooks/useIsWide';
+import {BottomBar, Rail} from './SectionBars';
+import {buildOpenSectionAction, type RouteName} from './routes';
+import {SCREENS} from './screenRegistry';
+import {useIdleLock} from './useIdleLock';
+
+interface NavigationShellProps {
+  state: NavigationState;
+  navigation: {
+    dispatch(action: NavigationAction): void;
+    navigate(name: 'NeedsReview'): void;
+  };
+}
+
+/** Surrounds the current screen with the rail on a tablet, or the bottom bar on a phone. */
+export function NavigationShell({
+  state,
+  navigation,
+  children,
+}: PropsWithChildren<NavigationShellProps>) {
+  const isWide = useIsWide();
+  const rejectedCount = useAppSelector(selectRejectedCount);
+  const routeName = state.routes[state.index].name as RouteName;
+  const {section, hidesBottomBar} = SCREENS[routeName];
+  const reportActivity = useIdleLock(locksWhenIdle(section));
+
+  function openSection(nextSection: Section): void {
+    navigation.dispatch(buildOpenSectionAction(nextSection, state.routes));
+  }
+
+  return (
+    <Row
+      fill
+      gap="none"
+      align="stretch"
+      onTouchStart={reportActivity}
+      onPointerDown={reportActivity}>
+      {isWide && <Rail currentSection={section} onSelect={openSection} />}
+      <Column fill>
+        {rejectedCount > 0 && routeName !== 'NeedsReview' && (
+          <Banner
+            tone="danger"
+            icon="alert-circle-outline"
+            message={`${formatCount(rejectedCount, 'change needs', 'changes need')} review`}
+            onPress={() => navigation.navigate('NeedsReview')}
+          />
+        )}
+        {children}
+        {!isWide && !hidesBottomBar && (
+          <BottomBar currentSection={section} onSelect={openSection} />
+        )}
+      </Column>
+    </Row>
+  );
+}

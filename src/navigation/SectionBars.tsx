@@ -1,0 +1,146 @@
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, type IconName} from '../components/Icon';
+import {Logo} from '../components/illustrations/Logo';
+import {Column, Row, ScrollColumn} from '../components/layout';
+import {Text} from '../components/Text';
+import {Touchable} from '../components/Touchable';
+import {type Section, SECTIONS_BY_ROLE} from '../domain/permissions';
+import {getFirstName} from '../domain/text';
+import {selectCurrentStaff} from '../features/staff/selectors';
+import {appLocked} from '../features/staff/slice';
+import {useAppDispatch, useAppSelector} from '../hooks/redux';
+import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
+import {createThemedStyles} from '../theme/createThemedStyles';
+import {radii, sizes, spacing} from '../theme/tokens';
+
+// Further sections are reached through Home's tiles.
+const MAX_BOTTOM_BAR_ITEMS = 5;
+
+const SECTION_ICONS = {
+  Home: 'home',
+  Register: 'cart',
+  Orders: 'receipt',
+  Admin: 'settings',
+} as const satisfies Record<Section, IconName>;
+
+interface SectionBarProps {
+  currentSection: Section;
+  onSelect(section: Section): void;
+}
+
+export function Rail(props: SectionBarProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const staff = useAppSelector(selectCurrentStaff);
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Column gap="lg" style={[styles.rail, extendUnderHomeIndicator(bottom)]}>
+      <Column align="center">
+        <Logo size={48} />
+      </Column>
+      <ScrollColumn
+        role="tablist"
+        gap="xs"
+        showsVerticalScrollIndicator={false}>
+        {SECTIONS_BY_ROLE[staff.role].map(section => (
+          <SectionTab key={section} section={section} {...props} />
+        ))}
+      </ScrollColumn>
+      <Touchable
+        label={`Lock ${staff.displayName}`}
+        onPress={() => dispatch(appLocked())}
+        style={styles.item}>
+        <Icon name="lock-closed-outline" size={24} color="textMuted" />
+        <Text variant="badge" color="textMuted" numberOfLines={1}>
+          {getFirstName(staff.displayName)}
+        </Text>
+      </Touchable>
+    </Column>
+  );
+}
+
+export function BottomBar(props: SectionBarProps) {
+  const styles = useStyles();
+  const role = useAppSelector(state => selectCurrentStaff(state).role);
+  const {bottom} = useSafeAreaInsets();
+  if (useIsKeyboardVisible()) {
+    return null;
+  }
+  return (
+    <Row
+      role="tablist"
+      gap="none"
+      justify="center"
+      style={[styles.bottomBar, extendUnderHomeIndicator(bottom)]}>
+      {SECTIONS_BY_ROLE[role].slice(0, MAX_BOTTOM_BAR_ITEMS).map(section => (
+        <Column key={section} fill style={styles.bottomBarSlot}>
+          <SectionTab section={section} {...props} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function SectionTab({
+  section,
+  currentSection,
+  onSelect,
+}: SectionBarProps & {section: Section}) {
+  const styles = useStyles();
+  const isSelected = section === currentSection;
+  const color = isSelected ? 'primaryText' : 'textMuted';
+  const icon = SECTION_ICONS[section];
+  return (
+    <Touchable
+      role="tab"
+      label={section}
+      aria-selected={isSelected}
+      onPress={() => onSelect(section)}
+      style={[styles.item, isSelected && styles.selectedItem]}>
+      <Icon
+        name={isSelected ? icon : `${icon}-outline`}
+        size={24}
+        color={color}
+      />
+      <Text
+        variant="badge"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}>
+        {section}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Draws a bar's background over AppFrame's bottom padding, with its items above it. */
+function extendUnderHomeIndicator(bottomInset: number) {
+  return {marginBottom: -bottomInset, paddingBottom: bottomInset + 6};
+}
+
+const useStyles = createThemedStyles(colors => ({
+  rail: {
+    width: sizes.railWidth,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  bottomBar: {
+    paddingTop: 6,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  bottomBarSlot: {maxWidth: 128},
+  item: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: 62,
+    borderRadius: radii.button,
+  },
+  selectedItem: {backgroundColor: colors.primaryTint},
+}));

@@ -1,0 +1,43 @@
+import type {ComponentType} from 'react';
+import type {IconName} from '../../components/Icon';
+import type {AdminPageProps} from './AdminPageProps';
+import {DevicePage} from './device/DevicePage';
+import {MenuPage} from './menu/MenuPage';
+import {StaffPage} from './staff/StaffPage';
+import {StoreSettingsPage} from './storeSettings/StoreSettingsPage';
+
+interface AdminPage {
+  title: string;
+  summary: string;
+  icon: IconName;
+  component: ComponentType<AdminPageProps>;
+}
+
+export type AdminPageName = 'menu' | 'staff' | 'storeSettings' | 'device';
+
+export const ADMIN_PAGES: Record<AdminPageName, AdminPage> = {
+  menu: {
+    title: 'Menu editor',
+    summary: 'Items, prices and modifiers',
+    icon: 'restaurant',
+    component: MenuPage,
+  },
+  staff: {
+    title: 'Staff',
+    summary: 'People, roles and PINs',
+    icon: 'people',
+    component: StaffPage,
+  },
+  storeSettings: {
+    title: 'Store settings',
+    summary: 'Tax, hours and orders',
+    icon: 'storefront',
+    component: StoreSettingsPage,
+  },
+  device: {
+    title: 'This device',
+    summary: 'Name, theme and sync',
+    icon: 'tablet-portrait',
+    component: DevicePage,
+  },
+};

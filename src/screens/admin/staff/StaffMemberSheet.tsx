@@ -1,0 +1,135 @@
+import {FormProvider} from 'react-hook-form';
+import {z} from 'zod';
+import {listChoices} from '../../../components/choices';
+import {
+  FormSelectField,
+  FormSwitchRow,
+  FormTextField,
+} from '../../../components/form/formFields';
+import {FormSheet} from '../../../components/form/FormSheet';
+import {useZodForm} from '../../../components/form/useZodForm';
+import {Notice} from '../../../components/Notice';
+import {
+  PIN_MATCH_REFINEMENT,
+  PinFields,
+} from '../../../components/staff/PinFields';
+import {SECTIONS_BY_ROLE} from '../../../domain/permissions';
+import {
+  createStaffMember,
+  editStaffMember,
+  pinSchema,
+  ROLE_LABELS,
+  type StaffEdit,
+  staffNameSchema,
+} from '../../../domain/staff';
+import type {Role, StaffMember} from '../../../domain/types';
+import {saveRecords, updateRecord} from '../../../features/records/thunks';
+import {selectActiveManagers} from '../../../features/staff/selectors';
+import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+
+const ROLE_CHOICES = listChoices(ROLE_LABELS).map(choice => ({
+  ...choice,
+  detail: SECTIONS_BY_ROLE[choice.value].join(', '),
+}));
+
+function buildStaffSchema(isNewMember: boolean) {
+  return z
+    .object({
+      displayName: staffNameSchema,
+      role: z.custom<Role>(),
+      pin: isNewMember ? pinSchema : pinSchema.or(z.literal('')),
+      repeatedPin: z.string(),
+      active: z.boolean(),
+    })
+    .refine(...PIN_MATCH_REFINEMENT);
+}
+
+interface StaffMemberSheetProps {
+  /** Undefined to add a new member. */
+  member?: StaffMember;
+  onClose(): void;
+}
+
+export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
+  const dispatch = useAppDispatch();
+  const isOnlyManager = useAppSelector(state =>
+    selectActiveManagers(state).every(manager => manager.id === member?.id),
+  );
+  const form = useZodForm(buildStaffSchema(!member), {
+    displayName: member?.displayName ?? '',
+    role: member?.role ?? 'cashier',
+    pin: '',
+    repeatedPin: '',
+    active: member?.active ?? true,
+  });
+
+  function saveMember({
+    displayName,
+    role,
+    pin,
+    active,
+  }: StaffEdit): Promise<void> {
+    const edit = {displayName, role, pin, active};
+    return dispatch(
+      member
+        ? updateRecord('staffMember', member.id, (latest, {now}) =>
+            editStaffMember(latest, edit, now),
+          )
+        : saveRecords((_state, {now}) => [
+            {type: 'staffMember', record: createStaffMember(edit, now)},
+          ]),
+    );
+  }
+
+  return (
+    <FormSheet
+      title={member?.displayName ?? 'New staff member'}
+      form={form}
+      onSubmit={saveMember}
+      onClose={onClose}>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      {!isOnlyManager && (
+        <FormSelectField
+          control={form.control}
+          name="role"
+          label="Role"
+          choices={ROLE_CHOICES}
+        />
+      )}
+      <FormProvider {...form}>
+        <PinFields
+          label={member ? 'New PIN' : 'PIN'}
+          hint={member ? 'Leave empty to keep it' : '4 to 6 digits'}
+        />
+      </FormProvider>
+      {isOnlyManager && (
+        <Notice
+          tone="neutral"
+          title="The store’s only manager"
+          message="Add another manager before you change this role or deactivate this person."
+        />
+      )}
+      {member && !isOnlyManager && (
+        <FormSwitchRow
+          control={form.control}
+          name="active"
+          label="Active"
+          detail="Inactive staff can’t unlock the app. Their history stays."
+        />
+      )}
+      {member?.authUserId && !form.watch('active') ? (
+        <Notice
+          tone="warning"
+          title={`${member.displayName} will lose their sign-in`}
+          message="Every device that was signed in with their account is signed out too."
+        />
+      ) : null}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,115 @@
+import type {ComponentType, PropsWithChildren} from 'react';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Row} from '../../../components/layout';
+import {useDialog} from '../../../components/overlays/dialogs';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {ValueRow} from '../../../components/ValueRow';
+import {CURRENCIES} from '../../../domain/currencies';
+import {formatTimeOfDay, WEEKDAY_NAMES} from '../../../domain/openingHours';
+import {formatTaxRate} from '../../../domain/tax';
+import {formatMinutes} from '../../../domain/time';
+import {selectStore} from '../../../features/session/selectors';
+import {updateRecord} from '../../../features/records/thunks';
+import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import type {AdminPageProps} from '../AdminPageProps';
+import {
+  OpeningHoursSheet,
+  OrderSettingsSheet,
+  type SettingsSheetProps,
+  StoreDetailsSheet,
+} from './settingsSheets';
+
+export function StoreSettingsPage({onBack}: AdminPageProps) {
+  const store = useAppSelector(selectStore);
+  return (
+    <Screen
+      scroll
+      title="Store settings"
+      subtitle="Shared by every device in the store"
+      onBack={onBack}>
+      <SettingsCard title="Store" EditSheet={StoreDetailsSheet}>
+        <ValueRow label="Name" value={store.name} />
+        <ValueRow label="Tax rate" value={formatTaxRate(store.taxRatePct)} />
+        <ValueRow label="Currency" value={CURRENCIES[store.currency].name} />
+        <ValueRow
+          label="Time zone"
+          value={store.timeZone.replaceAll('_', ' ')}
+        />
+      </SettingsCard>
+      <SettingsCard title="Orders" EditSheet={OrderSettingsSheet}>
+        <ValueRow
+          label="Late after"
+          value={formatMinutes(store.lateThresholdMin)}
+        />
+        <ValueRow
+          label="New day starts at"
+          value={formatTimeOfDay(`${store.dayStartHour}:00`)}
+        />
+      </SettingsCard>
+      <SettingsCard title="Opening hours" EditSheet={OpeningHoursSheet}>
+        {store.openingHours.map(({isOpen, opensAt, closesAt}, dayIndex) => (
+          <ValueRow
+            key={dayIndex}
+            label={WEEKDAY_NAMES[dayIndex]}
+            value={
+              isOpen
+                ? `${formatTimeOfDay(opensAt)} – ${formatTimeOfDay(closesAt)}`
+                : 'Closed'
+            }
+          />
+        ))}
+      </SettingsCard>
+    </Screen>
+  );
+}
+
+interface SettingsCardProps {
+  title: string;
+  EditSheet: ComponentType<SettingsSheetProps>;
+}
+
+function SettingsCard({
+  title,
+  EditSheet,
+  children,
+}: PropsWithChildren<SettingsCardProps>) {
+  const showDialog = useDialog();
+  const dispatch = useAppDispatch();
+  const store = useAppSelector(selectStore);
+
+  function editSettings(): void {
+    showDialog(close => (
+      <EditSheet
+        store={store}
+        onSubmit={settings =>
+          dispatch(
+            updateRecord('store', store.id, latest => ({
+              ...latest,
+              ...settings,
+            })),
+          )
+        }
+        onClose={close}
+      />
+    ));
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Text fill role="heading" variant="heading">
+          {title}
+        </Text>
+        <Button
+          variant="tinted"
+          label="Edit"
+          accessibilityLabel={`Edit ${title.toLowerCase()}`}
+          onPress={editSettings}
+        />
+      </Row>
+      {children}
+    </Card>
+  );
+}

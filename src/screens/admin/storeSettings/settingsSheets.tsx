@@ -1,0 +1,89 @@
+import {FormProvider} from 'react-hook-form';
+import {
+  FormSelectField,
+  FormTextField,
+} from '../../../components/form/formFields';
+import {FormSheet} from '../../../components/form/FormSheet';
+import {useZodForm} from '../../../components/form/useZodForm';
+import {Notice} from '../../../components/Notice';
+import {OpeningHoursFields} from '../../../components/store/OpeningHoursFields';
+import {StoreDetailsFields} from '../../../components/store/StoreDetailsFields';
+import {formatTimeOfDay, listTimesOfDay} from '../../../domain/openingHours';
+import {
+  openingHoursSchema,
+  orderSettingsSchema,
+  storeDetailsSchema,
+} from '../../../domain/storeSettings';
+import type {Store} from '../../../domain/types';
+
+export interface SettingsSheetProps {
+  store: Store;
+  onSubmit(settings: Partial<Store>): Promise<void>;
+  onClose(): void;
+}
+
+export function StoreDetailsSheet({store, ...sheetProps}: SettingsSheetProps) {
+  const {name, currency, timeZone} = store;
+  const form = useZodForm(storeDetailsSchema, {
+    name,
+    currency,
+    timeZone,
+    taxRatePct: String(Number(store.taxRatePct)),
+  });
+  return (
+    <FormSheet title="Store" form={form} {...sheetProps}>
+      <FormProvider {...form}>
+        <StoreDetailsFields />
+      </FormProvider>
+      {form.watch('currency') !== currency && (
+        <Notice
+          tone="warning"
+          title="Amounts are not converted"
+          message="Prices and past orders keep their digits and show in the new currency."
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export function OpeningHoursSheet({store, ...sheetProps}: SettingsSheetProps) {
+  const form = useZodForm(openingHoursSchema, {
+    openingHours: store.openingHours,
+  });
+  return (
+    <FormSheet title="Opening hours" form={form} {...sheetProps}>
+      <FormProvider {...form}>
+        <OpeningHoursFields />
+      </FormProvider>
+    </FormSheet>
+  );
+}
+
+export function OrderSettingsSheet({store, ...sheetProps}: SettingsSheetProps) {
+  const form = useZodForm(orderSettingsSchema, {
+    lateThresholdMin: String(store.lateThresholdMin),
+    dayStartHour: store.dayStartHour,
+  });
+  return (
+    <FormSheet title="Orders" form={form} {...sheetProps}>
+      <FormTextField
+        control={form.control}
+        name="lateThresholdMin"
+        label="Late after"
+        suffix="min"
+        inputMode="numeric"
+        hint="Older cards turn amber on the board."
+      />
+      <FormSelectField
+        control={form.control}
+        name="dayStartHour"
+        label="New day starts at"
+        hint="Order numbers restart at 1 at this time."
+        choices={listTimesOfDay(60).map((time, hour) => ({
+          value: hour,
+          label: formatTimeOfDay(time),
+        }))}
+      />
+    </FormSheet>
+  );
+}

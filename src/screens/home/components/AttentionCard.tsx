@@ -1,0 +1,32 @@
+import {StyleSheet} from 'react-native';
+import {Card} from '../../../components/Card';
+import {IconTile} from '../../../components/IconTile';
+import {ListRow} from '../../../components/ListRow';
+import {SectionLabel} from '../../../components/Text';
+import {useOrderAttentionItems} from '../useOrderAttentionItems';
+
+export function AttentionCard() {
+  const items = useOrderAttentionItems();
+  return (
+    <Card gap="xs" style={styles.card}>
+      <SectionLabel>Needs attention</SectionLabel>
+      {items.map(({key, icon, tone, ...rowProps}) => (
+        <ListRow
+          key={key}
+          role="button"
+          leading={<IconTile icon={icon} tone={tone} />}
+          {...rowProps}
+        />
+      ))}
+      {items.length === 0 && (
+        <ListRow
+          leading={<IconTile icon="checkmark-done" tone="success" />}
+          title="All caught up"
+          detail="Nothing is waiting on you"
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {flexGrow: 1}});

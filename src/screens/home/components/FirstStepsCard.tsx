@@ -1,0 +1,41 @@
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Illustration} from '../../../components/illustrations/Illustration';
+import {Column, Row} from '../../../components/layout';
+import {SectionLabel, Text} from '../../../components/Text';
+import {useIsWide} from '../../../hooks/useIsWide';
+import {useAppNavigation} from '../../../navigation/routes';
+
+export function FirstStepsCard() {
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const Actions = isWide ? Row : Column;
+  return (
+    <Card padding="xl" gap="lg">
+      <Row gap="lg">
+        <Column fill gap="sm">
+          <SectionLabel>First steps</SectionLabel>
+          <Text variant="title">Your store is set up</Text>
+          <Text color="textMuted">
+            Load the chain’s starter menu or build your own, and you are ready
+            to sell.
+          </Text>
+        </Column>
+        <Illustration name="dozen" size={isWide ? 112 : 72} />
+      </Row>
+      <Actions gap="md">
+        <Button
+          size="large"
+          label="Build your menu"
+          onPress={() => navigation.navigate('Admin', {page: 'menu'})}
+        />
+        <Button
+          size="large"
+          variant="secondary"
+          label="Add your staff"
+          onPress={() => navigation.navigate('Admin', {page: 'staff'})}
+        />
+      </Actions>
+    </Card>
+  );
+}

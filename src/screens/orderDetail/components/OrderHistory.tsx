@@ -1,0 +1,49 @@
+import type {IconName} from '../../../components/Icon';
+import {IconTile} from '../../../components/IconTile';
+import {ListGroup, ListRow} from '../../../components/ListRow';
+import {ORDER_STATE_TONES} from '../../../components/orders/orderStateTones';
+import {Text} from '../../../components/Text';
+import {ORDER_STATE_LABELS} from '../../../domain/orders/labels';
+import {formatTime} from '../../../domain/time';
+import type {Order, OrderState} from '../../../domain/types';
+import {selectTable} from '../../../features/records/selectors';
+import {selectStore} from '../../../features/session/selectors';
+import {useAppSelector} from '../../../hooks/redux';
+
+const STATE_ICONS: Record<OrderState, IconName> = {
+  open: 'create-outline',
+  voided: 'close-circle-outline',
+  paid: 'cash-outline',
+  in_progress: 'restaurant-outline',
+  ready: 'bag-check-outline',
+  completed: 'checkmark-done',
+  refunded: 'return-down-back',
+};
+
+export function OrderHistory({order}: {order: Order}) {
+  const {timeZone} = useAppSelector(selectStore);
+  const staffById = useAppSelector(state => selectTable(state, 'staffMember'));
+  return (
+    <ListGroup title="History">
+      {order.events.map(({id, toState, staffId, at}) => (
+        <ListRow
+          key={id}
+          leading={
+            <IconTile
+              icon={STATE_ICONS[toState]}
+              tone={ORDER_STATE_TONES[toState]}
+              size={40}
+            />
+          }
+          title={ORDER_STATE_LABELS[toState]}
+          detail={staffById.get(staffId)?.displayName}
+          trailing={
+            <Text color="textMuted" tabular>
+              {formatTime(at, timeZone)}
+            </Text>
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}

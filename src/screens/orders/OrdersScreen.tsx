@@ -1,0 +1,116 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useState} from 'react';
+import {Badge} from '../../components/Badge';
+import {Column, Row} from '../../components/layout';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {
+  type Segment,
+  SegmentedControl,
+} from '../../components/SegmentedControl';
+import {SyncBadge} from '../../components/sync/SyncBadge';
+import {SectionLabel} from '../../components/Text';
+import {ORDER_STATE_TONES} from '../../components/orders/orderStateTones';
+import {
+  BOARD_STATES,
+  type BoardColumns,
+  type BoardState,
+  listOpenOrders,
+} from '../../domain/orders/board';
+import {ORDER_STATE_LABELS} from '../../domain/orders/labels';
+import {joinDetails} from '../../domain/text';
+import {formatMinutes, formatTime} from '../../domain/time';
+import {selectTypicalWaitMinutes} from '../../features/orders/selectors';
+import {selectStore} from '../../features/session/selectors';
+import {useAppSelector} from '../../hooks/redux';
+import {useBoardColumns} from '../../hooks/useBoard';
+import {useBusinessDate} from '../../hooks/useBusinessDate';
+import {useIsWide} from '../../hooks/useIsWide';
+import {useRuntime} from '../../hooks/useRuntime';
+import {BoardColumn} from './components/BoardColumn';
+import {EmptyBoard} from './components/EmptyBoard';
+
+export function OrdersScreen() {
+  const isWide = useIsWide();
+  const businessDate = useBusinessDate();
+  const columns = useBoardColumns();
+  const waitMinutes = useAppSelector(state =>
+    selectTypicalWaitMinutes(state, businessDate),
+  );
+  const failure = useAppSelector(state => state.syncStatus.failure);
+  const {timeZone} = useAppSelector(selectStore);
+  useFocusEffect(useRuntime().platform.keepScreenAwake);
+
+  const openCount = listOpenOrders(columns).length;
+  const Board = isWide ? WideBoard : NarrowBoard;
+  return (
+    <Screen
+      title="Orders"
+      subtitle={joinDetails(
+        `${openCount} open`,
+        waitMinutes !== null && `typical wait ${formatMinutes(waitMinutes)}`,
+      )}
+      actions={<SyncBadge />}>
+      {failure && (
+        <Notice
+          tone="neutral"
+          icon="time-outline"
+          title={`No updates from other devices since ${formatTime(failure.since, timeZone)}`}
+        />
+      )}
+      {openCount + columns.completed.length === 0 ? (
+        <EmptyBoard />
+      ) : (
+        <Board columns={columns} />
+      )}
+    </Screen>
+  );
+}
+
+function WideBoard({columns}: {columns: BoardColumns}) {
+  return (
+    <Row fill gap="lg" align="stretch">
+      {BOARD_STATES.map(state => (
+        <Column
+          key={state}
+          role="group"
+          aria-label={`${ORDER_STATE_LABELS[state]} column`}
+          fill
+          gap="md">
+          <Row>
+            <SectionLabel>{ORDER_STATE_LABELS[state]}</SectionLabel>
+            <Badge
+              tone={ORDER_STATE_TONES[state]}
+              label={String(columns[state].length)}
+            />
+          </Row>
+          <BoardColumn state={state} orders={columns[state]} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function NarrowBoard({columns}: {columns: BoardColumns}) {
+  const [visibleState, setVisibleState] = useState<BoardState>('paid');
+  const segments = BOARD_STATES.map((state): Segment<BoardState> => ({
+    value: state,
+    label: `${ORDER_STATE_LABELS[state]} ${columns[state].length}`,
+    ...(state === 'completed' && {icon: 'checkmark-done', isIconOnly: true}),
+  }));
+  return (
+    <>
+      <SegmentedControl
+        label="Column"
+        choices={segments}
+        value={visibleState}
+        onChange={setVisibleState}
+      />
+      <BoardColumn
+        key={visibleState}
+        state={visibleState}
+        orders={columns[visibleState]}
+      />
+    </>
+  );
+}

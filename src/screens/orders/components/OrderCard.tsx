@@ -1,0 +1,153 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {Pressable} from 'react-native-gesture-handler';
+import {IconButton} from '../../../components/Button';
+import {useCardStyles} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {Column, Divider, Row} from '../../../components/layout';
+import {NotSyncedBadge} from '../../../components/orders/NotSyncedBadge';
+import {Text} from '../../../components/Text';
+import {touchStyles} from '../../../components/Touchable';
+import {listModifierNames} from '../../../domain/menu/modifiers';
+import {getBoardMove, getWaitStart, isLate} from '../../../domain/orders/board';
+import {ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
+import {
+  describeProvisionalNumber,
+  formatOrderNumber,
+} from '../../../domain/orders/numbers';
+import {countUnits} from '../../../domain/orders/totals';
+import {formatCount, joinDetails} from '../../../domain/text';
+import {formatMinutes, getElapsedMinutes} from '../../../domain/time';
+import type {Order, OrderLine} from '../../../domain/types';
+import {advanceOrder} from '../../../features/orders/thunks';
+import {selectStore} from '../../../features/session/selectors';
+import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useClockValue} from '../../../hooks/useClockValue';
+import {useAppNavigation} from '../../../navigation/routes';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
+import {sizes, spacing} from '../../../theme/tokens';
+
+/** An unfinished order. A tap advances it; a long press or the corner button opens its detail. */
+export const OrderCard = memo(({order}: {order: Order}) => {
+  const styles = useStyles();
+  const cardStyles = useCardStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const {runAction} = useAsyncAction('The order was not moved');
+  const lateThresholdMin = useAppSelector(
+    state => selectStore(state).lateThresholdMin,
+  );
+  const isOrderLate = useClockValue(now =>
+    isLate(order, lateThresholdMin, now),
+  );
+  const ageMinutes = useClockValue(now =>
+    getElapsedMinutes(getWaitStart(order), now),
+  );
+
+  const move = getBoardMove(order);
+  if (!move) {
+    return null;
+  }
+  const number = formatOrderNumber(order);
+  const headerColor = isOrderLate ? 'onWarning' : 'text';
+  const openDetail = () =>
+    navigation.navigate('OrderDetail', {orderId: order.id});
+
+  return (
+    <View>
+      <Pressable
+        accessibilityRole="button"
+        accessibilityLabel={`${move.label} ${number}`}
+        accessibilityHint={order.lines
+          .map(line => `${line.qty} ${line.nameSnapshot}`)
+          .join(', ')}
+        onPress={() =>
+          runAction(() => dispatch(advanceOrder(order.id, move.toState)))
+        }
+        onLongPress={openDetail}
+        style={({pressed}) => [
+          cardStyles.card,
+          styles.card,
+          isOrderLate && styles.lateCard,
+          pressed && touchStyles.pressed,
+        ]}>
+        <Row gap="sm" style={[styles.header, isOrderLate && styles.lateHeader]}>
+          <Text variant="title" color={headerColor}>
+            {number}
+          </Text>
+          <Text fill variant="bodyStrong" color={headerColor} numberOfLines={2}>
+            {order.customerName}
+          </Text>
+          {isOrderLate && <Icon name="alarm" size={16} color={headerColor} />}
+          <Text variant="bodyStrong" color={headerColor} tabular>
+            {formatMinutes(ageMinutes)}
+          </Text>
+        </Row>
+        <Column gap="sm" style={styles.body}>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(
+              isOrderLate && 'Late',
+              ORDER_TYPE_LABELS[order.type],
+              formatCount(countUnits(order.lines), 'item'),
+              describeProvisionalNumber(order),
+            )}
+          </Text>
+          {order.lines.map(line => (
+            <CardLine key={line.id} line={line} />
+          ))}
+          <NotSyncedBadge orderId={order.id} />
+          <Divider />
+        </Column>
+        <Row gap="sm" style={styles.footer}>
+          <Text variant="bodyStrong" color="primaryText">
+            {move.label}
+          </Text>
+          <Icon name="arrow-forward" size={18} color="primaryText" />
+        </Row>
+      </Pressable>
+      <View style={styles.detailButton}>
+        <IconButton
+          variant="plain"
+          icon="ellipsis-horizontal"
+          label={`Details of ${number}`}
+          onPress={openDetail}
+        />
+      </View>
+    </View>
+  );
+});
+
+function CardLine({line}: {line: OrderLine}) {
+  return (
+    <Column gap="xxs">
+      <Text variant="heading">
+        {line.qty} × {line.nameSnapshot}
+      </Text>
+      {line.modifiers.length > 0 && (
+        <Text color="textMuted">
+          {listModifierNames(line.modifiers).join(', ')}
+        </Text>
+      )}
+      {line.note ? (
+        <Text variant="bodyStrong" color="warningText">
+          “{line.note}”
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {overflow: 'hidden'},
+  lateCard: {borderColor: colors.warning, backgroundColor: colors.warningTint},
+  header: {
+    minHeight: 52,
+    paddingHorizontal: 14,
+    backgroundColor: colors.surfaceRaised,
+  },
+  lateHeader: {backgroundColor: colors.warning},
+  body: {paddingHorizontal: 14, paddingTop: spacing.md},
+  footer: {minHeight: sizes.minTouchTarget, paddingHorizontal: 14},
+  detailButton: {position: 'absolute', right: 1, bottom: 1},
+}));

@@ -1,0 +1,130 @@
+import {useCallback, useState} from 'react';
+import {IconButton} from '../../components/Button';
+import {ChipRow} from '../../components/Chips';
+import {SearchField} from '../../components/form/SearchField';
+import {Column, Row} from '../../components/layout';
+import {useDialog} from '../../components/overlays/dialogs';
+import {Screen} from '../../components/Screen';
+import {SyncBadge} from '../../components/sync/SyncBadge';
+import {createLine} from '../../domain/orders/cart';
+import {joinDetails, matchesQuery} from '../../domain/text';
+import type {MenuItem} from '../../domain/types';
+import {getDefaultSelection} from '../../domain/menu/modifiers';
+import {lineAdded} from '../../features/cart/slice';
+import {
+  selectItemModifierGroups,
+  selectSellableCategories,
+} from '../../features/menu/selectors';
+import {selectDevice, selectStore} from '../../features/session/selectors';
+import {useAppDispatch, useAppSelector, useGetState} from '../../hooks/redux';
+import {useGutter, useIsWide} from '../../hooks/useIsWide';
+import {CartBar} from './components/CartBar';
+import {CartPanel} from './components/CartPanel';
+import {EmptyMenu} from './components/EmptyMenu';
+import {ItemGrid} from './components/ItemGrid';
+import {ModifierSheet} from './components/ModifierSheet';
+
+export function RegisterScreen() {
+  const isWide = useIsWide();
+  const gutter = useGutter();
+  const storeName = useAppSelector(state => selectStore(state).name);
+  const deviceName = useAppSelector(state => selectDevice(state).name);
+  const categories = useAppSelector(selectSellableCategories);
+  const [categoryId, setCategoryId] = useState<string | null>(null);
+  // Null while the search field is closed.
+  const [query, setQuery] = useState<string | null>(null);
+  const addItem = useAddItem();
+
+  const category =
+    categories.find(({id}) => id === categoryId) ?? categories.at(0);
+  const isSearching = query !== null;
+
+  return (
+    <Row fill gap="none" align="stretch">
+      <Column fill>
+        <Screen
+          title="Register"
+          subtitle={joinDetails(storeName, isWide && deviceName)}
+          actions={
+            <>
+              <SyncBadge />
+              {category && (
+                <IconButton
+                  icon={isSearching ? 'close' : 'search'}
+                  label={isSearching ? 'Close search' : 'Search'}
+                  onPress={() => setQuery(isSearching ? null : '')}
+                />
+              )}
+            </>
+          }>
+          {!category && <EmptyMenu />}
+          {category && isSearching && (
+            <>
+              <SearchField
+                autoFocus
+                label="Search the menu"
+                query={query}
+                onChange={setQuery}
+              />
+              <ItemGrid
+                items={categories.flatMap(({name, items}) =>
+                  items.filter(item =>
+                    matchesQuery(`${item.name} ${name}`, query),
+                  ),
+                )}
+                onPressItem={addItem}
+              />
+            </>
+          )}
+          {category && !isSearching && (
+            <>
+              <ChipRow
+                label="Category"
+                choices={categories.map(({id, name}) => ({
+                  value: id,
+                  label: name,
+                }))}
+                value={category.id}
+                onChange={setCategoryId}
+                bleed={gutter}
+              />
+              <ItemGrid
+                key={category.id}
+                items={category.items}
+                onPressItem={addItem}
+              />
+            </>
+          )}
+        </Screen>
+        {!isWide && <CartBar />}
+      </Column>
+      {isWide && <CartPanel />}
+    </Row>
+  );
+}
+
+/** Returns a function that adds an item to the cart, through the modifier sheet if it has groups. */
+function useAddItem(): (item: MenuItem) => void {
+  const dispatch = useAppDispatch();
+  const getState = useGetState();
+  const showDialog = useDialog();
+  return useCallback(
+    item => {
+      const groups = selectItemModifierGroups(getState(), item.id);
+      const line = createLine(item, {modifiers: getDefaultSelection(groups)});
+      if (groups.length === 0) {
+        dispatch(lineAdded(line));
+      } else {
+        showDialog(close => (
+          <ModifierSheet
+            initialLine={line}
+            submitLabel="Add"
+            onSubmit={chosenLine => dispatch(lineAdded(chosenLine))}
+            onClose={close}
+          />
+        ));
+      }
+    },
+    [dispatch, getState, showDialog],
+  );
+}

@@ -1,0 +1,63 @@
+import {FlatList, useWindowDimensions} from 'react-native';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconTile} from '../../../components/IconTile';
+import {Grid} from '../../../components/layout';
+import {splitIntoChunks} from '../../../domain/collections';
+import type {MenuItem} from '../../../domain/types';
+import {useGutter, useIsWide} from '../../../hooks/useIsWide';
+import {sizes, spacing} from '../../../theme/tokens';
+import {CART_BAR_CLEARANCE} from './CartBar';
+import {ItemTile} from './ItemTile';
+
+const MIN_COLUMN_WIDTH = 180;
+
+interface ItemGridProps {
+  items: MenuItem[];
+  onPressItem(item: MenuItem): void;
+}
+
+export function ItemGrid({items, onPressItem}: ItemGridProps) {
+  const isWide = useIsWide();
+  const gutter = useGutter();
+  const gridWidth =
+    useWindowDimensions().width -
+    (isWide ? sizes.railWidth + sizes.cartWidth : 0);
+  const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        picture={<IconTile icon="search" size={72} />}
+        title="No items match"
+        message="Check the spelling, or try a shorter word."
+      />
+    );
+  }
+  return (
+    <FlatList
+      data={splitIntoChunks(items, columnCount)}
+      keyExtractor={rowItems => rowItems[0].id}
+      renderItem={({item: rowItems}) => (
+        <Grid columnCount={columnCount}>
+          {rowItems.map(item => (
+            <ItemTile
+              key={item.id}
+              item={item}
+              pictureSize={isWide ? 104 : 84}
+              onPress={onPressItem}
+            />
+          ))}
+        </Grid>
+      )}
+      initialNumToRender={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{
+        gap: spacing.md,
+        paddingBottom: isWide ? gutter : CART_BAR_CLEARANCE,
+      }}
+    />
+  );
+}

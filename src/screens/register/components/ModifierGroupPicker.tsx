@@ -1,0 +1,117 @@
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {Column, Grid, Row} from '../../../components/layout';
+import {SectionLabel} from '../../../components/Text';
+import {
+  addChoice,
+  countGroupChoices,
+  countOptionChoices,
+  describeGroupRule,
+  fillGroup,
+  isGroupSatisfied,
+  removeChoice,
+} from '../../../domain/menu/modifiers';
+import type {
+  LineModifier,
+  ModifierGroup,
+  ModifierOption,
+} from '../../../domain/types';
+import {useIsWide} from '../../../hooks/useIsWide';
+import {OptionButton} from './OptionButton';
+
+interface ModifierGroupPickerProps {
+  group: ModifierGroup;
+  /** The choices of all of the item's groups, in the order in which they were made. */
+  selection: LineModifier[];
+  onChange(selection: LineModifier[]): void;
+}
+
+export function ModifierGroupPicker({
+  group,
+  selection,
+  onChange,
+}: ModifierGroupPickerProps) {
+  const isWide = useIsWide();
+  const freeCount = group.maxSelect - countGroupChoices(selection, group);
+  const isRadioGroup = group.minSelect === 1 && group.maxSelect === 1;
+  const lastChosenOption = group.options.find(
+    ({id}) => id === selection.at(-1)?.optionId,
+  );
+
+  function pressOption(option: ModifierOption): void {
+    const togglesOff =
+      !group.allowRepeats &&
+      !isRadioGroup &&
+      countOptionChoices(selection, option.id) > 0;
+    onChange(
+      togglesOff
+        ? removeChoice(selection, option.id)
+        : addChoice(selection, group, option),
+    );
+  }
+
+  return (
+    <Column gap="md">
+      <Row>
+        <Column fill>
+          <SectionLabel>{group.name}</SectionLabel>
+        </Column>
+        <RuleBadge group={group} selection={selection} />
+      </Row>
+      <Grid columnCount={isWide ? 3 : 2} gap="sm">
+        {group.options.map(option => {
+          const choiceCount = countOptionChoices(selection, option.id);
+          return (
+            <OptionButton
+              key={option.id}
+              option={option}
+              choiceCount={choiceCount}
+              role={isRadioGroup ? 'radio' : 'checkbox'}
+              disabled={
+                freeCount <= 0 && group.maxSelect > 1 && choiceCount === 0
+              }
+              onPress={() => pressOption(option)}
+              onDecrease={
+                group.allowRepeats
+                  ? () => onChange(removeChoice(selection, option.id))
+                  : undefined
+              }
+            />
+          );
+        })}
+      </Grid>
+      {group.allowRepeats && (
+        <Button
+          variant="tinted"
+          label={
+            lastChosenOption && freeCount > 0
+              ? `Fill the other ${freeCount} with ${lastChosenOption.name}`
+              : 'Fill the rest'
+          }
+          disabled={!lastChosenOption || freeCount <= 0}
+          onPress={() =>
+            lastChosenOption &&
+            onChange(fillGroup(selection, group, lastChosenOption))
+          }
+        />
+      )}
+    </Column>
+  );
+}
+
+function RuleBadge({
+  group,
+  selection,
+}: Omit<ModifierGroupPickerProps, 'onChange'>) {
+  const label = group.allowRepeats
+    ? `${countGroupChoices(selection, group)} of ${group.maxSelect}`
+    : describeGroupRule(group);
+  if (!isGroupSatisfied(selection, group)) {
+    return <Badge tone="warning" label={label} />;
+  }
+  return group.minSelect > 0 ? (
+    <Badge tone="success" icon="checkmark" label={label} />
+  ) : (
+    <Badge label={label} />
+  );
+}

@@ -1,0 +1,134 @@
+import {useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import {Button} from '../../../components/Button';
+import {TextField} from '../../../components/form/TextField';
+import {ItemPicture} from '../../../components/illustrations/ItemPicture';
+import {Row} from '../../../components/layout';
+import {Sheet} from '../../../components/overlays/Sheet';
+import {
+  DISCARD_EDITS,
+  useConfirm,
+} from '../../../components/overlays/useConfirm';
+import {Stepper} from '../../../components/Stepper';
+import {Text} from '../../../components/Text';
+import {
+  describeGroupRule,
+  isGroupSatisfied,
+  normalizeSelection,
+} from '../../../domain/menu/modifiers';
+import {formatMoney} from '../../../domain/money';
+import {MAX_LINE_QTY, MAX_NOTE_LENGTH} from '../../../domain/orders/cart';
+import {calculateLineTotalCents} from '../../../domain/orders/totals';
+import {cleanText} from '../../../domain/text';
+import type {ModifierGroup, OrderLine} from '../../../domain/types';
+import {selectItemModifierGroups} from '../../../features/menu/selectors';
+import {useAppSelector} from '../../../hooks/redux';
+import {useCurrency} from '../../../hooks/useCurrency';
+import {ModifierGroupPicker} from './ModifierGroupPicker';
+
+interface ModifierSheetProps {
+  initialLine: OrderLine;
+  submitLabel: 'Add' | 'Update';
+  onSubmit(line: OrderLine): void;
+  onClose(): void;
+}
+
+function findProblem(line: OrderLine, groups: ModifierGroup[]): string | null {
+  const unsatisfiedGroup = groups.find(
+    group => !isGroupSatisfied(line.modifiers, group),
+  );
+  if (unsatisfiedGroup) {
+    return `${unsatisfiedGroup.name}: ${describeGroupRule(unsatisfiedGroup).toLowerCase()}`;
+  }
+  return calculateLineTotalCents(line) < 0
+    ? 'These choices take the price below zero.'
+    : null;
+}
+
+export function ModifierSheet({
+  initialLine,
+  submitLabel,
+  onSubmit,
+  onClose,
+}: ModifierSheetProps) {
+  const currency = useCurrency();
+  const confirm = useConfirm();
+  const groups = useAppSelector(
+    state => selectItemModifierGroups(state, initialLine.itemId),
+    shallowEqual,
+  );
+  const [selection, setSelection] = useState(initialLine.modifiers);
+  const [qty, setQty] = useState(initialLine.qty);
+  const [note, setNote] = useState(initialLine.note ?? '');
+
+  const line = {
+    ...initialLine,
+    qty,
+    modifiers: normalizeSelection(selection, groups),
+    note: cleanText(note) || null,
+  };
+  const problem = findProblem(line, groups);
+
+  async function requestClose(): Promise<void> {
+    if (line.note === initialLine.note || (await confirm(DISCARD_EDITS))) {
+      onClose();
+    }
+  }
+
+  function submitLine(): void {
+    onSubmit(line);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={line.nameSnapshot}
+      subtitle={formatMoney(line.unitPriceCents, currency)}
+      leading={<ItemPicture itemId={line.itemId} size={56} />}
+      width={groups.length > 0 ? 'wide' : 'regular'}
+      onClose={requestClose}
+      footer={
+        <>
+          {problem ? (
+            <Text variant="caption" color="warningText" align="right">
+              {problem}
+            </Text>
+          ) : null}
+          <Row>
+            <Stepper
+              label="quantity"
+              value={qty}
+              min={1}
+              max={MAX_LINE_QTY}
+              onChange={setQty}
+            />
+            <Button
+              fill
+              size="large"
+              label={`${submitLabel} · ${formatMoney(calculateLineTotalCents(line), currency)}`}
+              disabled={problem !== null}
+              onPress={submitLine}
+            />
+          </Row>
+        </>
+      }>
+      {groups.map(group => (
+        <ModifierGroupPicker
+          key={group.id}
+          group={group}
+          selection={selection}
+          onChange={setSelection}
+        />
+      ))}
+      <TextField
+        hideLabel
+        label="Note for the kitchen"
+        placeholder="Add a note for the kitchen"
+        icon="create-outline"
+        maxLength={MAX_NOTE_LENGTH}
+        value={note}
+        onChangeText={setNote}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,103 @@
+import {IconButton} from '../../../components/Button';
+import {Icon} from '../../../components/Icon';
+import {Row} from '../../../components/layout';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {formatSignedMoney} from '../../../domain/money';
+import type {ModifierOption} from '../../../domain/types';
+import {useCurrency} from '../../../hooks/useCurrency';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
+import {radii, spacing} from '../../../theme/tokens';
+
+interface OptionButtonProps {
+  option: ModifierOption;
+  choiceCount: number;
+  role: 'radio' | 'checkbox';
+  disabled: boolean;
+  onPress(): void;
+  /** Set for an option that can repeat. Such an option shows its count and a minus button. */
+  onDecrease?(): void;
+}
+
+export function OptionButton({
+  option,
+  choiceCount,
+  role,
+  disabled,
+  onPress,
+  onDecrease,
+}: OptionButtonProps) {
+  const styles = useStyles();
+  const currency = useCurrency();
+  const isChosen = choiceCount > 0;
+  const showsCount = isChosen && onDecrease !== undefined;
+  const price =
+    option.priceDeltaCents === 0
+      ? undefined
+      : formatSignedMoney(option.priceDeltaCents, currency);
+  return (
+    <Row gap="none" style={[styles.option, isChosen && styles.chosenOption]}>
+      <Touchable
+        role={role}
+        label={option.name}
+        accessibilityHint={price}
+        aria-checked={isChosen}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.body, showsCount && styles.bodyBesideButton]}>
+        {showsCount && (
+          <Text variant="title" color="primaryText" tabular>
+            {choiceCount}
+          </Text>
+        )}
+        <Text
+          fill
+          variant="bodyStrong"
+          color={isChosen ? 'primaryText' : 'text'}>
+          {option.name}
+        </Text>
+        {isChosen && !showsCount && (
+          <Icon name="checkmark-circle" color="primaryText" />
+        )}
+        {!isChosen && price ? (
+          <Text variant="caption" color="textMuted" tabular>
+            {price}
+          </Text>
+        ) : null}
+      </Touchable>
+      {showsCount && (
+        <IconButton
+          variant="plain"
+          icon="remove-circle"
+          label={`One less ${option.name}`}
+          onPress={onDecrease}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  option: {
+    flexGrow: 1,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceRaised,
+  },
+  chosenOption: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
+  body: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 54,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  bodyBesideButton: {paddingRight: 0},
+}));

@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useCardStyles} from '../../components/Card';
+import {Avatar} from '../../components/IconTile';
+import {Column, Grid} from '../../components/layout';
+import {Sheet} from '../../components/overlays/Sheet';
+import {PinEntry} from '../../components/staff/PinEntry';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {WelcomeScreen} from '../../components/WelcomeScreen';
+import {ROLE_LABELS} from '../../domain/staff';
+import {selectDevice, selectStore} from '../../features/session/selectors';
+import {selectActiveStaff} from '../../features/staff/selectors';
+import {staffUnlocked} from '../../features/staff/slice';
+import {useAppDispatch, useAppSelector} from '../../hooks/redux';
+import {spacing} from '../../theme/tokens';
+
+const TILE_WIDTH = 200;
+const MAX_COLUMN_COUNT = 4;
+
+export function StaffSwitchScreen() {
+  const dispatch = useAppDispatch();
+  const cardStyles = useCardStyles();
+  const store = useAppSelector(selectStore);
+  const device = useAppSelector(selectDevice);
+  const staff = useAppSelector(selectActiveStaff);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedMember = staff.find(member => member.id === selectedId);
+  const fittingCount = Math.max(
+    2,
+    Math.floor(useWindowDimensions().width / TILE_WIDTH),
+  );
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    fittingCount,
+    Math.max(1, staff.length),
+  );
+
+  return (
+    <WelcomeScreen
+      title="Who’s working?"
+      subtitle={`${store.name} · ${device.name}`}
+      maxWidth={Math.max(1.5, columnCount) * TILE_WIDTH}>
+      <Grid columnCount={columnCount}>
+        {staff.map(member => (
+          <Touchable
+            key={member.id}
+            label={member.displayName}
+            onPress={() => setSelectedId(member.id)}
+            style={[cardStyles.card, styles.tile]}>
+            <Avatar name={member.displayName} size={64} />
+            <Column gap="xxs">
+              <Text variant="heading" align="center">
+                {member.displayName}
+              </Text>
+              <Text variant="caption" color="textMuted" align="center">
+                {ROLE_LABELS[member.role]}
+              </Text>
+            </Column>
+          </Touchable>
+        ))}
+      </Grid>
+      {selectedMember && (
+        <Sheet
+          title={selectedMember.displayName}
+          subtitle={ROLE_LABELS[selectedMember.role]}
+          leading={<Avatar name={selectedMember.displayName} />}
+          width="narrow"
+          onClose={() => setSelectedId(null)}>
+          <PinEntry
+            staffId={selectedMember.id}
+            onVerified={() => dispatch(staffUnlocked(selectedMember.id))}
+          />
+        </Sheet>
+      )}
+    </WelcomeScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+});
