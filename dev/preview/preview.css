@@ -1,0 +1,22 @@
+@import '@fontsource-variable/inter';
+
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body,
+#root {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+/* Inter stands in for the device's system font. */
+[dir='auto']:not([style*='Ionicons']) {
+  font-family: 'Inter Variable', sans-serif !important;
+}

@@ -1,0 +1,28 @@
+import seedrandom from 'seedrandom';
+
+/** A seeded source of random choices, so that generated data is reproducible. */
+export class Random {
+  private readonly getFraction: () => number;
+
+  constructor(seed: string | number) {
+    this.getFraction = seedrandom(String(seed));
+  }
+
+  /** Returns an integer from `min` to `max`, both included. */
+  pickInteger(min: number, max: number): number {
+    return min + Math.floor(this.getFraction() * (max - min + 1));
+  }
+
+  pickBoolean(probability: number): boolean {
+    return this.getFraction() < probability;
+  }
+
+  pickItem<Item>(items: readonly Item[]): Item {
+    return items[this.pickInteger(0, items.length - 1)];
+  }
+
+  /** Picks early items more often than late ones, as customers do on a menu. */
+  pickSkewedItem<Item>(items: readonly Item[]): Item {
+    return items[Math.floor(this.getFraction() ** 2 * items.length)];
+  }
+}

@@ -1,0 +1,185 @@
+import type {AxiosAdapter} from 'axios';
+import type {Transport} from '../../dev/headless/MemoryPlatform';
+import {createId} from '../../src/domain/ids';
+import type {Schemas} from '../../src/domain/types';
+import {FakeStore} from './FakeStore';
+
+export const CREDENTIALS = {
+  email: 'dana@example.test',
+  password: 'correct-password',
+};
+
+export interface FakeRequest {
+  path: string;
+  body: never;
+  params: Record<string, never>;
+  deviceId: string;
+}
+export type FakeResponse = [status: number, body?: unknown];
+export type RouteHandler = (
+  request: FakeRequest,
+) => FakeResponse | Promise<FakeResponse>;
+
+const PUBLIC_PATHS = ['/auth/sign-in', '/auth/refresh'];
+
+export function buildRefusal(
+  status: number,
+  message: string,
+  code = 'error',
+): FakeResponse {
+  return [status, {code, message}];
+}
+
+const SIGNED_OUT = buildRefusal(
+  401,
+  'This device has been signed out. Sign in again.',
+);
+
+/** An in-memory fake of the server's routes, for one account. */
+export class FakeServer implements Transport {
+  store: FakeStore | null = null;
+  pullPageSize = 500;
+  /** Keyed by method and path, with each UUID as ":id". A test may wrap or replace a handler. */
+  readonly routes: Record<string, RouteHandler> = {
+    'POST /auth/sign-in': ({body}) => this.signIn(body),
+    'POST /auth/refresh': ({body}) => this.refreshTokens(body),
+    'POST /auth/sign-out': ({deviceId}) => {
+      this.activeDeviceIds.delete(deviceId);
+      return [204];
+    },
+    'POST /stores': ({body, deviceId}) => {
+      const store = this.store ?? this.createStore(body);
+      this.addDeviceToStore(deviceId);
+      return [201, {storeId: store.id}];
+    },
+    'POST /sync': ({body: {changes}}) => [
+      200,
+      {results: this.store!.pushChanges(changes)},
+    ],
+    'GET /sync': ({params}) => [
+      200,
+      this.store!.pullPage(params.since, params.limit ?? this.pullPageSize),
+    ],
+  };
+
+  private readonly activeDeviceIds = new Set<string>();
+  private readonly deviceIdsByToken = new Map<string, string>();
+
+  createStore({store, manager}: Schemas['StoreSetup']): FakeStore {
+    const activeUpdatedAt = new Date().toISOString();
+    this.store = new FakeStore(store.id);
+    this.store.addRecords([
+      {type: 'store', record: store},
+      {
+        type: 'staffMember',
+        record: {
+          ...manager,
+          role: 'manager',
+          authUserId: createId(),
+          active: true,
+          activeUpdatedAt,
+        },
+      },
+    ]);
+    return this.store;
+  }
+
+  expireAccessTokens() {
+    this.deviceIdsByToken.clear();
+  }
+
+  revokeDevices() {
+    this.activeDeviceIds.clear();
+  }
+
+  readonly httpAdapter: AxiosAdapter = async config => {
+    const path = config.url!;
+    const token = String(config.headers.Authorization).replace('Bearer ', '');
+    const deviceId = this.deviceIdsByToken.get(token) ?? '';
+    const handleRoute =
+      this.routes[
+        `${config.method!.toUpperCase()} ${path.replace(/[0-9a-f-]{36}/g, ':id')}`
+      ];
+    const [status, body = ''] =
+      PUBLIC_PATHS.includes(path) || this.activeDeviceIds.has(deviceId)
+        ? await handleRoute({
+            path,
+            body: JSON.parse(config.data ?? 'null') as never,
+            params: config.params,
+            deviceId,
+          })
+        : SIGNED_OUT;
+    return {
+      config,
+      status,
+      statusText: '',
+      headers: {'server-time': new Date().toISOString()},
+      data: JSON.stringify(body),
+    };
+  };
+
+  readonly openSocket: Transport['openSocket'] = (
+    _url,
+    {onOpen, onMessage, onClose},
+  ) => {
+    const {changeListeners} = this.store!;
+    Promise.resolve().then(onOpen);
+    return {
+      send() {
+        changeListeners.add(onMessage);
+        onMessage();
+      },
+      close() {
+        if (changeListeners.delete(onMessage)) {
+          onClose();
+        }
+      },
+    };
+  };
+
+  private signIn({email, password}: Schemas['Credentials']): FakeResponse {
+    if (
+      email.toLowerCase() !== CREDENTIALS.email ||
+      password !== CREDENTIALS.password
+    ) {
+      return buildRefusal(401, 'That e-mail or password is not right.');
+    }
+    const deviceId = createId();
+    this.activeDeviceIds.add(deviceId);
+    this.addDeviceToStore(deviceId);
+    return [
+      200,
+      {
+        ...this.issueTokens(deviceId),
+        deviceId,
+        storeId: this.store?.id ?? null,
+      },
+    ];
+  }
+
+  private refreshTokens({
+    refreshToken: deviceId,
+  }: Schemas['RefreshRequest']): FakeResponse {
+    return this.activeDeviceIds.has(deviceId)
+      ? [200, this.issueTokens(deviceId)]
+      : SIGNED_OUT;
+  }
+
+  private issueTokens(deviceId: string): Schemas['TokenPair'] {
+    const token = createId();
+    this.deviceIdsByToken.set(token, deviceId);
+    return {token, refreshToken: deviceId};
+  }
+
+  private addDeviceToStore(id: string) {
+    this.store?.addRecords([
+      {
+        type: 'device',
+        record: {
+          id,
+          name: `Device ${this.store.listRecords('device').length + 1}`,
+        },
+      },
+    ]);
+  }
+}
