@@ -1,0 +1,64 @@
+from datetime import datetime
+
+import pytest
+from django.core.cache import cache
+
+from stores.models import Role
+from tests.builders import build_category, build_menu_item
+from tests.clients import DeviceClient, save_record
+from tests.factories import StaffMemberFactory, StoreFactory, UserFactory
+
+
+@pytest.fixture(autouse=True)
+def clear_throttle_history():
+    cache.clear()
+
+
+@pytest.fixture
+def set_server_time(monkeypatch):
+    """A function that fixes `timezone.now()` at an ISO 8601 timestamp."""
+
+    def set_time(timestamp):
+        monkeypatch.setattr("django.utils.timezone.now", lambda: datetime.fromisoformat(timestamp))
+
+    return set_time
+
+
+@pytest.fixture
+def store(db):
+    return StoreFactory()
+
+
+@pytest.fixture
+def manager(store):
+    return StaffMemberFactory(store=store, auth_user=UserFactory())
+
+
+@pytest.fixture
+def cashier(store):
+    return StaffMemberFactory(store=store, role=Role.CASHIER)
+
+
+@pytest.fixture
+def device_client(manager):
+    return DeviceClient(manager)
+
+
+@pytest.fixture
+def second_device_client(manager):
+    return DeviceClient(manager)
+
+
+@pytest.fixture
+def other_store_client(db):
+    return DeviceClient(StaffMemberFactory(auth_user=UserFactory()))
+
+
+@pytest.fixture
+def category(device_client):
+    return save_record(device_client, "category", build_category())
+
+
+@pytest.fixture
+def menu_item(device_client, category):
+    return save_record(device_client, "menuItem", build_menu_item(category))
