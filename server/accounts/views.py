@@ -1,5 +1,8 @@
+from typing import NoReturn
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
@@ -19,6 +22,11 @@ from core.serializers import ErrorSerializer
 from core.views import PublicView, validate_input
 
 
+class SignInThrottledError(Throttled):
+    default_detail = "Too many sign-in attempts."
+    extra_detail_singular = extra_detail_plural = "Wait a minute and try again."
+
+
 class SignInView(PublicView):
     throttle_classes = (ScopedRateThrottle,)
     throttle_scope = "sign_in"
@@ -33,6 +41,9 @@ class SignInView(PublicView):
         device = sign_in(**validate_input(CredentialsSerializer, request.data))
         result = {**issue_tokens(device), "device_id": device.id, "store_id": device.store_id}
         return Response(SignInResultSerializer(result).data)
+
+    def throttled(self, request: Request, wait: float) -> NoReturn:
+        raise SignInThrottledError(wait)
 
 
 class RefreshView(PublicView):

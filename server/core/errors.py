@@ -9,6 +9,8 @@ from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
+MAX_MESSAGE_LENGTH = 300
+
 
 class ConflictError(exceptions.APIException):
     status_code = status.HTTP_409_CONFLICT
@@ -29,12 +31,18 @@ def format_error_detail(detail: Any, field_name: str | None = None) -> str:
         return format_error_detail(nested_detail, key if is_field else field_name)
     if isinstance(detail, list):
         return format_error_detail(next(entry for entry in detail if entry), field_name)
-    return f"{humanize(underscore(field_name))}: {detail}" if field_name else str(detail)
+    message = f"{humanize(underscore(field_name))}: {detail}" if field_name else str(detail)
+    # A message may quote its input, whose NUL characters and lone surrogates can be neither
+    # stored in PostgreSQL nor encoded in a response.
+    return "".join(filter(str.isprintable, message[:MAX_MESSAGE_LENGTH]))
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, RequestDataTooBig):
         exception = PayloadTooLargeError()
+    # A deeply nested body overflows the stack in the parser or in any later step that prints it.
+    if isinstance(exception, RecursionError):
+        exception = exceptions.ParseError("The request body is nested too deeply.")
     response = exception_handler(exception, context)
     if response is not None:
         response.data = {

@@ -16,6 +16,9 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
             wire_name = camelize(name, uppercase_first_letter=False)
             if wire_name != name:
                 field.source = name
+                # DRF looks up a field's validation method by its wire name.
+                if validate_field := getattr(self, f"validate_{name}", None):
+                    setattr(self, f"validate_{wire_name}", validate_field)
             wire_fields[wire_name] = field
         return wire_fields
 
