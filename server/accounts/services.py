@@ -5,7 +5,7 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
 
-from accounts.models import Device
+from accounts.models import Device, User
 from stores.models import StaffMember
 from sync.revisions import lock_store
 
@@ -17,14 +17,19 @@ def sign_in(*, email: str, password: str) -> Device:
     if user is None:
         raise AuthenticationFailed("That e-mail or password is not right.")
 
-    membership = StaffMember.objects.filter(auth_user=user).order_by("-active").first()
-    if membership and not membership.active:
-        raise AuthenticationFailed("Your access to this store has ended. Ask its manager.")
-
+    membership = find_membership(user)
     device = Device.objects.create(user=user)
     if membership:
         add_device_to_store(device=device, store_id=membership.store_id)
     return device
+
+
+def find_membership(user: User) -> StaffMember | None:
+    """Return the account's staff member, if any. Raise AuthenticationFailed if it is inactive."""
+    membership = StaffMember.objects.filter(auth_user=user).order_by("-active").first()
+    if membership and not membership.active:
+        raise AuthenticationFailed("Your access to this store has ended. Ask its manager.")
+    return membership
 
 
 def add_device_to_store(*, device: Device, store_id: UUID) -> None:
@@ -32,7 +37,7 @@ def add_device_to_store(*, device: Device, store_id: UUID) -> None:
         device.name = f"Device {Device.objects.filter(store_id=store_id).count() + 1}"
         device.store_id = store_id
         device.revision = store_revision.allocate()
-        device.save()
+        device.save(update_fields=["name", "store", "revision"])
 
 
 def revoke_device(*, device: Device) -> None:

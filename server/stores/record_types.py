@@ -32,6 +32,12 @@ class StaffMemberRecordType(RecordType):
         }
 
     def verify_saved(self, context: PushContext) -> None:
-        managers = self.filter_by_store(context.store_id).filter(role=Role.MANAGER, active=True)
-        if not managers.exists():
+        active_staff = self.filter_by_store(context.store_id).filter(active=True)
+        if not active_staff.filter(role=Role.MANAGER).exists():
             raise ConflictError("A store needs at least one active manager.")
+        # Without an account, no device could sync again, not even to undo this change.
+        if not active_staff.exclude(auth_user=None).exists():
+            raise ConflictError(
+                "This person has the only account that can sign devices in, "
+                "so they must stay active."
+            )

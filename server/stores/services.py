@@ -5,7 +5,7 @@ from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from accounts.models import Device, User
-from accounts.services import add_device_to_store
+from accounts.services import add_device_to_store, find_membership
 from core.errors import ConflictError
 from stores.models import Role, StaffMember, Store
 from sync.models import StoreRevision
@@ -20,7 +20,9 @@ def set_up_store(*, device: Device, store: dict[str, Any], manager: dict[str, An
     setup first, the device joins that store instead.
     """
     user = User.objects.select_for_update().get(id=device.user_id)
-    membership = StaffMember.objects.filter(auth_user=user).first()
+    # A concurrent retry may have added the device to the store while this call awaited the lock.
+    device.refresh_from_db()
+    membership = find_membership(user)
     if membership is None:
         try:
             membership = _create_store(user=user, store=store, manager=manager)

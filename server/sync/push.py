@@ -1,7 +1,6 @@
 import json
 from collections import defaultdict
 from dataclasses import dataclass, replace
-from itertools import groupby
 from uuid import UUID
 
 from rest_framework.exceptions import APIException, ValidationError
@@ -13,7 +12,7 @@ from sync.models import ChangeLogEntry, StoreRevision
 from sync.registry import RECORD_TYPES
 from sync.repository import RecordsById, load_records
 from sync.revisions import lock_store
-from sync.runs import apply_run
+from sync.runs import apply_run, split_into_runs
 
 RecordsByType = defaultdict[str, RecordsById]
 
@@ -30,7 +29,9 @@ def push_changes(*, scope: StoreScope, changes: list[Change]) -> list[ChangeOutc
 
     A change whose id is already in the log is not applied again and gets its logged outcome.
     """
-    unique_changes = {change.id: change for change in changes}
+    unique_changes: dict[UUID, Change] = {}
+    for change in changes:
+        unique_changes.setdefault(change.id, change)
     valid_changes, errors = _validate_changes(list(unique_changes.values()))
 
     with lock_store(scope.store_id) as store_revision:
@@ -75,9 +76,9 @@ def _apply_changes(
 ) -> tuple[RecordsByType, dict[UUID, APIException]]:
     records: RecordsByType = defaultdict(dict)
     errors: dict[UUID, APIException] = {}
-    for type_name, run in groupby(changes, key=lambda change: change.type):
-        result = apply_run(RECORD_TYPES[type_name], list(run), store_revision)
-        records[type_name] |= result.saved_records
+    for record_type, run in split_into_runs(changes):
+        result = apply_run(record_type, run, store_revision)
+        records[record_type.name] |= result.saved_records
         errors |= result.errors_by_change_id
     return records, errors
 
@@ -97,10 +98,7 @@ def _build_log_entry(
     )
     if error:
         entry.rejection_status = error.status_code
-        # A validation message may quote its input, which may hold characters that PostgreSQL
-        # refuses in text.
-        reason = format_error_detail(error.detail)
-        entry.rejection_reason = "".join(filter(str.isprintable, reason[:300]))
+        entry.rejection_reason = format_error_detail(error.detail)
         entry.rejected_record = json.dumps(change.record)
     return entry
 

@@ -64,10 +64,19 @@ def _save_rows(model: type[models.Model], old_rows: RecordsById, new_rows: Recor
     changed_rows = [row for row in new_rows.values() if row != old_rows.get(row["id"])]
     # Only rows loaded from this store are upserted. Any other id is a plain INSERT, which the
     # primary key refuses if the id belongs to another store or record.
-    manager.bulk_create(
-        [model(**row) for row in changed_rows if row["id"] in old_rows],
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=[field.name for field in model._meta.fields if not field.primary_key],
-    )
+    _upsert_rows(model, old_rows, [row for row in changed_rows if row["id"] in old_rows])
     manager.bulk_create([model(**row) for row in changed_rows if row["id"] not in old_rows])
+
+
+def _upsert_rows(model: type[models.Model], old_rows: RecordsById, rows: list[Record]) -> None:
+    """Write only changed columns: a sign-out updates its device without the store's lock."""
+    instances = [model(**row) for row in rows]
+    changed_columns = [
+        column
+        for column in (field.attname for field in model._meta.fields)
+        if any(getattr(instance, column) != old_rows[instance.pk][column] for instance in instances)
+    ]
+    if changed_columns:
+        model._default_manager.bulk_create(
+            instances, update_conflicts=True, unique_fields=["id"], update_fields=changed_columns
+        )

@@ -1,7 +1,8 @@
 """Applies a run: consecutive changes of one record type, merged in memory and saved in bulk."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass, field
-from itertools import chain
+from itertools import chain, groupby
 from uuid import UUID
 
 from django.db import DataError, IntegrityError, transaction
@@ -13,6 +14,7 @@ from sync.changes import Change, PushContext, Record
 from sync.models import StoreRevision
 from sync.record_type import RecordType
 from sync.references import Reference, ReferenceChecker
+from sync.registry import RECORD_TYPES
 from sync.repository import RecordsById, load_records, save_records
 
 
@@ -20,6 +22,18 @@ from sync.repository import RecordsById, load_records, save_records
 class RunResult:
     saved_records: RecordsById = field(default_factory=dict)
     errors_by_change_id: dict[UUID, APIException] = field(default_factory=dict)
+
+
+def split_into_runs(changes: list[Change]) -> Iterator[tuple[RecordType, list[Change]]]:
+    """Yield each run with its record type.
+
+    A staff change is a run of its own, because it may change who can author the next change.
+    """
+    for record_type, run in groupby(changes, key=lambda change: RECORD_TYPES[change.type]):
+        if record_type.model is StaffMember:
+            yield from ((record_type, [change]) for change in run)
+        else:
+            yield record_type, list(run)
 
 
 def apply_run(
