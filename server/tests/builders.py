@@ -41,6 +41,13 @@ def build_store(**overrides):
     }
 
 
+def build_store_setup(**store_overrides):
+    return {
+        "store": build_store(**store_overrides),
+        "manager": {"id": generate_id(), "displayName": "Owner", "pinHash": PIN_HASH},
+    }
+
+
 def build_device(**overrides):
     return {"id": generate_id(), "name": "Front register", **overrides}
 

@@ -6,7 +6,7 @@ from rest_framework.test import APIClient
 
 from accounts.tokens import issue_tokens
 from tests.builders import build_change
-from tests.factories import DeviceFactory
+from tests.factories import PASSWORD, DeviceFactory
 
 
 class DeviceClient(APIClient):
@@ -64,3 +64,17 @@ def pull_records(client, record_type, **query):
     """Return the records of `record_type` in one page, by default the first pull's."""
     entries = pull_page(client, **query)["records"]
     return [entry["record"] for entry in entries if entry["type"] == record_type]
+
+
+def sign_in(email, password=PASSWORD, **options):
+    return post_json(
+        APIClient(), "/auth/sign-in", {"email": email, "password": password}, **options
+    )
+
+
+def refresh_tokens(refresh_token):
+    return post_json(APIClient(), "/auth/refresh", {"refreshToken": refresh_token})
+
+
+def create_token_client(token):
+    return APIClient(headers={"Authorization": f"Bearer {token}"})

@@ -5,7 +5,7 @@ from django.core.cache import cache
 
 from stores.models import Role
 from tests.builders import build_category, build_menu_item
-from tests.clients import DeviceClient, save_record
+from tests.clients import DeviceClient, create_token_client, save_record, sign_in
 from tests.factories import StaffMemberFactory, StoreFactory, UserFactory
 
 
@@ -52,6 +52,17 @@ def second_device_client(manager):
 @pytest.fixture
 def other_store_client(db):
     return DeviceClient(StaffMemberFactory(auth_user=UserFactory()))
+
+
+@pytest.fixture
+def new_account(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def setup_client(new_account):
+    """A device that is signed in but has no store yet."""
+    return create_token_client(sign_in(new_account.email).json()["token"])
 
 
 @pytest.fixture
