@@ -13,12 +13,16 @@ import {Column, Divider} from './layout';
 import {SectionLabel, Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
+export const LIST_ROW_HEIGHT = 60;
+
 interface ListRowProps extends Pick<
   TouchableProps,
   'role' | 'aria-checked' | 'disabled'
 > {
   title: string;
   detail?: string;
+  /** Limits the text to two lines in all, for lists whose rows have one height. */
+  truncate?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Makes the row a control. Unless it has another `role`, it also gets a chevron. */
@@ -28,18 +32,26 @@ interface ListRowProps extends Pick<
 export function ListRow({
   title,
   detail,
+  truncate,
   leading,
   trailing,
   onPress,
   ...controlProps
 }: ListRowProps) {
+  const lineCount = detail ? 1 : 2;
+  const numberOfLines = truncate ? lineCount : undefined;
   const content = (
     <>
       {leading}
       <Column fill gap="xxs">
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" numberOfLines={numberOfLines}>
+          {title}
+        </Text>
         {detail ? (
-          <Text variant="caption" color="textMuted">
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={numberOfLines}>
             {detail}
           </Text>
         ) : null}
@@ -90,7 +102,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 60,
+    minHeight: LIST_ROW_HEIGHT,
     paddingVertical: spacing.sm,
   },
   group: {paddingTop: spacing.xs, paddingBottom: spacing.xs},

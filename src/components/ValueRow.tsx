@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Row} from './layout';
 import {Text} from './Text';
 
@@ -21,9 +22,15 @@ export function ValueRow({label, value, emphasis = 'strong'}: ValueRowProps) {
       <Text fill {...TEXT_PROPS[emphasis].label}>
         {label}
       </Text>
-      <Text tabular {...TEXT_PROPS[emphasis].value}>
+      <Text
+        tabular
+        align="right"
+        style={styles.value}
+        {...TEXT_PROPS[emphasis].value}>
         {value}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({value: {maxWidth: '66%'}});

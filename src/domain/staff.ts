@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {createId} from './ids';
 import {hashPin, isValidPin} from './pin';
+import {normalizeText} from './text';
 import {getTimestampAfter} from './time';
 import type {Role, StaffMember} from './types';
 import {buildRequiredTextSchema} from './validation';
@@ -13,7 +14,24 @@ export const ROLE_LABELS: Record<Role, string> = {
 };
 
 export const staffNameSchema = buildRequiredTextSchema(60, 'Enter a name.');
-export const pinSchema = z.string().refine(isValidPin, 'Use 4 to 6 digits.');
+
+const INVALID_PIN_MESSAGE = 'Use 4 to 6 digits.';
+export const pinSchema = z.string().refine(isValidPin, INVALID_PIN_MESSAGE);
+export const optionalPinSchema = z
+  .string()
+  .refine(pin => pin === '' || isValidPin(pin), INVALID_PIN_MESSAGE);
+
+/** Whether an active member of `staff` has `displayName`, ignoring case, accents and spacing. */
+export function isNameTaken(
+  displayName: string,
+  staff: StaffMember[],
+): boolean {
+  return staff.some(
+    member =>
+      member.active &&
+      normalizeText(member.displayName) === normalizeText(displayName),
+  );
+}
 
 export function createStaffMember(
   {displayName, role, pin}: {displayName: string; role: Role; pin: string},

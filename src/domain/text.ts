@@ -14,11 +14,12 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Folds case and accents, for searching and for comparing names. */
+/** Folds case, accents and spacing, for searching and for comparing names. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\s+/g, ' ')
     .toLowerCase()
     .trim();
 }

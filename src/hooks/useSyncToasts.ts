@@ -12,7 +12,7 @@ export function useSyncToasts(): void {
       showToast({
         tone: 'warning',
         title: 'Can’t reach the server',
-        message: 'Keep working. Everything is saved on this device.',
+        message: 'Keep working. It’s all saved here.',
       });
     } else if (failureCause === 'storage') {
       showToast({

@@ -13,7 +13,11 @@ export function AppFrame({children}: PropsWithChildren) {
   const {top, right, bottom, left} = useSafeAreaInsets();
   return (
     // Padding is needed on Android too, where edge-to-edge windows do not resize.
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    // The offset cancels the bottom inset, which the keyboard covers.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.frame}>
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />

@@ -1,15 +1,16 @@
 import {useState} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, useWindowDimensions} from 'react-native';
 import {matchesQuery} from '../../domain/text';
 import type {Choice, ChoiceProps} from '../choices';
 import {Icon} from '../Icon';
 import {Column} from '../layout';
-import {ListRow} from '../ListRow';
+import {LIST_ROW_HEIGHT, ListRow} from '../ListRow';
 import {Sheet} from '../overlays/Sheet';
-import {Text} from '../Text';
+import {MAX_FONT_SCALE, Text} from '../Text';
 import {SearchField} from './SearchField';
 
 const MAX_CHOICES_WITHOUT_SEARCH = 12;
+const ROW_COUNT_ABOVE_SELECTION = 2;
 
 interface ChoiceSheetProps<Value> extends ChoiceProps<Value> {
   onClose(): void;
@@ -23,6 +24,8 @@ export function ChoiceSheet<Value extends string | number>({
   onClose,
 }: ChoiceSheetProps<Value>) {
   const [query, setQuery] = useState('');
+  const {fontScale} = useWindowDimensions();
+  const isSearchable = choices.length > MAX_CHOICES_WITHOUT_SEARCH;
 
   const renderChoice = (choice: Choice<Value>) => (
     <ListRow
@@ -31,6 +34,7 @@ export function ChoiceSheet<Value extends string | number>({
       aria-checked={choice.value === value}
       title={choice.label}
       detail={choice.detail}
+      truncate={isSearchable}
       leading={choice.icon && <Icon name={choice.icon} color="textMuted" />}
       trailing={
         choice.value === value && (
@@ -44,23 +48,42 @@ export function ChoiceSheet<Value extends string | number>({
     />
   );
 
-  if (choices.length <= MAX_CHOICES_WITHOUT_SEARCH) {
+  if (!isSearchable) {
     return (
       <Sheet title={label} width="narrow" onClose={onClose}>
         <Column>{choices.map(renderChoice)}</Column>
       </Sheet>
     );
   }
+
+  // `initialScrollIndex` needs a known row height.
+  const rowHeight =
+    LIST_ROW_HEIGHT * Math.min(MAX_FONT_SCALE, Math.max(1, fontScale));
+  const selectedIndex = choices.findIndex(choice => choice.value === value);
   return (
     <Sheet holdsList title={label} width="narrow" onClose={onClose}>
       <SearchField label="Search" query={query} onChange={setQuery} />
       <FlatList
+        // Each query starts at the top of its results.
+        key={query}
         data={choices.filter(choice =>
           matchesQuery(`${choice.label} ${choice.detail ?? ''}`, query),
         )}
         keyExtractor={choice => String(choice.value)}
-        renderItem={({item}) => renderChoice(item)}
-        initialNumToRender={16}
+        renderItem={({item}) => (
+          <Column justify="center" style={{height: rowHeight}}>
+            {renderChoice(item)}
+          </Column>
+        )}
+        getItemLayout={(_data, index) => ({
+          index,
+          length: rowHeight,
+          offset: index * rowHeight,
+        })}
+        initialScrollIndex={
+          query ? 0 : Math.max(0, selectedIndex - ROW_COUNT_ABOVE_SELECTION)
+        }
+        initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text color="textMuted">

@@ -7,7 +7,11 @@ import {
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {Button} from '../Button';
 import {Sheet, type SheetProps} from '../overlays/Sheet';
-import {DISCARD_EDITS, useConfirm} from '../overlays/useConfirm';
+import {
+  type Confirmation,
+  DISCARD_EDITS,
+  useConfirm,
+} from '../overlays/useConfirm';
 import {Text} from '../Text';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
@@ -16,6 +20,8 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
 > {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel?: string;
+  /** Returns the question to confirm before `values` are submitted, or null if there is none. */
+  getConfirmation?(values: Output): Confirmation | null;
   /** The sheet closes when this resolves. If it rejects, a toast says why and the edits stay. */
   onSubmit(values: Output): Promise<unknown> | void;
 }
@@ -24,6 +30,7 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel = 'Save',
+  getConfirmation,
   onSubmit,
   onClose,
   ...sheetProps
@@ -33,8 +40,11 @@ export function FormSheet<Values extends FieldValues, Output>({
   const confirm = useConfirm();
 
   const submitForm = form.handleSubmit(async values => {
-    await onSubmit(values);
-    onClose();
+    const confirmation = getConfirmation?.(values);
+    if (!confirmation || (await confirm(confirmation))) {
+      await onSubmit(values);
+      onClose();
+    }
   });
 
   async function requestClose(): Promise<void> {

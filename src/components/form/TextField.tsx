@@ -1,6 +1,7 @@
 import {type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {formatWithMask, type Mask} from 'react-native-mask-input';
+import {useReportActivity} from '../../hooks/useReportActivity';
 import {useTheme} from '../../theme/ThemeProvider';
 import {Icon, type IconName} from '../Icon';
 import {MAX_FONT_SCALE, Text} from '../Text';
@@ -35,6 +36,7 @@ export function TextField({
 }: TextFieldProps) {
   const {colors, scheme} = useTheme();
   const fieldStyles = useFieldStyles();
+  const reportActivity = useReportActivity();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
@@ -54,9 +56,10 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           returnKeyType="done"
           {...inputProps}
-          onChangeText={text =>
-            onChangeText?.(mask ? formatWithMask({text, mask}).masked : text)
-          }
+          onChangeText={text => {
+            reportActivity();
+            onChangeText?.(mask ? formatWithMask({text, mask}).masked : text);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);

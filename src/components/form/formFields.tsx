@@ -19,9 +19,18 @@ type Unbound<Props> = Omit<Props, 'value' | 'onChange' | 'error'>;
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentName,
   ...props
-}: FieldBinding<Values, Output> & Unbound<TextFieldProps>) {
-  const {field, fieldState} = useController({control, name});
+}: FieldBinding<Values, Output> &
+  Unbound<TextFieldProps> & {
+    /** Another field to validate again when this one changes. */
+    dependentName?: FieldPath<Values>;
+  }) {
+  const {field, fieldState} = useController({
+    control,
+    name,
+    rules: {deps: dependentName},
+  });
   return (
     <TextField
       {...props}

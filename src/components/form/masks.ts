@@ -1,13 +1,26 @@
-import {type MaskArray, Masks} from 'react-native-mask-input';
+import type {MaskArray} from 'react-native-mask-input';
 
-/** Formats a ten-digit number North American style, and leaves any other number as typed. */
+/** Each template applies to the digits that its pattern matches. "#" stands for a digit. */
+const NORTH_AMERICAN_FORMATS = [
+  {pattern: /^([2-9]\d{0,6})?$/, template: '###-####'},
+  {pattern: /^[2-9]\d{7,9}$/, template: '(###) ###-####'},
+  {pattern: /^1\d{0,10}$/, template: '# (###) ###-####'},
+];
+
+/** Formats a North American number, and keeps every digit of any other. */
 export function buildPhoneMask(text = ''): MaskArray {
+  if (/^[^1-9]*[+0]/.test(text)) {
+    return Array.from(text, () => /[\d ()+-]/);
+  }
   const digits = text.replace(/\D/g, '');
-  const isNorthAmerican =
-    !text.startsWith('+') && /^[2-9]\d{0,9}$/.test(digits);
-  return isNorthAmerican
-    ? Masks.USA_PHONE
-    : Array.from(text, () => /[\d\s()+-]/);
+  const template =
+    NORTH_AMERICAN_FORMATS.find(({pattern}) => pattern.test(digits))
+      ?.template ?? '#'.repeat(digits.length);
+  // The mask ends at the last digit, so a backspace always deletes a digit.
+  return template
+    .split('#')
+    .slice(0, digits.length)
+    .flatMap(separator => [...separator, /\d/]);
 }
 
 /** Allows digits and separators as typed. The library's number mask would turn 8.25 into 825. */

@@ -6,6 +6,7 @@ import {
   useEffect,
 } from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -40,6 +41,7 @@ export interface SheetProps extends Omit<HeaderProps, 'actions'> {
 export function Sheet(props: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
   if (!useContext(SheetVisibilityContext)) {
     return null;
   }
@@ -51,18 +53,22 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
       aria-label={props.title}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={props.onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, isWide && styles.centeredScrim]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => props.onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <SheetPanel {...props} />
-      </KeyboardAvoidingView>
-      <ToastHost />
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.scrim, isWide && styles.centeredScrim]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => props.onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <SheetPanel {...props} />
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </GestureHandlerRootView>
       <DialogOutlet />
     </Modal>
   );

@@ -7,6 +7,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import {createId} from '../../domain/ids';
 
 /** Renders a dialog that calls `close` with its result, or with nothing if it is cancelled. */
 type DialogRenderer<Result> = (close: (result?: Result) => void) => ReactNode;
@@ -40,23 +41,34 @@ export function DialogOutlet() {
   return dialog;
 }
 
-/** Calls `onMount` after the commit that unmounts the dialog and its outlet. */
-function ClosedDialog({onMount}: {onMount(): void}) {
-  useEffect(onMount, [onMount]);
-  return null;
+function UnmountObserver({
+  onUnmount,
+  children,
+}: PropsWithChildren<{onUnmount(): void}>) {
+  useEffect(() => onUnmount, [onUnmount]);
+  return children;
 }
 
-/** Returns a function that shows a dialog above everything else and resolves with its result. */
+/**
+ * Returns a function that shows a dialog above everything else and resolves with its result
+ * once it has unmounted. A dialog that unmounts without `close`, as on lock, counts as cancelled.
+ */
 export function useDialog() {
   const outletStack = useContext(OutletStackContext);
   return useCallback(
     <Result,>(renderDialog: DialogRenderer<Result>) =>
       new Promise<Result | undefined>(resolve => {
         const setDialog = outletStack[outletStack.length - 1];
+        let dialogResult: Result | undefined;
         setDialog(
-          renderDialog(result =>
-            setDialog(<ClosedDialog onMount={() => resolve(result)} />),
-          ),
+          <UnmountObserver
+            key={createId()}
+            onUnmount={() => resolve(dialogResult)}>
+            {renderDialog(result => {
+              dialogResult = result;
+              setDialog(null);
+            })}
+          </UnmountObserver>,
         );
       }),
     [outletStack],

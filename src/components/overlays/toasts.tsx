@@ -1,14 +1,20 @@
+import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {describeError} from '../../services/errors';
-import {FLOATING_SHADOW, spacing, type Tone} from '../../theme/tokens';
+import {
+  FLOATING_SHADOW,
+  radii,
+  spacing,
+  type Tone,
+  tones,
+} from '../../theme/tokens';
 import {useCardStyles} from '../Card';
-import {IconTile} from '../IconTile';
-import {Column} from '../layout';
+import {Icon} from '../Icon';
+import {Column, Row} from '../layout';
 import {TONE_ICONS} from '../Notice';
 import {Text} from '../Text';
-import {Touchable} from '../Touchable';
 
 interface ToastContent {
   tone: Tone;
@@ -16,7 +22,10 @@ interface ToastContent {
   message?: string;
 }
 
+let latestContent: ToastContent | null = null;
+
 export function showToast(content: ToastContent): void {
+  latestContent = content;
   Toast.show({
     type: 'card',
     props: content,
@@ -28,17 +37,17 @@ export function showErrorToast(title: string, error: unknown): void {
   showToast({tone: 'danger', title, message: describeError(error)});
 }
 
+/** Is no larger than its text and passes touches through, so it never blocks a control. */
 function ToastCard({tone, title, message}: ToastContent) {
   const cardStyles = useCardStyles();
   return (
-    <Touchable
+    <Row
+      accessible
       role="alert"
       aria-live="polite"
-      label={`${title}. ${message ?? ''}`}
-      onPress={() => Toast.hide()}
       style={[cardStyles.card, styles.toast]}>
-      <IconTile icon={TONE_ICONS[tone]} tone={tone} size={40} />
-      <Column fill gap="xxs">
+      <Icon name={TONE_ICONS[tone]} size={24} color={tones[tone].text} />
+      <Column style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {message ? (
           <Text variant="caption" color="textMuted">
@@ -46,7 +55,7 @@ function ToastCard({tone, title, message}: ToastContent) {
           </Text>
         ) : null}
       </Column>
-    </Touchable>
+    </Row>
   );
 }
 
@@ -57,23 +66,41 @@ const TOAST_CONFIG: ToastConfig = {
 /** Toasts appear in the most recently mounted host. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const visibleContent = useRef<ToastContent | null>(null);
+  // A sheet that reports success and closes passes its toast to the host below.
+  useEffect(
+    () => () => {
+      if (visibleContent.current?.tone === 'success') {
+        showToast(visibleContent.current);
+      }
+    },
+    [],
+  );
   return (
     <Toast
       type="card"
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + spacing.xxs}
+      swipeable={false}
+      onShow={() => {
+        visibleContent.current = latestContent;
+      }}
+      onHide={() => {
+        visibleContent.current = null;
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    width: '92%',
     maxWidth: 440,
-    padding: spacing.md,
+    marginHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
     boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'none',
   },
+  text: {flexShrink: 1},
 });

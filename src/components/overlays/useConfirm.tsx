@@ -5,7 +5,7 @@ import {Text} from '../Text';
 import {useDialog} from './dialogs';
 import {Sheet} from './Sheet';
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {getFirstName} from '../../domain/text';
 import {
   selectActiveManagers,
   selectBiometricsManager,
@@ -10,7 +11,6 @@ import {Button} from '../Button';
 import {ChipRow} from '../Chips';
 import {IconTile} from '../IconTile';
 import {Sheet} from '../overlays/Sheet';
-import {showToast} from '../overlays/toasts';
 import {PinEntry} from './PinEntry';
 
 interface ManagerOverrideSheetProps {
@@ -28,17 +28,15 @@ export function ManagerOverrideSheet({
   const biometricsManager = useAppSelector(selectBiometricsManager);
   const hasBiometrics = useHasBiometrics();
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [hasBiometricsFailed, setHasBiometricsFailed] = useState(false);
   const manager = managers.find(({id}) => id === selectedId) ?? managers[0];
+  const prompt = `Enter ${getFirstName(manager.displayName)}’s PIN`;
 
   async function approveWithBiometrics(managerId: string): Promise<void> {
     if (await biometrics.confirmIdentity(actionDescription)) {
       onClose(managerId);
     } else {
-      showToast({
-        tone: 'warning',
-        title: 'Not confirmed',
-        message: 'Enter the manager’s PIN instead.',
-      });
+      setHasBiometricsFailed(true);
     }
   }
 
@@ -55,7 +53,7 @@ export function ManagerOverrideSheet({
           <Button
             variant="tinted"
             icon="finger-print"
-            label={`Use ${biometricsManager.displayName}’s fingerprint or face`}
+            label={`Use ${getFirstName(biometricsManager.displayName)}’s fingerprint or face`}
             onPress={() => approveWithBiometrics(biometricsManager.id)}
           />
         )
@@ -72,6 +70,7 @@ export function ManagerOverrideSheet({
       <PinEntry
         key={manager.id}
         staffId={manager.id}
+        prompt={hasBiometricsFailed ? `Not confirmed. ${prompt}.` : prompt}
         onVerified={() => onClose(manager.id)}
       />
     </Sheet>

@@ -20,6 +20,7 @@ import {Text} from '../Text';
 
 interface PinEntryProps {
   staffId: string;
+  prompt?: string;
   onVerified(): void;
 }
 
@@ -36,7 +37,11 @@ function describeProblem(
   return null;
 }
 
-export function PinEntry({staffId, onVerified}: PinEntryProps) {
+export function PinEntry({
+  staffId,
+  prompt = 'Enter your PIN',
+  onVerified,
+}: PinEntryProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [pin, setPin] = useState('');
@@ -81,7 +86,7 @@ export function PinEntry({staffId, onVerified}: PinEntryProps) {
         aria-live="polite"
         align="center"
         color={problem ? 'dangerText' : 'textMuted'}>
-        {problem ?? 'Enter your PIN'}
+        {problem ?? prompt}
       </Text>
       <View style={styles.keypad}>
         <Keypad

@@ -29,6 +29,7 @@ export function PinFields({label, hint}: {label: string; hint: string}) {
       <FormTextField
         control={control}
         name="pin"
+        dependentName="repeatedPin"
         label={label}
         hint={hint}
         {...INPUT_PROPS}

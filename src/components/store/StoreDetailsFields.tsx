@@ -1,9 +1,13 @@
-import moment from 'moment-timezone';
-import {useMemo} from 'react';
+import {useState} from 'react';
 import {useFormContext} from 'react-hook-form';
 import type {z} from 'zod';
 import {CURRENCIES} from '../../domain/currencies';
 import type {storeDetailsSchema} from '../../domain/storeSettings';
+import {
+  formatTimeZone,
+  formatTimeZoneRegion,
+  listTimeZones,
+} from '../../domain/timeZones';
 import {FormSelectField, FormTextField} from '../form/formFields';
 import {buildDecimalMask} from '../form/masks';
 import {Grid} from '../layout';
@@ -18,13 +22,14 @@ const CURRENCY_CHOICES = Object.entries(CURRENCIES).map(
 
 /** The fields of `storeDetailsSchema`. It needs a FormProvider above it. */
 export function StoreDetailsFields() {
-  const {control} = useFormContext<z.input<typeof storeDetailsSchema>>();
-  const timeZoneChoices = useMemo(
-    () =>
-      moment.tz
-        .names()
-        .map(name => ({value: name, label: name.replaceAll('_', ' ')})),
-    [],
+  const {control, getValues} =
+    useFormContext<z.input<typeof storeDetailsSchema>>();
+  const [timeZoneChoices] = useState(() =>
+    listTimeZones(getValues('timeZone')).map(timeZone => ({
+      value: timeZone,
+      label: formatTimeZone(timeZone),
+      detail: formatTimeZoneRegion(timeZone),
+    })),
   );
   return (
     <>
