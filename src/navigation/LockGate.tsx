@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {Column} from '../components/layout';
-import {DialogProvider} from '../components/overlays/dialogs';
 import {SheetVisibilityContext} from '../components/overlays/Sheet';
 import {SyncFailureBanner} from '../components/sync/SyncFailureBanner';
 import {
@@ -30,9 +29,7 @@ export function LockGate() {
       {hasCurrentStaff && (
         <SheetVisibilityContext value={!isLocked}>
           <Column fill style={isLocked && styles.hidden}>
-            <DialogProvider>
-              <RootNavigator />
-            </DialogProvider>
+            <RootNavigator />
           </Column>
         </SheetVisibilityContext>
       )}

@@ -2,11 +2,13 @@ import type {NavigationAction, NavigationState} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {Banner} from '../components/Banner';
 import {Column, Row} from '../components/layout';
+import {DialogProvider} from '../components/overlays/dialogs';
 import {locksWhenIdle, type Section} from '../domain/permissions';
 import {formatCount} from '../domain/text';
 import {selectRejectedCount} from '../features/syncStatus/selectors';
 import {useAppSelector} from '../hooks/redux';
 import {useIsWide} from '../hooks/useIsWide';
+import {ReportActivityContext} from '../hooks/useReportActivity';
 import {BottomBar, Rail} from './SectionBars';
 import {buildOpenSectionAction, type RouteName} from './routes';
 import {SCREENS} from './screenRegistry';
@@ -30,7 +32,12 @@ export function NavigationShell({
   const rejectedCount = useAppSelector(selectRejectedCount);
   const routeName = state.routes[state.index].name as RouteName;
   const {section, hidesBottomBar} = SCREENS[routeName];
-  const reportActivity = useIdleLock(locksWhenIdle(section));
+  // Every route counts, because Back leads to those below the current one.
+  const reportActivity = useIdleLock(
+    state.routes.some(({name}) =>
+      locksWhenIdle(SCREENS[name as RouteName].section),
+    ),
+  );
 
   function openSection(nextSection: Section): void {
     navigation.dispatch(buildOpenSectionAction(nextSection, state.routes));
@@ -53,7 +60,10 @@ export function NavigationShell({
             onPress={() => navigation.navigate('NeedsReview')}
           />
         )}
-        {children}
+        {/* Dialogs mount here so that their touches bubble to `reportActivity`. */}
+        <ReportActivityContext value={reportActivity}>
+          <DialogProvider>{children}</DialogProvider>
+        </ReportActivityContext>
         {!isWide && !hidesBottomBar && (
           <BottomBar currentSection={section} onSelect={openSection} />
         )}

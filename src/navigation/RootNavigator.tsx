@@ -1,9 +1,9 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentProps, ComponentType} from 'react';
-import {canOpenSection} from '../domain/permissions';
-import {selectCurrentStaff} from '../features/staff/selectors';
-import {useAppSelector} from '../hooks/redux';
+import {type ComponentProps, type ComponentType, useRef} from 'react';
+import {canOpenSection, type Section} from '../domain/permissions';
+import {selectCurrentStaff, selectIsLocked} from '../features/staff/selectors';
+import {useAppSelector, useGetState} from '../hooks/redux';
 import {useTheme} from '../theme/ThemeProvider';
 import {NavigationShell} from './NavigationShell';
 import type {RouteName, RouteParams} from './routes';
@@ -21,18 +21,44 @@ function renderShell(props: ComponentProps<typeof NavigationShell>) {
 /** Registers only the screens of the current role, so no other can be reached or stay open. */
 export function RootNavigator() {
   const {colors, scheme} = useTheme();
-  const role = useAppSelector(state => selectCurrentStaff(state).role);
+  const getState = useGetState();
+  const {id: staffId, role} = useAppSelector(selectCurrentStaff);
+  const lastSection = useRef<Section>('Home');
   const routeNames = (Object.keys(SCREENS) as RouteName[]).filter(name =>
     canOpenSection(role, SCREENS[name].section),
   );
   return (
+    // A different person starts in the same section, without the last one's dialogs and edits.
     <NavigationContainer
+      key={staffId}
+      initialState={{
+        routes: [...new Set(['Home', lastSection.current])].map(name => ({
+          name,
+        })),
+      }}
+      onStateChange={state => {
+        const routeName = state?.routes[state.index].name ?? 'Home';
+        lastSection.current = SCREENS[routeName as RouteName].section;
+      }}
       theme={{
         ...DefaultTheme,
         dark: scheme === 'dark',
         colors: {...DefaultTheme.colors, background: colors.background},
       }}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={renderShell}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        layout={renderShell}
+        screenListeners={{
+          // Android's back button reaches this navigator while the lock screen hides it.
+          beforeRemove: event => {
+            if (
+              event.data.action.type === 'GO_BACK' &&
+              selectIsLocked(getState())
+            ) {
+              event.preventDefault();
+            }
+          },
+        }}>
         {routeNames.map(name => (
           <Stack.Screen
             key={name}

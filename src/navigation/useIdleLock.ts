@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {MINUTE_MS, SECOND_MS} from '../domain/time';
 import {selectIsLocked} from '../features/staff/selectors';
 import {appLocked} from '../features/staff/slice';
@@ -26,7 +26,7 @@ export function useIdleLock(isEnabled: boolean): () => void {
     return () => clearInterval(interval);
   }, [dispatch, isEnabled, isLocked]);
 
-  return () => {
+  return useCallback(() => {
     lastActivityMs.current = Date.now();
-  };
+  }, []);
 }
