@@ -15,7 +15,11 @@ import {useRuntime} from '../../hooks/useRuntime';
 import {RefusalError} from '../../services/errors';
 
 const signInSchema = z.object({
-  email: z.string().trim().pipe(z.email('Enter your e-mail address.')),
+  email: z
+    .string()
+    .trim()
+    .min(1, 'Enter your e-mail address.')
+    .pipe(z.email('Enter the whole address, such as name@example.com.')),
   password: z.string().min(1, 'Enter your password.'),
   serverUrl: buildParsedTextSchema(
     parseServerUrl,
@@ -97,6 +101,8 @@ export function SignInScreen() {
             label="Server address"
             placeholder="pos.example.com"
             inputMode="url"
+            returnKeyType="go"
+            onSubmitEditing={() => runAction(submitForm)}
             autoCapitalize="none"
             autoCorrect={false}
           />

@@ -29,6 +29,7 @@ import {setUpStore, signOut} from '../../features/session/thunks';
 import {useAppDispatch} from '../../hooks/redux';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsWide} from '../../hooks/useIsWide';
+import {isRefusal} from '../../services/errors';
 
 const setupSchema = z
   .object({
@@ -80,6 +81,18 @@ export function StoreSetupScreen() {
       ),
   );
 
+  async function createStore(): Promise<void> {
+    try {
+      await submitForm();
+    } catch (error) {
+      // No retry can succeed without a new session.
+      if (isRefusal(error, 401)) {
+        await dispatch(signOut());
+      }
+      throw error;
+    }
+  }
+
   const {isDirty} = form.formState;
   async function leaveSetup(): Promise<void> {
     if (!isDirty || (await confirm(DISCARD_EDITS))) {
@@ -126,7 +139,7 @@ export function StoreSetupScreen() {
               size="large"
               label="Create store"
               busy={isRunning}
-              onPress={() => runAction(submitForm)}
+              onPress={() => runAction(createStore)}
             />
             <Button
               variant="plain"

@@ -9,6 +9,7 @@ import {
 import {FormSheet} from '../../../components/form/FormSheet';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {Notice} from '../../../components/Notice';
+import type {Confirmation} from '../../../components/overlays/useConfirm';
 import {
   PIN_MATCH_REFINEMENT,
   PinFields,
@@ -17,6 +18,8 @@ import {SECTIONS_BY_ROLE} from '../../../domain/permissions';
 import {
   createStaffMember,
   editStaffMember,
+  isNameTaken,
+  optionalPinSchema,
   pinSchema,
   ROLE_LABELS,
   type StaffEdit,
@@ -24,24 +27,52 @@ import {
 } from '../../../domain/staff';
 import type {Role, StaffMember} from '../../../domain/types';
 import {saveRecords, updateRecord} from '../../../features/records/thunks';
-import {selectActiveManagers} from '../../../features/staff/selectors';
+import {
+  selectActiveManagers,
+  selectAllStaff,
+} from '../../../features/staff/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 
 const ROLE_CHOICES = listChoices(ROLE_LABELS).map(choice => ({
   ...choice,
-  detail: SECTIONS_BY_ROLE[choice.value].join(', '),
+  detail: SECTIONS_BY_ROLE[choice.value]
+    .filter(section => section !== 'Home')
+    .join(', '),
 }));
 
-function buildStaffSchema(isNewMember: boolean) {
+function buildStaffSchema(isNewMember: boolean, otherStaff: StaffMember[]) {
   return z
     .object({
       displayName: staffNameSchema,
       role: z.custom<Role>(),
-      pin: isNewMember ? pinSchema : pinSchema.or(z.literal('')),
+      pin: isNewMember ? pinSchema : optionalPinSchema,
       repeatedPin: z.string(),
       active: z.boolean(),
     })
-    .refine(...PIN_MATCH_REFINEMENT);
+    .refine(...PIN_MATCH_REFINEMENT)
+    .refine(
+      ({displayName, active}) =>
+        !active || !isNameTaken(displayName, otherStaff),
+      {
+        path: ['displayName'],
+        message:
+          'Someone already has this name. Add a last name or an initial.',
+      },
+    );
+}
+
+function buildDeactivationConfirmation({
+  displayName,
+  authUserId,
+}: StaffMember): Confirmation {
+  return {
+    title: `Deactivate ${displayName}?`,
+    message: authUserId
+      ? 'Their PIN and e-mail sign-in stop working, and every device that they signed in is signed out. Their history stays.'
+      : 'Their PIN stops working on every device. Their history stays.',
+    confirmLabel: 'Deactivate',
+    isDestructive: true,
+  };
 }
 
 interface StaffMemberSheetProps {
@@ -55,7 +86,10 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
   const isOnlyManager = useAppSelector(state =>
     selectActiveManagers(state).every(manager => manager.id === member?.id),
   );
-  const form = useZodForm(buildStaffSchema(!member), {
+  const otherStaff = useAppSelector(selectAllStaff).filter(
+    ({id}) => id !== member?.id,
+  );
+  const form = useZodForm(buildStaffSchema(!member, otherStaff), {
     displayName: member?.displayName ?? '',
     role: member?.role ?? 'cashier',
     pin: '',
@@ -73,7 +107,16 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
     return dispatch(
       member
         ? updateRecord('staffMember', member.id, (latest, {now}) =>
-            editStaffMember(latest, edit, now),
+            editStaffMember(
+              latest,
+              {
+                ...edit,
+                // An untouched field must not undo what another device saved meanwhile.
+                role: role === member.role ? latest.role : role,
+                active: active === member.active ? latest.active : active,
+              },
+              now,
+            ),
           )
         : saveRecords((_state, {now}) => [
             {type: 'staffMember', record: createStaffMember(edit, now)},
@@ -85,6 +128,9 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
     <FormSheet
       title={member?.displayName ?? 'New staff member'}
       form={form}
+      getConfirmation={({active}) =>
+        member?.active && !active ? buildDeactivationConfirmation(member) : null
+      }
       onSubmit={saveMember}
       onClose={onClose}>
       <FormTextField
@@ -123,13 +169,6 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
           detail="Inactive staff can’t unlock the app. Their history stays."
         />
       )}
-      {member?.authUserId && !form.watch('active') ? (
-        <Notice
-          tone="warning"
-          title={`${member.displayName} will lose their sign-in`}
-          message="Every device that was signed in with their account is signed out too."
-        />
-      ) : null}
     </FormSheet>
   );
 }

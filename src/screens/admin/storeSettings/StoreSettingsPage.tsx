@@ -10,6 +10,7 @@ import {CURRENCIES} from '../../../domain/currencies';
 import {formatTimeOfDay, WEEKDAY_NAMES} from '../../../domain/openingHours';
 import {formatTaxRate} from '../../../domain/tax';
 import {formatMinutes} from '../../../domain/time';
+import {formatTimeZone} from '../../../domain/timeZones';
 import {selectStore} from '../../../features/session/selectors';
 import {updateRecord} from '../../../features/records/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
@@ -33,10 +34,7 @@ export function StoreSettingsPage({onBack}: AdminPageProps) {
         <ValueRow label="Name" value={store.name} />
         <ValueRow label="Tax rate" value={formatTaxRate(store.taxRatePct)} />
         <ValueRow label="Currency" value={CURRENCIES[store.currency].name} />
-        <ValueRow
-          label="Time zone"
-          value={store.timeZone.replaceAll('_', ' ')}
-        />
+        <ValueRow label="Time zone" value={formatTimeZone(store.timeZone)} />
       </SettingsCard>
       <SettingsCard title="Orders" EditSheet={OrderSettingsSheet}>
         <ValueRow
