@@ -28,9 +28,9 @@ export function RootNavigator() {
     canOpenSection(role, SCREENS[name].section),
   );
   return (
-    // A different person starts in the same section, without the last one's dialogs and edits.
+    // A different person or role starts in the same section, without the last one's dialogs and edits.
     <NavigationContainer
-      key={staffId}
+      key={`${staffId} ${role}`}
       initialState={{
         routes: [...new Set(['Home', lastSection.current])].map(name => ({
           name,

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {radii} from '../../theme/tokens';
@@ -7,6 +8,7 @@ import {ListRow} from '../ListRow';
 export interface SwitchRowProps {
   label: string;
   detail?: string;
+  leading?: ReactNode;
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;
@@ -16,6 +18,7 @@ export interface SwitchRowProps {
 export function SwitchRow({
   label,
   detail,
+  leading,
   value,
   onChange,
   disabled,
@@ -27,6 +30,7 @@ export function SwitchRow({
       aria-checked={value}
       title={label}
       detail={detail}
+      leading={leading}
       disabled={disabled}
       onPress={() => onChange(!value)}
       trailing={

@@ -60,7 +60,7 @@ export function SignInScreen() {
   return (
     <WelcomeScreen
       title="Welcome to Poppyseed"
-      subtitle="Sign in once to connect this device to your store.">
+      subtitle="Sign in once to connect this device.">
       <Card padding="xl" gap="lg">
         {refusal ? <Notice tone="danger" title={refusal} /> : null}
         <FormTextField

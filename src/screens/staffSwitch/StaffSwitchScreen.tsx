@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useCardStyles} from '../../components/Card';
-import {Avatar} from '../../components/IconTile';
 import {Column, Grid} from '../../components/layout';
 import {Sheet} from '../../components/overlays/Sheet';
 import {PinEntry} from '../../components/staff/PinEntry';
+import {StaffAvatar} from '../../components/staff/StaffAvatar';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {WelcomeScreen} from '../../components/WelcomeScreen';
@@ -48,8 +48,8 @@ export function StaffSwitchScreen() {
             label={member.displayName}
             onPress={() => setSelectedId(member.id)}
             style={[cardStyles.card, styles.tile]}>
-            <Avatar name={member.displayName} size={64} />
-            <Column gap="xxs">
+            <StaffAvatar member={member} size={64} />
+            <Column gap="xxs" style={styles.caption}>
               <Text variant="heading" align="center">
                 {member.displayName}
               </Text>
@@ -64,7 +64,7 @@ export function StaffSwitchScreen() {
         <Sheet
           title={selectedMember.displayName}
           subtitle={ROLE_LABELS[selectedMember.role]}
-          leading={<Avatar name={selectedMember.displayName} />}
+          leading={<StaffAvatar member={selectedMember} />}
           width="narrow"
           onClose={() => setSelectedId(null)}>
           <PinEntry
@@ -78,6 +78,7 @@ export function StaffSwitchScreen() {
 }
 
 const styles = StyleSheet.create({
+  caption: {alignSelf: 'stretch'},
   tile: {
     flexGrow: 1,
     alignItems: 'center',

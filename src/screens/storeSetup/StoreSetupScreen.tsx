@@ -1,12 +1,15 @@
 import moment from 'moment-timezone';
-import {useState} from 'react';
+import {type PropsWithChildren, useState} from 'react';
 import {FormProvider} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FormTextField} from '../../components/form/formFields';
 import {useZodForm} from '../../components/form/useZodForm';
-import {Column, Grid} from '../../components/layout';
+import type {IconName} from '../../components/Icon';
+import {IconTile} from '../../components/IconTile';
+import {Column, Row} from '../../components/layout';
 import {DISCARD_EDITS, useConfirm} from '../../components/overlays/useConfirm';
 import {
   PIN_MATCH_REFINEMENT,
@@ -104,20 +107,21 @@ export function StoreSetupScreen() {
     <WelcomeScreen
       title="Set up your store"
       subtitle="You can change all of this later in Admin."
-      maxWidth={isWide ? 960 : 520}>
+      maxWidth={isWide ? 1140 : 520}>
       <FormProvider {...form}>
-        <Grid columnCount={isWide ? 2 : 1} gap="lg">
-          <Column gap="lg">
-            <Card gap="lg">
-              <Text role="heading" variant="heading">
-                Store
-              </Text>
+        <Row wrap gap="lg" align="flex-start">
+          <Column style={styles.column}>
+            <SetupCard icon="storefront" title="Store">
               <StoreDetailsFields />
-            </Card>
-            <Card gap="lg">
-              <Text role="heading" variant="heading">
-                You, the manager
-              </Text>
+            </SetupCard>
+          </Column>
+          <Column style={styles.column}>
+            <SetupCard icon="time" title="Opening hours">
+              <OpeningHoursFields />
+            </SetupCard>
+          </Column>
+          <Column gap="lg" style={styles.column}>
+            <SetupCard icon="person" title="You, the manager">
               <FormTextField
                 control={form.control}
                 name="managerName"
@@ -126,15 +130,7 @@ export function StoreSetupScreen() {
                 autoComplete="name"
               />
               <PinFields label="PIN" hint="4 to 6 digits" />
-            </Card>
-          </Column>
-          <Column gap="lg">
-            <Card gap="lg">
-              <Text role="heading" variant="heading">
-                Opening hours
-              </Text>
-              <OpeningHoursFields />
-            </Card>
+            </SetupCard>
             <Button
               size="large"
               label="Create store"
@@ -148,8 +144,30 @@ export function StoreSetupScreen() {
               onPress={leaveSetup}
             />
           </Column>
-        </Grid>
+        </Row>
       </FormProvider>
     </WelcomeScreen>
   );
 }
+
+function SetupCard({
+  icon,
+  title,
+  children,
+}: PropsWithChildren<{icon: IconName; title: string}>) {
+  return (
+    <Card gap="lg">
+      <Row>
+        <IconTile icon={icon} size={36} />
+        <Text fill role="heading" variant="heading">
+          {title}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: 316},
+});

@@ -1,4 +1,5 @@
 import {SwitchRow} from '../../../components/form/SwitchRow';
+import {IconTile} from '../../../components/IconTile';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {PinEntry} from '../../../components/staff/PinEntry';
@@ -18,8 +19,8 @@ export function BiometricsRow() {
   const currentManager = useAppSelector(selectCurrentStaff);
   const biometricsManager = useAppSelector(selectBiometricsManager);
   const disabledDetail = hasBiometrics
-    ? 'Approve overrides without typing your PIN'
-    : 'Set up a fingerprint or face in this device’s settings first';
+    ? 'Approve overrides without your PIN'
+    : 'Set one up in this device’s settings first';
 
   async function enableBiometrics(): Promise<void> {
     const isVerified = await showDialog<boolean>(close => (
@@ -41,7 +42,8 @@ export function BiometricsRow() {
 
   return (
     <SwitchRow
-      label="Approve with fingerprint or face"
+      leading={<IconTile icon="finger-print" size={40} />}
+      label="Fingerprint or face"
       detail={
         biometricsManager
           ? `Approves as ${biometricsManager.displayName}`

@@ -1,7 +1,7 @@
-import {Button} from '../../../components/Button';
+import {Button, IconButton} from '../../../components/Button';
 import {IconTile} from '../../../components/IconTile';
 import {ListGroup, ListRow} from '../../../components/ListRow';
-import {formatCount, joinDetails} from '../../../domain/text';
+import {formatCount} from '../../../domain/text';
 import {formatDateTime} from '../../../domain/time';
 import {selectStore} from '../../../features/session/selectors';
 import {
@@ -11,7 +11,12 @@ import {
 import {requestSync} from '../../../features/syncStatus/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useIsWide} from '../../../hooks/useIsWide';
 import {useAppNavigation} from '../../../navigation/routes';
+
+function formatChangeCount(count: number): string {
+  return count > 0 ? formatCount(count, 'change') : 'Nothing';
+}
 
 export function SyncStatusGroup() {
   const dispatch = useAppDispatch();
@@ -21,6 +26,7 @@ export function SyncStatusGroup() {
   const {failure, lastSyncedAt} = useAppSelector(state => state.syncStatus);
   const waitingCount = useAppSelector(selectWaitingCount);
   const rejectedCount = useAppSelector(selectRejectedCount);
+  const SyncButton = useIsWide() ? Button : IconButton;
   return (
     <ListGroup title="Sync">
       <ListRow
@@ -31,24 +37,32 @@ export function SyncStatusGroup() {
             <IconTile icon="cloud-done" tone="success" size={40} />
           )
         }
-        title={
-          failure
-            ? `Not syncing since ${formatDateTime(failure.since, timeZone)}`
-            : 'Connected'
+        title={failure ? 'Not syncing' : 'Connected'}
+        detail={
+          lastSyncedAt
+            ? `Last synced ${formatDateTime(lastSyncedAt, timeZone)}`
+            : 'Not synced since the app started'
         }
-        detail={joinDetails(
-          `${formatCount(waitingCount, 'change')} waiting`,
-          lastSyncedAt &&
-            `last synced ${formatDateTime(lastSyncedAt, timeZone)}`,
-        )}
         trailing={
-          <Button
+          <SyncButton
+            icon="sync"
             variant="tinted"
             label="Sync now"
-            busy={isRunning}
+            disabled={isRunning}
             onPress={() => runAction(() => dispatch(requestSync()))}
           />
         }
+      />
+      <ListRow
+        leading={
+          <IconTile
+            icon="cloud-upload"
+            tone={waitingCount > 0 ? 'warning' : 'neutral'}
+            size={40}
+          />
+        }
+        title="Waiting to sync"
+        detail={formatChangeCount(waitingCount)}
       />
       <ListRow
         leading={
@@ -59,9 +73,7 @@ export function SyncStatusGroup() {
           />
         }
         title="Needs review"
-        detail={
-          rejectedCount > 0 ? formatCount(rejectedCount, 'change') : 'Nothing'
-        }
+        detail={formatChangeCount(rejectedCount)}
         onPress={() => navigation.navigate('NeedsReview')}
       />
     </ListGroup>

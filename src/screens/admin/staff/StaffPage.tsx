@@ -1,9 +1,9 @@
 import {Button} from '../../../components/Button';
-import {Avatar} from '../../../components/IconTile';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {Screen} from '../../../components/Screen';
+import {StaffAvatar} from '../../../components/staff/StaffAvatar';
 import {ROLE_LABELS} from '../../../domain/staff';
 import {formatCount, joinDetails} from '../../../domain/text';
 import type {StaffMember} from '../../../domain/types';
@@ -29,12 +29,7 @@ export function StaffPage({onBack}: AdminPageProps) {
   const renderMember = (member: StaffMember) => (
     <ListRow
       key={member.id}
-      leading={
-        <Avatar
-          name={member.displayName}
-          tone={member.active ? 'primary' : 'neutral'}
-        />
-      }
+      leading={<StaffAvatar member={member} />}
       title={member.displayName}
       detail={joinDetails(
         ROLE_LABELS[member.role],

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Column, Row} from '../../../components/layout';
@@ -53,7 +54,7 @@ export function RejectedChangeCard({
   }
 
   return (
-    <Card>
+    <Card justify="space-between" style={styles.card}>
       <Column gap="xxs">
         <Text variant="heading">{description}</Text>
         <Text variant="caption" color="textMuted">
@@ -80,3 +81,5 @@ export function RejectedChangeCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({card: {flexGrow: 1}});
