@@ -1,0 +1,12 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="144"
+    android:viewportHeight="144">
+    <group android:translateX="24" android:translateY="24">
+        <path
+            android:fillColor="#FFFFFF"
+            android:fillType="evenOdd"
+            android:pathData="M16,48a32,32 0 1,0 64,0a32,32 0 1,0 -64,0z M38,48a10,10 0 1,0 20,0a10,10 0 1,0 -20,0z M48.1,23a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z M56.1,30a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z M63.1,28a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z M64.1,38a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z M71.1,41a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z M66.1,48a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z M41.1,29a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z M70.1,55a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z M49.1,32a1.9,1.9 0 1,0 3.8,0a1.9,1.9 0 1,0 -3.8,0z" />
+    </group>
+</vector>
