@@ -1,4 +1,4 @@
-import {CommandError} from './serverCommands';
+import {CommandError} from './runCommand';
 
 /** Runs a script's `main`. A failure prints one line and sets exit status 1. */
 export async function runScript(

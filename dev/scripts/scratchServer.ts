@@ -4,11 +4,12 @@ import {once} from 'node:events';
 import {createId} from '../../src/domain/ids';
 import type {Schemas} from '../../src/domain/types';
 import {DEV_PASSWORD} from '../seed/logins';
+import {replaceDatabaseName} from './databaseUrl';
+import {ROOT_DIRECTORY} from './runCommand';
 import {
   buildServerEnvironment,
   DATABASE_URL,
   prepareDatabase,
-  ROOT_DIRECTORY,
   runPythonModule,
   waitUntilResponding,
 } from './serverCommands';
@@ -23,9 +24,10 @@ export interface ScratchServer {
 /** Starts the real server on a free port, with a new database beside the one at DATABASE_URL. */
 export async function startScratchServer(): Promise<ScratchServer> {
   const port = await getPort({host: '127.0.0.1'});
-  const scratchUrl = new URL(DATABASE_URL);
-  scratchUrl.pathname = `/poppyseed_scratch_${process.pid}_${port}`;
-  const databaseUrl = scratchUrl.href;
+  const databaseUrl = replaceDatabaseName(
+    DATABASE_URL,
+    `poppyseed_scratch_${process.pid}_${port}`,
+  );
   prepareDatabase(databaseUrl);
 
   const serverProcess = spawn(

@@ -1,17 +1,14 @@
 /** Runs the Python server's commands with the development settings. */
-import {spawnSync} from 'node:child_process';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {validateDatabaseUrl} from './databaseUrl';
+import {ROOT_DIRECTORY, runCommand} from './runCommand';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const STARTUP_TIMEOUT_MS = 120_000;
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgresql://localhost/poppyseed';
-
-/** A command failed, and has already printed the reason. */
-export class CommandError extends Error {}
 
 export function buildServerEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
   return {
@@ -31,26 +28,20 @@ export function runPythonModule(
   moduleName: string,
   ...args: string[]
 ): void {
-  const {error, status} = spawnSync(
-    'poetry',
-    ['run', 'python', '-m', moduleName, ...args],
-    {
-      cwd: SERVER_DIRECTORY,
-      env: buildServerEnvironment(databaseUrl),
-      stdio: 'inherit',
-    },
-  );
-  if (error) {
-    throw error;
-  }
-  if (status !== 0) {
-    throw new CommandError(`${moduleName} exited with status ${status}`);
-  }
+  runCommand('poetry', ['run', 'python', '-m', moduleName, ...args], {
+    cwd: SERVER_DIRECTORY,
+    env: buildServerEnvironment(databaseUrl),
+  });
+}
+
+export function createDatabaseIfMissing(databaseUrl: string): void {
+  validateDatabaseUrl(databaseUrl);
+  runPythonModule(databaseUrl, 'manage_database', 'create');
 }
 
 /** Creates the database if it is missing, and migrates it. */
 export function prepareDatabase(databaseUrl: string): void {
-  runPythonModule(databaseUrl, 'manage_database', 'create');
+  createDatabaseIfMissing(databaseUrl);
   runPythonModule(databaseUrl, 'django', 'migrate', '--verbosity=0');
 }
 

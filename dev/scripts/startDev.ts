@@ -7,24 +7,26 @@ import {
   NEW_ACCOUNT_EMAIL,
 } from '../seed/logins';
 import {seedDemoStore} from '../seed/seedDemoStore';
+import {verifyPortIsFree} from './ports';
+import {ROOT_DIRECTORY} from './runCommand';
 import {runScript} from './runScript';
 import {
   buildServerEnvironment,
   DATABASE_URL,
   prepareDatabase,
-  ROOT_DIRECTORY,
   runPythonModule,
   waitUntilResponding,
 } from './serverCommands';
 
+const LOOPBACK_HOST = '127.0.0.1';
 const {
-  API_HOST = '127.0.0.1',
+  API_HOST = LOOPBACK_HOST,
   API_PORT = '8000',
   METRO_PORT = '8081',
   PREVIEW_PORT = '5173',
 } = process.env;
-const API_URL = `http://127.0.0.1:${API_PORT}`;
-const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+const API_URL = `http://${API_HOST === '0.0.0.0' ? LOOPBACK_HOST : API_HOST}:${API_PORT}`;
+const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
 
 function startServices() {
   return concurrently(
@@ -40,7 +42,7 @@ function startServices() {
       },
       {
         name: 'preview',
-        command: `vite dev/preview --host 127.0.0.1 --port ${PREVIEW_PORT} --strictPort --logLevel warn`,
+        command: `vite dev/preview --host ${LOOPBACK_HOST} --port ${PREVIEW_PORT} --strictPort --logLevel warn`,
         env: {VITE_SERVER_URL: API_URL},
       },
     ],
@@ -57,7 +59,7 @@ Poppyseed is running. Ctrl-C stops it.
 
   Browser preview  ${PREVIEW_URL}
   API              ${API_URL}
-  Metro            http://127.0.0.1:${METRO_PORT}
+  Metro            http://${LOOPBACK_HOST}:${METRO_PORT}
 
   Logins, with the password "${DEV_PASSWORD}":
     ${DEMO_EMAIL}  a store in mid-morning
@@ -69,6 +71,9 @@ ${pins.join('\n')}
 }
 
 runScript(async () => {
+  await verifyPortIsFree('API_PORT', API_HOST, API_PORT);
+  await verifyPortIsFree('METRO_PORT', LOOPBACK_HOST, METRO_PORT);
+  await verifyPortIsFree('PREVIEW_PORT', LOOPBACK_HOST, PREVIEW_PORT);
   prepareDatabase(DATABASE_URL);
   runPythonModule(
     DATABASE_URL,

@@ -4,9 +4,15 @@ import argparse
 import os
 import sys
 
-import psycopg
-from psycopg import sql
-from psycopg.conninfo import conninfo_to_dict
+# Every development command runs this module first, so it reports a missing installation.
+try:
+    import psycopg
+    from psycopg import sql
+    from psycopg.conninfo import conninfo_to_dict
+except ModuleNotFoundError:
+    sys.exit(
+        f"The server's packages are missing from {sys.prefix}. Run `poetry -C server install`."
+    )
 
 CONNECT_TIMEOUT_SECONDS = 5
 
