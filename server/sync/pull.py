@@ -14,6 +14,7 @@ from sync.cursor import Cursor, InvalidCursorError
 from sync.models import StoreRevision
 from sync.registry import RECORD_TYPES
 from sync.repository import load_records
+from sync.revisions import lock_store
 
 
 @dataclass(frozen=True)
@@ -78,8 +79,11 @@ def _load_page(store_id: UUID, page_keys: list[dict[str, Any]]) -> list[tuple[st
     ids_by_type = defaultdict(list)
     for key in page_keys:
         ids_by_type[key["type_name"]].append(key["id"])
-    return [
-        (type_name, record)
-        for type_name, ids in ids_by_type.items()
-        for record in load_records(RECORD_TYPES[type_name], store_id, ids).values()
-    ]
+    # A record spans several queries. Without the lock, a push that commits between them would
+    # pair one version's totals with the next version's lines.
+    with lock_store(store_id):
+        return [
+            (type_name, record)
+            for type_name, ids in ids_by_type.items()
+            for record in load_records(RECORD_TYPES[type_name], store_id, ids).values()
+        ]

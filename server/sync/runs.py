@@ -39,7 +39,7 @@ def split_into_runs(changes: list[Change]) -> Iterator[tuple[RecordType, list[Ch
 def apply_run(
     record_type: RecordType, changes: list[Change], store_revision: StoreRevision
 ) -> RunResult:
-    """Apply `changes` together or, if saving them fails, one at a time to isolate the fault."""
+    """Apply `changes` together or, if saving them fails, in halves to isolate the fault."""
     try:
         with transaction.atomic():
             return _merge_and_save(record_type, changes, store_revision)
@@ -51,10 +51,11 @@ def apply_run(
     if len(changes) == 1:
         return RunResult(errors_by_change_id={changes[0].id: rejection})
     result = RunResult()
-    for change in changes:
-        change_result = apply_run(record_type, [change], store_revision)
-        result.saved_records |= change_result.saved_records
-        result.errors_by_change_id |= change_result.errors_by_change_id
+    middle_index = len(changes) // 2
+    for half in (changes[:middle_index], changes[middle_index:]):
+        half_result = apply_run(record_type, half, store_revision)
+        result.saved_records |= half_result.saved_records
+        result.errors_by_change_id |= half_result.errors_by_change_id
     return result
 
 

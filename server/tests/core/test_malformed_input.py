@@ -8,7 +8,7 @@ from django.core.cache import cache
 
 from orders.models import Order
 from tests.builders import build_change, build_paid_order, build_store_setup, generate_id
-from tests.clients import post_json, pull_page, push_changes, push_record
+from tests.clients import get_rejection, post_json, pull_page, push_changes, push_record
 from tests.factories import PASSWORD
 from tests.json_paths import list_paths, replace_value
 from tests.sync.samples import SAMPLE_BUILDERS, build_sample, save_sample
@@ -112,6 +112,14 @@ def test_rejection_names_the_field(device_client, field, value_name, expected_la
     result = push_record(device_client, "order", sale)
 
     assert (result["status"], result["reason"].partition(":")[0]) == (400, expected_label)
+
+
+def test_unknown_time_zone_in_store_settings_is_rejected(device_client):
+    store = build_sample(device_client, "store") | {"timeZone": "America/Brooklyn"}
+
+    result = push_record(device_client, "store", store)
+
+    assert get_rejection(result) == (400, "Time zone: Choose a time zone from the list.")
 
 
 def test_push_of_201_changes_is_refused_whole(device_client):

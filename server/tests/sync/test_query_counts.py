@@ -51,6 +51,18 @@ def test_backlog_of_500_sales_takes_at_most_100_queries(
     assert Order.objects.count() == 500
 
 
+def test_one_conflict_among_200_sales_takes_at_most_200_queries(
+    device_client, build_sale_change, django_assert_max_num_queries
+):
+    changes = [build_sale_change() for _ in range(200)]
+    changes[5]["record"]["lines"] = changes[4]["record"]["lines"]
+
+    with django_assert_max_num_queries(200):
+        push_changes(device_client, changes)
+
+    assert Order.objects.count() == 199
+
+
 def test_pull_of_200_sales_takes_at_most_20_queries(
     device_client, build_sale_change, django_assert_max_num_queries
 ):
