@@ -23,8 +23,13 @@ import {DialogOutlet} from './dialogs';
 import {ToastHost} from './toasts';
 
 const DIALOG_WIDTHS = {narrow: 420, regular: 560, wide: 720};
+/** A bottom sheet spans any window up to this width. */
+const MAX_PHONE_WIDTH = 480;
 
-/** While false, the sheets below it are hidden, so that none covers the lock screen. */
+/**
+ * While false, the sheets below it are hidden, so that none covers the lock screen.
+ * Their children unmount, so state that must survive belongs in the sheet's parent.
+ */
 export const SheetVisibilityContext = createContext(true);
 
 export interface SheetProps extends Omit<HeaderProps, 'actions'> {
@@ -96,7 +101,10 @@ function SheetPanel({
           marginBottom: insets.bottom + spacing.xl,
         },
       ]
-    : {paddingBottom: insets.bottom + padding};
+    : {
+        maxWidth: Math.max(DIALOG_WIDTHS[width], MAX_PHONE_WIDTH),
+        paddingBottom: insets.bottom + padding,
+      };
 
   return (
     <Animated.View
@@ -152,7 +160,6 @@ const useStyles = createThemedStyles(colors => ({
     flexShrink: 1,
     gap: spacing.lg,
     width: '100%',
-    maxWidth: DIALOG_WIDTHS.wide,
     paddingTop: 20,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
