@@ -1,0 +1,101 @@
+import {screen} from '@testing-library/react-native';
+import {launchSignedInApp} from '../../../../test/renderApp';
+import {
+  editStaffRemotely,
+  getStaffMember,
+} from '../../../../test/sessionActions';
+import {
+  enterPin,
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../../test/userActions';
+
+async function openStaffEditor(buttonName: string) {
+  const app = await launchSignedInApp({section: 'Admin'});
+  await pressButton('Staff');
+  await pressButton(buttonName);
+  return app;
+}
+
+async function toggleActiveAndSave() {
+  await pressControl('switch', 'Active');
+  await pressButton('Save');
+}
+
+test('a new member gets the chosen role and unlocks with their PIN', async () => {
+  const {serverStore} = await openStaffEditor('Add staff member');
+  await fillField('Name', 'Noor Haddad');
+  await pressButton('Role: Cashier');
+  await pressControl('radio', 'Kitchen');
+  await fillField('PIN', '05050');
+  await fillField('Repeat PIN', '05050');
+  await pressButton('Save');
+
+  await pressButton('Lock Dana Rosen');
+  await pressButton('Noor Haddad');
+  await enterPin('05050');
+
+  expect(screen.getByText('Good morning, Noor')).toBeOnTheScreen();
+  expect(getStaffMember(serverStore, 'Noor Haddad').role).toBe('kitchen');
+});
+
+test('a rename keeps the PIN, and a role that another device saved meanwhile', async () => {
+  const {serverStore} = await openStaffEditor('Sam Okafor');
+  const {pinHash} = getStaffMember(serverStore, 'Sam Okafor');
+  await editStaffRemotely(serverStore, 'Sam Okafor', {role: 'baker'});
+
+  await fillField('Name', 'Samuel Okafor');
+  await pressButton('Save');
+
+  expect(getStaffMember(serverStore, 'Samuel Okafor')).toMatchObject({
+    pinHash,
+    role: 'baker',
+  });
+});
+
+test.each([
+  ['New PIN', '12', 'Use 4 to 6 digits.'],
+  ['New PIN', '1234', 'The two PINs differ.'],
+  ['Name', 'mei  tanaka', /^Someone already has this name/],
+])('refuses %s as %j', async (label, text, expected) => {
+  await openStaffEditor('Sam Okafor');
+  await fillField(label, text);
+
+  await pressButton('Save');
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('deactivation waits for a confirmation by name', async () => {
+  const {serverStore} = await openStaffEditor('Sam Okafor');
+
+  await toggleActiveAndSave();
+  expect(screen.getByText('Deactivate Sam Okafor?')).toBeOnTheScreen();
+  await pressButton('Cancel');
+  expect(getStaffMember(serverStore, 'Sam Okafor').active).toBe(true);
+
+  await pressButton('Save');
+  await pressButton('Deactivate');
+  expect(getStaffMember(serverStore, 'Sam Okafor').active).toBe(false);
+  expect(screen.getByText('No longer active')).toBeOnTheScreen();
+});
+
+test('reactivates a member without a confirmation', async () => {
+  const {serverStore} = await openStaffEditor('Sam Okafor');
+  await toggleActiveAndSave();
+  await pressButton('Deactivate');
+
+  await pressButton('Sam Okafor');
+  await toggleActiveAndSave();
+
+  expect(getStaffMember(serverStore, 'Sam Okafor').active).toBe(true);
+});
+
+test('the only manager can be neither demoted nor deactivated', async () => {
+  await openStaffEditor('Dana Rosen');
+
+  expect(screen.getByText('The store’s only manager')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.queryByRole('button', {name: /^Role/})).toBeNull();
+});

@@ -1,0 +1,111 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {launchSignedInApp} from '../../../../test/renderApp';
+import {
+  fillField,
+  getButton,
+  openSection,
+  pressButton,
+  pressControl,
+} from '../../../../test/userActions';
+
+async function openSettingsEditor(buttonName: string) {
+  const {serverStore, platform} = await launchSignedInApp({section: 'Admin'});
+  await pressButton('Store settings');
+  await pressButton(buttonName);
+  return {platform, getSavedStore: () => serverStore.listRecords('store')[0]};
+}
+
+test('a new tax rate applies to the next sale', async () => {
+  await openSettingsEditor('Edit store');
+  await fillField('Tax rate', '8,25');
+  await pressButton('Save');
+
+  await openSection('Register');
+  await pressButton('Coffee');
+
+  expect(getButton('Charge $3.25')).toBeEnabled();
+});
+
+test('a currency change warns that amounts are not converted', async () => {
+  await openSettingsEditor('Edit store');
+
+  await pressButton(/^Currency/);
+  await pressControl('radio', 'EUR (€)');
+
+  expect(screen.getByText('Amounts are not converted')).toBeOnTheScreen();
+});
+
+test('the time zone list opens at the selected value', async () => {
+  await openSettingsEditor('Edit store');
+
+  await pressButton(/^Time zone/);
+
+  expect(
+    screen.getByRole('radio', {name: 'New York (Eastern Time)'}),
+  ).toBeChecked();
+});
+
+test('a search without results says so', async () => {
+  await openSettingsEditor('Edit store');
+  await pressButton(/^Time zone/);
+
+  await fillField('Search', 'Atlantis');
+
+  expect(
+    screen.getByText('Nothing matches “Atlantis”. Try another word.'),
+  ).toBeOnTheScreen();
+});
+
+test('saves the late threshold and the day start', async () => {
+  const {getSavedStore} = await openSettingsEditor('Edit orders');
+  await fillField('Late after', '7');
+  await pressButton(/^New day starts at/);
+  await pressControl('radio', '4:00 AM');
+
+  await pressButton('Save');
+
+  expect(getSavedStore()).toMatchObject({lateThresholdMin: 7, dayStartHour: 4});
+});
+
+test('copies the hours of Monday to every day', async () => {
+  const {getSavedStore} = await openSettingsEditor('Edit opening hours');
+  await pressButton('Monday closes: 3:00 PM');
+  await pressControl('radio', '4:30 PM');
+
+  await pressButton('Use Monday’s hours every day');
+  await pressButton('Save');
+
+  expect(getSavedStore().openingHours).toEqual(
+    Array(7).fill({isOpen: true, opensAt: '06:00', closesAt: '16:30'}),
+  );
+});
+
+test('closes an unedited form without asking', async () => {
+  await openSettingsEditor('Edit store');
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Store name')).toBeNull();
+});
+
+test('the Android back button asks before it drops edits', async () => {
+  const {getSavedStore} = await openSettingsEditor('Edit store');
+  await fillField('Store name', 'Smith Street');
+
+  fireEvent(screen.getByText('Store name'), 'requestClose');
+  await pressButton('Discard');
+
+  expect(screen.queryByText('Store name')).toBeNull();
+  expect(getSavedStore().name).toBe('Court Street');
+});
+
+test('a failed save gives a toast and keeps the edits', async () => {
+  const {platform} = await openSettingsEditor('Edit store');
+  await fillField('Store name', 'Smith Street');
+  platform.storage.isFull = true;
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Smith Street')).toBeOnTheScreen();
+});
