@@ -86,6 +86,198 @@ paths:
       responses:
         '204':
           description: No response body
+  /orders:
+    get:
+      operationId: searchOrders
+      description: Search all of the store's orders by number, provisional number,
+        name or phone.
+      parameters:
+      - in: query
+        name: afterDate
+        schema:
+          type: string
+          format: date
+        description: The business date of the previous page's last order.
+      - in: query
+        name: afterNumber
+        schema:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          default: 0
+        description: That order's number.
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - orders
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderSearchPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payments:
+    post:
+      operationId: createPayment
+      description: Start an online payment. Returns its order, in which the payment
+        has a QR payload.
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConfirmedRecord'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payments/{id}:
+    get:
+      operationId: getPayment
+      description: Confirm a pending payment with the gateway, by its providerRef.
+        Returns its order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConfirmedRecord'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payments/{id}/cancel:
+    post:
+      operationId: cancelPayment
+      description: Cancel a payment, unless the customer has already paid. Returns
+        its order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConfirmedRecord'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payments/{id}/refunds:
+    post:
+      operationId: refundPayment
+      description: Refund an online payment through the gateway. Returns its order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Refund'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConfirmedRecord'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payments/webhook:
+    post:
+      operationId: receivePaymentWebhook
+      description: Receive a payment's status from the gateway.
+      parameters:
+      - in: header
+        name: Gateway-Signature
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GatewayPayment'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /stores:
     post:
       operationId: createStore
@@ -179,8 +371,6 @@ components:
     AppliedResult:
       type: object
       properties:
-        confirmed:
-          $ref: '#/components/schemas/ConfirmedRecord'
         changeId:
           type: string
           format: uuid
@@ -189,10 +379,160 @@ components:
           - applied
           type: string
           x-spec-enum-id: 7668d1c0bfd6ed39
+        confirmed:
+          $ref: '#/components/schemas/ConfirmedRecord'
       required:
       - changeId
       - confirmed
       - outcome
+    BakeBatch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        doughBatchId:
+          type: string
+          format: uuid
+          nullable: true
+        qty:
+          type: integer
+          maximum: 500
+          minimum: 1
+        lostQty:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        state:
+          enum:
+          - planned
+          - boiling
+          - baking
+          - cancelled
+          - done
+          type: string
+          x-spec-enum-id: 79c45171c7d3255e
+        businessDate:
+          type: string
+          format: date
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+        boilSeconds:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        ovenMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        boilEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+        ovenEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        ovenStartAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        doneAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - approvedById
+      - boilEndsAt
+      - boilSeconds
+      - businessDate
+      - cancelledAt
+      - createdAt
+      - doneAt
+      - doughBatchId
+      - id
+      - itemId
+      - lostQty
+      - ovenEndsAt
+      - ovenMinutes
+      - ovenStartAt
+      - qty
+      - staffId
+      - startedAt
+      - state
+    BakeBatchChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - bakeBatch
+          type: string
+          x-spec-enum-id: 4b62d641399447df
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/BakeBatch'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    BakeBatchConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/BakeBatch'
+        type:
+          enum:
+          - bakeBatch
+          type: string
+          x-spec-enum-id: 4b62d641399447df
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
     Category:
       type: object
       properties:
@@ -239,6 +579,7 @@ components:
           type: string
           format: uuid
           nullable: true
+          default: null
         record:
           $ref: '#/components/schemas/Category'
       required:
@@ -276,7 +617,13 @@ components:
       - $ref: '#/components/schemas/CategoryChange'
       - $ref: '#/components/schemas/MenuItemChange'
       - $ref: '#/components/schemas/ModifierGroupChange'
+      - $ref: '#/components/schemas/SoldOutFlagChange'
+      - $ref: '#/components/schemas/DiscountPresetChange'
       - $ref: '#/components/schemas/OrderChange'
+      - $ref: '#/components/schemas/RecipeChange'
+      - $ref: '#/components/schemas/DoughBatchChange'
+      - $ref: '#/components/schemas/BakeBatchChange'
+      - $ref: '#/components/schemas/StockCountChange'
       discriminator:
         propertyName: type
         mapping:
@@ -286,7 +633,13 @@ components:
           category: '#/components/schemas/CategoryChange'
           menuItem: '#/components/schemas/MenuItemChange'
           modifierGroup: '#/components/schemas/ModifierGroupChange'
+          soldOutFlag: '#/components/schemas/SoldOutFlagChange'
+          discountPreset: '#/components/schemas/DiscountPresetChange'
           order: '#/components/schemas/OrderChange'
+          recipe: '#/components/schemas/RecipeChange'
+          doughBatch: '#/components/schemas/DoughBatchChange'
+          bakeBatch: '#/components/schemas/BakeBatchChange'
+          stockCount: '#/components/schemas/StockCountChange'
     ChangeResult:
       oneOf:
       - $ref: '#/components/schemas/AppliedResult'
@@ -304,7 +657,13 @@ components:
       - $ref: '#/components/schemas/CategoryConfirmedRecord'
       - $ref: '#/components/schemas/MenuItemConfirmedRecord'
       - $ref: '#/components/schemas/ModifierGroupConfirmedRecord'
+      - $ref: '#/components/schemas/SoldOutFlagConfirmedRecord'
+      - $ref: '#/components/schemas/DiscountPresetConfirmedRecord'
       - $ref: '#/components/schemas/OrderConfirmedRecord'
+      - $ref: '#/components/schemas/RecipeConfirmedRecord'
+      - $ref: '#/components/schemas/DoughBatchConfirmedRecord'
+      - $ref: '#/components/schemas/BakeBatchConfirmedRecord'
+      - $ref: '#/components/schemas/StockCountConfirmedRecord'
       discriminator:
         propertyName: type
         mapping:
@@ -314,7 +673,13 @@ components:
           category: '#/components/schemas/CategoryConfirmedRecord'
           menuItem: '#/components/schemas/MenuItemConfirmedRecord'
           modifierGroup: '#/components/schemas/ModifierGroupConfirmedRecord'
+          soldOutFlag: '#/components/schemas/SoldOutFlagConfirmedRecord'
+          discountPreset: '#/components/schemas/DiscountPresetConfirmedRecord'
           order: '#/components/schemas/OrderConfirmedRecord'
+          recipe: '#/components/schemas/RecipeConfirmedRecord'
+          doughBatch: '#/components/schemas/DoughBatchConfirmedRecord'
+          bakeBatch: '#/components/schemas/BakeBatchConfirmedRecord'
+          stockCount: '#/components/schemas/StockCountConfirmedRecord'
     Credentials:
       type: object
       properties:
@@ -334,11 +699,11 @@ components:
           type: boolean
         opensAt:
           type: string
-          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         closesAt:
           type: string
           description: A time at or before opensAt is on the next day.
-          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       required:
       - closesAt
       - isOpen
@@ -379,6 +744,7 @@ components:
           type: string
           format: uuid
           nullable: true
+          default: null
         record:
           $ref: '#/components/schemas/Device'
       required:
@@ -403,6 +769,275 @@ components:
           - device
           type: string
           x-spec-enum-id: 12f3d4c6e392868d
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
+    Discount:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        kind:
+          enum:
+          - percent
+          - amount
+          type: string
+          x-spec-enum-id: 43143754ade5f75e
+        value:
+          type: integer
+          maximum: 9999999
+          minimum: 1
+          description: Cents, or thousandths of a percent.
+        presetId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a custom discount.
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - approvedById
+      - kind
+      - name
+      - presetId
+      - value
+    DiscountPreset:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 60
+        kind:
+          enum:
+          - percent
+          - amount
+          type: string
+          x-spec-enum-id: 43143754ade5f75e
+        value:
+          type: integer
+          maximum: 9999999
+          minimum: 1
+          description: Cents, or thousandths of a percent.
+        sortOrder:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - deletedAt
+      - id
+      - kind
+      - name
+      - sortOrder
+      - value
+    DiscountPresetChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - discountPreset
+          type: string
+          x-spec-enum-id: 44f298d82a9e353e
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/DiscountPreset'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    DiscountPresetConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/DiscountPreset'
+        type:
+          enum:
+          - discountPreset
+          type: string
+          x-spec-enum-id: 44f298d82a9e353e
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
+    DoughBatch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipeId:
+          type: string
+          format: uuid
+        recipeSnapshot:
+          $ref: '#/components/schemas/Formula'
+        batchNumber:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        flourKg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+        expectedPieces:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        state:
+          enum:
+          - mixed
+          - bulk_proof
+          - shaped
+          - retarding
+          - ready
+          - discarded
+          - used
+          type: string
+          x-spec-enum-id: 7849b6417a7ee3f1
+        businessDate:
+          type: string
+          format: date
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+        discardReason:
+          type: string
+          nullable: true
+          maxLength: 200
+        mixedAt:
+          type: string
+          format: date-time
+        bulkProofAt:
+          type: string
+          format: date-time
+          nullable: true
+        shapedAt:
+          type: string
+          format: date-time
+          nullable: true
+        retardStartAt:
+          type: string
+          format: date-time
+          nullable: true
+        readyAt:
+          type: string
+          format: date-time
+          nullable: true
+        discardedAt:
+          type: string
+          format: date-time
+          nullable: true
+        usedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - approvedById
+      - batchNumber
+      - bulkProofAt
+      - businessDate
+      - discardReason
+      - discardedAt
+      - expectedPieces
+      - flourKg
+      - id
+      - mixedAt
+      - readyAt
+      - recipeId
+      - recipeSnapshot
+      - retardStartAt
+      - shapedAt
+      - staffId
+      - state
+      - usedAt
+    DoughBatchChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - doughBatch
+          type: string
+          x-spec-enum-id: 6fb8d4acf39eade6
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/DoughBatch'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    DoughBatchConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/DoughBatch'
+        type:
+          enum:
+          - doughBatch
+          type: string
+          x-spec-enum-id: 6fb8d4acf39eade6
       required:
       - record
       - revision
@@ -436,6 +1071,71 @@ components:
       - displayName
       - id
       - pinHash
+    Formula:
+      type: object
+      description: The part of a recipe that a dough batch keeps a copy of.
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ingredient'
+          maxItems: 30
+        pieceWeightG:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        minRetardH:
+          type: integer
+          maximum: 168
+          minimum: 0
+        maxRetardH:
+          type: integer
+          maximum: 168
+          minimum: 0
+      required:
+      - ingredients
+      - maxRetardH
+      - minRetardH
+      - name
+      - pieceWeightG
+    GatewayPayment:
+      type: object
+      properties:
+        providerRef:
+          type: string
+          maxLength: 200
+        status:
+          enum:
+          - pending
+          - captured
+          - failed
+          type: string
+          x-spec-enum-id: ed966d6394b183fa
+        amountCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          description: Includes the tip.
+      required:
+      - amountCents
+      - providerRef
+      - status
+    Ingredient:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        bakersPct:
+          type: string
+          description: A decimal percentage of the flour weight.
+          pattern: ^[0-9]{1,3}(\.[0-9]{1,3})?$
+      required:
+      - bakersPct
+      - name
     LineModifier:
       type: object
       properties:
@@ -449,6 +1149,14 @@ components:
           type: integer
           maximum: 9999999
           minimum: -9999999
+        isPreparation:
+          type: boolean
+          default: false
+        stockItemId:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
       required:
       - name
       - optionId
@@ -503,6 +1211,64 @@ components:
           - cookie
           type: string
           x-spec-enum-id: fde45a05e803f709
+        taxClass:
+          enum:
+          - taxable
+          - taxable_if_prepared
+          - exempt
+          type: string
+          x-spec-enum-id: 918c15583038c5cc
+          default: taxable
+        allergens:
+          type: array
+          items:
+            enum:
+            - wheat
+            - sesame
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - soy
+            - peanut
+            - tree_nut
+            type: string
+            x-spec-enum-id: 154abd415096e46c
+          default: []
+        madeToOrder:
+          type: boolean
+          default: true
+        parLevel:
+          type: integer
+          maximum: 9999
+          minimum: 0
+          default: 0
+        weekdayPars:
+          type: array
+          items:
+            type: integer
+            maximum: 9999
+            minimum: 0
+          nullable: true
+          maxItems: 7
+          minItems: 7
+          default: null
+        boilSeconds:
+          type: integer
+          maximum: 3600
+          minimum: 0
+          default: 60
+        ovenMinutes:
+          type: integer
+          maximum: 240
+          minimum: 1
+          nullable: true
+          default: null
+        recipeId:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
         deletedAt:
           type: string
           format: date-time
@@ -541,6 +1307,7 @@ components:
           type: string
           format: uuid
           nullable: true
+          default: null
         record:
           $ref: '#/components/schemas/MenuItem'
       required:
@@ -643,6 +1410,7 @@ components:
           type: string
           format: uuid
           nullable: true
+          default: null
         record:
           $ref: '#/components/schemas/ModifierGroup'
       required:
@@ -687,6 +1455,30 @@ components:
           minimum: -9999999
         isDefault:
           type: boolean
+        isPreparation:
+          type: boolean
+          default: false
+        stockItemId:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        allergens:
+          type: array
+          items:
+            enum:
+            - wheat
+            - sesame
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - soy
+            - peanut
+            - tree_nut
+            type: string
+            x-spec-enum-id: 154abd415096e46c
+          default: []
       required:
       - id
       - isDefault
@@ -730,6 +1522,22 @@ components:
           type: string
           nullable: true
           maxLength: 24
+        allergies:
+          type: array
+          items:
+            enum:
+            - wheat
+            - sesame
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - soy
+            - peanut
+            - tree_nut
+            type: string
+            x-spec-enum-id: 154abd415096e46c
+          default: []
         state:
           enum:
           - open
@@ -741,6 +1549,40 @@ components:
           - refunded
           type: string
           x-spec-enum-id: 671e67ea9d2e7d63
+        kitchenState:
+          enum:
+          - unsent
+          - queued
+          - in_progress
+          - ready
+          type: string
+          x-spec-enum-id: bcbf3fcda3e224bc
+          default: unsent
+        kitchenAt:
+          type: string
+          format: date-time
+          nullable: true
+          default: null
+        kitchenReadyAt:
+          type: string
+          format: date-time
+          nullable: true
+          default: null
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+          default: null
+        paidDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        discount:
+          allOf:
+          - $ref: '#/components/schemas/Discount'
+          nullable: true
+          default: null
         taxRatePct:
           type: string
           format: decimal
@@ -749,6 +1591,11 @@ components:
           type: integer
           maximum: 2147483647
           minimum: 0
+        discountCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
         taxCents:
           type: integer
           maximum: 2147483647
@@ -766,16 +1613,52 @@ components:
         linesUpdatedAt:
           type: string
           format: date-time
+        editIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Edit ids
+          default: []
         payments:
           type: array
           items:
             $ref: '#/components/schemas/Payment'
           maxItems: 100
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+          maxItems: 1000
+          default: []
         events:
           type: array
           items:
             $ref: '#/components/schemas/OrderEvent'
           maxItems: 7
+        reviewFlags:
+          type: array
+          items:
+            enum:
+            - overpaid
+            - over_refunded
+            - discarded_lines
+            - doubtful_approval
+            - amount_mismatch
+            - refund_failed
+            type: string
+            x-spec-enum-id: c81715feabb5de6a
+          readOnly: true
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+          default: null
+        reviewedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
         createdBy:
           type: string
           format: uuid
@@ -793,9 +1676,11 @@ components:
       - lines
       - linesUpdatedAt
       - number
+      - paidDate
       - payments
       - provisionalDeviceName
       - provisionalNumber
+      - reviewFlags
       - state
       - subtotalCents
       - taxCents
@@ -826,6 +1711,7 @@ components:
           type: string
           format: uuid
           nullable: true
+          default: null
         record:
           $ref: '#/components/schemas/Order'
       required:
@@ -924,6 +1810,29 @@ components:
           type: string
           nullable: true
           maxLength: 200
+        taxClass:
+          enum:
+          - taxable
+          - taxable_if_prepared
+          - exempt
+          type: string
+          x-spec-enum-id: 918c15583038c5cc
+          default: taxable
+        discount:
+          allOf:
+          - $ref: '#/components/schemas/Discount'
+          nullable: true
+          default: null
+        discountCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+        taxCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
       required:
       - id
       - itemId
@@ -932,6 +1841,18 @@ components:
       - note
       - qty
       - unitPriceCents
+    OrderSearchPage:
+      type: object
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConfirmedRecord'
+        hasMore:
+          type: boolean
+      required:
+      - hasMore
+      - records
     Payment:
       type: object
       properties:
@@ -941,22 +1862,28 @@ components:
         method:
           enum:
           - cash
+          - card
+          - online
           type: string
-          x-spec-enum-id: fe74db7a9fd93694
+          x-spec-enum-id: 84179882f11da175
         status:
           enum:
+          - pending
           - captured
+          - failed
+          - refunded
           type: string
-          x-spec-enum-id: 08fbf693dd0571ed
+          x-spec-enum-id: 17e461d7a5fc89e0
         amountCents:
           type: integer
           maximum: 2147483647
           minimum: 0
-        tenderedCents:
+          description: Includes tax, but not the tip.
+        tipCents:
           type: integer
-          maximum: 2147483647
+          maximum: 9999999
           minimum: 0
-          nullable: true
+          default: 0
         businessDate:
           type: string
           format: date
@@ -969,6 +1896,19 @@ components:
         createdAt:
           type: string
           format: date-time
+        tenderedCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        providerRef:
+          type: string
+          readOnly: true
+          nullable: true
+        qrPayload:
+          type: string
+          readOnly: true
+          nullable: true
       required:
       - amountCents
       - businessDate
@@ -976,9 +1916,41 @@ components:
       - deviceId
       - id
       - method
+      - providerRef
+      - qrPayload
       - staffId
       - status
       - tenderedCents
+    PaymentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the device. Repeating it creates nothing.
+        orderId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+          minimum: 1
+        tipCents:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+        businessDate:
+          type: string
+          format: date
+        staffId:
+          type: string
+          format: uuid
+      required:
+      - amountCents
+      - businessDate
+      - id
+      - orderId
+      - staffId
+      - tipCents
     PullPage:
       type: object
       properties:
@@ -1017,6 +1989,100 @@ components:
             $ref: '#/components/schemas/ChangeResult'
       required:
       - results
+    Recipe:
+      type: object
+      description: A dough formula. Flour is the implicit 100% and is not among the
+        ingredients.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ingredient'
+          maxItems: 30
+        pieceWeightG:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        minRetardH:
+          type: integer
+          maximum: 168
+          minimum: 0
+        maxRetardH:
+          type: integer
+          maximum: 168
+          minimum: 0
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - deletedAt
+      - id
+      - ingredients
+      - maxRetardH
+      - minRetardH
+      - name
+      - pieceWeightG
+    RecipeChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - recipe
+          type: string
+          x-spec-enum-id: 3ebac26bc77c7278
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/Recipe'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    RecipeConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/Recipe'
+        type:
+          enum:
+          - recipe
+          type: string
+          x-spec-enum-id: 3ebac26bc77c7278
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
     RefreshRequest:
       type: object
       properties:
@@ -1025,6 +2091,100 @@ components:
           maxLength: 2048
       required:
       - refreshToken
+    Refund:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        method:
+          enum:
+          - cash
+          - card
+          - online
+          type: string
+          x-spec-enum-id: 84179882f11da175
+        status:
+          enum:
+          - pending
+          - completed
+          - failed
+          type: string
+          x-spec-enum-id: c33dc0f6353c3483
+        amountCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: Includes tax, but not the tip.
+        tipCents:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+          default: 0
+        businessDate:
+          type: string
+          format: date
+        staffId:
+          type: string
+          format: uuid
+        deviceId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        paymentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - sale
+          - reversal
+          type: string
+          x-spec-enum-id: 71907ab74a5b6f0a
+        taxCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RefundedLine'
+          maxItems: 200
+        reason:
+          type: string
+          maxLength: 200
+        approvedById:
+          type: string
+          format: uuid
+      required:
+      - amountCents
+      - approvedById
+      - businessDate
+      - createdAt
+      - deviceId
+      - id
+      - kind
+      - lines
+      - method
+      - paymentId
+      - reason
+      - staffId
+      - status
+      - taxCents
+    RefundedLine:
+      type: object
+      properties:
+        lineId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          maximum: 999
+          minimum: 1
+      required:
+      - lineId
+      - qty
     RejectedResult:
       type: object
       properties:
@@ -1066,6 +2226,73 @@ components:
       - refreshToken
       - storeId
       - token
+    SoldOutFlag:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        soldOutDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - id
+      - soldOutDate
+    SoldOutFlagChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - soldOutFlag
+          type: string
+          x-spec-enum-id: b6180412f39a77e8
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/SoldOutFlag'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    SoldOutFlagConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/SoldOutFlag'
+        type:
+          enum:
+          - soldOutFlag
+          type: string
+          x-spec-enum-id: b6180412f39a77e8
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
     StaffMember:
       type: object
       properties:
@@ -1129,6 +2356,7 @@ components:
           type: string
           format: uuid
           nullable: true
+          default: null
         record:
           $ref: '#/components/schemas/StaffMember'
       required:
@@ -1153,6 +2381,109 @@ components:
           - staffMember
           type: string
           x-spec-enum-id: 3bde269f3ff3ac11
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
+    StockCount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        at:
+          type: string
+          format: date-time
+        onHand:
+          type: integer
+          maximum: 9999
+          minimum: 0
+          nullable: true
+        wasted:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        wasteReason:
+          enum:
+          - stale
+          - burnt
+          - misshapen
+          - dropped
+          - donated
+          - leftover
+          - other
+          - null
+          type: string
+          x-spec-enum-id: 69175786466f3041
+          nullable: true
+        staffId:
+          type: string
+          format: uuid
+      required:
+      - at
+      - date
+      - id
+      - itemId
+      - onHand
+      - staffId
+      - wasteReason
+      - wasted
+    StockCountChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - stockCount
+          type: string
+          x-spec-enum-id: b0d06cf794519de4
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/StockCount'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    StockCountConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/StockCount'
+        type:
+          enum:
+          - stockCount
+          type: string
+          x-spec-enum-id: b0d06cf794519de4
       required:
       - record
       - revision
@@ -1205,6 +2536,14 @@ components:
           maximum: 23
           minimum: 0
           default: 0
+        scheduledLeadMin:
+          type: integer
+          maximum: 720
+          minimum: 0
+          default: 30
+        autoCompleteOrders:
+          type: boolean
+          default: false
       required:
       - currency
       - id
@@ -1236,6 +2575,7 @@ components:
           type: string
           format: uuid
           nullable: true
+          default: null
         record:
           $ref: '#/components/schemas/Store'
       required:

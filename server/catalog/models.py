@@ -30,6 +30,30 @@ ILLUSTRATIONS = [
     "cookie",
 ]
 MAX_SELECTION_COUNT = 99
+MAX_PAR_LEVEL = 9999
+
+
+class Allergen(models.TextChoices):
+    WHEAT = "wheat"
+    SESAME = "sesame"
+    MILK = "milk"
+    EGG = "egg"
+    FISH = "fish"
+    SHELLFISH = "shellfish"
+    SOY = "soy"
+    PEANUT = "peanut"
+    TREE_NUT = "tree_nut"
+
+
+class TaxClass(models.TextChoices):
+    TAXABLE = "taxable"
+    TAXABLE_IF_PREPARED = "taxable_if_prepared"
+    EXEMPT = "exempt"
+
+
+class DiscountKind(models.TextChoices):
+    PERCENT = "percent"
+    AMOUNT = "amount"
 
 
 class Category(StoreRecord):
@@ -46,6 +70,28 @@ class MenuItem(StoreRecord):
     active = models.BooleanField()
     baked_product = models.BooleanField()
     illustration = models.CharField(max_length=32, choices=[(name, name) for name in ILLUSTRATIONS])
+    tax_class = models.CharField(
+        max_length=24, choices=TaxClass.choices, default=TaxClass.TAXABLE.value
+    )
+    allergens = ArrayField(
+        models.CharField(max_length=16, choices=Allergen.choices), default=list, blank=True
+    )
+    # False for an item that is handed over as it is, unless a chosen option prepares it.
+    made_to_order = models.BooleanField(default=True)
+    par_level = models.PositiveSmallIntegerField(
+        default=0, validators=[MaxValueValidator(MAX_PAR_LEVEL)]
+    )
+    # Seven pars, Monday first, that replace par_level.
+    weekday_pars = ArrayField(models.PositiveSmallIntegerField(), null=True, default=None)
+    boil_seconds = models.PositiveSmallIntegerField(
+        default=60, validators=[MaxValueValidator(3600)]
+    )
+    oven_minutes = models.PositiveSmallIntegerField(
+        null=True, default=None, validators=[MinValueValidator(1), MaxValueValidator(240)]
+    )
+    recipe = models.ForeignKey(
+        "production.Recipe", on_delete=models.PROTECT, null=True, related_name="items"
+    )
     deleted_at = models.DateTimeField(null=True)
 
 
@@ -79,3 +125,28 @@ class ModifierOption(models.Model):
         validators=[MinValueValidator(-MAX_PRICE_CENTS), MaxValueValidator(MAX_PRICE_CENTS)]
     )
     is_default = models.BooleanField()
+    # Whether choosing it counts as preparing the item, as toasting does.
+    is_preparation = models.BooleanField(default=False)
+    # The baked item of which each choice uses one piece.
+    stock_item_id = models.UUIDField(null=True, default=None)
+    allergens = ArrayField(
+        models.CharField(max_length=16, choices=Allergen.choices), default=list, blank=True
+    )
+
+
+class SoldOutFlag(StoreRecord):
+    """Shares its id with the item or option that it marks, so all devices edit one record."""
+
+    # The business date on which it is sold out, or null if it is on sale.
+    sold_out_date = models.DateField(null=True)
+
+
+class DiscountPreset(StoreRecord):
+    name = models.CharField(max_length=60)
+    kind = models.CharField(max_length=16, choices=DiscountKind.choices)
+    value = models.PositiveIntegerField(
+        validators=[MinValueValidator(1), MaxValueValidator(MAX_PRICE_CENTS)],
+        help_text="Cents, or thousandths of a percent.",
+    )
+    sort_order = models.IntegerField()
+    deleted_at = models.DateTimeField(null=True)

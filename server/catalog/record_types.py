@@ -1,8 +1,23 @@
 from collections.abc import Iterable
+from uuid import UUID
 
-from catalog.models import Category, MenuItem, ModifierGroup, ModifierOption
-from catalog.serializers import CategorySerializer, MenuItemSerializer, ModifierGroupSerializer
+from catalog.models import (
+    Category,
+    DiscountPreset,
+    MenuItem,
+    ModifierGroup,
+    ModifierOption,
+    SoldOutFlag,
+)
+from catalog.serializers import (
+    CategorySerializer,
+    DiscountPresetSerializer,
+    MenuItemSerializer,
+    ModifierGroupSerializer,
+    SoldOutFlagSerializer,
+)
 from orders.models import OrderLine
+from production.models import Recipe
 from sync.changes import PushContext, Record
 from sync.record_type import ChildTable, RecordType
 from sync.references import Reference
@@ -21,6 +36,7 @@ class MenuItemRecordType(RecordType):
 
     def list_references(self, record: Record) -> Iterable[Reference]:
         yield Reference(Category, record["category_id"], must_exist=True)
+        yield Reference(Recipe, record["recipe_id"], must_exist=True)
 
     def finalize(self, records: list[Record], context: PushContext) -> None:
         """Turn the deletion of an item that has past orders into a deactivation."""
@@ -41,3 +57,26 @@ class ModifierGroupRecordType(RecordType):
     def list_references(self, record: Record) -> Iterable[Reference]:
         for item_id in record["item_ids"]:
             yield Reference(MenuItem, item_id)
+        for option in record["options"]:
+            yield Reference(MenuItem, option["stock_item_id"])
+
+
+def build_option_reference(option_id: UUID) -> Reference:
+    return Reference(ModifierOption, option_id, store_lookup="group__store_id")
+
+
+class SoldOutFlagRecordType(RecordType):
+    name = "soldOutFlag"
+    model = SoldOutFlag
+    serializer = SoldOutFlagSerializer()
+    writer_roles = None
+
+    def list_references(self, record: Record) -> Iterable[Reference]:
+        yield Reference(MenuItem, record["id"])
+        yield build_option_reference(record["id"])
+
+
+class DiscountPresetRecordType(RecordType):
+    name = "discountPreset"
+    model = DiscountPreset
+    serializer = DiscountPresetSerializer()

@@ -28,6 +28,8 @@ INSTALLED_APPS = [
     "stores",
     "catalog",
     "orders",
+    "payments",
+    "production",
     "sync",
 ]
 
@@ -80,6 +82,18 @@ CHANNEL_LAYERS: dict[str, Any] = {
     },
 }
 
+CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_ACKS_LATE = True
+CELERY_BEAT_SCHEDULE = {
+    "settle-pending-payments": {"task": "payments.tasks.settle_pending_payments", "schedule": 60},
+}
+
+# Online payments are off while the URL is empty. Once it is set, both secrets are required.
+PAYMENT_GATEWAY_URL = env.str("PAYMENT_GATEWAY_URL", default="")
+PAYMENT_GATEWAY_API_KEY = env.str("PAYMENT_GATEWAY_API_KEY") if PAYMENT_GATEWAY_URL else ""
+PAYMENT_WEBHOOK_SECRET = env.str("PAYMENT_WEBHOOK_SECRET") if PAYMENT_GATEWAY_URL else ""
+PAYMENT_GATEWAY_TIMEOUT_SECONDS = 5.0
+
 AUTH_USER_MODEL = "accounts.User"
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
@@ -117,8 +131,8 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "GET_LIB_DOC_EXCLUDES": "core.schema.list_undocumented_classes",
-    # Enums stay inline, where they need no globally unique name.
-    "POSTPROCESSING_HOOKS": [],
+    # Without the default hook, enums stay inline, where they need no globally unique name.
+    "POSTPROCESSING_HOOKS": ["core.schema.add_empty_defaults"],
 }
 
 LOGGING = {

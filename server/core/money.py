@@ -1,8 +1,27 @@
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 
 MAX_PRICE_CENTS = 9_999_999
+HUNDRED_PERCENT_MILLI_PCT = 100_000
+
+
+def calculate_percentage_cents(*, cents: int, milli_pct: int) -> int:
+    """Return `milli_pct` thousandths of a percent of `cents`, rounded half up."""
+    return (cents * milli_pct + HUNDRED_PERCENT_MILLI_PCT // 2) // HUNDRED_PERCENT_MILLI_PCT
 
 
 def calculate_tax_cents(*, taxable_cents: int, tax_rate_pct: Decimal) -> int:
-    """Return the tax on `taxable_cents`, rounded half up."""
-    return int((taxable_cents * tax_rate_pct / 100).to_integral_value(ROUND_HALF_UP))
+    return calculate_percentage_cents(cents=taxable_cents, milli_pct=int(tax_rate_pct * 1000))
+
+
+def allocate_cents(cents: int, weights: list[int]) -> list[int]:
+    """Split `cents` in proportion to `weights` by largest remainder; the earlier wins a tie."""
+    total_weight = sum(weights)
+    if total_weight == 0:
+        return [0] * len(weights)
+    shares = [cents * weight // total_weight for weight in weights]
+    indexes = sorted(
+        range(len(weights)), key=lambda index: -(cents * weights[index] % total_weight)
+    )
+    for index in indexes[: cents - sum(shares)]:
+        shares[index] += 1
+    return shares

@@ -1,8 +1,12 @@
 """The merge policy for orders. Pure functions: no queries, no mutation of the arguments."""
 
 from operator import itemgetter
+from typing import Any
 
-from orders.models import UNPAID_STATES
+from rest_framework.exceptions import ValidationError
+
+from orders.balances import list_received_payments, list_refunds, sum_amounts
+from orders.models import UNPAID_STATES, KitchenState, OrderState, PaymentMethod, RefundKind
 from orders.states import get_state_rank
 from sync.changes import Record
 from sync.policies import pick_fields
@@ -12,10 +16,15 @@ CONTENT_FIELDS = (
     "type",
     "customer_name",
     "customer_phone",
+    "allergies",
+    "due_at",
     "lines",
     "lines_updated_at",
+    "edit_ids",
+    "discount",
     "tax_rate_pct",
     "subtotal_cents",
+    "discount_cents",
     "tax_cents",
     "total_cents",
 )
@@ -23,16 +32,64 @@ PROVISIONAL_FIELDS = ("provisional_number", "provisional_device_name")
 
 
 def merge_order(stored: Record | None, incoming: Record) -> Record:
+    """Return the merged order, or raise ValidationError if `incoming` claims money it lacks."""
     if stored is None:
-        return {**incoming, "number": None}
-    return {
+        stored = {
+            **incoming,
+            "number": None,
+            "paid_date": None,
+            "review_flags": [],
+            "payments": [],
+            "refunds": [],
+        }
+    content = _select_content_version(stored, incoming)
+    merged = {
         **stored,
-        **pick_fields(_select_content_version(stored, incoming), CONTENT_FIELDS),
+        **pick_fields(content, CONTENT_FIELDS),
         **pick_fields(stored if stored["provisional_number"] else incoming, PROVISIONAL_FIELDS),
         "state": max(stored["state"], incoming["state"], key=get_state_rank),
-        "payments": _merge_immutable_rows(stored["payments"], incoming["payments"]),
+        "kitchen_state": max(
+            stored["kitchen_state"], incoming["kitchen_state"], key=KitchenState.values.index
+        ),
+        # Rescheduling may move the time later. Otherwise the first sending counts.
+        "kitchen_at": (
+            content["kitchen_at"]
+            if content["due_at"]
+            else _get_earliest("kitchen_at", stored, incoming)
+        ),
+        "kitchen_ready_at": _get_earliest("kitchen_ready_at", stored, incoming),
+        "payments": _merge_immutable_rows(
+            stored["payments"], _drop_online_rows(incoming["payments"])
+        ),
+        "refunds": _merge_immutable_rows(stored["refunds"], _drop_online_rows(incoming["refunds"])),
         "events": _merge_events(stored["events"], incoming["events"]),
     }
+    _check_money(incoming, merged)
+    return merged
+
+
+def _drop_online_rows(rows: list[Record]) -> list[Record]:
+    """Online payments and refunds belong to the server; a device's copies of them are ignored."""
+    return [row for row in rows if row["method"] != PaymentMethod.ONLINE]
+
+
+def _check_money(incoming: Record, merged: Record) -> None:
+    payments = list_received_payments(merged)
+    is_covered = payments and sum_amounts(payments) >= incoming["total_cents"]
+    if incoming["state"] not in UNPAID_STATES and not is_covered:
+        raise ValidationError("The payments do not cover the order's total.")
+    sale_refunds = list_refunds(merged, kind=RefundKind.SALE)
+    if incoming["state"] == OrderState.REFUNDED and not (
+        sale_refunds and sum_amounts(sale_refunds) >= incoming["total_cents"]
+    ):
+        raise ValidationError("The refunds do not cover the order's total.")
+    payment_ids = {payment["id"] for payment in payments}
+    if any(refund["payment_id"] not in payment_ids for refund in merged["refunds"]):
+        raise ValidationError("A refund is for a payment that this order did not receive.")
+
+
+def _get_earliest(time_field: str, *versions: Record) -> Any:
+    return min((version[time_field] for version in versions if version[time_field]), default=None)
 
 
 def _select_content_version(stored: Record, incoming: Record) -> Record:
@@ -40,7 +97,7 @@ def _select_content_version(stored: Record, incoming: Record) -> Record:
     for version in (stored, incoming):
         if version["state"] not in UNPAID_STATES:
             return version
-    return max(stored, incoming, key=itemgetter("lines_updated_at"))
+    return max(incoming, stored, key=itemgetter("lines_updated_at"))
 
 
 def _merge_immutable_rows(stored_rows: list[Record], incoming_rows: list[Record]) -> list[Record]:

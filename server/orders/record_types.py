@@ -5,11 +5,14 @@ from uuid import UUID
 from django.db.models import Q
 
 from accounts.models import Device
-from catalog.models import MenuItem, ModifierOption
+from catalog.models import DiscountPreset, MenuItem
+from catalog.record_types import build_option_reference
 from orders.merge import merge_order
-from orders.models import IS_UNSETTLED, Order, OrderEvent, OrderLine, Payment
+from orders.models import IS_UNSETTLED, Order, OrderEvent, OrderLine, Payment, Refund
 from orders.numbering import assign_order_numbers
+from orders.review import list_discounts, parse_optional_uuid, review_merge
 from orders.serializers import OrderSerializer
+from orders.settlement import settle_order
 from stores.models import StaffMember
 from sync.changes import Change, PushContext, Record
 from sync.record_type import ChildTable, RecordType
@@ -21,29 +24,35 @@ class OrderRecordType(RecordType):
     model = Order
     serializer = OrderSerializer()
     # Money is never rejected for a role that changed while the device was offline.
-    requires_manager = False
+    writer_roles = None
     child_tables = (
         ChildTable(key="lines", model=OrderLine, parent_column="order_id"),
         ChildTable(key="payments", model=Payment, parent_column="order_id"),
+        ChildTable(key="refunds", model=Refund, parent_column="order_id"),
         ChildTable(key="events", model=OrderEvent, parent_column="order_id"),
     )
 
     def list_references(self, record: Record) -> Iterable[Reference]:
         yield Reference(StaffMember, record["created_by"])
+        yield Reference(StaffMember, record["reviewed_by_id"])
         for line in record["lines"]:
             yield Reference(MenuItem, line["item_id"])
             for modifier in line["modifiers"]:
-                yield Reference(
-                    ModifierOption, UUID(modifier["option_id"]), store_lookup="group__store_id"
-                )
-        for payment in record["payments"]:
-            yield Reference(StaffMember, payment["staff_id"])
-            yield Reference(Device, payment["device_id"])
+                yield build_option_reference(UUID(modifier["option_id"]))
+                yield Reference(MenuItem, parse_optional_uuid(modifier["stock_item_id"]))
+        for discount in list_discounts(record):
+            yield Reference(DiscountPreset, parse_optional_uuid(discount["preset_id"]))
+            yield Reference(StaffMember, parse_optional_uuid(discount["approved_by_id"]))
+        for movement in record["payments"] + record["refunds"]:
+            yield Reference(StaffMember, movement["staff_id"])
+            yield Reference(StaffMember, movement.get("approved_by_id"))
+            yield Reference(Device, movement["device_id"])
         for event in record["events"]:
             yield Reference(StaffMember, event["staff_id"])
 
     def merge(self, stored: Record | None, change: Change, context: PushContext) -> Record:
-        return merge_order(stored, change.record)
+        merged = settle_order(merge_order(stored, change.record), at=change.timestamp)
+        return review_merge(stored=stored, incoming=change.record, merged=merged, context=context)
 
     def finalize(self, records: list[Record], context: PushContext) -> None:
         assign_order_numbers(store_id=context.store_id, orders=records)

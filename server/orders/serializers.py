@@ -1,11 +1,12 @@
 from rest_framework import serializers
 
-from core.fields import UUIDStringField
+from core.fields import TimestampField, UUIDStringField
 from core.money import MAX_PRICE_CENTS
 from core.serializers import CamelCaseSerializer, RecordSerializer, validate_unique_ids
-from orders.models import UNPAID_STATES, Order, OrderEvent, OrderLine, OrderState, Payment
+from orders.models import Order, OrderEvent, OrderLine, OrderState, ReviewFlag
+from orders.money_serializers import DiscountSerializer, PaymentSerializer, RefundSerializer
 from orders.states import get_state_rank
-from orders.totals import calculate_line_total_cents, calculate_totals, is_fully_paid
+from orders.totals import calculate_line_total_cents, has_correct_totals
 from sync.changes import Record
 
 
@@ -15,39 +16,33 @@ class LineModifierSerializer(CamelCaseSerializer):
     price_delta_cents = serializers.IntegerField(
         min_value=-MAX_PRICE_CENTS, max_value=MAX_PRICE_CENTS
     )
+    is_preparation = serializers.BooleanField(default=False)
+    stock_item_id = UUIDStringField(allow_null=True, default=None)
 
 
 class OrderLineSerializer(RecordSerializer):
+    discount = DiscountSerializer(allow_null=True, default=None)
     modifiers = serializers.ListField(child=LineModifierSerializer(), max_length=500)
 
     class Meta:
         model = OrderLine
-        fields = ["id", "item_id", "name_snapshot", "unit_price_cents", "qty", "modifiers", "note"]
+        fields = [
+            "id",
+            "item_id",
+            "name_snapshot",
+            "unit_price_cents",
+            "qty",
+            "modifiers",
+            "note",
+            "tax_class",
+            "discount",
+            "discount_cents",
+            "tax_cents",
+        ]
 
     def validate(self, attrs: Record) -> Record:
         if calculate_line_total_cents(attrs) < 0:
             raise serializers.ValidationError("An item's price is below zero.")
-        return attrs
-
-
-class PaymentSerializer(RecordSerializer):
-    class Meta:
-        model = Payment
-        fields = [
-            "id",
-            "method",
-            "status",
-            "amount_cents",
-            "tendered_cents",
-            "business_date",
-            "staff_id",
-            "device_id",
-            "created_at",
-        ]
-
-    def validate(self, attrs: Record) -> Record:
-        if (attrs["tendered_cents"] or 0) < attrs["amount_cents"]:
-            raise serializers.ValidationError("The cash received is less than the amount paid.")
         return attrs
 
 
@@ -66,11 +61,21 @@ class OrderSerializer(RecordSerializer):
     number = serializers.IntegerField(
         read_only=True, allow_null=True, help_text="Null until the server has numbered the order."
     )
+    paid_date = serializers.DateField(read_only=True, allow_null=True)
+    review_flags = serializers.ListField(
+        child=serializers.ChoiceField(ReviewFlag.choices), read_only=True
+    )
+    kitchen_at = TimestampField(allow_null=True, default=None)
+    due_at = TimestampField(allow_null=True, default=None)
+    discount = DiscountSerializer(allow_null=True, default=None)
     lines = serializers.ListField(
         child=OrderLineSerializer(), min_length=1, max_length=200, validators=[validate_unique_ids]
     )
     payments = serializers.ListField(
         child=PaymentSerializer(), max_length=100, validators=[validate_unique_ids]
+    )
+    refunds = serializers.ListField(
+        child=RefundSerializer(), max_length=1000, validators=[validate_unique_ids], default=list
     )
     events = serializers.ListField(
         child=OrderEventSerializer(), max_length=len(OrderState), validators=[validate_unique_ids]
@@ -87,24 +92,35 @@ class OrderSerializer(RecordSerializer):
             "type",
             "customer_name",
             "customer_phone",
+            "allergies",
             "state",
+            "kitchen_state",
+            "kitchen_at",
+            "kitchen_ready_at",
+            "due_at",
+            "paid_date",
+            "discount",
             "tax_rate_pct",
             "subtotal_cents",
+            "discount_cents",
             "tax_cents",
             "total_cents",
             "lines",
             "lines_updated_at",
+            "edit_ids",
             "payments",
+            "refunds",
             "events",
+            "review_flags",
+            "reviewed_at",
+            "reviewed_by_id",
             "created_by",
             "created_at",
         ]
 
     def validate(self, attrs: Record) -> Record:
-        if any(attrs[name] != cents for name, cents in calculate_totals(attrs).items()):
+        if not has_correct_totals(attrs):
             raise serializers.ValidationError("The order's totals do not add up.")
-        if attrs["state"] not in UNPAID_STATES and not is_fully_paid(attrs):
-            raise serializers.ValidationError("The payments do not cover the order's total.")
         reached_states = {OrderState.OPEN, *(event["to_state"] for event in attrs["events"])}
         if attrs["state"] != max(reached_states, key=get_state_rank):
             raise serializers.ValidationError("The order's status does not match its history.")

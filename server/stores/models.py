@@ -23,6 +23,12 @@ class Store(SyncedModel):
         default=10, validators=[MinValueValidator(1), MaxValueValidator(240)]
     )
     day_start_hour = models.PositiveSmallIntegerField(default=0, validators=[MaxValueValidator(23)])
+    # How long before its due time a scheduled order reaches the board.
+    scheduled_lead_min = models.PositiveSmallIntegerField(
+        default=30, validators=[MaxValueValidator(720)]
+    )
+    # Whether a paid order with nothing to prepare skips the board.
+    auto_complete_orders = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     def __str__(self) -> str:

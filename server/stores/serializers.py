@@ -5,7 +5,7 @@ from rest_framework import serializers
 from core.serializers import CamelCaseSerializer, RecordSerializer
 from stores.models import StaffMember, Store
 
-TIME_OF_DAY_PATTERN = r"^([01]\d|2[0-3]):[0-5]\d$"
+TIME_OF_DAY_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
 TIME_ZONES = available_timezones() - {"localtime", "Factory"}
 
 
@@ -33,6 +33,8 @@ class StoreSerializer(RecordSerializer):
             "opening_hours",
             "late_threshold_min",
             "day_start_hour",
+            "scheduled_lead_min",
+            "auto_complete_orders",
         ]
 
     def validate_time_zone(self, time_zone: str) -> str:

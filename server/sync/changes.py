@@ -30,8 +30,11 @@ class PushContext:
     store_id: UUID
 
     @cached_property
+    def active_roles_by_staff_id(self) -> dict[UUID, str]:
+        staff = StaffMember.objects.filter(store_id=self.store_id, active=True)
+        return dict(staff.values_list("id", "role"))
+
+    @cached_property
     def manager_ids(self) -> set[UUID]:
-        managers = StaffMember.objects.filter(
-            store_id=self.store_id, role=Role.MANAGER, active=True
-        )
-        return set(managers.values_list("id", flat=True))
+        roles = self.active_roles_by_staff_id
+        return {staff_id for staff_id, role in roles.items() if role == Role.MANAGER}

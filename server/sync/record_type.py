@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db import models
 
 from core.serializers import RecordSerializer
+from stores.models import Role
 from sync.changes import Change, PushContext, Record
 from sync.policies import merge_last_writer_wins
 from sync.references import Reference
@@ -30,7 +31,8 @@ class RecordType:
     serializer: ClassVar[RecordSerializer]
     child_tables: ClassVar[tuple[ChildTable, ...]] = ()
     store_column: ClassVar[str] = "store_id"
-    requires_manager: ClassVar[bool] = True
+    # The roles that may author or approve a change. None lets anyone.
+    writer_roles: ClassVar[tuple[Role, ...] | None] = (Role.MANAGER,)
     is_creatable: ClassVar[bool] = True
 
     def filter_by_store(self, store_id: UUID) -> models.QuerySet[Any]:

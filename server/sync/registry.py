@@ -1,6 +1,18 @@
 from accounts.record_types import DeviceRecordType
-from catalog.record_types import CategoryRecordType, MenuItemRecordType, ModifierGroupRecordType
+from catalog.record_types import (
+    CategoryRecordType,
+    DiscountPresetRecordType,
+    MenuItemRecordType,
+    ModifierGroupRecordType,
+    SoldOutFlagRecordType,
+)
 from orders.record_types import OrderRecordType
+from production.record_types import (
+    BakeBatchRecordType,
+    DoughBatchRecordType,
+    RecipeRecordType,
+    StockCountRecordType,
+)
 from stores.record_types import StaffMemberRecordType, StoreRecordType
 from sync.record_type import RecordType
 
@@ -13,6 +25,12 @@ RECORD_TYPES: dict[str, RecordType] = {
         CategoryRecordType(),
         MenuItemRecordType(),
         ModifierGroupRecordType(),
+        SoldOutFlagRecordType(),
+        DiscountPresetRecordType(),
         OrderRecordType(),
+        RecipeRecordType(),
+        DoughBatchRecordType(),
+        BakeBatchRecordType(),
+        StockCountRecordType(),
     )
 }

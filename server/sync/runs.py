@@ -96,9 +96,7 @@ def _list_references(record_type: RecordType, change: Change) -> list[Reference]
 def _merge_change(
     record_type: RecordType, current: Record | None, change: Change, context: PushContext
 ) -> Record:
-    author_ids = {change.staff_id, change.approved_by_id}
-    if record_type.requires_manager and context.manager_ids.isdisjoint(author_ids):
-        raise PermissionDenied("Only a manager can make this change.")
+    _check_author(record_type, change, context)
     if current is None and not record_type.is_creatable:
         raise NotFound("It was not found in this store.")
     return {
@@ -106,3 +104,10 @@ def _merge_change(
         record_type.store_column: context.store_id,
         "updated_at": max(current["updated_at"], change.timestamp) if current else change.timestamp,
     }
+
+
+def _check_author(record_type: RecordType, change: Change, context: PushContext) -> None:
+    roles = record_type.writer_roles
+    author_ids = filter(None, (change.staff_id, change.approved_by_id))
+    if roles and not any(context.active_roles_by_staff_id.get(id) in roles for id in author_ids):
+        raise PermissionDenied(f"Only a {' or '.join(roles)} can make this change.")

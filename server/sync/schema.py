@@ -1,5 +1,6 @@
 """Describes the sync routes in OpenAPI, with one union member per registered record type."""
 
+from functools import cache
 from typing import Any
 
 from drf_spectacular.utils import PolymorphicProxySerializer, inline_serializer
@@ -16,10 +17,12 @@ class ConfirmedEnvelopeSerializer(CamelCaseSerializer):
     updated_at = serializers.DateTimeField()
 
 
-def _describe_record_union(
+# Cached, because drf-spectacular expects one class per component name.
+@cache
+def _build_union_members(
     union_name: str, envelope_class: type[CamelCaseSerializer]
-) -> PolymorphicProxySerializer:
-    members: dict[str, Any] = {
+) -> dict[str, Any]:
+    return {
         type_name: type(
             f"{camelize(type_name)}{union_name}",
             (envelope_class,),
@@ -27,18 +30,27 @@ def _describe_record_union(
         )
         for type_name, record_type in RECORD_TYPES.items()
     }
+
+
+def _describe_record_union(
+    union_name: str, envelope_class: type[CamelCaseSerializer]
+) -> PolymorphicProxySerializer:
+    members = _build_union_members(union_name, envelope_class)
     return PolymorphicProxySerializer(union_name, members, resource_type_field_name="type")
 
 
+def describe_confirmed_record() -> PolymorphicProxySerializer:
+    return _describe_record_union("ConfirmedRecord", ConfirmedEnvelopeSerializer)
+
+
 _CHANGE = _describe_record_union("Change", ChangeEnvelopeSerializer)
-_CONFIRMED_RECORD = _describe_record_union("ConfirmedRecord", ConfirmedEnvelopeSerializer)
 
 _APPLIED_RESULT = inline_serializer(
     "AppliedResult",
     {
         "changeId": serializers.UUIDField(),
         "outcome": serializers.ChoiceField(["applied"]),
-        "confirmed": _CONFIRMED_RECORD,
+        "confirmed": describe_confirmed_record(),
     },
 )
 _REJECTED_RESULT = inline_serializer(
@@ -65,7 +77,7 @@ PUSH_RESPONSE = inline_serializer(
 PULL_PAGE = inline_serializer(
     "PullPage",
     {
-        "records": serializers.ListField(child=_CONFIRMED_RECORD),
+        "records": serializers.ListField(child=describe_confirmed_record()),
         "cursor": serializers.CharField(),
         "hasMore": serializers.BooleanField(),
         "remainingCount": serializers.IntegerField(help_text="An estimate, for progress bars."),

@@ -3,6 +3,8 @@
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import uuid4
 
+from core.money import allocate_cents
+
 BUSINESS_DATE = "2026-01-16"
 TIMESTAMP = "2026-01-16T13:00:00.000Z"
 EARLIER_TIMESTAMP = "2026-01-16T12:00:00.000Z"
@@ -108,6 +110,18 @@ def build_modifier_group(**overrides):
     }
 
 
+def build_discount_preset(**overrides):
+    return {
+        "id": generate_id(),
+        "name": "Neighbor",
+        "kind": "percent",
+        "value": 10_000,
+        "sortOrder": 0,
+        "deletedAt": None,
+        **overrides,
+    }
+
+
 def build_line_modifier(**overrides):
     return {"optionId": generate_id(), "name": "Cream cheese", "priceDeltaCents": 150, **overrides}
 
@@ -164,12 +178,20 @@ def build_open_order(**overrides):
 
 
 def build_paid_order(**overrides):
-    return pay_order(build_open_order(**overrides)) | overrides
+    order = build_open_order(**overrides)
+    return pay_order(order) | overrides | {"lines": order["lines"]}
 
 
 def edit_order(order, /, **overrides):
     """Return `order` with `overrides` and recalculated totals."""
-    return order | _calculate_totals(order | overrides) | overrides
+    edited = order | overrides
+    totals = _calculate_totals(edited)
+    line_amounts = [max(0, _calculate_line_total_cents(line)) for line in edited["lines"]]
+    tax_shares = allocate_cents(totals["taxCents"], line_amounts)
+    lines = [
+        line | {"taxCents": share} for line, share in zip(edited["lines"], tax_shares, strict=True)
+    ]
+    return order | totals | overrides | {"lines": lines}
 
 
 def pay_order(order, /, **payment_overrides):
@@ -177,6 +199,29 @@ def pay_order(order, /, **payment_overrides):
     payment = build_payment(order["totalCents"], businessDate=order["businessDate"])
     payments = [*order["payments"], payment | payment_overrides]
     return transition_order(order, "paid") | {"payments": payments}
+
+
+def refund_order(order, amount_cents, /, **refund_overrides):
+    """Return `order` with a cash refund of its first payment."""
+    payment = order["payments"][0]
+    refund = {
+        "id": generate_id(),
+        "paymentId": payment["id"],
+        "kind": "sale",
+        "method": "cash",
+        "status": "completed",
+        "amountCents": amount_cents,
+        "taxCents": 0,
+        "lines": [],
+        "reason": "Wrong item",
+        "businessDate": BUSINESS_DATE,
+        "staffId": generate_id(),
+        "approvedById": generate_id(),
+        "deviceId": generate_id(),
+        "createdAt": TIMESTAMP,
+        **refund_overrides,
+    }
+    return order | {"refunds": [*order.get("refunds", []), refund]}
 
 
 def transition_order(order, state, /, **event_overrides):

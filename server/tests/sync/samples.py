@@ -3,6 +3,7 @@
 from tests.builders import (
     build_category,
     build_device,
+    build_discount_preset,
     build_line_modifier,
     build_menu_item,
     build_modifier_group,
@@ -11,8 +12,15 @@ from tests.builders import (
     build_staff_member,
     build_store,
     generate_id,
+    refund_order,
 )
 from tests.clients import save_record
+from tests.production_builders import (
+    build_bake_batch,
+    build_dough_batch,
+    build_recipe,
+    build_stock_count,
+)
 
 # Each builder takes the DeviceClient that will push the record, and saves what it depends on.
 SAMPLE_BUILDERS = {
@@ -22,8 +30,14 @@ SAMPLE_BUILDERS = {
     "category": lambda client: build_category(),
     "menuItem": lambda client: build_menu_item(save_sample(client, "category")),
     "modifierGroup": lambda client: build_modifier_group(itemIds=[generate_id()]),
-    "order": lambda client: build_paid_order(
-        lines=[build_order_line(modifiers=[build_line_modifier()])]
+    "soldOutFlag": lambda client: {"id": generate_id(), "soldOutDate": "2026-01-16"},
+    "discountPreset": lambda client: build_discount_preset(),
+    "recipe": lambda client: build_recipe(),
+    "doughBatch": lambda client: build_dough_batch(),
+    "bakeBatch": lambda client: build_bake_batch(),
+    "stockCount": lambda client: build_stock_count(),
+    "order": lambda client: refund_order(
+        build_paid_order(lines=[build_order_line(modifiers=[build_line_modifier()])]), 100
     ),
 }
 

@@ -1,0 +1,70 @@
+"""Sums over an order's payments and refunds. Amounts exclude tips."""
+
+from collections import Counter
+
+from orders.models import OrderState, PaymentStatus, RefundKind, RefundStatus
+from sync.changes import Record
+
+RECEIVED_STATUSES = (PaymentStatus.CAPTURED, PaymentStatus.REFUNDED)
+
+
+def sum_amounts(rows: list[Record], column: str = "amount_cents") -> int:
+    return sum(row[column] for row in rows)
+
+
+def list_received_payments(order: Record) -> list[Record]:
+    return [payment for payment in order["payments"] if payment["status"] in RECEIVED_STATUSES]
+
+
+def list_refunds(order: Record, **expected_values: object) -> list[Record]:
+    """Return the pending and completed refunds whose columns have `expected_values`."""
+    return [
+        refund
+        for refund in order["refunds"]
+        if refund["status"] != RefundStatus.FAILED
+        and all(refund[column] == value for column, value in expected_values.items())
+    ]
+
+
+def calculate_paid_cents(order: Record) -> int:
+    """Return the money received less reversals. Sale refunds do not reduce it."""
+    reversals = list_refunds(order, kind=RefundKind.REVERSAL)
+    return sum_amounts(list_received_payments(order)) - sum_amounts(reversals)
+
+
+def is_fully_paid(order: Record) -> bool:
+    return bool(
+        list_received_payments(order) and calculate_paid_cents(order) >= order["total_cents"]
+    )
+
+
+def is_overpaid(order: Record) -> bool:
+    owed_cents: int = 0 if order["state"] == OrderState.VOIDED else order["total_cents"]
+    return calculate_paid_cents(order) > owed_cents
+
+
+def is_payment_over_refunded(order: Record, payment: Record) -> bool:
+    refunds = list_refunds(order, payment_id=payment["id"])
+    return any(
+        sum_amounts(refunds, column) > payment[column] for column in ("amount_cents", "tip_cents")
+    )
+
+
+def is_sale_over_refunded(order: Record) -> bool:
+    sale_refunds = list_refunds(order, kind=RefundKind.SALE)
+    refunded_qtys: Counter[str] = Counter()
+    for refund in sale_refunds:
+        for refunded_line in refund["lines"]:
+            refunded_qtys[refunded_line["line_id"]] += refunded_line["qty"]
+    sold_qtys = Counter({str(line["id"]): line["qty"] for line in order["lines"]})
+    return sum_amounts(sale_refunds) > order["total_cents"] or not refunded_qtys <= sold_qtys
+
+
+def is_over_refunded(order: Record) -> bool:
+    """Return whether more went back than a payment, a line or an overpayment was worth."""
+    is_over_reversed = order["paid_date"] is not None and not is_fully_paid(order)
+    return (
+        is_over_reversed
+        or is_sale_over_refunded(order)
+        or any(is_payment_over_refunded(order, payment) for payment in order["payments"])
+    )

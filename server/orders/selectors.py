@@ -1,0 +1,48 @@
+import re
+from datetime import date
+from uuid import UUID
+
+from django.db.models import Q
+from rest_framework.exceptions import NotFound
+
+from orders.record_types import OrderRecordType
+from sync.changes import Record
+from sync.repository import load_records
+
+ORDER_RECORD_TYPE = OrderRecordType()
+MIN_PHONE_QUERY_DIGITS = 4
+
+
+def get_order(*, store_id: UUID, order_id: UUID) -> Record:
+    order = load_records(ORDER_RECORD_TYPE, store_id, [order_id]).get(order_id)
+    if order is None:
+        raise NotFound("This order has not reached the server yet.")
+    return order
+
+
+def search_orders(
+    *, store_id: UUID, query: str, after: tuple[date, int] | None, limit: int
+) -> list[Record]:
+    """Return matching orders, newest first. `after` is the last result's date and number."""
+    orders = ORDER_RECORD_TYPE.filter_by_store(store_id).filter(_build_search_filter(query))
+    if after:
+        business_date, number = after
+        orders = orders.filter(business_date__lte=business_date).exclude(
+            business_date=business_date, number__gte=number
+        )
+    ids = list(orders.order_by("-business_date", "-number").values_list("id", flat=True)[:limit])
+    records = load_records(ORDER_RECORD_TYPE, store_id, ids)
+    return [records[order_id] for order_id in ids]
+
+
+def _build_search_filter(query: str) -> Q:
+    """Match a number ("146", "#146"), a provisional number ("L3"), a phone number or a name."""
+    condition = Q(*(Q(customer_name__unaccent__icontains=word) for word in query.split()))
+    if match := re.fullmatch(r"#?([0-9]{1,9})", query):
+        condition |= Q(number=int(match[1]))
+    if match := re.fullmatch(r"[Ll]([0-9]{1,9})", query):
+        condition |= Q(provisional_number=int(match[1]))
+    digits = re.findall(r"[0-9]", query)
+    if len(digits) >= MIN_PHONE_QUERY_DIGITS:
+        condition |= Q(customer_phone__regex=r"\D*".join(digits))
+    return condition

@@ -1,0 +1,118 @@
+"""The client for the payment gateway's HTTP contract, which docs/payments.md describes."""
+
+import logging
+from typing import Any
+from urllib.parse import quote
+from uuid import UUID
+
+import httpx
+from django.conf import settings
+from rest_framework import serializers, status
+from rest_framework.exceptions import APIException
+
+from core.errors import ConflictError
+from core.serializers import CamelCaseSerializer
+from core.views import validate_input
+from orders.models import PaymentStatus, RefundStatus
+from sync.changes import Record
+
+logger = logging.getLogger(__name__)
+
+PAYMENT_TIMEOUT_SECONDS = 600
+
+
+class GatewayNotConfiguredError(ConflictError):
+    default_code = "payments_not_set_up"
+    default_detail = "Online payments are not set up for this store."
+
+
+class GatewayError(APIException):
+    """The gateway gave no valid answer, so the request may or may not have taken effect."""
+
+    # Not a 5xx, which would tell the device that our own server is unreachable.
+    status_code = status.HTTP_424_FAILED_DEPENDENCY
+    default_code = "gateway_unavailable"
+    default_detail = "The payment service is not answering."
+
+
+class GatewayPaymentSerializer(CamelCaseSerializer):
+    provider_ref = serializers.CharField(max_length=200)
+    status = serializers.ChoiceField(
+        [PaymentStatus.PENDING.value, PaymentStatus.CAPTURED.value, PaymentStatus.FAILED.value]
+    )
+    amount_cents = serializers.IntegerField(
+        min_value=0, max_value=10**9, help_text="Includes the tip."
+    )
+
+
+class CreatedGatewayPaymentSerializer(GatewayPaymentSerializer):
+    qr_payload = serializers.CharField(max_length=1000)
+
+
+class GatewayRefundSerializer(CamelCaseSerializer):
+    status = serializers.ChoiceField(RefundStatus.choices)
+
+
+def create_payment(
+    *, payment_id: UUID, store_id: UUID, amount_cents: int, currency: str, description: str
+) -> Record:
+    body = {
+        "merchantId": str(store_id),
+        "amountCents": amount_cents,
+        "currency": currency,
+        "description": description,
+        "expiresInSeconds": PAYMENT_TIMEOUT_SECONDS,
+    }
+    return _send_request(
+        "POST", "payments", CreatedGatewayPaymentSerializer, body=body, idempotency_key=payment_id
+    )
+
+
+def read_payment(provider_ref: str) -> Record:
+    return _send_request("GET", _get_payment_path(provider_ref), GatewayPaymentSerializer)
+
+
+def cancel_payment(provider_ref: str) -> Record:
+    """Return the payment afterwards: failed, or captured if the customer paid first."""
+    return _send_request(
+        "POST", f"{_get_payment_path(provider_ref)}/cancel", GatewayPaymentSerializer
+    )
+
+
+def refund_payment(provider_ref: str, *, refund_id: UUID, amount_cents: int) -> Record:
+    """Return the refund. Repeating the call returns its current status and refunds nothing."""
+    return _send_request(
+        "POST",
+        f"{_get_payment_path(provider_ref)}/refunds",
+        GatewayRefundSerializer,
+        body={"amountCents": amount_cents},
+        idempotency_key=refund_id,
+    )
+
+
+def _get_payment_path(provider_ref: str) -> str:
+    return f"payments/{quote(provider_ref, safe='')}"
+
+
+def _send_request(
+    method: str,
+    path: str,
+    response_serializer: type[CamelCaseSerializer],
+    *,
+    body: dict[str, Any] | None = None,
+    idempotency_key: UUID | None = None,
+) -> Record:
+    if not settings.PAYMENT_GATEWAY_URL:
+        raise GatewayNotConfiguredError
+    headers = {"Authorization": f"Bearer {settings.PAYMENT_GATEWAY_API_KEY}"}
+    if idempotency_key:
+        headers["Idempotency-Key"] = str(idempotency_key)
+    try:
+        with httpx.Client(
+            base_url=settings.PAYMENT_GATEWAY_URL, timeout=settings.PAYMENT_GATEWAY_TIMEOUT_SECONDS
+        ) as client:
+            response = client.request(method, path, json=body, headers=headers)
+        return validate_input(response_serializer, response.raise_for_status().json())
+    except (httpx.HTTPError, ValueError, serializers.ValidationError) as error:
+        logger.warning("Gateway request %s %s failed: %r", method, path, error)
+        raise GatewayError from error

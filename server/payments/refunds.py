@@ -1,0 +1,86 @@
+"""Online refunds. Each is stored as pending before the gateway hears of it, so none is lost."""
+
+from contextlib import suppress
+
+from rest_framework.exceptions import PermissionDenied
+
+from accounts.authentication import StoreScope
+from core.errors import ConflictError
+from orders.balances import RECEIVED_STATUSES, is_over_refunded
+from orders.models import (
+    UNPAID_STATES,
+    Payment,
+    PaymentMethod,
+    Refund,
+    RefundKind,
+    RefundStatus,
+    ReviewFlag,
+)
+from orders.review import set_review_flag
+from orders.services import update_order
+from payments import gateway
+from payments.rows import add_row, get_row, has_row, replace_row
+from sync.changes import PushContext, Record
+
+
+def start_refund(*, scope: StoreScope, payment: Payment, refund: Record) -> Record:
+    """Refund an online payment and return the order. Idempotent by the refund's id."""
+    staff = PushContext(scope.store_id)
+    if (
+        refund["approved_by_id"] not in staff.manager_ids
+        or refund["staff_id"] not in staff.active_roles_by_staff_id
+    ):
+        raise PermissionDenied("A manager must approve a refund.")
+    row = {
+        **refund,
+        "payment_id": payment.id,
+        "method": PaymentMethod.ONLINE,
+        "status": RefundStatus.PENDING,
+        "device_id": scope.device_id,
+    }
+    order = update_order(
+        store_id=scope.store_id,
+        order_id=payment.order_id,
+        update=lambda latest: _add_refund(latest, row),
+    )
+    if get_row(order, "refunds", row["id"])["status"] == RefundStatus.PENDING:
+        # If the gateway does not answer, settle_pending_payments submits it again.
+        with suppress(gateway.GatewayError):
+            return submit_refund(Refund.objects.get(id=row["id"]))
+    return order
+
+
+def _add_refund(order: Record, refund: Record) -> Record:
+    if has_row(order, "refunds", refund["id"]):
+        return order
+    if Refund.objects.filter(id=refund["id"]).exists():
+        raise ConflictError("This refund could not be started. Try again.")
+    if get_row(order, "payments", refund["payment_id"])["status"] not in RECEIVED_STATUSES:
+        raise ConflictError("This payment was never completed.")
+    if refund["kind"] == RefundKind.SALE and order["state"] in UNPAID_STATES:
+        raise ConflictError("Only a paid order can be refunded.")
+    refunded_order = add_row(order, "refunds", refund)
+    if is_over_refunded(refunded_order):
+        raise ConflictError("That is more than is left to refund.")
+    return refunded_order
+
+
+def submit_refund(refund: Refund) -> Record:
+    """Send a pending refund to the gateway, store its status and return the order."""
+    result = gateway.refund_payment(
+        str(refund.payment.provider_ref),
+        refund_id=refund.id,
+        amount_cents=refund.amount_cents + refund.tip_cents,
+    )
+
+    def apply_status(order: Record) -> Record:
+        row = get_row(order, "refunds", refund.id)
+        if row["status"] != RefundStatus.PENDING:
+            return order
+        if result["status"] == RefundStatus.FAILED:
+            order = set_review_flag(order, ReviewFlag.REFUND_FAILED)
+        return replace_row(order, "refunds", {**row, "status": result["status"]})
+
+    return update_order(
+        store_id=refund.order.store_id, order_id=refund.order_id, update=apply_status
+    )

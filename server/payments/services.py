@@ -1,0 +1,101 @@
+"""Online payments. No gateway call is made under the store's lock, where it would stall sync."""
+
+from contextlib import suppress
+from uuid import UUID
+
+from django.utils import timezone
+
+from accounts.authentication import StoreScope
+from core.errors import ConflictError
+from orders.balances import RECEIVED_STATUSES, calculate_paid_cents
+from orders.models import OrderState, Payment, PaymentMethod, PaymentStatus, ReviewFlag
+from orders.review import set_review_flag
+from orders.selectors import get_order
+from orders.services import update_order
+from payments import gateway
+from payments.rows import add_row, get_row, has_row, replace_row
+from stores.models import StaffMember, Store
+from sync.changes import Record
+
+
+def start_payment(*, scope: StoreScope, order_id: UUID, payment: Record) -> Record:
+    """Add a pending payment to the order and return the order. Idempotent by the payment's id."""
+    order = get_order(store_id=scope.store_id, order_id=order_id)
+    if has_row(order, "payments", payment["id"]):
+        return order
+    _check_new_payment(scope, order, payment)
+
+    store = Store.objects.get(id=scope.store_id)
+    created = gateway.create_payment(
+        payment_id=payment["id"],
+        store_id=store.id,
+        amount_cents=payment["amount_cents"] + payment["tip_cents"],
+        currency=store.currency,
+        description=f"{store.name}, order #{order['number']}",
+    )
+    row = {
+        **payment,
+        "method": PaymentMethod.ONLINE,
+        "status": PaymentStatus.PENDING,
+        "tendered_cents": None,
+        "provider_ref": created["provider_ref"],
+        "qr_payload": created["qr_payload"],
+        "device_id": scope.device_id,
+        "created_at": timezone.now(),
+    }
+    return update_order(
+        store_id=store.id, order_id=order_id, update=lambda latest: add_row(latest, "payments", row)
+    )
+
+
+def _check_new_payment(scope: StoreScope, order: Record, payment: Record) -> None:
+    due_cents = order["total_cents"] - calculate_paid_cents(order)
+    if order["state"] != OrderState.OPEN or payment["amount_cents"] > due_cents:
+        raise ConflictError("This order no longer owes that amount.")
+    is_own_staff = StaffMember.objects.filter(
+        store_id=scope.store_id, id=payment["staff_id"]
+    ).exists()
+    if not is_own_staff or Payment.objects.filter(id=payment["id"]).exists():
+        raise ConflictError("This payment could not be started. Try again.")
+
+
+def refresh_payment(payment: Payment) -> Record:
+    """Ask the gateway about a pending payment, if it answers, and return the order."""
+    if payment.status == PaymentStatus.PENDING:
+        with suppress(gateway.GatewayError):
+            return record_gateway_status(payment, gateway.read_payment(str(payment.provider_ref)))
+    return get_order(store_id=payment.order.store_id, order_id=payment.order_id)
+
+
+def cancel_payment(payment: Payment) -> Record:
+    return record_gateway_status(payment, gateway.cancel_payment(str(payment.provider_ref)))
+
+
+def record_gateway_status(payment: Payment, gateway_payment: Record) -> Record:
+    """Store what the gateway reports and return the order. A repeated capture changes nothing."""
+
+    def apply_status(order: Record) -> Record:
+        row = get_row(order, "payments", payment.id)
+        if row["status"] in RECEIVED_STATUSES or gateway_payment["status"] == PaymentStatus.PENDING:
+            return order
+        if gateway_payment["status"] == PaymentStatus.FAILED:
+            return replace_row(order, "payments", {**row, "status": PaymentStatus.FAILED})
+        return _capture_payment(order, row, gateway_payment["amount_cents"])
+
+    return update_order(
+        store_id=payment.order.store_id, order_id=payment.order_id, update=apply_status
+    )
+
+
+def _capture_payment(order: Record, payment: Record, captured_cents: int) -> Record:
+    """Record the amount that really moved, even after a failure, and flag an unexpected one."""
+    if captured_cents != payment["amount_cents"] + payment["tip_cents"]:
+        order = set_review_flag(order, ReviewFlag.AMOUNT_MISMATCH)
+    # A shortfall comes off the tip first.
+    tip_cents = min(payment["tip_cents"], max(0, captured_cents - payment["amount_cents"]))
+    captured_fields = {
+        "status": PaymentStatus.CAPTURED,
+        "amount_cents": captured_cents - tip_cents,
+        "tip_cents": tip_cents,
+    }
+    return replace_row(order, "payments", payment | captured_fields)
