@@ -1,13 +1,14 @@
 import type {Role} from './types';
 
-export type Section = 'Home' | 'Register' | 'Orders' | 'Admin';
+export type Section =
+  'Home' | 'Register' | 'Orders' | 'Bake' | 'Dough' | 'Admin';
 
 /** The sections that each role may open, in navigation order. */
 export const SECTIONS_BY_ROLE: Record<Role, Section[]> = {
-  manager: ['Home', 'Register', 'Orders', 'Admin'],
+  manager: ['Home', 'Register', 'Orders', 'Bake', 'Dough', 'Admin'],
   cashier: ['Home', 'Register', 'Orders'],
   kitchen: ['Home', 'Orders'],
-  baker: ['Home'],
+  baker: ['Home', 'Bake', 'Dough'],
 };
 
 export function canOpenSection(role: Role, section: Section): boolean {

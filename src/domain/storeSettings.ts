@@ -28,4 +28,9 @@ export const orderSettingsSchema = z.object({
 });
 
 /** The settings that store setup does not ask for. */
-export const DEFAULT_STORE_SETTINGS = {lateThresholdMin: 10, dayStartHour: 0};
+export const DEFAULT_STORE_SETTINGS = {
+  lateThresholdMin: 10,
+  dayStartHour: 0,
+  scheduledLeadMin: 30,
+  autoCompleteOrders: false,
+};

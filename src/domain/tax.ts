@@ -6,7 +6,7 @@ import {
 } from './decimal';
 
 const RATE_FRACTION_DIGITS = 3;
-const HUNDRED_PERCENT_MILLI_PCT = 100_000;
+export const HUNDRED_PERCENT_MILLI_PCT = 100_000;
 
 /** Parses a typed rate such as "8,25" or "8.25%" into the API's "8.250". */
 export function parseTaxRate(text: string): string | null {
@@ -20,8 +20,17 @@ export function formatTaxRate(taxRatePct: string): string {
   return `${Number(taxRatePct)}%`;
 }
 
-export function convertToMilliPct(taxRatePct: string): number {
-  return scaleDecimal(taxRatePct, RATE_FRACTION_DIGITS);
+/** Converts a decimal percentage from the API to thousandths of a percent. */
+export function convertToMilliPct(percentage: string): number {
+  return scaleDecimal(percentage, RATE_FRACTION_DIGITS);
+}
+
+/** Rounds half up. */
+export function calculatePercentageCents(
+  cents: number,
+  milliPct: number,
+): number {
+  return divideRoundingHalfUp(cents * milliPct, HUNDRED_PERCENT_MILLI_PCT);
 }
 
 export function calculateTaxCents({
@@ -31,8 +40,5 @@ export function calculateTaxCents({
   taxableCents: number;
   taxRateMilliPct: number;
 }): number {
-  return divideRoundingHalfUp(
-    taxableCents * taxRateMilliPct,
-    HUNDRED_PERCENT_MILLI_PCT,
-  );
+  return calculatePercentageCents(taxableCents, taxRateMilliPct);
 }

@@ -14,6 +14,9 @@ export type MenuItem = Schemas['MenuItem'];
 export type IllustrationName = MenuItem['illustration'];
 export type ModifierGroup = Schemas['ModifierGroup'];
 export type ModifierOption = Schemas['ModifierOption'];
+export type Allergen = MenuItem['allergens'][number];
+export type TaxClass = MenuItem['taxClass'];
+export type DiscountPreset = Schemas['DiscountPreset'];
 
 export type Order = Schemas['Order'];
 export type OrderState = Order['state'];
@@ -22,6 +25,16 @@ export type OrderLine = Schemas['OrderLine'];
 export type LineModifier = Schemas['LineModifier'];
 export type OrderEvent = Schemas['OrderEvent'];
 export type Payment = Schemas['Payment'];
+export type Refund = Schemas['Refund'];
+export type Discount = Schemas['Discount'];
+
+export type Recipe = Schemas['Recipe'];
+export type Formula = Schemas['Formula'];
+export type Ingredient = Schemas['Ingredient'];
+export type DoughBatch = Schemas['DoughBatch'];
+export type DoughState = DoughBatch['state'];
+export type BakeBatch = Schemas['BakeBatch'];
+export type StockCount = Schemas['StockCount'];
 
 export type Change = Schemas['Change'];
 export type ChangeResult = Schemas['ChangeResult'];

@@ -13,6 +13,7 @@ import {recordsReducer} from './records/reducer';
 import type {Runtime} from './Runtime';
 import {sessionSlice} from './session/slice';
 import {staffSlice} from './staff/slice';
+import {stockLedgerReducer} from './stock/ledgerReducer';
 import {syncStatusSlice} from './syncStatus/slice';
 
 function createRootReducer(storage: KeyValueStorage) {
@@ -21,6 +22,7 @@ function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     session: sessionSlice.reducer,
     records: recordsReducer,
+    stockLedger: stockLedgerReducer,
     syncStatus: syncStatusSlice.reducer,
     staff: staffSlice.reducer,
     cart: persistReducer({key: 'cart', ...persistOptions}, cartSlice.reducer),

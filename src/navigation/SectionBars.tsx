@@ -20,6 +20,8 @@ const SECTION_ICONS = {
   Home: 'home',
   Register: 'cart',
   Orders: 'receipt',
+  Bake: 'flame',
+  Dough: 'layers',
   Admin: 'settings',
 } as const satisfies Record<Section, IconName>;
 

@@ -13,6 +13,9 @@ export type RouteParams = {
   Checkout: undefined;
   Orders: undefined;
   OrderDetail: {orderId: string};
+  OrderSearch: undefined;
+  Bake: undefined;
+  Dough: undefined;
   Admin: {page: AdminPageName} | undefined;
 };
 

@@ -1,11 +1,14 @@
 import type {ComponentType} from 'react';
 import type {Section} from '../domain/permissions';
 import {AdminScreen} from '../screens/admin/AdminScreen';
+import {BakePlanScreen} from '../screens/bake/BakePlanScreen';
 import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
+import {DoughScreen} from '../screens/dough/DoughScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {NeedsReviewScreen} from '../screens/needsReview/NeedsReviewScreen';
 import {OrderDetailScreen} from '../screens/orderDetail/OrderDetailScreen';
 import {OrdersScreen} from '../screens/orders/OrdersScreen';
+import {OrderSearchScreen} from '../screens/orderSearch/OrderSearchScreen';
 import {RegisterScreen} from '../screens/register/RegisterScreen';
 import type {RouteName, ScreenProps} from './routes';
 
@@ -31,5 +34,12 @@ export const SCREENS: {[Name in RouteName]: ScreenEntry<Name>} = {
     section: 'Orders',
     hidesBottomBar: true,
   },
+  OrderSearch: {
+    component: OrderSearchScreen,
+    section: 'Orders',
+    hidesBottomBar: true,
+  },
+  Bake: {component: BakePlanScreen, section: 'Bake'},
+  Dough: {component: DoughScreen, section: 'Dough'},
   Admin: {component: AdminScreen, section: 'Admin'},
 };

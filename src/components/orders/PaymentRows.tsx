@@ -1,3 +1,4 @@
+import {sumBy} from '../../domain/collections';
 import {formatMoney} from '../../domain/money';
 import {PAYMENT_METHOD_LABELS} from '../../domain/orders/labels';
 import {calculateChangeCents} from '../../domain/orders/payments';
@@ -8,7 +9,7 @@ import {ValueRow} from '../ValueRow';
 
 export function PaymentRows({order}: {order: Order}) {
   const currency = useCurrency();
-  const changeCents = calculateChangeCents(order);
+  const changeCents = sumBy(order.payments, calculateChangeCents);
   return (
     <Column gap="sm">
       {order.payments.map(payment => (

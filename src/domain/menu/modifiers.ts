@@ -7,6 +7,8 @@ export function createLineModifier(option: ModifierOption): LineModifier {
     optionId: option.id,
     name: option.name,
     priceDeltaCents: option.priceDeltaCents,
+    isPreparation: option.isPreparation,
+    stockItemId: option.stockItemId,
   };
 }
 

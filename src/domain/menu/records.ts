@@ -17,6 +17,14 @@ export function createMenuItem(
     active: true,
     bakedProduct: false,
     illustration: 'bagel-plain',
+    taxClass: 'taxable',
+    allergens: [],
+    madeToOrder: true,
+    parLevel: 0,
+    weekdayPars: null,
+    boilSeconds: 60,
+    ovenMinutes: null,
+    recipeId: null,
     deletedAt: null,
     ...fields,
   };
@@ -25,7 +33,15 @@ export function createMenuItem(
 export function createModifierOption(
   fields: Fields<ModifierOption, 'name'>,
 ): ModifierOption {
-  return {id: createId(), priceDeltaCents: 0, isDefault: false, ...fields};
+  return {
+    id: createId(),
+    priceDeltaCents: 0,
+    isDefault: false,
+    isPreparation: false,
+    stockItemId: null,
+    allergens: [],
+    ...fields,
+  };
 }
 
 export function createModifierGroup(

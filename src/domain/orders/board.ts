@@ -1,6 +1,7 @@
 import {calculateMedian, groupBy, sortBy} from '../collections';
 import {getElapsedMs, MINUTE_MS} from '../time';
 import type {Order, OrderState} from '../types';
+import {getKitchenTime} from './kitchen';
 import {getStateTime, isUnfinished} from './order';
 
 export const BOARD_STATES = [
@@ -29,7 +30,7 @@ export function getBoardMove(order: Order): BoardMove | null {
 
 /** Returns the time from which the order's age runs. */
 export function getWaitStart(order: Order): string {
-  return getStateTime(order, 'paid') ?? order.createdAt;
+  return getKitchenTime(order) ?? order.createdAt;
 }
 
 export function getCompletionTime(order: Order): string {

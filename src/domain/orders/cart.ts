@@ -8,9 +8,14 @@ export const MAX_ORDER_TOTAL_CENTS = 99_999_999;
 
 export type Customer = Pick<Order, 'customerName' | 'customerPhone'>;
 
-export interface Cart extends Customer, Pick<Order, 'type' | 'lines'> {
+export interface Cart
+  extends
+    Customer,
+    Pick<Order, 'type' | 'lines' | 'discount' | 'allergies' | 'dueAt'> {
   /** The id that the order will have, so that one cart can never become two orders. */
   orderId: string;
+  /** The edits of the saved order that this cart was resumed from. Empty for a new cart. */
+  editIds: string[];
 }
 
 export function createCart(): Cart {
@@ -20,6 +25,10 @@ export function createCart(): Cart {
     customerName: null,
     customerPhone: null,
     lines: [],
+    discount: null,
+    allergies: [],
+    dueAt: null,
+    editIds: [],
   };
 }
 
@@ -35,6 +44,10 @@ export function createLine(
     qty: 1,
     modifiers: [],
     note: null,
+    taxClass: item.taxClass,
+    discount: null,
+    discountCents: 0,
+    taxCents: 0,
     ...details,
   };
 }
@@ -45,6 +58,7 @@ function getProductKey(line: OrderLine): string {
     line.unitPriceCents,
     line.modifiers,
     line.note,
+    line.discount,
   ]);
 }
 

@@ -18,4 +18,6 @@ export const ORDER_STATE_LABELS: Record<OrderState, string> = {
 
 export const PAYMENT_METHOD_LABELS: Record<Payment['method'], string> = {
   cash: 'Cash',
+  card: 'Card',
+  online: 'Online / QR',
 };

@@ -1,4 +1,5 @@
 import {createId} from '../ids';
+import {getTimestampAfter} from '../time';
 import type {ActionContext, Order, OrderState} from '../types';
 import type {Cart} from './cart';
 import {calculateTotals} from './totals';
@@ -30,25 +31,56 @@ export function getStateTime(order: Order, state: OrderState): string | null {
   return order.events.find(event => event.toState === state)?.at ?? null;
 }
 
+function buildContent(
+  {orderId, editIds, ...content}: Cart,
+  taxRatePct: string,
+) {
+  return {
+    ...content,
+    ...calculateTotals(content, taxRatePct),
+    id: orderId,
+    editIds: [...editIds, createId()],
+  };
+}
+
 export function createOrder(
-  {orderId, ...content}: Cart,
+  cart: Cart,
   taxRatePct: string,
   context: ActionContext,
 ): Order {
   return {
-    id: orderId,
+    ...buildContent(cart, taxRatePct),
+    linesUpdatedAt: context.now,
     number: null,
     provisionalNumber: null,
     provisionalDeviceName: null,
     businessDate: context.businessDate,
+    paidDate: null,
     state: 'open',
-    ...content,
-    ...calculateTotals(content.lines, taxRatePct),
-    linesUpdatedAt: context.now,
+    kitchenState: 'unsent',
+    kitchenAt: null,
+    kitchenReadyAt: null,
     payments: [],
+    refunds: [],
     events: [],
+    reviewFlags: [],
+    reviewedAt: null,
+    reviewedById: null,
     createdBy: context.staffId,
     createdAt: context.now,
+  };
+}
+
+/** Replaces an open order's content with the cart's. The order keeps its tax rate. */
+export function editOrder(
+  order: Order,
+  cart: Cart,
+  {now}: ActionContext,
+): Order {
+  return {
+    ...order,
+    ...buildContent(cart, order.taxRatePct),
+    linesUpdatedAt: getTimestampAfter(order.linesUpdatedAt, now),
   };
 }
 

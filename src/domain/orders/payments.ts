@@ -1,40 +1,80 @@
-import {sumBy} from '../collections';
 import {createId} from '../ids';
 import type {ActionContext, Order, Payment} from '../types';
+import {calculateDueCents} from './balances';
 import {moveOrder} from './order';
 
-export function payWithCash(
+/** A payment that the device records itself. Only the server records an online one. */
+export interface Tender extends Pick<
+  Payment,
+  'id' | 'amountCents' | 'tipCents' | 'tenderedCents'
+> {
+  method: 'cash' | 'card';
+}
+
+/** Adds the payment. Once the order is covered it becomes paid and catches up with the kitchen. */
+export function addPayment(
   order: Order,
-  tenderedCents: number,
+  tender: Tender,
   context: ActionContext,
 ): Order {
-  if (tenderedCents < order.totalCents) {
+  const {method, tenderedCents, amountCents, tipCents} = tender;
+  if (method === 'cash' && (tenderedCents ?? 0) < amountCents + tipCents) {
     throw new RangeError(
-      `tenderedCents (${tenderedCents}) is less than totalCents (${order.totalCents})`,
+      `tenderedCents (${tenderedCents}) is less than amountCents (${amountCents}) plus tipCents (${tipCents})`,
     );
   }
   const payment: Payment = {
-    id: createId(),
-    method: 'cash',
+    ...tender,
     status: 'captured',
-    amountCents: order.totalCents,
-    tenderedCents,
+    providerRef: null,
+    qrPayload: null,
     businessDate: context.businessDate,
     staffId: context.staffId,
     deviceId: context.deviceId,
     createdAt: context.now,
   };
-  return moveOrder(
-    {...order, payments: [...order.payments, payment]},
+  const nextOrder = {...order, payments: [...order.payments, payment]};
+  return nextOrder.state === 'open' && calculateDueCents(nextOrder) === 0
+    ? markPaid(nextOrder, context)
+    : nextOrder;
+}
+
+function markPaid(order: Order, context: ActionContext): Order {
+  let paidOrder = moveOrder(
+    {...order, paidDate: context.businessDate},
     'paid',
+    context,
+  );
+  if (order.kitchenState === 'in_progress' || order.kitchenState === 'ready') {
+    paidOrder = moveOrder(paidOrder, 'in_progress', context);
+    paidOrder = moveOrder(paidOrder, order.kitchenState, context);
+  }
+  return paidOrder;
+}
+
+/** Pays everything that is due in cash, without a tip. */
+export function payWithCash(
+  order: Order,
+  tenderedCents: number,
+  context: ActionContext,
+): Order {
+  return addPayment(
+    order,
+    {
+      id: createId(),
+      method: 'cash',
+      amountCents: calculateDueCents(order),
+      tipCents: 0,
+      tenderedCents,
+    },
     context,
   );
 }
 
-export function calculateChangeCents(order: Order): number {
-  return sumBy(
-    order.payments,
-    ({tenderedCents, amountCents}) =>
-      (tenderedCents ?? amountCents) - amountCents,
-  );
+export function calculateChangeCents({
+  tenderedCents,
+  amountCents,
+  tipCents,
+}: Payment): number {
+  return tenderedCents === null ? 0 : tenderedCents - amountCents - tipCents;
 }

@@ -1,13 +1,23 @@
 import {sumBy} from '../collections';
-import {calculateTaxCents, convertToMilliPct} from '../tax';
-import type {Order, OrderLine} from '../types';
+import {
+  calculatePercentageCents,
+  calculateTaxCents,
+  convertToMilliPct,
+} from '../tax';
+import type {Discount, Order, OrderLine, OrderType} from '../types';
+import {allocateCents} from './allocation';
 
 export type OrderTotals = Pick<
   Order,
-  'taxRatePct' | 'subtotalCents' | 'taxCents' | 'totalCents'
+  | 'taxRatePct'
+  | 'subtotalCents'
+  | 'discountCents'
+  | 'taxCents'
+  | 'totalCents'
+  | 'lines'
 >;
 
-/** Returns the line's price with its modifiers, before tax. */
+/** Returns the line's price with its modifiers, before discounts and tax. */
 export function calculateLineTotalCents(line: OrderLine): number {
   const modifierCents = sumBy(
     line.modifiers,
@@ -16,20 +26,73 @@ export function calculateLineTotalCents(line: OrderLine): number {
   return (line.unitPriceCents + modifierCents) * line.qty;
 }
 
+export function calculateDiscountCents(
+  discount: Discount | null,
+  cents: number,
+): number {
+  if (discount === null) {
+    return 0;
+  }
+  return discount.kind === 'percent'
+    ? calculatePercentageCents(cents, discount.value)
+    : Math.min(cents, discount.value);
+}
+
+export function isLineTaxable(line: OrderLine, orderType: OrderType): boolean {
+  if (line.taxClass === 'taxable_if_prepared') {
+    return (
+      orderType === 'dine_in' ||
+      line.modifiers.some(modifier => modifier.isPreparation)
+    );
+  }
+  return line.taxClass === 'taxable';
+}
+
+function sumCents(amounts: number[]): number {
+  return sumBy(amounts, cents => cents);
+}
+
+/**
+ * Takes discounts off before tax, and rounds tax once. The returned `lines` carry
+ * their shares of both, which add up to the order's.
+ */
 export function calculateTotals(
-  lines: OrderLine[],
+  {lines, discount, type}: Pick<Order, 'lines' | 'discount' | 'type'>,
   taxRatePct: string,
 ): OrderTotals {
-  const subtotalCents = sumBy(lines, calculateLineTotalCents);
+  const grossAmounts = lines.map(calculateLineTotalCents);
+  const discountedAmounts = grossAmounts.map(
+    (cents, index) =>
+      cents - calculateDiscountCents(lines[index].discount, cents),
+  );
+  const discountShares = allocateCents(
+    calculateDiscountCents(discount, sumCents(discountedAmounts)),
+    discountedAmounts,
+  );
+  const netAmounts = discountedAmounts.map(
+    (cents, index) => cents - discountShares[index],
+  );
+
+  const taxableAmounts = netAmounts.map((cents, index) =>
+    isLineTaxable(lines[index], type) ? cents : 0,
+  );
   const taxCents = calculateTaxCents({
-    taxableCents: subtotalCents,
+    taxableCents: sumCents(taxableAmounts),
     taxRateMilliPct: convertToMilliPct(taxRatePct),
   });
+  const taxShares = allocateCents(taxCents, taxableAmounts);
+
   return {
     taxRatePct,
-    subtotalCents,
+    subtotalCents: sumCents(grossAmounts),
+    discountCents: sumCents(grossAmounts) - sumCents(netAmounts),
     taxCents,
-    totalCents: subtotalCents + taxCents,
+    totalCents: sumCents(netAmounts) + taxCents,
+    lines: lines.map((line, index) => ({
+      ...line,
+      discountCents: grossAmounts[index] - netAmounts[index],
+      taxCents: taxShares[index],
+    })),
   };
 }
 

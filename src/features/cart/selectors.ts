@@ -10,7 +10,7 @@ export function selectCart(state: RootState): Cart {
 
 export const selectCartTotals = createSelector(
   [selectCart, selectStore],
-  (cart, store) => calculateTotals(cart.lines, store.taxRatePct),
+  (cart, store) => calculateTotals(cart, store.taxRatePct),
 );
 
 export function selectCartItemQty(state: RootState, itemId: string): number {

@@ -52,3 +52,12 @@ export function selectItemModifierGroups(
     group.itemIds.includes(itemId),
   );
 }
+
+export const selectBakedItems = createSelector([selectActiveItems], items =>
+  items.filter(item => item.bakedProduct),
+);
+
+export const selectDiscountPresets = createSelector(
+  [createListSelector('discountPreset')],
+  presets => listInMenuOrder(presets),
+);

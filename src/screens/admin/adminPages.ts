@@ -2,7 +2,9 @@ import type {ComponentType} from 'react';
 import type {IconName} from '../../components/Icon';
 import type {AdminPageProps} from './AdminPageProps';
 import {DevicePage} from './device/DevicePage';
+import {DiscountsPage} from './discounts/DiscountsPage';
 import {MenuPage} from './menu/MenuPage';
+import {RecipesPage} from './recipes/RecipesPage';
 import {StaffPage} from './staff/StaffPage';
 import {StoreSettingsPage} from './storeSettings/StoreSettingsPage';
 
@@ -13,7 +15,8 @@ interface AdminPage {
   component: ComponentType<AdminPageProps>;
 }
 
-export type AdminPageName = 'menu' | 'staff' | 'storeSettings' | 'device';
+export type AdminPageName =
+  'menu' | 'recipes' | 'discounts' | 'staff' | 'storeSettings' | 'device';
 
 export const ADMIN_PAGES: Record<AdminPageName, AdminPage> = {
   menu: {
@@ -21,6 +24,18 @@ export const ADMIN_PAGES: Record<AdminPageName, AdminPage> = {
     summary: 'Items, prices and modifiers',
     icon: 'restaurant',
     component: MenuPage,
+  },
+  recipes: {
+    title: 'Recipes',
+    summary: 'Dough formulas and timing',
+    icon: 'book',
+    component: RecipesPage,
+  },
+  discounts: {
+    title: 'Discounts',
+    summary: 'Presets for the register',
+    icon: 'pricetag',
+    component: DiscountsPage,
   },
   staff: {
     title: 'Staff',

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ComponentType} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
@@ -17,6 +18,8 @@ import {useClockValue} from '../../hooks/useClockValue';
 import {useIsWide} from '../../hooks/useIsWide';
 import {AdminTile} from './components/AdminTile';
 import {AttentionCard} from './components/AttentionCard';
+import {BakeTile} from './components/BakeTile';
+import {DoughTile} from './components/DoughTile';
 import {FirstStepsCard} from './components/FirstStepsCard';
 import {OrdersTile} from './components/OrdersTile';
 import {RegisterTile} from './components/RegisterTile';
@@ -25,6 +28,8 @@ import {TodayStats} from './components/TodayStats';
 const SECTION_TILES: Record<Exclude<Section, 'Home'>, ComponentType> = {
   Register: RegisterTile,
   Orders: OrdersTile,
+  Bake: BakeTile,
+  Dough: DoughTile,
   Admin: AdminTile,
 };
 
@@ -35,7 +40,12 @@ function getGreeting(hour: number): string {
   return hour < 17 ? 'Good afternoon' : 'Good evening';
 }
 
+/** Home stays mounted under every section, so it renders nothing while it is covered. */
 export function HomeScreen() {
+  return useIsFocused() ? <HomeContent /> : null;
+}
+
+function HomeContent() {
   const dispatch = useAppDispatch();
   const isWide = useIsWide();
   const store = useAppSelector(selectStore);

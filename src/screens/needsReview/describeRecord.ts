@@ -1,5 +1,6 @@
 import {formatMoney} from '../../domain/money';
 import {formatOrderNumber} from '../../domain/orders/numbers';
+import {formatDoughName} from '../../domain/production/dough';
 import type {Currency, TypedRecord} from '../../domain/types';
 
 /** Names a record in the user's words. */
@@ -20,6 +21,22 @@ export function describeRecord(
       return `Menu item “${record.name}”`;
     case 'modifierGroup':
       return `Modifier group “${record.name}”`;
+    case 'soldOutFlag':
+      return record.soldOutDate
+        ? 'Marking something sold out'
+        : 'Putting something back on sale';
+    case 'discountPreset':
+      return `Discount “${record.name}”`;
+    case 'recipe':
+      return `Recipe “${record.name}”`;
+    case 'doughBatch':
+      return formatDoughName(record);
+    case 'bakeBatch':
+      return `Bake batch of ${record.qty}`;
+    case 'stockCount':
+      return record.onHand === null
+        ? `Waste of ${record.wasted}`
+        : `Count of ${record.onHand}`;
     case 'order':
       return `Order ${formatOrderNumber(record)} for ${formatMoney(record.totalCents, currency)}`;
   }

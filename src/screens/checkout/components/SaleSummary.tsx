@@ -9,6 +9,7 @@ import {OrderBreakdown} from '../../../components/orders/OrderBreakdown';
 import {Screen} from '../../../components/Screen';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
 import {SectionLabel, Text} from '../../../components/Text';
+import {sumBy} from '../../../domain/collections';
 import {formatMoney} from '../../../domain/money';
 import {ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
 import {
@@ -36,7 +37,7 @@ export function SaleSummary({order, onDone}: SaleSummaryProps) {
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const {name, currency, timeZone} = useAppSelector(selectStore);
-  const changeCents = calculateChangeCents(order);
+  const changeCents = sumBy(order.payments, calculateChangeCents);
   const change = formatMoney(changeCents, currency);
   const returnsAutomatically =
     isFocused && changeCents === 0 && hasNumber(order);

@@ -3,10 +3,11 @@ import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
 import {SectionLabel} from '../../../components/Text';
+import {useDoughAttentionItems} from '../useDoughAttentionItems';
 import {useOrderAttentionItems} from '../useOrderAttentionItems';
 
 export function AttentionCard() {
-  const items = useOrderAttentionItems();
+  const items = [...useOrderAttentionItems(), ...useDoughAttentionItems()];
   return (
     <Card gap="xs" style={styles.card}>
       <SectionLabel>Needs attention</SectionLabel>

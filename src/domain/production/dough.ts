@@ -1,0 +1,131 @@
+import {sumBy} from '../collections';
+import {formatDecimal} from '../decimal';
+import {createId} from '../ids';
+import {addMilliseconds, MINUTE_MS} from '../time';
+import type {
+  ActionContext,
+  BakeBatch,
+  DoughBatch,
+  DoughState,
+  Recipe,
+} from '../types';
+import {calculateExpectedPieces} from './recipe';
+
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** Each state's time field, in merge order. */
+const TIME_FIELDS = {
+  mixed: 'mixedAt',
+  bulk_proof: 'bulkProofAt',
+  shaped: 'shapedAt',
+  retarding: 'retardStartAt',
+  ready: 'readyAt',
+  discarded: 'discardedAt',
+  used: 'usedAt',
+} as const satisfies Record<DoughState, keyof DoughBatch>;
+const DOUGH_STATES = Object.keys(TIME_FIELDS);
+
+export function isDoughUnfinished({state}: DoughBatch): boolean {
+  return state !== 'used' && state !== 'discarded';
+}
+
+export function formatDoughName(dough: DoughBatch): string {
+  return `${dough.recipeSnapshot.name} #${dough.batchNumber}`;
+}
+
+/** Its number is the lowest that no unfinished or same-day batch of the recipe has. */
+export function createDoughBatch(
+  {
+    recipe,
+    flourG,
+    knownBatches,
+  }: {recipe: Recipe; flourG: number; knownBatches: DoughBatch[]},
+  context: ActionContext,
+): DoughBatch {
+  const {name, ingredients, pieceWeightG, minRetardH, maxRetardH} = recipe;
+  const takenNumbers = knownBatches
+    .filter(batch => batch.recipeId === recipe.id)
+    .filter(
+      batch =>
+        isDoughUnfinished(batch) || batch.businessDate === context.businessDate,
+    )
+    .map(batch => batch.batchNumber);
+  return {
+    id: createId(),
+    recipeId: recipe.id,
+    recipeSnapshot: {name, ingredients, pieceWeightG, minRetardH, maxRetardH},
+    batchNumber: findLowestFreeNumber(takenNumbers),
+    flourKg: formatDecimal(flourG, 3),
+    expectedPieces: calculateExpectedPieces(recipe, flourG),
+    state: 'mixed',
+    businessDate: context.businessDate,
+    staffId: context.staffId,
+    approvedById: null,
+    mixedAt: context.now,
+    bulkProofAt: null,
+    shapedAt: null,
+    retardStartAt: null,
+    readyAt: null,
+    usedAt: null,
+    discardedAt: null,
+    discardReason: null,
+  };
+}
+
+function findLowestFreeNumber(takenNumbers: number[]): number {
+  let batchNumber = 1;
+  while (takenNumbers.includes(batchNumber)) {
+    batchNumber += 1;
+  }
+  return batchNumber;
+}
+
+/** Moves the batch forward, with the `details` of that step. Returns `dough` itself if it is not forward. */
+export function moveDough(
+  dough: DoughBatch,
+  toState: DoughState,
+  {now}: ActionContext,
+  details: Partial<
+    Pick<DoughBatch, 'expectedPieces' | 'approvedById' | 'discardReason'>
+  > = {},
+): DoughBatch {
+  return DOUGH_STATES.indexOf(toState) > DOUGH_STATES.indexOf(dough.state)
+    ? {...dough, ...details, state: toState, [TIME_FIELDS[toState]]: now}
+    : dough;
+}
+
+export interface RetardWindow {
+  readyAt: string;
+  overdueAt: string;
+}
+
+/** Returns null unless the batch is in the cooler. */
+export function getRetardWindow({
+  state,
+  retardStartAt,
+  recipeSnapshot,
+}: DoughBatch): RetardWindow | null {
+  if (state !== 'retarding' || retardStartAt === null) {
+    return null;
+  }
+  return {
+    readyAt: addMilliseconds(
+      retardStartAt,
+      recipeSnapshot.minRetardH * HOUR_MS,
+    ),
+    overdueAt: addMilliseconds(
+      retardStartAt,
+      recipeSnapshot.maxRetardH * HOUR_MS,
+    ),
+  };
+}
+
+export function countRemainingPieces(
+  dough: DoughBatch,
+  bakes: BakeBatch[],
+): number {
+  const ownBakes = bakes.filter(
+    bake => bake.doughBatchId === dough.id && bake.state !== 'cancelled',
+  );
+  return Math.max(0, dough.expectedPieces - sumBy(ownBakes, bake => bake.qty));
+}

@@ -1,0 +1,89 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {groupBy} from '../../domain/collections';
+import {
+  listStockMovements,
+  sortMovements,
+  type StockMovement,
+} from '../../domain/production/stock';
+import type {DatabaseUpdate} from '../../sync/LocalDatabase';
+import {databaseUpdated} from '../records/reducer';
+import {sessionEnded} from '../session/slice';
+
+type MovementIndex = ReadonlyMap<string, StockMovement[]>;
+
+/** An index of the records' stock movements. An item's list changes only when its own do. */
+interface StockLedger {
+  byRecordId: MovementIndex;
+  sortedByItemId: MovementIndex;
+}
+
+const EMPTY_LEDGER: StockLedger = {
+  byRecordId: new Map(),
+  sortedByItemId: new Map(),
+};
+
+/** Skips the records whose movements are unchanged, as an order's are after a board tap. */
+function findChangedRecords(
+  ledger: StockLedger,
+  {visibleRecords, removedRecords}: DatabaseUpdate,
+): MovementIndex {
+  const entries = [
+    ...visibleRecords.map(
+      typedRecord =>
+        [typedRecord.record.id, listStockMovements(typedRecord)] as const,
+    ),
+    ...removedRecords.map(({record}): [string, StockMovement[]] => [
+      record.id,
+      [],
+    ]),
+  ];
+  return new Map(
+    entries.filter(
+      ([recordId, movements]) =>
+        JSON.stringify(movements) !==
+        JSON.stringify(ledger.byRecordId.get(recordId) ?? []),
+    ),
+  );
+}
+
+function applyUpdate(ledger: StockLedger, update: DatabaseUpdate): StockLedger {
+  const changedRecords = findChangedRecords(ledger, update);
+  if (changedRecords.size === 0) {
+    return ledger;
+  }
+  const addedByItemId = groupBy(
+    [...changedRecords.values()].flat(),
+    movement => movement.itemId,
+  );
+  const replacedMovements = [...changedRecords.keys()].flatMap(
+    recordId => ledger.byRecordId.get(recordId) ?? [],
+  );
+  const sortedByItemId = new Map(ledger.sortedByItemId);
+  for (const itemId of new Set([
+    ...addedByItemId.keys(),
+    ...replacedMovements.map(movement => movement.itemId),
+  ])) {
+    const keptMovements = (sortedByItemId.get(itemId) ?? []).filter(
+      ({recordId}) => !changedRecords.has(recordId),
+    );
+    sortedByItemId.set(
+      itemId,
+      sortMovements([...keptMovements, ...(addedByItemId.get(itemId) ?? [])]),
+    );
+  }
+  const byRecordId = new Map(ledger.byRecordId);
+  changedRecords.forEach((movements, recordId) =>
+    byRecordId.set(recordId, movements),
+  );
+  return {byRecordId, sortedByItemId};
+}
+
+export function stockLedgerReducer(
+  ledger = EMPTY_LEDGER,
+  action: UnknownAction,
+): StockLedger {
+  if (databaseUpdated.match(action)) {
+    return applyUpdate(ledger, action.payload);
+  }
+  return sessionEnded.match(action) ? EMPTY_LEDGER : ledger;
+}
