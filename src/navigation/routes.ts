@@ -10,7 +10,8 @@ export type RouteParams = {
   Home: undefined;
   NeedsReview: undefined;
   Register: undefined;
-  Checkout: undefined;
+  /** Without params it takes payment for the cart. `isHandOff` completes the order once paid. */
+  Checkout: {orderId: string; isHandOff?: boolean} | undefined;
   Orders: undefined;
   OrderDetail: {orderId: string};
   OrderSearch: undefined;

@@ -1,15 +1,13 @@
-import {createOrder} from '../../domain/orders/order';
 import {payWithCash} from '../../domain/orders/payments';
+import {buildCartOrder} from '../cart/cartOrder';
 import {selectCart} from '../cart/selectors';
 import {clearCart} from '../cart/thunks';
 import {
   numberIfOffline,
   scheduleProvisionalNumber,
 } from '../orders/provisionalNumbers';
-import {selectRecord} from '../records/selectors';
 import {saveRecords} from '../records/thunks';
 import type {AppThunk} from '../reduxStore';
-import {selectStore} from '../session/selectors';
 
 /**
  * Sells the cart for cash and resolves once the sale is on disk. A repeated call
@@ -18,20 +16,16 @@ import {selectStore} from '../session/selectors';
 export function sellCartForCash(tenderedCents: number): AppThunk {
   return async (dispatch, getState) => {
     const cart = selectCart(getState());
-    const {taxRatePct} = selectStore(getState());
     if (cart.lines.length === 0) {
       return;
     }
     await dispatch(
       saveRecords((state, context) => {
-        if (selectRecord(state, 'order', cart.orderId)) {
+        const openOrder = buildCartOrder(state, cart, context);
+        if (!openOrder) {
           return [];
         }
-        const order = payWithCash(
-          createOrder(cart, taxRatePct, context),
-          tenderedCents,
-          context,
-        );
+        const order = payWithCash(openOrder, tenderedCents, context);
         return [{type: 'order', record: numberIfOffline(state, order)}];
       }),
     );
