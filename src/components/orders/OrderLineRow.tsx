@@ -1,5 +1,6 @@
 import {listModifierNames} from '../../domain/menu/modifiers';
 import {formatMoney} from '../../domain/money';
+import {describeDiscount} from '../../domain/orders/discounts';
 import {calculateLineTotalCents} from '../../domain/orders/totals';
 import {joinDetails} from '../../domain/text';
 import type {OrderLine} from '../../domain/types';
@@ -27,6 +28,11 @@ export function OrderLineRow({line}: {line: OrderLine}) {
             “{line.note}”
           </Text>
         ) : null}
+        {line.discount && (
+          <Text variant="caption" color="successText">
+            {describeDiscount(line.discount, currency)}
+          </Text>
+        )}
       </Column>
       <Text variant="bodyStrong" tabular>
         {formatMoney(calculateLineTotalCents(line), currency)}

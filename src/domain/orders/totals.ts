@@ -4,13 +4,16 @@ import {
   calculateTaxCents,
   convertToMilliPct,
 } from '../tax';
-import type {Discount, Order, OrderLine, OrderType} from '../types';
+import type {Order, OrderLine, OrderType} from '../types';
 import {allocateCents} from './allocation';
+import type {DiscountValue} from './discounts';
 
 export type OrderTotals = Pick<
   Order,
+  | 'type'
   | 'taxRatePct'
   | 'subtotalCents'
+  | 'discount'
   | 'discountCents'
   | 'taxCents'
   | 'totalCents'
@@ -27,7 +30,7 @@ export function calculateLineTotalCents(line: OrderLine): number {
 }
 
 export function calculateDiscountCents(
-  discount: Discount | null,
+  discount: DiscountValue | null,
   cents: number,
 ): number {
   if (discount === null) {
@@ -36,6 +39,12 @@ export function calculateDiscountCents(
   return discount.kind === 'percent'
     ? calculatePercentageCents(cents, discount.value)
     : Math.min(cents, discount.value);
+}
+
+/** Returns the line's total after its own discount, before the order's discount and tax. */
+export function calculateDiscountedLineCents(line: OrderLine): number {
+  const cents = calculateLineTotalCents(line);
+  return cents - calculateDiscountCents(line.discount, cents);
 }
 
 export function isLineTaxable(line: OrderLine, orderType: OrderType): boolean {
@@ -61,10 +70,7 @@ export function calculateTotals(
   taxRatePct: string,
 ): OrderTotals {
   const grossAmounts = lines.map(calculateLineTotalCents);
-  const discountedAmounts = grossAmounts.map(
-    (cents, index) =>
-      cents - calculateDiscountCents(lines[index].discount, cents),
-  );
+  const discountedAmounts = lines.map(calculateDiscountedLineCents);
   const discountShares = allocateCents(
     calculateDiscountCents(discount, sumCents(discountedAmounts)),
     discountedAmounts,
@@ -83,6 +89,8 @@ export function calculateTotals(
   const taxShares = allocateCents(taxCents, taxableAmounts);
 
   return {
+    type,
+    discount,
     taxRatePct,
     subtotalCents: sumCents(grossAmounts),
     discountCents: sumCents(grossAmounts) - sumCents(netAmounts),
@@ -94,6 +102,14 @@ export function calculateTotals(
       taxCents: taxShares[index],
     })),
   };
+}
+
+/** Returns the amount that the order's tax was calculated on, after all discounts. */
+export function calculateTaxableCents({lines, type}: OrderTotals): number {
+  return sumBy(
+    lines.filter(line => isLineTaxable(line, type)),
+    line => calculateLineTotalCents(line) - line.discountCents,
+  );
 }
 
 export function countUnits(lines: OrderLine[]): number {

@@ -7,7 +7,7 @@ import {
   removeLine,
   replaceLine,
 } from '../../domain/orders/cart';
-import type {OrderLine, OrderType} from '../../domain/types';
+import type {Discount, OrderLine, OrderType} from '../../domain/types';
 
 export const cartSlice = createSlice({
   name: 'cart',
@@ -28,6 +28,9 @@ export const cartSlice = createSlice({
     customerChanged(state, action: PayloadAction<Customer>) {
       Object.assign(state.current, action.payload);
     },
+    discountChanged(state, action: PayloadAction<Discount | null>) {
+      state.current.discount = action.payload;
+    },
     cartReplaced(state, action: PayloadAction<Cart>) {
       state.current = action.payload;
     },
@@ -40,5 +43,6 @@ export const {
   lineRemoved,
   orderTypeChanged,
   customerChanged,
+  discountChanged,
   cartReplaced,
 } = cartSlice.actions;
