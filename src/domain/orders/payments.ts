@@ -33,13 +33,16 @@ export function addPayment(
     deviceId: context.deviceId,
     createdAt: context.now,
   };
-  const nextOrder = {...order, payments: [...order.payments, payment]};
-  return nextOrder.state === 'open' && calculateDueCents(nextOrder) === 0
-    ? markPaid(nextOrder, context)
-    : nextOrder;
+  return markPaidIfCovered(
+    {...order, payments: [...order.payments, payment]},
+    context,
+  );
 }
 
-function markPaid(order: Order, context: ActionContext): Order {
+export function markPaidIfCovered(order: Order, context: ActionContext): Order {
+  if (order.state !== 'open' || calculateDueCents(order) > 0) {
+    return order;
+  }
   let paidOrder = moveOrder(
     {...order, paidDate: context.businessDate},
     'paid',

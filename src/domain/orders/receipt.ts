@@ -1,0 +1,186 @@
+/** The content of a receipt as plain text rows, independent of where it is rendered. */
+import {sumBy} from '../collections';
+import {listModifierNames} from '../menu/modifiers';
+import {formatMoney} from '../money';
+import {formatTaxRate} from '../tax';
+import {joinDetails} from '../text';
+import {formatDateTime} from '../time';
+import type {Currency, Order, OrderLine, Refund, Store} from '../types';
+import {
+  calculateDueCents,
+  listReceivedPayments,
+  listRefunds,
+  sumTips,
+} from './balances';
+import {
+  ORDER_STATE_LABELS,
+  ORDER_TYPE_LABELS,
+  PAYMENT_METHOD_LABELS,
+} from './labels';
+import {describeProvisionalNumber, formatOrderNumber} from './numbers';
+import {getStateTime} from './order';
+import {calculateChangeCents} from './payments';
+import {calculateDiscountCents, calculateLineTotalCents} from './totals';
+
+/** An amount with its label, or a detail of the row above it. */
+export type ReceiptRow =
+  | {kind: 'item' | 'amount' | 'total'; label: string; value: string}
+  | {kind: 'detail'; label: string};
+
+export interface Receipt {
+  title: string;
+  headerLines: string[];
+  /** Lines, totals, tenders and refunds. An empty section is omitted. */
+  sections: ReceiptRow[][];
+}
+
+/** Returns no row for an amount of zero. */
+function buildAmountRows(
+  label: string,
+  cents: number,
+  currency: Currency,
+): ReceiptRow[] {
+  return cents === 0
+    ? []
+    : [{kind: 'amount', label, value: formatMoney(cents, currency)}];
+}
+
+function buildDetailRows(labels: (string | false | null)[]): ReceiptRow[] {
+  return labels.flatMap(label => (label ? [{kind: 'detail', label}] : []));
+}
+
+function calculateLineDiscountCents(line: OrderLine): number {
+  return calculateDiscountCents(line.discount, calculateLineTotalCents(line));
+}
+
+function buildLineRows(line: OrderLine, currency: Currency): ReceiptRow[] {
+  const discount = formatMoney(calculateLineDiscountCents(line), currency);
+  return [
+    {
+      kind: 'item',
+      label: `${line.qty} × ${line.nameSnapshot}`,
+      value: formatMoney(calculateLineTotalCents(line), currency),
+    },
+    ...buildDetailRows([
+      listModifierNames(line.modifiers).join(', '),
+      line.note && `“${line.note}”`,
+      line.discount && `${line.discount.name}: ${discount} off`,
+    ]),
+  ];
+}
+
+function buildTotalRows(order: Order, currency: Currency): ReceiptRow[] {
+  const lineDiscountCents = sumBy(order.lines, calculateLineDiscountCents);
+  return [
+    {
+      kind: 'amount',
+      label: 'Subtotal',
+      value: formatMoney(order.subtotalCents, currency),
+    },
+    ...buildAmountRows('Item discounts', -lineDiscountCents, currency),
+    ...(order.discount
+      ? buildAmountRows(
+          order.discount.name,
+          lineDiscountCents - order.discountCents,
+          currency,
+        )
+      : []),
+    {
+      kind: 'amount',
+      label: `Tax ${formatTaxRate(order.taxRatePct)}`,
+      value: formatMoney(order.taxCents, currency),
+    },
+    {
+      kind: 'total',
+      label: 'Total',
+      value: formatMoney(order.totalCents, currency),
+    },
+  ];
+}
+
+/** A tender shows all that the customer handed over: total + tip = tenders − change. */
+export function buildTenderRows(
+  order: Order,
+  currency: Currency,
+): ReceiptRow[] {
+  const payments = listReceivedPayments(order);
+  return [
+    ...buildAmountRows(
+      'Tip',
+      sumTips(payments) - sumTips(listRefunds(order, 'reversal')),
+      currency,
+    ),
+    ...payments.flatMap(payment =>
+      buildAmountRows(
+        PAYMENT_METHOD_LABELS[payment.method],
+        payment.tenderedCents ?? payment.amountCents + payment.tipCents,
+        currency,
+      ),
+    ),
+    ...buildAmountRows(
+      'Change',
+      sumBy(payments, calculateChangeCents),
+      currency,
+    ),
+    ...buildAmountRows('Still due', calculateDueCents(order), currency),
+  ];
+}
+
+function listRefundedItems(order: Order, refund: Refund): string[] {
+  return order.lines.flatMap(line =>
+    refund.lines
+      .filter(({lineId}) => lineId === line.id)
+      .map(({qty}) => `${qty} × ${line.nameSnapshot}`),
+  );
+}
+
+export function buildRefundRows(
+  order: Order,
+  currency: Currency,
+): ReceiptRow[] {
+  return listRefunds(order).flatMap(refund => [
+    {
+      kind: 'amount',
+      label: joinDetails(
+        refund.kind === 'sale' ? 'Refund' : 'Returned',
+        PAYMENT_METHOD_LABELS[refund.method],
+        refund.status === 'pending' && 'Pending',
+      ),
+      value: formatMoney(-(refund.amountCents + refund.tipCents), currency),
+    },
+    ...buildDetailRows([
+      listRefundedItems(order, refund).join(', '),
+      refund.reason,
+    ]),
+  ]);
+}
+
+function buildHeaderLines(order: Order, timeZone: string): string[] {
+  const hasNotableState = ['open', 'voided', 'refunded'].includes(order.state);
+  return [
+    joinDetails(
+      `Order ${formatOrderNumber(order)}`,
+      describeProvisionalNumber(order),
+      hasNotableState && ORDER_STATE_LABELS[order.state],
+    ),
+    joinDetails(ORDER_TYPE_LABELS[order.type], order.customerName),
+    formatDateTime(getStateTime(order, 'paid') ?? order.createdAt, timeZone),
+    ...(order.dueAt ? [`Pickup ${formatDateTime(order.dueAt, timeZone)}`] : []),
+  ];
+}
+
+export function buildReceipt(
+  order: Order,
+  {name, currency, timeZone}: Pick<Store, 'name' | 'currency' | 'timeZone'>,
+): Receipt {
+  return {
+    title: name,
+    headerLines: buildHeaderLines(order, timeZone),
+    sections: [
+      order.lines.flatMap(line => buildLineRows(line, currency)),
+      buildTotalRows(order, currency),
+      buildTenderRows(order, currency),
+      buildRefundRows(order, currency),
+    ].filter(rows => rows.length > 0),
+  };
+}
