@@ -30,3 +30,19 @@ export function sendToKitchen(
 export function getKitchenTime(order: Order): string | null {
   return order.kitchenAt ?? getStateTime(order, 'paid');
 }
+
+/** Moves an unpaid order through the kitchen. Returns `order` itself if that is not forward. */
+export function moveKitchenState(
+  order: Order,
+  kitchenState: 'in_progress' | 'ready',
+  {now}: ActionContext,
+): Order {
+  if (order.kitchenState === kitchenState || order.kitchenState === 'ready') {
+    return order;
+  }
+  return {
+    ...order,
+    kitchenState,
+    kitchenReadyAt: kitchenState === 'ready' ? now : null,
+  };
+}

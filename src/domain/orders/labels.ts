@@ -1,4 +1,6 @@
-import type {OrderState, OrderType, Payment} from '../types';
+import moment from 'moment-timezone';
+import {ALLERGEN_LABELS} from '../menu/allergens';
+import type {Allergen, OrderState, OrderType, Payment} from '../types';
 
 export const ORDER_TYPE_LABELS: Record<OrderType, string> = {
   dine_in: 'Dine-in',
@@ -21,3 +23,20 @@ export const PAYMENT_METHOD_LABELS: Record<Payment['method'], string> = {
   card: 'Card',
   online: 'Online / QR',
 };
+
+export function formatAllergy(allergen: Allergen): string {
+  return `${ALLERGEN_LABELS[allergen]} allergy`;
+}
+
+/** Formats a business date as "Today", "Tomorrow", "Yesterday" or "Fri, Jan 16, 2026". */
+export function formatDayHeading(date: string, today: string): string {
+  const fullFormat = 'ddd, MMM D, YYYY';
+  return moment.utc(date).calendar(moment.utc(today), {
+    sameDay: '[Today]',
+    nextDay: '[Tomorrow]',
+    lastDay: '[Yesterday]',
+    nextWeek: fullFormat,
+    lastWeek: fullFormat,
+    sameElse: fullFormat,
+  });
+}

@@ -35,6 +35,11 @@ export function formatOrderNumber({number, provisionalNumber}: Order): string {
   return provisionalNumber === null ? '#…' : `L${provisionalNumber}`;
 }
 
+/** Returns the number with the customer's name, if any: "#146 Priya". */
+export function formatOrderTitle(order: Order): string {
+  return [formatOrderNumber(order), order.customerName].join(' ').trim();
+}
+
 /** Returns the device's name while the number is provisional, and "was L3" afterwards. */
 export function describeProvisionalNumber(order: Order): string | null {
   if (order.provisionalNumber === null) {

@@ -1,11 +1,10 @@
-import type {BoardState} from '../../domain/orders/board';
-import {moveOrder} from '../../domain/orders/order';
+import {type BoardState, moveOnBoard} from '../../domain/orders/board';
 import {updateRecord} from '../records/thunks';
 import type {AppThunk} from '../reduxStore';
 
 /** Takes the target state, not "next", so that two taps on one card move it once. */
 export function advanceOrder(orderId: string, toState: BoardState): AppThunk {
   return updateRecord('order', orderId, (order, context) =>
-    moveOrder(order, toState, context),
+    moveOnBoard(order, toState, context),
   );
 }

@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useState} from 'react';
 import {Badge} from '../../components/Badge';
+import {IconButton} from '../../components/Button';
 import {Column, Row} from '../../components/layout';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
@@ -27,10 +28,12 @@ import {useBoardColumns} from '../../hooks/useBoard';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useRuntime} from '../../hooks/useRuntime';
+import type {ScreenProps} from '../../navigation/routes';
 import {BoardColumn} from './components/BoardColumn';
+import {BoardListButtons} from './components/BoardListButtons';
 import {EmptyBoard} from './components/EmptyBoard';
 
-export function OrdersScreen() {
+export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
   const isWide = useIsWide();
   const businessDate = useBusinessDate();
   const columns = useBoardColumns();
@@ -50,7 +53,24 @@ export function OrdersScreen() {
         `${openCount} open`,
         waitMinutes !== null && `typical wait ${formatMinutes(waitMinutes)}`,
       )}
-      actions={<SyncBadge />}>
+      actions={
+        <>
+          <SyncBadge />
+          {isWide && <BoardListButtons />}
+          <IconButton
+            icon="search"
+            label="Find an order"
+            onPress={() => navigation.navigate('OrderSearch')}
+          />
+        </>
+      }
+      footer={
+        !isWide && (
+          <Row gap="sm">
+            <BoardListButtons fill />
+          </Row>
+        )
+      }>
       {failure && (
         <Notice
           tone="neutral"

@@ -1,10 +1,11 @@
-import {FlatList, type ListRenderItemInfo} from 'react-native';
+import {FlatList} from 'react-native';
 import {Column} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import type {BoardState} from '../../../domain/orders/board';
 import type {Order} from '../../../domain/types';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radii, spacing} from '../../../theme/tokens';
+import {useAdvanceOrder} from '../useAdvanceOrder';
 import {CompletedCard} from './CompletedCard';
 import {OrderCard} from './OrderCard';
 
@@ -15,14 +16,6 @@ const EMPTY_MESSAGES: Record<BoardState, string> = {
   completed: 'None completed yet',
 };
 
-function renderOrder({item: order}: ListRenderItemInfo<Order>) {
-  return order.state === 'completed' ? (
-    <CompletedCard order={order} />
-  ) : (
-    <OrderCard order={order} />
-  );
-}
-
 export function BoardColumn({
   state,
   orders,
@@ -31,10 +24,17 @@ export function BoardColumn({
   orders: Order[];
 }) {
   const styles = useStyles();
+  const advanceOrder = useAdvanceOrder();
   return (
     <FlatList
       data={orders}
-      renderItem={renderOrder}
+      renderItem={({item: order}) =>
+        state === 'completed' ? (
+          <CompletedCard order={order} />
+        ) : (
+          <OrderCard order={order} onAdvance={advanceOrder} />
+        )
+      }
       windowSize={3}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.list}

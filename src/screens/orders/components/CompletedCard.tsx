@@ -10,6 +10,7 @@ import {getCompletionTime, getWaitStart} from '../../../domain/orders/board';
 import {
   describeProvisionalNumber,
   formatOrderNumber,
+  formatOrderTitle,
 } from '../../../domain/orders/numbers';
 import {countUnits} from '../../../domain/orders/totals';
 import {formatCount, joinDetails} from '../../../domain/text';
@@ -31,9 +32,7 @@ export const CompletedCard = memo(({order}: {order: Order}) => {
       onPress={() => navigation.navigate('OrderDetail', {orderId: order.id})}
       style={[cardStyles.card, styles.card]}>
       <Column fill gap="xxs">
-        <Text variant="heading">
-          {[number, order.customerName].join(' ').trim()}
-        </Text>
+        <Text variant="heading">{formatOrderTitle(order)}</Text>
         <Text variant="caption" color="textMuted">
           {joinDetails(
             formatCount(countUnits(order.lines), 'item'),

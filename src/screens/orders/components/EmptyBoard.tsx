@@ -13,7 +13,7 @@ export function EmptyBoard() {
     <EmptyState
       picture={<Illustration name="sandwich-egg" size={128} />}
       title="No orders yet today"
-      message="Paid orders from every register appear here by themselves.">
+      message="Orders from every register appear here by themselves.">
       {canOpenSection(role, 'Register') && (
         <Button
           size="large"

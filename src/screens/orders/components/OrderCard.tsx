@@ -10,7 +10,7 @@ import {Text} from '../../../components/Text';
 import {touchStyles} from '../../../components/Touchable';
 import {listModifierNames} from '../../../domain/menu/modifiers';
 import {getBoardMove, getWaitStart, isLate} from '../../../domain/orders/board';
-import {ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
+import {formatAllergy, ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
 import {
   describeProvisionalNumber,
   formatOrderNumber,
@@ -19,22 +19,24 @@ import {countUnits} from '../../../domain/orders/totals';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {formatMinutes, getElapsedMinutes} from '../../../domain/time';
 import type {Order, OrderLine} from '../../../domain/types';
-import {advanceOrder} from '../../../features/orders/thunks';
 import {selectStore} from '../../../features/session/selectors';
-import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useAppSelector} from '../../../hooks/redux';
 import {useClockValue} from '../../../hooks/useClockValue';
 import {useAppNavigation} from '../../../navigation/routes';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {sizes, spacing} from '../../../theme/tokens';
+import {OrderBadges} from './OrderBadges';
+
+interface OrderCardProps {
+  order: Order;
+  onAdvance(order: Order): void;
+}
 
 /** An unfinished order. A tap advances it; a long press or the corner button opens its detail. */
-export const OrderCard = memo(({order}: {order: Order}) => {
+export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
   const styles = useStyles();
   const cardStyles = useCardStyles();
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const {runAction} = useAsyncAction('The order was not moved');
   const lateThresholdMin = useAppSelector(
     state => selectStore(state).lateThresholdMin,
   );
@@ -59,12 +61,12 @@ export const OrderCard = memo(({order}: {order: Order}) => {
       <Pressable
         accessibilityRole="button"
         accessibilityLabel={`${move.label} ${number}`}
-        accessibilityHint={order.lines
-          .map(line => `${line.qty} ${line.nameSnapshot}`)
-          .join(', ')}
-        onPress={() =>
-          runAction(() => dispatch(advanceOrder(order.id, move.toState)))
-        }
+        accessibilityHint={[
+          ...order.allergies.map(formatAllergy),
+          ...(order.state === 'open' ? ['Unpaid'] : []),
+          ...order.lines.map(line => `${line.qty} ${line.nameSnapshot}`),
+        ].join(', ')}
+        onPress={() => onAdvance(order)}
         onLongPress={openDetail}
         style={({pressed}) => [
           cardStyles.card,
@@ -93,6 +95,7 @@ export const OrderCard = memo(({order}: {order: Order}) => {
               describeProvisionalNumber(order),
             )}
           </Text>
+          <OrderBadges order={order} />
           {order.lines.map(line => (
             <CardLine key={line.id} line={line} />
           ))}

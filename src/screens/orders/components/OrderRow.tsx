@@ -1,0 +1,44 @@
+import {Column} from '../../../components/layout';
+import {ListRow} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
+import {
+  describeProvisionalNumber,
+  formatOrderTitle,
+} from '../../../domain/orders/numbers';
+import {joinDetails} from '../../../domain/text';
+import type {Order} from '../../../domain/types';
+import {OrderStateBadge} from './OrderStateBadge';
+
+interface OrderRowProps {
+  order: Order;
+  /** Precedes the order's lines. */
+  detail?: string;
+  /** The time or amount above the order's state. */
+  value: string;
+  onPress(): void;
+}
+
+export function OrderRow({order, detail, value, onPress}: OrderRowProps) {
+  return (
+    <ListRow
+      truncate
+      title={formatOrderTitle(order)}
+      detail={joinDetails(
+        describeProvisionalNumber(order),
+        detail,
+        order.lines
+          .map(line => `${line.qty} × ${line.nameSnapshot}`)
+          .join(', '),
+      )}
+      trailing={
+        <Column gap="xxs" align="flex-end">
+          <Text variant="bodyStrong" tabular>
+            {value}
+          </Text>
+          <OrderStateBadge state={order.state} />
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
