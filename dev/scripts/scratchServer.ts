@@ -5,6 +5,7 @@ import {createId} from '../../src/domain/ids';
 import type {Schemas} from '../../src/domain/types';
 import {DEV_PASSWORD} from '../seed/logins';
 import {replaceDatabaseName} from './databaseUrl';
+import {buildGatewayCommand, buildGatewayEnvironment} from './fakeGateway';
 import {ROOT_DIRECTORY} from './runCommand';
 import {
   buildServerEnvironment,
@@ -14,6 +15,8 @@ import {
   waitUntilResponding,
 } from './serverCommands';
 
+const HOST = '127.0.0.1';
+
 export interface ScratchServer {
   url: string;
   databaseUrl: string;
@@ -21,43 +24,57 @@ export interface ScratchServer {
   stop(): Promise<void>;
 }
 
-/** Starts the real server on a free port, with a new database beside the one at DATABASE_URL. */
+/** Runs `command` in the server's virtual environment. Returns a function that stops it. */
+function startService(
+  command: string[],
+  env: NodeJS.ProcessEnv,
+): () => Promise<void> {
+  const child = spawn('poetry', ['-C', 'server', 'run', ...command], {
+    cwd: ROOT_DIRECTORY,
+    env,
+    stdio: 'inherit',
+  });
+  const exit = once(child, 'exit');
+  return async () => {
+    child.kill();
+    await exit;
+  };
+}
+
+/** Starts the real server and the fake gateway on free ports, with a new database beside the one at DATABASE_URL. */
 export async function startScratchServer(): Promise<ScratchServer> {
-  const port = await getPort({host: '127.0.0.1'});
+  const port = await getPort({host: HOST});
   const databaseUrl = replaceDatabaseName(
     DATABASE_URL,
     `poppyseed_scratch_${process.pid}_${port}`,
   );
   prepareDatabase(databaseUrl);
 
-  const serverProcess = spawn(
-    'poetry',
+  const url = `http://${HOST}:${port}`;
+  const gatewayUrl = `http://${HOST}:${await getPort({host: HOST})}`;
+  const env = {
+    ...buildServerEnvironment(databaseUrl),
+    ...buildGatewayEnvironment(gatewayUrl),
+  };
+  const stopApi = startService(
     [
-      '-C',
-      'server',
-      'run',
       'uvicorn',
       'config.asgi:application',
       `--port=${port}`,
       '--log-level=warning',
     ],
-    {
-      cwd: ROOT_DIRECTORY,
-      env: buildServerEnvironment(databaseUrl),
-      stdio: 'inherit',
-    },
+    env,
   );
-  const exit = once(serverProcess, 'exit');
+  const stopGateway = startService(buildGatewayCommand(url), env);
 
   async function stop(): Promise<void> {
-    serverProcess.kill();
-    await exit;
+    await Promise.all([stopApi(), stopGateway()]);
     runPythonModule(databaseUrl, 'manage_database', 'drop');
   }
 
-  const url = `http://127.0.0.1:${port}`;
   try {
     await waitUntilResponding(`${url}/health`);
+    await waitUntilResponding(gatewayUrl);
   } catch (error) {
     await stop();
     throw error;

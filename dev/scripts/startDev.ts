@@ -1,5 +1,7 @@
-/** `npm run dev`: migrates and seeds the database, and runs the API, Metro and the preview. */
+/** `npm run dev`: migrates and seeds the database, and runs the API, the fake gateway, Metro and the preview. */
 import concurrently from 'concurrently';
+import {mkdirSync} from 'node:fs';
+import path from 'node:path';
 import {
   DEMO_EMAIL,
   DEMO_STAFF,
@@ -7,6 +9,7 @@ import {
   NEW_ACCOUNT_EMAIL,
 } from '../seed/logins';
 import {seedDemoStore} from '../seed/seedDemoStore';
+import {buildGatewayCommand, buildGatewayEnvironment} from './fakeGateway';
 import {verifyPortIsFree} from './ports';
 import {ROOT_DIRECTORY} from './runCommand';
 import {runScript} from './runScript';
@@ -22,20 +25,41 @@ const LOOPBACK_HOST = '127.0.0.1';
 const {
   API_HOST = LOOPBACK_HOST,
   API_PORT = '8000',
+  GATEWAY_PORT = '8001',
   METRO_PORT = '8081',
   PREVIEW_PORT = '5173',
+  REDIS_URL,
 } = process.env;
-const API_URL = `http://${API_HOST === '0.0.0.0' ? LOOPBACK_HOST : API_HOST}:${API_PORT}`;
+const URL_HOST = API_HOST === '0.0.0.0' ? LOOPBACK_HOST : API_HOST;
+const API_URL = `http://${URL_HOST}:${API_PORT}`;
+const GATEWAY_URL = `http://${URL_HOST}:${GATEWAY_PORT}`;
 const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
+const STATE_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/dev');
 
 function startServices() {
+  const serverEnvironment = {
+    ...buildServerEnvironment(DATABASE_URL),
+    ...buildGatewayEnvironment(GATEWAY_URL),
+  };
+  const worker = {
+    name: 'worker',
+    command: `poetry -C server run celery --quiet --app config worker --concurrency 1 --beat --schedule "${STATE_DIRECTORY}/beat-schedule"`,
+    env: serverEnvironment,
+  };
+  mkdirSync(STATE_DIRECTORY, {recursive: true});
   return concurrently(
     [
       {
         name: 'api',
         command: `poetry -C server run uvicorn config.asgi:application --reload --host ${API_HOST} --port ${API_PORT} --log-level warning`,
-        env: buildServerEnvironment(DATABASE_URL),
+        env: serverEnvironment,
       },
+      {
+        name: 'gateway',
+        command: `poetry -C server run ${buildGatewayCommand(API_URL).join(' ')} --state-file "${STATE_DIRECTORY}/gateway.json"`,
+        env: serverEnvironment,
+      },
+      ...(REDIS_URL ? [worker] : []),
       {
         name: 'metro',
         command: `react-native start --no-interactive --port ${METRO_PORT}`,
@@ -59,6 +83,7 @@ Poppyseed is running. Ctrl-C stops it.
 
   Browser preview  ${PREVIEW_URL}
   API              ${API_URL}
+  Fake gateway     ${GATEWAY_URL}
   Metro            http://${LOOPBACK_HOST}:${METRO_PORT}
 
   Logins, with the password "${DEV_PASSWORD}":
@@ -72,6 +97,7 @@ ${pins.join('\n')}
 
 runScript(async () => {
   await verifyPortIsFree('API_PORT', API_HOST, API_PORT);
+  await verifyPortIsFree('GATEWAY_PORT', URL_HOST, GATEWAY_PORT);
   await verifyPortIsFree('METRO_PORT', LOOPBACK_HOST, METRO_PORT);
   await verifyPortIsFree('PREVIEW_PORT', LOOPBACK_HOST, PREVIEW_PORT);
   prepareDatabase(DATABASE_URL);
@@ -91,6 +117,7 @@ runScript(async () => {
   try {
     await waitUntilResponding(`${API_URL}/health`);
     await seedDemoStore(API_URL, {email: DEMO_EMAIL, password: DEV_PASSWORD});
+    await waitUntilResponding(GATEWAY_URL);
     await waitUntilResponding(PREVIEW_URL);
   } catch (error) {
     commands.forEach(command => command.kill());
