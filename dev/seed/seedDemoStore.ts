@@ -9,7 +9,9 @@ import {selectStore} from '../../src/features/session/selectors';
 import {signOut} from '../../src/features/session/thunks';
 import {HeadlessApp} from '../headless/HeadlessApp';
 import {MemoryPlatform} from '../headless/MemoryPlatform';
+import {buildDemoDiscounts} from './demoDiscounts';
 import {buildDemoOrders} from './demoOrders';
+import {buildDemoProduction} from './demoProduction';
 import {buildDemoStaff, buildStoreSetup} from './storeSetup';
 
 const MID_MORNING_HOUR = 9;
@@ -42,6 +44,7 @@ export async function seedDemoStore(
         saveRecords((_state, {now}) => [
           ...buildDemoStaff(now),
           ...buildStarterMenu(),
+          ...buildDemoDiscounts(),
         ]),
       );
     }
@@ -51,6 +54,7 @@ export async function seedDemoStore(
     );
     if (selectOrdersOfDate(app.getState(), today).length === 0) {
       await app.dispatch(saveRecords(buildDemoOrders));
+      await app.dispatch(saveRecords(buildDemoProduction));
     }
     await app.syncOrThrow();
   } finally {
