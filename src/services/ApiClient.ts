@@ -1,4 +1,5 @@
 import axios, {
+  AxiosError,
   type AxiosInstance,
   type AxiosRequestConfig,
   type AxiosResponse,
@@ -6,7 +7,12 @@ import axios, {
 import type {Schemas} from '../domain/types';
 import type {Platform} from '../platform/types';
 import type {Clock} from './Clock';
-import {isRefusal, RefusalError, UnreachableError} from './errors';
+import {
+  isRefusal,
+  RefusalError,
+  TimeoutError,
+  UnreachableError,
+} from './errors';
 import type {TokenStore} from './TokenStore';
 
 // Android's HTTP client has no timeout of its own.
@@ -26,6 +32,7 @@ export class ApiClient {
     this.http = axios.create({
       adapter,
       timeout: REQUEST_TIMEOUT_MS,
+      transitional: {clarifyTimeoutError: true},
       validateStatus: null,
     });
     this.http.interceptors.request.use(config => {
@@ -61,8 +68,10 @@ export class ApiClient {
     const sentAtMs = Date.now();
     const response = await this.http
       .request({...config, baseURL: this.serverUrl})
-      .catch((error: Error) => {
-        throw new UnreachableError(error.message);
+      .catch(({code, message}: AxiosError) => {
+        throw code === AxiosError.ETIMEDOUT
+          ? new TimeoutError(message)
+          : new UnreachableError(message);
       });
     const serverTime = response.headers['server-time'];
     if (serverTime) {
@@ -76,6 +85,15 @@ export class ApiClient {
       method: 'POST',
       url: '/auth/refresh',
       data: {refreshToken} satisfies Schemas['RefreshRequest'],
+    }).catch(error => {
+      // The caller would take these statuses for a refusal of its own request.
+      throw isRefusal(error, 400, 413)
+        ? new RefusalError(
+            401,
+            error.code,
+            'Your sign-in has expired. Sign in again.',
+          )
+        : error;
     });
     // The device may have signed out while the request was in flight.
     if (this.tokenStore.getTokens()?.refreshToken === refreshToken) {
@@ -101,11 +119,12 @@ function readBody<Body>({status, headers, data}: AxiosResponse): Body {
   if (status >= 500) {
     throw new UnreachableError(`The server answered with status ${status}`);
   }
+  // A truncated body, or one of Django's own HTML error pages.
+  if (status !== 204 && typeof data !== 'object') {
+    throw new UnreachableError(`Status ${status} came without a JSON body`);
+  }
   if (status >= 400) {
-    const {
-      code = 'error',
-      message = 'The server could not do that.',
-    }: Partial<Schemas['Error']> = data;
+    const {code, message}: Schemas['Error'] = data;
     throw new RefusalError(status, code, message);
   }
   return data;

@@ -13,10 +13,12 @@ export class TokenStore {
     return this.tokens;
   }
 
-  /** A failed keychain read counts as having no tokens, which asks for a sign-in. */
+  /** An unreadable keychain item counts as having no tokens, which asks for a sign-in. */
   async loadTokens(): Promise<void> {
-    const secret = await this.secureStorage.readSecret().catch(() => null);
-    this.tokens = JSON.parse(secret ?? 'null');
+    this.tokens = await this.secureStorage
+      .readSecret()
+      .then(secret => JSON.parse(secret ?? 'null'))
+      .catch(() => null);
   }
 
   async saveTokens({token, refreshToken}: TokenPair): Promise<void> {

@@ -3,6 +3,11 @@ export class UnreachableError extends Error {
   name = 'UnreachableError';
 }
 
+/** The response did not arrive in time. A smaller request may succeed. */
+export class TimeoutError extends UnreachableError {
+  name = 'TimeoutError';
+}
+
 /** The server refused the request with a 4xx status. `message` is written for the user. */
 export class RefusalError extends Error {
   name = 'RefusalError';

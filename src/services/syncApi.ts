@@ -2,6 +2,7 @@ import type {Change, Schemas} from '../domain/types';
 import type {ApiClient} from './ApiClient';
 
 export const MAX_PUSH_SIZE = 200;
+export const MAX_PULL_SIZE = 500;
 
 export function postChanges(
   api: ApiClient,
@@ -19,7 +20,12 @@ export function postChanges(
 export function fetchPullPage(
   api: ApiClient,
   cursor: string | null,
+  limit: number,
   signal?: AbortSignal,
 ): Promise<Schemas['PullPage']> {
-  return api.sendRequest({url: '/sync', params: {since: cursor}, signal});
+  return api.sendRequest({
+    url: '/sync',
+    params: {since: cursor, limit},
+    signal,
+  });
 }

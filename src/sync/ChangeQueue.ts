@@ -1,4 +1,4 @@
-import {sortBy} from '../domain/collections';
+import {groupBy, sortBy} from '../domain/collections';
 import type {Change} from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
 import {readManyJson, removeKeys, writeManyJson} from '../services/storage';
@@ -9,6 +9,10 @@ export interface QueueEntry {
   change: Change;
   /** The server's reason, or null while the change is waiting to be pushed. */
   rejectionReason: string | null;
+}
+
+export function isWaiting(entry: QueueEntry): boolean {
+  return entry.rejectionReason === null;
 }
 
 /** The changes that the server has not applied, one storage key each. Memory follows the disk. */
@@ -43,6 +47,15 @@ export class ChangeQueue {
 
   listRecordEntries(recordKey: string): QueueEntry[] {
     return [...(this.entriesByRecordKey.get(recordKey)?.values() ?? [])];
+  }
+
+  /** Groups the rejected entries for review: all versions of an order, or one other change. */
+  listRejectedGroups(): QueueEntry[][] {
+    const groups = groupBy(
+      this.listEntries().filter(entry => !isWaiting(entry)),
+      ({change}) => (change.type === 'order' ? change.recordId : change.id),
+    );
+    return [...groups.values()];
   }
 
   appendChanges(changes: Change[]): Promise<void> {

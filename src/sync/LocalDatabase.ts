@@ -8,7 +8,7 @@ import type {
   TypedRecord,
 } from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
-import {ChangeQueue, type QueueEntry} from './ChangeQueue';
+import {ChangeQueue, isWaiting, type QueueEntry} from './ChangeQueue';
 import {type PullPosition, RecordCache} from './RecordCache';
 import {getRecordKey} from './recordKey';
 
@@ -19,6 +19,7 @@ export interface ChangeAuthor {
 
 export interface QueueSummary {
   waitingRecordIds: string[];
+  /** An order appears once, as its newest rejected version. */
   rejectedEntries: QueueEntry[];
 }
 
@@ -27,10 +28,6 @@ export interface DatabaseUpdate {
   visibleRecords: TypedRecord[];
   removedRecords: TypedRecord[];
   queue: QueueSummary;
-}
-
-function isWaiting(entry: QueueEntry): boolean {
-  return entry.rejectionReason === null;
 }
 
 /** A rejected order stays on screen, because its money was really taken. */
@@ -178,6 +175,30 @@ export class LocalDatabase {
     });
   }
 
+  /** Queues the confirmed orders again, since the server may have lost them, and restarts the pull. */
+  prepareFullResync(): Promise<void> {
+    return this.runWrite(async () => {
+      const changes = this.cache
+        .listRecords()
+        .filter(confirmed => confirmed.type === 'order')
+        .filter(confirmed => this.getVisibleVersion(confirmed) === confirmed)
+        .map(({type, record, updatedAt}) =>
+          this.buildChange(
+            {type, record},
+            {staffId: record.createdBy, approvedById: null},
+            updatedAt,
+          ),
+        );
+      await this.queue.appendChanges(changes);
+      await this.cache.resetRevisions();
+      return changes;
+    });
+  }
+
+  async waitForWrites(): Promise<void> {
+    await this.lastWrite;
+  }
+
   /** Runs `write` after all earlier writes, then reports the records that it returns. */
   private runWrite(write: () => Promise<TypedRecord[]>): Promise<void> {
     const result = this.lastWrite
@@ -214,8 +235,8 @@ export class LocalDatabase {
         ...new Set(this.listWaitingChanges().map(change => change.recordId)),
       ],
       rejectedEntries: this.queue
-        .listEntries()
-        .filter(entry => !isWaiting(entry)),
+        .listRejectedGroups()
+        .flatMap(group => group.slice(-1)),
     };
   }
 
@@ -259,8 +280,10 @@ export class LocalDatabase {
   }
 
   private findRejectedEntries(changeId: string): QueueEntry[] {
-    return this.queue
-      .listEntries()
-      .filter(entry => entry.change.id === changeId && !isWaiting(entry));
+    return (
+      this.queue
+        .listRejectedGroups()
+        .find(group => group.some(entry => entry.change.id === changeId)) ?? []
+    );
   }
 }

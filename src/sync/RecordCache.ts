@@ -1,3 +1,4 @@
+import {sortBy} from '../domain/collections';
 import type {ConfirmedRecord} from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
 import {
@@ -50,23 +51,21 @@ export class RecordCache {
     records: ConfirmedRecord[],
     position = this.position,
   ): Promise<ConfirmedRecord[]> {
-    const newerRecords = records.filter(
+    const newerRecords = sortBy(records, record => record.revision).filter(
       record =>
         record.revision > (this.getRecord(getRecordKey(record))?.revision ?? 0),
     );
-    const entries = newerRecords.map((record): [string, unknown] => [
-      this.keyPrefix + getRecordKey(record),
-      record,
-    ]);
-    if (position.cursor !== this.position.cursor) {
-      entries.push([this.positionKey, position]);
-    }
-    await writeManyJson(this.storage, entries);
-    newerRecords.forEach(record =>
-      this.records.set(getRecordKey(record), record),
-    );
-    this.position = position;
+    await this.storeRecords(newerRecords, position);
     return newerRecords;
+  }
+
+  /** Clears the cursor and sets each revision to 0, so that any pulled version replaces it. */
+  async resetRevisions(): Promise<void> {
+    const records = this.listRecords().map(record => ({
+      ...record,
+      revision: 0,
+    }));
+    await this.storeRecords(records, {...this.position, cursor: null});
   }
 
   async removeRecords(records: ConfirmedRecord[]): Promise<void> {
@@ -76,5 +75,24 @@ export class RecordCache {
       recordKeys.map(recordKey => this.keyPrefix + recordKey),
     );
     recordKeys.forEach(recordKey => this.records.delete(recordKey));
+  }
+
+  private async storeRecords(
+    records: ConfirmedRecord[],
+    position: PullPosition,
+  ): Promise<void> {
+    const entries = records.map((record): [string, unknown] => [
+      this.keyPrefix + getRecordKey(record),
+      record,
+    ]);
+    if (
+      position.cursor !== this.position.cursor ||
+      position.hasCompletedFirstPull !== this.position.hasCompletedFirstPull
+    ) {
+      entries.push([this.positionKey, position]);
+    }
+    await writeManyJson(this.storage, entries);
+    records.forEach(record => this.records.set(getRecordKey(record), record));
+    this.position = position;
   }
 }

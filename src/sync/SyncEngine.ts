@@ -1,4 +1,6 @@
 import type {ApiClient} from '../services/ApiClient';
+import {RefusalError, TimeoutError} from '../services/errors';
+import {MAX_PULL_SIZE, MAX_PUSH_SIZE} from '../services/syncApi';
 import {calculateBackoffMs} from './backoff';
 import type {LocalDatabase} from './LocalDatabase';
 import {type PullProgress, pullRecords} from './pull';
@@ -6,6 +8,7 @@ import {pushWaitingChanges} from './push';
 
 // Backs up the socket, whose messages are delivered at most once.
 const POLL_INTERVAL_MS = 20_000;
+const MAX_SIZE_DIVISOR = 16;
 
 export interface SyncListener {
   onPullProgress(progress: PullProgress): void;
@@ -18,6 +21,8 @@ export class SyncEngine {
   private activeRun: Promise<void> | null = null;
   private isCycleRequested = false;
   private failureCount = 0;
+  // Doubles on a timeout, because a full request may never finish on a slow link.
+  private sizeDivisor = 1;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -56,19 +61,46 @@ export class SyncEngine {
   }
 
   private async runCycle(): Promise<void> {
-    const {api, database, listener, signal} = this;
+    const {listener, signal} = this;
     try {
-      await pushWaitingChanges(api, database, signal);
-      await pullRecords(api, database, signal, listener.onPullProgress);
+      await this.exchangeRecords().catch(error =>
+        this.recoverFromInvalidCursor(error),
+      );
       if (!signal.aborted) {
         await listener.onCycleSuccess();
       }
       this.failureCount = 0;
+      this.sizeDivisor = 1;
     } catch (error) {
       this.failureCount += 1;
+      if (error instanceof TimeoutError) {
+        this.sizeDivisor = Math.min(MAX_SIZE_DIVISOR, this.sizeDivisor * 2);
+      }
       if (!signal.aborted) {
         listener.onCycleFailure(error);
       }
     }
+  }
+
+  private async exchangeRecords(): Promise<void> {
+    const {api, database, listener, signal, sizeDivisor} = this;
+    await pushWaitingChanges(api, database, {
+      batchSize: Math.ceil(MAX_PUSH_SIZE / sizeDivisor),
+      signal,
+    });
+    await pullRecords(api, database, {
+      pageSize: Math.ceil(MAX_PULL_SIZE / sizeDivisor),
+      signal,
+      onProgress: listener.onPullProgress,
+    });
+  }
+
+  /** A server restored from a backup refuses a cursor that is ahead of it. Rethrows other errors. */
+  private async recoverFromInvalidCursor(error: unknown): Promise<void> {
+    if (!(error instanceof RefusalError && error.code === 'invalid_cursor')) {
+      throw error;
+    }
+    await this.database.prepareFullResync();
+    await this.exchangeRecords();
   }
 }

@@ -10,6 +10,10 @@ interface LiveUpdateOptions {
   signal: AbortSignal;
 }
 
+export function getSocketUrl(serverUrl: string): string {
+  return `${serverUrl.replace(/^http/, 'ws')}/sync/socket`;
+}
+
 /** Keeps a socket open until `signal` aborts, and requests a sync on each of its messages. */
 export function subscribeToLiveUpdates({
   serverUrl,
@@ -23,7 +27,7 @@ export function subscribeToLiveUpdates({
   let failureCount = 0;
 
   function connectSocket(): void {
-    socket = openSocket(`${serverUrl.replace(/^http/, 'ws')}/sync/socket`, {
+    socket = openSocket(getSocketUrl(serverUrl), {
       // The token goes in a message because URLs end up in logs.
       onOpen: () => socket.send(tokenStore.getTokens()?.token ?? ''),
       onMessage() {

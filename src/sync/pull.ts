@@ -7,18 +7,24 @@ export interface PullProgress {
   totalCount: number;
 }
 
+interface PullOptions {
+  pageSize: number;
+  signal: AbortSignal;
+  onProgress(progress: PullProgress): void;
+}
+
 /** Pulls pages until the device is up to date. Reports progress between pages. */
 export async function pullRecords(
   api: ApiClient,
   database: LocalDatabase,
-  signal: AbortSignal,
-  onProgress: (progress: PullProgress) => void,
+  {pageSize, signal, onProgress}: PullOptions,
 ): Promise<void> {
   let receivedCount = 0;
   while (true) {
     const page = await fetchPullPage(
       api,
       database.getPullPosition().cursor,
+      pageSize,
       signal,
     );
     await database.applyPullPage(page);

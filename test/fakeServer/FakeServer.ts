@@ -2,6 +2,7 @@ import type {AxiosAdapter} from 'axios';
 import type {Transport} from '../../dev/headless/MemoryPlatform';
 import {createId} from '../../src/domain/ids';
 import type {Schemas} from '../../src/domain/types';
+import {MAX_PULL_SIZE, MAX_PUSH_SIZE} from '../../src/services/syncApi';
 import {FakeStore} from './FakeStore';
 
 export const CREDENTIALS = {
@@ -33,12 +34,18 @@ export function buildRefusal(
 const SIGNED_OUT = buildRefusal(
   401,
   'This device has been signed out. Sign in again.',
+  'authentication_failed',
+);
+const NO_STORE = buildRefusal(
+  403,
+  'Set up your store first.',
+  'permission_denied',
 );
 
 /** An in-memory fake of the server's routes, for one account. */
 export class FakeServer implements Transport {
   store: FakeStore | null = null;
-  pullPageSize = 500;
+  pullPageSize = MAX_PULL_SIZE;
   /** Keyed by method and path, with each UUID as ":id". A test may wrap or replace a handler. */
   readonly routes: Record<string, RouteHandler> = {
     'POST /auth/sign-in': ({body}) => this.signIn(body),
@@ -52,14 +59,8 @@ export class FakeServer implements Transport {
       this.addDeviceToStore(deviceId);
       return [201, {storeId: store.id}];
     },
-    'POST /sync': ({body: {changes}}) => [
-      200,
-      {results: this.store!.pushChanges(changes)},
-    ],
-    'GET /sync': ({params}) => [
-      200,
-      this.store!.pullPage(params.since, params.limit ?? this.pullPageSize),
-    ],
+    'POST /sync': ({body}) => this.pushChanges(body),
+    'GET /sync': ({params}) => this.pullPage(params.since, params.limit),
   };
 
   private readonly activeDeviceIds = new Set<string>();
@@ -122,27 +123,59 @@ export class FakeServer implements Transport {
     _url,
     {onOpen, onMessage, onClose},
   ) => {
-    const {changeListeners} = this.store!;
+    const changeListeners = this.store?.changeListeners;
+    let isOpen = true;
+    function closeSocket() {
+      if (isOpen) {
+        isOpen = false;
+        changeListeners?.delete(onMessage);
+        onClose();
+      }
+    }
     Promise.resolve().then(onOpen);
     return {
-      send() {
-        changeListeners.add(onMessage);
-        onMessage();
-      },
-      close() {
-        if (changeListeners.delete(onMessage)) {
-          onClose();
+      send: token => {
+        const deviceId = this.deviceIdsByToken.get(token) ?? '';
+        if (isOpen && changeListeners && this.activeDeviceIds.has(deviceId)) {
+          changeListeners.add(onMessage);
+          onMessage();
+        } else {
+          closeSocket();
         }
       },
+      close: closeSocket,
     };
   };
+
+  private pushChanges({changes}: Schemas['PushRequest']): FakeResponse {
+    if (!this.store) {
+      return NO_STORE;
+    }
+    return changes.length > MAX_PUSH_SIZE
+      ? buildRefusal(400, 'There are too many changes.', 'invalid')
+      : [200, {results: this.store.pushChanges(changes)}];
+  }
+
+  private pullPage(since: string | null, limit: number): FakeResponse {
+    if (!this.store) {
+      return NO_STORE;
+    }
+    const page = this.store.pullPage(since, Math.min(limit, this.pullPageSize));
+    return page
+      ? [200, page]
+      : buildRefusal(400, 'The cursor is not valid.', 'invalid_cursor');
+  }
 
   private signIn({email, password}: Schemas['Credentials']): FakeResponse {
     if (
       email.toLowerCase() !== CREDENTIALS.email ||
       password !== CREDENTIALS.password
     ) {
-      return buildRefusal(401, 'That e-mail or password is not right.');
+      return buildRefusal(
+        401,
+        'That e-mail or password is not right.',
+        'authentication_failed',
+      );
     }
     const deviceId = createId();
     this.activeDeviceIds.add(deviceId);
@@ -172,14 +205,11 @@ export class FakeServer implements Transport {
   }
 
   private addDeviceToStore(id: string) {
-    this.store?.addRecords([
-      {
-        type: 'device',
-        record: {
-          id,
-          name: `Device ${this.store.listRecords('device').length + 1}`,
-        },
-      },
-    ]);
+    const devices = this.store?.listRecords('device') ?? [];
+    if (!devices.some(device => device.id === id)) {
+      this.store?.addRecords([
+        {type: 'device', record: {id, name: `Device ${devices.length + 1}`}},
+      ]);
+    }
   }
 }

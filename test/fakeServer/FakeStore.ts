@@ -1,5 +1,5 @@
 import {sortBy} from '../../src/domain/collections';
-import {isLaterState} from '../../src/domain/orders/order';
+import {addDays, getBusinessDate, getDayStart} from '../../src/domain/time';
 import type {
   Change,
   ChangeResult,
@@ -11,8 +11,24 @@ import type {
   TypedRecord,
 } from '../../src/domain/types';
 import {getRecordKey} from '../../src/sync/recordKey';
+import {listExpiredRecords} from '../../src/sync/workingSet';
+import {mergeLastWriterWins, mergeOrder} from './mergePolicies';
 
-/** One store's records on the fake server. It merges only as far as the app's tests need. */
+const MANAGER_RECORD_TYPES: RecordType[] = [
+  'store',
+  'device',
+  'staffMember',
+  'category',
+  'menuItem',
+  'modifierGroup',
+];
+
+interface Rejection {
+  status: number;
+  reason: string;
+}
+
+/** One store's records on the fake server. It validates no fields, totals or references. */
 export class FakeStore {
   /** Returns the reason to reject `change` with, or null to apply it. */
   findRejectionReason: (change: Change) => string | null = () => null;
@@ -20,7 +36,7 @@ export class FakeStore {
 
   private revision = 0;
   private readonly records = new Map<string, ConfirmedRecord>();
-  private readonly rejectionsByChangeId = new Map<string, string | null>();
+  private readonly rejectionsByChangeId = new Map<string, Rejection | null>();
 
   constructor(readonly id: string) {}
 
@@ -32,24 +48,36 @@ export class FakeStore {
 
   /** Stores `records` as if another device had pushed them. */
   addRecords(records: TypedRecord[], timestamp = new Date().toISOString()) {
-    records.forEach(record => this.mergeRecord(record, timestamp));
+    records.forEach(record => this.saveRecord(record, timestamp));
     this.changeListeners.forEach(notify => notify());
   }
 
+  /** Returns a copy of the records as they are now. Assign it to `FakeServer.store` to restore it. */
+  createBackup(): FakeStore {
+    const backup = new FakeStore(this.id);
+    backup.revision = this.revision;
+    this.records.forEach((record, key) => backup.records.set(key, record));
+    return backup;
+  }
+
   pushChanges(changes: Change[]): ChangeResult[] {
+    const now = new Date().toISOString();
     for (const change of changes) {
       if (!this.rejectionsByChangeId.has(change.id)) {
-        const reason = this.findRejectionReason(change);
-        this.rejectionsByChangeId.set(change.id, reason);
-        if (reason === null) {
-          this.addRecords([change], change.timestamp);
+        const rejection = this.findRejection(change);
+        this.rejectionsByChangeId.set(change.id, rejection);
+        if (rejection === null) {
+          this.addRecords(
+            [change],
+            change.timestamp < now ? change.timestamp : now,
+          );
         }
       }
     }
     return changes.map(change => {
-      const reason = this.rejectionsByChangeId.get(change.id);
-      return reason
-        ? {changeId: change.id, outcome: 'rejected', status: 400, reason}
+      const rejection = this.rejectionsByChangeId.get(change.id);
+      return rejection
+        ? {changeId: change.id, outcome: 'rejected', ...rejection}
         : {
             changeId: change.id,
             outcome: 'applied',
@@ -58,29 +86,75 @@ export class FakeStore {
     });
   }
 
-  pullPage(since: string | null, limit: number): Schemas['PullPage'] {
+  /** Returns null if `since` is not a cursor of this store. */
+  pullPage(since: string | null, limit: number): Schemas['PullPage'] | null {
+    // Up to `snapshotRevision`, where the first pull began, only the working set is sent.
+    const [sinceRevision, snapshotRevision] = since?.split('.').map(Number) ?? [
+      0,
+      this.revision,
+    ];
+    if (!(Math.max(sinceRevision, snapshotRevision) <= this.revision)) {
+      return null;
+    }
+    const newer = [...this.records.values()].filter(
+      ({revision}) => revision > sinceRevision,
+    );
+    const expired = new Set(
+      listExpiredRecords(
+        [...this.records.values()],
+        this.getWindowStart(),
+      ).filter(({revision}) => revision <= snapshotRevision),
+    );
     const changed = sortBy(
-      [...this.records.values()].filter(
-        ({revision}) => revision > Number(since ?? 0),
-      ),
+      newer.filter(record => !expired.has(record)),
       ({revision}) => revision,
     );
     const records = changed.slice(0, limit);
+    const hasMore = changed.length > limit;
     return {
       records,
-      cursor: String(records.at(-1)?.revision ?? this.revision),
-      hasMore: changed.length > limit,
+      cursor: `${hasMore ? records[limit - 1].revision : this.revision}.${snapshotRevision}`,
+      hasMore,
       remainingCount: changed.length - records.length,
     };
   }
 
-  private mergeRecord(incoming: TypedRecord, timestamp: string) {
+  private getWindowStart(): string {
+    const [store] = this.listRecords('store');
+    const today = getBusinessDate(new Date().toISOString(), store);
+    return getDayStart(addDays(today, -1), store);
+  }
+
+  private findRejection(change: Change): Rejection | null {
+    const reason =
+      change.recordId === change.record.id
+        ? this.findRejectionReason(change)
+        : 'The change does not match the record that it carries.';
+    if (reason !== null) {
+      return {status: 400, reason};
+    }
+    const isByManager = this.listRecords('staffMember').some(
+      ({id, role, active}) =>
+        role === 'manager' &&
+        active &&
+        [change.staffId, change.approvedById].includes(id),
+    );
+    return MANAGER_RECORD_TYPES.includes(change.type) && !isByManager
+      ? {status: 403, reason: 'Only a manager can make this change.'}
+      : null;
+  }
+
+  private saveRecord(incoming: TypedRecord, timestamp: string) {
     const stored = this.records.get(getRecordKey(incoming));
     const isStale = stored !== undefined && timestamp < stored.updatedAt;
-    const record =
-      incoming.type === 'order'
-        ? this.mergeOrder(stored?.record as Order | undefined, incoming.record)
-        : (isStale ? stored : incoming).record;
+    let {record} = incoming;
+    if (incoming.type === 'order') {
+      record = stored
+        ? mergeOrder(stored.record as Order, incoming.record)
+        : this.numberOrder(incoming.record);
+    } else if (stored) {
+      record = mergeLastWriterWins(stored.record, record, isStale);
+    }
     this.records.set(getRecordKey(incoming), {
       type: incoming.type,
       record,
@@ -89,15 +163,10 @@ export class FakeStore {
     } as ConfirmedRecord);
   }
 
-  private mergeOrder(stored: Order | undefined, incoming: Order): Order {
-    if (stored) {
-      return isLaterState(stored.state, incoming.state)
-        ? stored
-        : {...incoming, number: stored.number};
-    }
+  private numberOrder(order: Order): Order {
     const ordersOfDate = this.listRecords('order').filter(
-      order => order.businessDate === incoming.businessDate,
+      ({businessDate}) => businessDate === order.businessDate,
     );
-    return {...incoming, number: ordersOfDate.length + 1};
+    return {...order, number: ordersOfDate.length + 1};
   }
 }

@@ -1,3 +1,4 @@
+import {hasNumber} from '../../domain/orders/numbers';
 import {addDays, getBusinessDate, getDayStart} from '../../domain/time';
 import {isRefusal, RefusalError, UnreachableError} from '../../services/errors';
 import {subscribeToLiveUpdates} from '../../sync/liveUpdates';
@@ -5,7 +6,11 @@ import {LocalDatabase} from '../../sync/LocalDatabase';
 import {SyncEngine, type SyncListener} from '../../sync/SyncEngine';
 import {listExpiredRecords} from '../../sync/workingSet';
 import {discardStaleCart} from '../cart/thunks';
-import {assignProvisionalNumbers} from '../orders/provisionalNumbers';
+import {
+  assignProvisionalNumbers,
+  scheduleProvisionalNumber,
+} from '../orders/provisionalNumbers';
+import {selectOrders} from '../orders/selectors';
 import {storeOpened} from '../preferences/slice';
 import {databaseUpdated} from '../records/reducer';
 import type {AppThunk} from '../reduxStore';
@@ -18,7 +23,7 @@ export function openStore(
   storeId: string,
   onUnauthorized: (reason: string) => void,
 ): AppThunk {
-  return async (dispatch, _getState, runtime) => {
+  return async (dispatch, getState, runtime) => {
     const {platform, api, tokenStore} = runtime;
     const database = new LocalDatabase(platform.storage, storeId, update =>
       dispatch(databaseUpdated(update)),
@@ -55,6 +60,19 @@ export function openStore(
       signal,
     });
     requestSync();
+    // A restart loses the timers of the sales that were waiting for a number.
+    selectOrders(getState())
+      .filter(order => !hasNumber(order))
+      .forEach(order => dispatch(scheduleProvisionalNumber(order.id)));
+  };
+}
+
+/** Stops syncing and waits for pending writes, so that none is reported to the next session. */
+export function closeStore(): AppThunk {
+  return async (_dispatch, _getState, runtime) => {
+    const database = runtime.connection?.database;
+    runtime.closeConnection();
+    await database?.waitForWrites();
   };
 }
 

@@ -6,7 +6,7 @@ import {checkStorageFormat, NewerFormatError} from '../../sync/storageFormat';
 import type {AppThunk} from '../reduxStore';
 import {staffUnlocked} from '../staff/slice';
 import {loadPinFailures} from '../staff/thunks';
-import {openStore} from './openStore';
+import {closeStore, openStore} from './openStore';
 import {
   phaseChanged,
   type Session,
@@ -78,7 +78,7 @@ export function setUpStore(setup: Schemas['StoreSetup']): AppThunk {
 /** Works offline too. Waiting changes stay on the device for the next sign-in to their store. */
 export function signOut(): AppThunk {
   return async (dispatch, _getState, runtime) => {
-    runtime.closeConnection();
+    await dispatch(closeStore());
     await postSignOut(runtime.api).catch(() => {});
     await dispatch(endSession(null));
   };
@@ -100,7 +100,7 @@ function enterSession(session: Session): AppThunk {
 
 function endSession(reason: string | null): AppThunk {
   return async (dispatch, _getState, runtime) => {
-    runtime.closeConnection();
+    await dispatch(closeStore());
     // Either removal alone keeps the session from resuming.
     await Promise.allSettled([
       runtime.platform.storage.removeItem(SESSION_KEY),
