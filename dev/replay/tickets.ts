@@ -19,7 +19,7 @@ function readColumn({header, rows}: CsvTable, columnName: string): string[] {
     if (cells[columnIndex] === '') {
       throw new Error(`Row ${rowNumber}: the "${columnName}" cell is empty.`);
     }
-    return cells[columnIndex];
+    return cells[columnIndex].normalize('NFKC');
   });
 }
 
