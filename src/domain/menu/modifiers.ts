@@ -16,10 +16,13 @@ function belongsToGroup(modifier: LineModifier, group: ModifierGroup): boolean {
   return group.options.some(option => option.id === modifier.optionId);
 }
 
-export function getDefaultSelection(groups: ModifierGroup[]): LineModifier[] {
+export function getDefaultSelection(
+  groups: ModifierGroup[],
+  isSoldOut: (option: ModifierOption) => boolean = () => false,
+): LineModifier[] {
   return groups.flatMap(group =>
     group.options
-      .filter(option => option.isDefault)
+      .filter(option => option.isDefault && !isSoldOut(option))
       .slice(0, group.maxSelect)
       .map(createLineModifier),
   );
@@ -108,12 +111,18 @@ export function describeGroupRule({
     : `Choose ${minSelect} to ${maxSelect}`;
 }
 
-/** Lists the chosen options, counting repeats: ["6 Plain", "4 Sesame", "Sliced"]. */
+/**
+ * Lists the chosen options, counting repeats and every part of a mix of stock items:
+ * ["11 Plain", "1 Poppy", "Sliced"].
+ */
 export function listModifierNames(modifiers: LineModifier[]): string[] {
+  const isMix = modifiers.filter(({stockItemId}) => stockItemId).length > 1;
   return [...groupBy(modifiers, modifier => modifier.optionId).values()].map(
-    choices =>
-      choices.length > 1
-        ? `${choices.length} ${choices[0].name}`
-        : choices[0].name,
+    choices => {
+      const [{name, stockItemId}] = choices;
+      return choices.length > 1 || (isMix && stockItemId)
+        ? `${choices.length} ${name}`
+        : name;
+    },
   );
 }

@@ -1,28 +1,21 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {IconButton} from '../../components/Button';
 import {ChipRow} from '../../components/Chips';
 import {SearchField} from '../../components/form/SearchField';
 import {Column, Row} from '../../components/layout';
-import {useDialog} from '../../components/overlays/dialogs';
 import {Screen} from '../../components/Screen';
 import {SyncBadge} from '../../components/sync/SyncBadge';
-import {createLine} from '../../domain/orders/cart';
 import {joinDetails, matchesQuery} from '../../domain/text';
-import type {MenuItem} from '../../domain/types';
-import {getDefaultSelection} from '../../domain/menu/modifiers';
-import {lineAdded} from '../../features/cart/slice';
-import {
-  selectItemModifierGroups,
-  selectSellableCategories,
-} from '../../features/menu/selectors';
+import {selectSellableCategories} from '../../features/menu/selectors';
 import {selectDevice, selectStore} from '../../features/session/selectors';
-import {useAppDispatch, useAppSelector, useGetState} from '../../hooks/redux';
+import {useAppSelector} from '../../hooks/redux';
+import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {useGutter, useIsWide} from '../../hooks/useIsWide';
 import {CartBar} from './components/CartBar';
 import {CartPanel} from './components/CartPanel';
 import {EmptyMenu} from './components/EmptyMenu';
 import {ItemGrid} from './components/ItemGrid';
-import {ModifierSheet} from './components/ModifierSheet';
+import {useAddItem} from './useAddItem';
 
 export function RegisterScreen() {
   const isWide = useIsWide();
@@ -33,7 +26,8 @@ export function RegisterScreen() {
   const [categoryId, setCategoryId] = useState<string | null>(null);
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
-  const addItem = useAddItem();
+  const businessDate = useBusinessDate();
+  const addItem = useAddItem(businessDate);
 
   const category =
     categories.find(({id}) => id === categoryId) ?? categories.at(0);
@@ -72,6 +66,7 @@ export function RegisterScreen() {
                     matchesQuery(`${item.name} ${name}`, query),
                   ),
                 )}
+                businessDate={businessDate}
                 onPressItem={addItem}
               />
             </>
@@ -91,6 +86,7 @@ export function RegisterScreen() {
               <ItemGrid
                 key={category.id}
                 items={category.items}
+                businessDate={businessDate}
                 onPressItem={addItem}
               />
             </>
@@ -100,31 +96,5 @@ export function RegisterScreen() {
       </Column>
       {isWide && <CartPanel />}
     </Row>
-  );
-}
-
-/** Returns a function that adds an item to the cart, through the modifier sheet if it has groups. */
-function useAddItem(): (item: MenuItem) => void {
-  const dispatch = useAppDispatch();
-  const getState = useGetState();
-  const showDialog = useDialog();
-  return useCallback(
-    item => {
-      const groups = selectItemModifierGroups(getState(), item.id);
-      const line = createLine(item, {modifiers: getDefaultSelection(groups)});
-      if (groups.length === 0) {
-        dispatch(lineAdded(line));
-      } else {
-        showDialog(close => (
-          <ModifierSheet
-            initialLine={line}
-            submitLabel="Add"
-            onSubmit={chosenLine => dispatch(lineAdded(chosenLine))}
-            onClose={close}
-          />
-        ));
-      }
-    },
-    [dispatch, getState, showDialog],
   );
 }

@@ -20,6 +20,7 @@ import {FLOATING_SHADOW, radii, spacing} from '../../../theme/tokens';
 import {CartOptions, useStartCheckout} from './cartControls';
 import {CartFooter} from './CartFooter';
 import {CartLines} from './CartLines';
+import {StockNotice} from './StockNotice';
 
 /** The padding that lets a list scroll clear of the bar. */
 export const CART_BAR_CLEARANCE = 112;
@@ -77,6 +78,7 @@ function FilledCartBar({unitCount}: {unitCount: number}) {
           footer={<CartFooter />}>
           <CartOptions />
           <CartLines />
+          <StockNotice />
         </Sheet>
       )}
     </Row>

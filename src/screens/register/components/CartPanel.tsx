@@ -10,6 +10,7 @@ import {sizes, spacing} from '../../../theme/tokens';
 import {CartOptions} from './cartControls';
 import {CartFooter} from './CartFooter';
 import {CartLines} from './CartLines';
+import {StockNotice} from './StockNotice';
 
 /** The cart, docked beside the menu. Each part subscribes to only what it shows. */
 export function CartPanel() {
@@ -19,6 +20,7 @@ export function CartPanel() {
       <CartHeader />
       <CartOptions />
       <CartBody />
+      <StockNotice />
       <CartFooter />
     </Column>
   );

@@ -1,7 +1,10 @@
 import {FlatList, useWindowDimensions} from 'react-native';
+import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconTile} from '../../../components/IconTile';
 import {Grid} from '../../../components/layout';
+import {useDialog} from '../../../components/overlays/dialogs';
+import {SoldOutSheet} from '../../../components/soldOut/SoldOutSheet';
 import {splitIntoChunks} from '../../../domain/collections';
 import type {MenuItem} from '../../../domain/types';
 import {useGutter, useIsWide} from '../../../hooks/useIsWide';
@@ -13,16 +16,22 @@ const MIN_COLUMN_WIDTH = 180;
 
 interface ItemGridProps {
   items: MenuItem[];
+  businessDate: string;
   onPressItem(item: MenuItem): void;
 }
 
-export function ItemGrid({items, onPressItem}: ItemGridProps) {
+export function ItemGrid({items, businessDate, onPressItem}: ItemGridProps) {
   const isWide = useIsWide();
   const gutter = useGutter();
+  const showDialog = useDialog();
   const gridWidth =
     useWindowDimensions().width -
     (isWide ? sizes.railWidth + sizes.cartWidth : 0);
   const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
+
+  function openSoldOutSheet(): void {
+    showDialog(close => <SoldOutSheet onClose={close} />);
+  }
 
   if (items.length === 0) {
     return (
@@ -43,12 +52,21 @@ export function ItemGrid({items, onPressItem}: ItemGridProps) {
             <ItemTile
               key={item.id}
               item={item}
+              businessDate={businessDate}
               pictureSize={isWide ? 104 : 84}
               onPress={onPressItem}
             />
           ))}
         </Grid>
       )}
+      ListFooterComponent={
+        <Button
+          variant="plain"
+          icon="ban-outline"
+          label="Mark items sold out"
+          onPress={openSoldOutSheet}
+        />
+      }
       initialNumToRender={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

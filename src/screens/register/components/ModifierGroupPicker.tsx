@@ -16,6 +16,7 @@ import type {
   ModifierGroup,
   ModifierOption,
 } from '../../../domain/types';
+import {useBusinessDate} from '../../../hooks/useBusinessDate';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {OptionButton} from './OptionButton';
 
@@ -32,6 +33,7 @@ export function ModifierGroupPicker({
   onChange,
 }: ModifierGroupPickerProps) {
   const isWide = useIsWide();
+  const businessDate = useBusinessDate();
   const freeCount = group.maxSelect - countGroupChoices(selection, group);
   const isRadioGroup = group.minSelect === 1 && group.maxSelect === 1;
   const lastChosenOption = group.options.find(
@@ -65,6 +67,7 @@ export function ModifierGroupPicker({
             <OptionButton
               key={option.id}
               option={option}
+              businessDate={businessDate}
               choiceCount={choiceCount}
               role={isRadioGroup ? 'radio' : 'checkbox'}
               disabled={

@@ -1,9 +1,10 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {Button} from '../../../components/Button';
 import {TextField} from '../../../components/form/TextField';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {Row} from '../../../components/layout';
+import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {
   DISCARD_EDITS,
@@ -11,6 +12,7 @@ import {
 } from '../../../components/overlays/useConfirm';
 import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
+import {formatAllergens} from '../../../domain/menu/allergens';
 import {
   describeGroupRule,
   isGroupSatisfied,
@@ -21,10 +23,17 @@ import {MAX_LINE_QTY, MAX_NOTE_LENGTH} from '../../../domain/orders/cart';
 import {calculateLineTotalCents} from '../../../domain/orders/totals';
 import {cleanText} from '../../../domain/text';
 import type {ModifierGroup, OrderLine} from '../../../domain/types';
+import {
+  selectAllergyWarning,
+  selectLineAllergens,
+} from '../../../features/cart/warnings';
 import {selectItemModifierGroups} from '../../../features/menu/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {ModifierGroupPicker} from './ModifierGroupPicker';
+
+/** A longer list would be truncated in the header, so it goes in the footer. */
+const MAX_HEADER_ALLERGEN_COUNT = 4;
 
 interface ModifierSheetProps {
   initialLine: OrderLine;
@@ -60,6 +69,7 @@ export function ModifierSheet({
   const [selection, setSelection] = useState(initialLine.modifiers);
   const [qty, setQty] = useState(initialLine.qty);
   const [note, setNote] = useState(initialLine.note ?? '');
+  const hasSubmittedRef = useRef(false);
 
   const line = {
     ...initialLine,
@@ -68,6 +78,15 @@ export function ModifierSheet({
     note: cleanText(note) || null,
   };
   const problem = findProblem(line, groups);
+  const allergens = useAppSelector(
+    state => selectLineAllergens(state, line),
+    shallowEqual,
+  );
+  const allergyWarning = useAppSelector(state =>
+    selectAllergyWarning(state, line),
+  );
+  const allergenText = `Contains ${formatAllergens(allergens)}`;
+  const isAllergenListLong = allergens.length > MAX_HEADER_ALLERGEN_COUNT;
 
   async function requestClose(): Promise<void> {
     if (line.note === initialLine.note || (await confirm(DISCARD_EDITS))) {
@@ -76,19 +95,35 @@ export function ModifierSheet({
   }
 
   function submitLine(): void {
-    onSubmit(line);
-    onClose();
+    // The second tap of a double tap can arrive before the sheet unmounts.
+    if (!hasSubmittedRef.current) {
+      hasSubmittedRef.current = true;
+      onSubmit(line);
+      onClose();
+    }
   }
 
   return (
     <Sheet
       title={line.nameSnapshot}
-      subtitle={formatMoney(line.unitPriceCents, currency)}
+      subtitle={
+        allergens.length > 0 && !isAllergenListLong
+          ? allergenText
+          : formatMoney(line.unitPriceCents, currency)
+      }
       leading={<ItemPicture itemId={line.itemId} size={56} />}
       width={groups.length > 0 ? 'wide' : 'regular'}
       onClose={requestClose}
       footer={
         <>
+          {isAllergenListLong && (
+            <Text variant="caption" color="textMuted">
+              {allergenText}
+            </Text>
+          )}
+          {allergyWarning ? (
+            <Notice tone="danger" title={allergyWarning} />
+          ) : null}
           {problem ? (
             <Text variant="caption" color="warningText" align="right">
               {problem}

@@ -1,16 +1,20 @@
 import {IconButton} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
-import {Row} from '../../../components/layout';
+import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatSignedMoney} from '../../../domain/money';
+import {joinDetails} from '../../../domain/text';
 import type {ModifierOption} from '../../../domain/types';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radii, spacing} from '../../../theme/tokens';
+import {useSoldOutToggle} from '../useSoldOutToggle';
+import {useStockBadge} from '../useStockBadge';
 
 interface OptionButtonProps {
   option: ModifierOption;
+  businessDate: string;
   choiceCount: number;
   role: 'radio' | 'checkbox';
   disabled: boolean;
@@ -21,6 +25,7 @@ interface OptionButtonProps {
 
 export function OptionButton({
   option,
+  businessDate,
   choiceCount,
   role,
   disabled,
@@ -35,27 +40,45 @@ export function OptionButton({
     option.priceDeltaCents === 0
       ? undefined
       : formatSignedMoney(option.priceDeltaCents, currency);
+  const {isSoldOut, toggleSoldOut} = useSoldOutToggle(option, businessDate);
+  const stockBadge = useStockBadge(option.stockItemId, businessDate);
+  const lowStockLabel =
+    stockBadge?.level === 'sufficient' ? undefined : stockBadge?.label;
+  const stockLabel = isSoldOut ? 'Sold out' : lowStockLabel;
+  const isUnavailable = isSoldOut || stockBadge?.level === 'none';
   return (
     <Row gap="none" style={[styles.option, isChosen && styles.chosenOption]}>
       <Touchable
         role={role}
         label={option.name}
-        accessibilityHint={price}
+        accessibilityHint={joinDetails(price, stockLabel)}
         aria-checked={isChosen}
         disabled={disabled}
-        onPress={onPress}
+        onPress={
+          isSoldOut && (!isChosen || showsCount) ? toggleSoldOut : onPress
+        }
+        onLongPress={toggleSoldOut}
         style={[styles.body, showsCount && styles.bodyBesideButton]}>
         {showsCount && (
           <Text variant="title" color="primaryText" tabular>
             {choiceCount}
           </Text>
         )}
-        <Text
-          fill
-          variant="bodyStrong"
-          color={isChosen ? 'primaryText' : 'text'}>
-          {option.name}
-        </Text>
+        <Column fill>
+          <Text
+            variant="bodyStrong"
+            color={isChosen ? 'primaryText' : 'text'}
+            style={isSoldOut && styles.soldOutName}>
+            {option.name}
+          </Text>
+          {stockLabel ? (
+            <Text
+              variant="badge"
+              color={isUnavailable ? 'dangerText' : 'warningText'}>
+              {stockLabel}
+            </Text>
+          ) : null}
+        </Column>
         {isChosen && !showsCount && (
           <Icon name="checkmark-circle" color="primaryText" />
         )}
@@ -99,5 +122,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  soldOutName: {textDecorationLine: 'line-through'},
   bodyBesideButton: {paddingRight: 0},
 }));
