@@ -3,6 +3,7 @@ import {addMilliseconds, MINUTE_MS, SECOND_MS} from '../time';
 import type {ActionContext, BakeBatch, MenuItem} from '../types';
 
 export const DEFAULT_OVEN_MINUTES = 15;
+export const MAX_BAKE_QTY = 500;
 
 type BakeFields = Pick<BakeBatch, 'qty'> &
   Partial<
@@ -68,6 +69,13 @@ export function moveToOven(bake: BakeBatch, {now}: ActionContext): BakeBatch {
     : bake;
 }
 
+/** Starts the first step: the boil, or the oven for a product that has no boil time. */
+export function startBake(bake: BakeBatch, context: ActionContext): BakeBatch {
+  return bake.boilSeconds > 0
+    ? startBoil(bake, context)
+    : moveToOven(bake, context);
+}
+
 export function finishBake(
   bake: BakeBatch,
   lostQty: number,
@@ -76,6 +84,46 @@ export function finishBake(
   return bake.state === 'done'
     ? bake
     : {...bake, state: 'done', doneAt: now, businessDate, lostQty};
+}
+
+export function cancelBake(bake: BakeBatch, {now}: ActionContext): BakeBatch {
+  return isBakeUnfinished(bake)
+    ? {...bake, state: 'cancelled', cancelledAt: now}
+    : bake;
+}
+
+export interface BakeTimer {
+  startedAt: string;
+  endsAt: string;
+}
+
+/** Returns the boil or oven timer, or null if the batch is not running. */
+export function getBakeTimer(bake: BakeBatch): BakeTimer | null {
+  if (bake.state === 'boiling' && bake.startedAt && bake.boilEndsAt) {
+    return {startedAt: bake.startedAt, endsAt: bake.boilEndsAt};
+  }
+  if (bake.state === 'baking' && bake.ovenStartAt && bake.ovenEndsAt) {
+    return {startedAt: bake.ovenStartAt, endsAt: bake.ovenEndsAt};
+  }
+  return null;
+}
+
+/** Adds a minute to the running timer. A timer that has ended gets a minute from `now`. */
+export function extendBakeTimer(
+  bake: BakeBatch,
+  {now}: ActionContext,
+): BakeBatch {
+  const timer = getBakeTimer(bake);
+  if (!timer) {
+    return bake;
+  }
+  const endsAt = addMilliseconds(
+    timer.endsAt > now ? timer.endsAt : now,
+    MINUTE_MS,
+  );
+  return bake.state === 'boiling'
+    ? {...bake, boilEndsAt: endsAt}
+    : {...bake, ovenEndsAt: endsAt};
 }
 
 /** Returns when a running batch should leave the oven, or null if it is not running. */

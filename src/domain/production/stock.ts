@@ -1,6 +1,7 @@
 /** On-hand is never stored. It is derived from a day's movements, in time order. */
 import {sortBy} from '../collections';
 import {getKitchenTime} from '../orders/kitchen';
+import {getStateTime} from '../orders/order';
 import type {Order, OrderLine, TypedRecord} from '../types';
 
 // The order in which movements with equal times apply.
@@ -28,11 +29,17 @@ export function countStockUse(lines: OrderLine[]): Map<string, number> {
   return qtyByItemId;
 }
 
+/** Whether the order was voided before the kitchen started on it, or refunded before `kitchenTime`. */
+function isCancelledUnmade(order: Order, kitchenTime: string): boolean {
+  if (order.state === 'refunded') {
+    return (getStateTime(order, 'refunded') ?? kitchenTime) < kitchenTime;
+  }
+  return order.state === 'voided' && order.kitchenState === 'queued';
+}
+
 function listOrderMovements(order: Order): StockMovement[] {
   const at = getKitchenTime(order);
-  // A void returns the stock only if the kitchen had not started on the order.
-  const isUnmade = order.state === 'voided' && order.kitchenState === 'queued';
-  return at === null || isUnmade
+  return at === null || isCancelledUnmade(order, at)
     ? []
     : [...countStockUse(order.lines)].map(([itemId, qty]) => ({
         recordId: order.id,

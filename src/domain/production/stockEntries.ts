@@ -1,7 +1,19 @@
 import {createId} from '../ids';
 import type {ActionContext, StockCount} from '../types';
 
+export const MAX_STOCK_QTY = 9999;
+
 export type WasteReason = NonNullable<StockCount['wasteReason']>;
+
+export const WASTE_REASON_LABELS: Record<WasteReason, string> = {
+  stale: 'Stale',
+  burnt: 'Burnt',
+  misshapen: 'Misshapen',
+  dropped: 'Dropped',
+  donated: 'Donated',
+  leftover: 'Leftover',
+  other: 'Other',
+};
 
 export function createCountEntry(
   itemId: string,

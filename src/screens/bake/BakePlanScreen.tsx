@@ -1,17 +1,139 @@
-import {ListGroup, ListRow} from '../../components/ListRow';
+import {useFocusEffect} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button, IconButton} from '../../components/Button';
+import {Column, Row, ScrollColumn} from '../../components/layout';
 import {Screen} from '../../components/Screen';
+import {SyncBadge} from '../../components/sync/SyncBadge';
+import {convertToLocalTime, getDayStart} from '../../domain/time';
+import type {MenuItem} from '../../domain/types';
 import {selectBakedItems} from '../../features/menu/selectors';
+import {selectStore} from '../../features/session/selectors';
 import {useAppSelector} from '../../hooks/redux';
+import {useBakePlan} from '../../hooks/useBakePlan';
+import {useBusinessDate} from '../../hooks/useBusinessDate';
+import {useGutter, useIsWide} from '../../hooks/useIsWide';
+import {useRuntime} from '../../hooks/useRuntime';
+import {BakeBatchSheet} from './components/BakeBatchSheet';
+import {BatchList} from './components/BatchList';
+import {CountSheet} from './components/CountSheet';
+import {EmptyBakePlan} from './components/EmptyBakePlan';
+import {LeftoversNotice} from './components/LeftoversNotice';
+import {LowStockNotice} from './components/LowStockNotice';
+import {PlanList} from './components/PlanList';
+import {ReadyDoughList} from './components/ReadyDoughList';
+import {WasteSheet} from './components/WasteSheet';
+
+type OpenSheet =
+  | {name: 'batch'; item: MenuItem}
+  | {name: 'count'; items: MenuItem[]}
+  | {name: 'waste'};
 
 export function BakePlanScreen() {
-  const records = useAppSelector(selectBakedItems);
+  const isWide = useIsWide();
+  const bottomPadding = {paddingBottom: useGutter()};
+  const store = useAppSelector(selectStore);
+  const items = useAppSelector(selectBakedItems);
+  const rows = useBakePlan();
+  const dayStart = getDayStart(useBusinessDate(), store);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  useFocusEffect(useRuntime().platform.keepScreenAwake);
+
+  if (rows.length === 0) {
+    return (
+      <Screen scroll title="Bake plan">
+        <BatchList />
+        <EmptyBakePlan />
+      </Screen>
+    );
+  }
+
+  const closeSheet = () => setSheet(null);
+  const openBatchSheet = (item: MenuItem) => setSheet({name: 'batch', item});
+  const ActionButton = isWide ? Button : IconButton;
+  const startButton = (
+    <Button
+      icon="add"
+      size={isWide ? 'regular' : 'large'}
+      label="Start bake batch"
+      onPress={() => openBatchSheet(rows[0].item)}
+    />
+  );
+  const planList = (
+    <PlanList
+      rows={rows}
+      onStart={openBatchSheet}
+      onCount={item => setSheet({name: 'count', items: [item]})}
+    />
+  );
+
   return (
-    <Screen scroll title="Bake plan">
-      <ListGroup>
-        {records.map(record => (
-          <ListRow key={record.id} title={record.name} />
-        ))}
-      </ListGroup>
-    </Screen>
+    <>
+      <Screen
+        scroll={!isWide}
+        title="Bake plan"
+        subtitle={convertToLocalTime(dayStart, store.timeZone).format(
+          'dddd, MMMM D',
+        )}
+        actions={
+          <>
+            {isWide && <SyncBadge />}
+            <ActionButton
+              variant="secondary"
+              icon="clipboard-outline"
+              label="Count"
+              onPress={() => setSheet({name: 'count', items})}
+            />
+            <ActionButton
+              variant="secondary"
+              icon="trash-outline"
+              label="Log waste"
+              onPress={() => setSheet({name: 'waste'})}
+            />
+            {isWide && startButton}
+          </>
+        }
+        footer={!isWide && startButton}>
+        {isWide ? (
+          <Row fill gap="lg" align="stretch">
+            <Column fill gap="md" style={bottomPadding}>
+              <LeftoversNotice />
+              {rows[0].isLow && (
+                <LowStockNotice row={rows[0]} onStart={openBatchSheet} />
+              )}
+              {planList}
+            </Column>
+            <Column style={styles.sideColumn}>
+              <ScrollColumn contentContainerStyle={bottomPadding}>
+                <BatchList />
+                <ReadyDoughList />
+              </ScrollColumn>
+            </Column>
+          </Row>
+        ) : (
+          <>
+            <BatchList />
+            <LeftoversNotice />
+            {planList}
+            <ReadyDoughList />
+          </>
+        )}
+      </Screen>
+      {sheet?.name === 'batch' && (
+        <BakeBatchSheet
+          initialItem={sheet.item}
+          rows={rows}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'count' && (
+        <CountSheet items={sheet.items} rows={rows} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'waste' && (
+        <WasteSheet rows={rows} onClose={closeSheet} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({sideColumn: {width: '28%', minWidth: 300}});

@@ -1,12 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ComponentType} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
-import {Column, Grid, Row} from '../../components/layout';
+import {Column, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import {describeOpeningStatus} from '../../domain/openingHours';
-import {type Section, SECTIONS_BY_ROLE} from '../../domain/permissions';
 import {getFirstName} from '../../domain/text';
 import {convertToLocalTime} from '../../domain/time';
 import {selectMenuItems} from '../../features/menu/selectors';
@@ -16,22 +14,10 @@ import {appLocked} from '../../features/staff/slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
 import {useClockValue} from '../../hooks/useClockValue';
 import {useIsWide} from '../../hooks/useIsWide';
-import {AdminTile} from './components/AdminTile';
 import {AttentionCard} from './components/AttentionCard';
-import {BakeTile} from './components/BakeTile';
-import {DoughTile} from './components/DoughTile';
 import {FirstStepsCard} from './components/FirstStepsCard';
-import {OrdersTile} from './components/OrdersTile';
-import {RegisterTile} from './components/RegisterTile';
+import {SectionTiles} from './components/SectionTiles';
 import {TodayStats} from './components/TodayStats';
-
-const SECTION_TILES: Record<Exclude<Section, 'Home'>, ComponentType> = {
-  Register: RegisterTile,
-  Orders: OrdersTile,
-  Bake: BakeTile,
-  Dough: DoughTile,
-  Admin: AdminTile,
-};
 
 function getGreeting(hour: number): string {
   if (hour < 12) {
@@ -56,12 +42,6 @@ function HomeContent() {
   );
   const openingStatus = useClockValue(now => describeOpeningStatus(store, now));
   const SwitchButton = isWide ? Button : IconButton;
-  const tiles = SECTIONS_BY_ROLE[staff.role]
-    .filter(section => section !== 'Home')
-    .map(section => {
-      const Tile = SECTION_TILES[section];
-      return <Tile key={section} />;
-    });
 
   return (
     <Screen
@@ -79,17 +59,15 @@ function HomeContent() {
           />
         </>
       }>
-      {staff.role === 'manager' &&
-        (hasMenu ? <TodayStats /> : <FirstStepsCard />)}
+      {hasMenu ? (
+        <TodayStats />
+      ) : (
+        staff.role === 'manager' && <FirstStepsCard />
+      )}
       {isWide ? (
         <Row gap="lg" align="stretch" style={styles.wideBody}>
-          <Column fill>
-            <Grid
-              columnCount={Math.min(3, Math.max(2, tiles.length))}
-              gap="lg"
-              grow={tiles.length > 3}>
-              {tiles}
-            </Grid>
+          <Column fill gap="lg">
+            <SectionTiles />
           </Column>
           <Column style={styles.sideColumn}>
             <AttentionCard />
@@ -97,7 +75,7 @@ function HomeContent() {
         </Row>
       ) : (
         <>
-          <Grid columnCount={2}>{tiles}</Grid>
+          <SectionTiles />
           <Column>
             <AttentionCard />
           </Column>

@@ -5,9 +5,14 @@ import {ListRow} from '../../../components/ListRow';
 import {SectionLabel} from '../../../components/Text';
 import {useDoughAttentionItems} from '../useDoughAttentionItems';
 import {useOrderAttentionItems} from '../useOrderAttentionItems';
+import {useStockAttentionItems} from '../useStockAttentionItems';
 
 export function AttentionCard() {
-  const items = [...useOrderAttentionItems(), ...useDoughAttentionItems()];
+  const items = [
+    ...useStockAttentionItems(),
+    ...useOrderAttentionItems(),
+    ...useDoughAttentionItems(),
+  ];
   return (
     <Card gap="xs" style={styles.card}>
       <SectionLabel>Needs attention</SectionLabel>

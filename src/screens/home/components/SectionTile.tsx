@@ -1,4 +1,4 @@
-import {Children, type PropsWithChildren} from 'react';
+import {Children, type PropsWithChildren, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Badge, type BadgeProps} from '../../../components/Badge';
 import {useCardStyles} from '../../../components/Card';
@@ -12,6 +12,7 @@ import {useIsWide} from '../../../hooks/useIsWide';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {spacing} from '../../../theme/tokens';
+import {useTileLayout} from '../useTileLayout';
 
 interface SectionTileProps {
   section: Section;
@@ -19,21 +20,25 @@ interface SectionTileProps {
   summary: string;
   badge?: BadgeProps | false;
   isPrimary?: boolean;
+  /** Replaces `children` on a tile that has no room for them. */
+  compactDetail?: ReactNode;
 }
 
-/** Opens `section`. `children` are detail rows, which only the tablet layout has room for. */
+/** Opens `section`. `children` are detail rows, which a half-width tile on a phone omits. */
 export function SectionTile({
   section,
   icon,
   summary,
   badge,
   isPrimary,
+  compactDetail,
   children,
 }: PropsWithChildren<SectionTileProps>) {
   const navigation = useAppNavigation();
   const cardStyles = useCardStyles();
   const {colors} = useTheme();
   const isWide = useIsWide();
+  const {hasDetails} = useTileLayout();
   return (
     <Touchable
       label={section}
@@ -58,7 +63,8 @@ export function SectionTile({
         </Text>
         <Text color={isPrimary ? 'onPrimary' : 'textMuted'}>{summary}</Text>
       </Column>
-      {isWide && (
+      {!hasDetails && compactDetail}
+      {hasDetails && (
         <>
           <Spacer />
           {Children.map(

@@ -1,49 +1,48 @@
+import type {ComponentType} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Grid} from '../../../components/layout';
-import {StatCard} from '../../../components/StatCard';
-import {formatMoney} from '../../../domain/money';
-import {formatMinutes} from '../../../domain/time';
-import {
-  selectSalesSummary,
-  selectTypicalWaitMinutes,
-} from '../../../features/orders/selectors';
+import type {Role} from '../../../domain/types';
+import {selectCurrentStaff} from '../../../features/staff/selectors';
 import {useAppSelector} from '../../../hooks/redux';
-import {useBusinessDate} from '../../../hooks/useBusinessDate';
-import {useCurrency} from '../../../hooks/useCurrency';
 import {useIsWide} from '../../../hooks/useIsWide';
+import {OrderCountStat, SalesStat, WaitStat} from './salesStats';
+import {BakedStat, OnHandStat, ToBakeStat} from './stockStats';
+
+const ALL_STATS_MIN_WINDOW_WIDTH = 700;
+
+const STATS_BY_ROLE: Record<
+  Role,
+  {all: ComponentType[]; phone: ComponentType[]}
+> = {
+  manager: {
+    all: [SalesStat, OrderCountStat, WaitStat, OnHandStat],
+    phone: [SalesStat, OnHandStat],
+  },
+  cashier: {
+    all: [OrderCountStat, WaitStat, OnHandStat],
+    phone: [WaitStat, OnHandStat],
+  },
+  kitchen: {
+    all: [OrderCountStat, WaitStat, OnHandStat],
+    phone: [WaitStat, OnHandStat],
+  },
+  baker: {
+    all: [OnHandStat, ToBakeStat, BakedStat],
+    phone: [OnHandStat, ToBakeStat],
+  },
+};
 
 export function TodayStats() {
   const isWide = useIsWide();
-  const currency = useCurrency();
-  const businessDate = useBusinessDate();
-  const sales = useAppSelector(state =>
-    selectSalesSummary(state, businessDate),
-  );
-  const waitMinutes = useAppSelector(state =>
-    selectTypicalWaitMinutes(state, businessDate),
-  );
+  const {width} = useWindowDimensions();
+  const {role} = useAppSelector(selectCurrentStaff);
+  const stats =
+    STATS_BY_ROLE[role][width >= ALL_STATS_MIN_WINDOW_WIDTH ? 'all' : 'phone'];
   return (
-    <Grid columnCount={isWide ? 3 : 2} gap={isWide ? 'lg' : 'md'}>
-      <StatCard
-        label="Sales today"
-        icon="trending-up"
-        tone="success"
-        value={formatMoney(sales.grossCents, currency)}
-        detail="Before tax"
-      />
-      <StatCard
-        label="Orders"
-        icon="receipt-outline"
-        value={String(sales.orderCount)}
-        detail={`Average ${formatMoney(sales.averageTicketCents, currency)}`}
-      />
-      {isWide && (
-        <StatCard
-          label="Typical wait"
-          icon="timer-outline"
-          value={waitMinutes === null ? '–' : formatMinutes(waitMinutes)}
-          detail="From paid to ready"
-        />
-      )}
+    <Grid columnCount={stats.length} gap={isWide ? 'lg' : 'md'}>
+      {stats.map((Stat, index) => (
+        <Stat key={index} />
+      ))}
     </Grid>
   );
 }

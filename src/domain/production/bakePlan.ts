@@ -1,0 +1,70 @@
+import {sumBy} from '../collections';
+import {getWeekdayIndex} from '../time';
+import type {BakeBatch, MenuItem} from '../types';
+import {getBakeTimer} from './bake';
+
+const LOW_STOCK_PAR_FRACTION = 0.25;
+
+export interface BakePlanRow {
+  item: MenuItem;
+  par: number;
+  onHand: number;
+  plannedQty: number;
+  bakedQty: number;
+  toBakeQty: number;
+  /** Whether stock is low even with the batches that are boiling or in the oven. */
+  isLow: boolean;
+}
+
+export function getPar(item: MenuItem, businessDate: string): number {
+  return item.weekdayPars?.[getWeekdayIndex(businessDate)] ?? item.parLevel;
+}
+
+function sumQty(bakes: BakeBatch[]): number {
+  return sumBy(bakes, bake => bake.qty);
+}
+
+export function buildBakePlanRow(
+  item: MenuItem,
+  onHand: number,
+  bakes: BakeBatch[],
+  businessDate: string,
+): BakePlanRow {
+  const itemBakes = bakes.filter(bake => bake.itemId === item.id);
+  const bakesOfDate = itemBakes.filter(
+    bake => bake.businessDate === businessDate,
+  );
+  const par = getPar(item, businessDate);
+  // A batch that runs past the day's start finishes today, so its own date is ignored.
+  const runningQty = sumQty(itemBakes.filter(getBakeTimer));
+  const plannedQty =
+    runningQty + sumQty(bakesOfDate.filter(bake => bake.state === 'planned'));
+  return {
+    item,
+    par,
+    onHand,
+    plannedQty,
+    bakedQty: sumQty(bakesOfDate.filter(bake => bake.state === 'done')),
+    toBakeQty: Math.max(0, par - onHand - plannedQty),
+    isLow: onHand + runningQty < par * LOW_STOCK_PAR_FRACTION,
+  };
+}
+
+/** Returns on-hand as a fraction of par. A product without a par counts as full. */
+export function getParFraction({onHand, par}: BakePlanRow): number {
+  return par === 0 ? 1 : onHand / par;
+}
+
+/** Puts low products first, then the largest to-bake quantity, then the emptiest. */
+export function sortByUrgency(rows: BakePlanRow[]): BakePlanRow[] {
+  return [...rows].sort(
+    (a, b) =>
+      Number(b.isLow) - Number(a.isLow) ||
+      b.toBakeQty - a.toBakeQty ||
+      getParFraction(a) - getParFraction(b),
+  );
+}
+
+export function describeLowStock({item, onHand}: BakePlanRow): string {
+  return `${item.name} is ${onHand === 0 ? 'out' : 'low'}`;
+}

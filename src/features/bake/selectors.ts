@@ -1,0 +1,41 @@
+import {sortBy} from '../../domain/collections';
+import {getBakeTimer} from '../../domain/production/bake';
+import {listBakeSources} from '../../domain/production/bakeSource';
+import type {BakeBatch} from '../../domain/types';
+import {createSelector} from '../createSelector';
+import {
+  selectBakeBatches,
+  selectUnfinishedBakes,
+  selectUnfinishedDough,
+} from '../production/selectors';
+import {selectRecord} from '../records/selectors';
+import type {RootState} from '../reduxStore';
+
+/** Oldest first. */
+export const selectBakeSources = createSelector(
+  [selectUnfinishedDough, selectBakeBatches],
+  listBakeSources,
+);
+
+/** In order of their start, so that a card keeps its position from boil to finish. */
+export const selectRunningBakes = createSelector(
+  [selectUnfinishedBakes],
+  bakes =>
+    sortBy(bakes, bake => bake.startedAt ?? '').flatMap(bake => {
+      const timer = getBakeTimer(bake);
+      return timer ? [{bake, timer}] : [];
+    }),
+);
+
+export const selectPlannedBakes = createSelector(
+  [selectUnfinishedBakes],
+  bakes => bakes.filter(bake => bake.state === 'planned'),
+);
+
+/** Returns a name such as "24 Poppy". */
+export function selectBakeName(
+  state: RootState,
+  {qty, itemId}: BakeBatch,
+): string {
+  return `${qty} ${selectRecord(state, 'menuItem', itemId)?.name ?? 'pieces'}`;
+}

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {Button} from '../../../components/Button';
+import {IntegerKeypad} from '../../../components/Keypad';
+import {EditSheet} from '../../../components/overlays/EditSheet';
+import {MAX_STOCK_QTY} from '../../../domain/production/stockEntries';
+import {formatCount} from '../../../domain/text';
+import type {BakeBatch} from '../../../domain/types';
+import {selectBakeName} from '../../../features/bake/selectors';
+import {finishBakeBatch} from '../../../features/bake/thunks';
+import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {QuantityField} from './QuantityField';
+
+interface FinishBatchSheetProps {
+  bake: BakeBatch;
+  onClose(): void;
+}
+
+export function FinishBatchSheet({bake, onClose}: FinishBatchSheetProps) {
+  const dispatch = useAppDispatch();
+  const name = useAppSelector(state => selectBakeName(state, bake));
+  const {isRunning, runAction} = useAsyncAction('Batch not saved');
+  const [lostQty, setLostQty] = useState(0);
+  const isValid = lostQty <= bake.qty;
+
+  async function finishBatch(): Promise<void> {
+    await dispatch(finishBakeBatch(bake.id, lostQty));
+    onClose();
+  }
+
+  return (
+    <EditSheet
+      title={`Finish ${name}`}
+      width="narrow"
+      isDirty={lostQty > 0}
+      onClose={onClose}
+      footer={
+        <Button
+          size="large"
+          label={
+            lostQty < bake.qty
+              ? `Add ${bake.qty - lostQty} to stock`
+              : 'Log all as waste'
+          }
+          disabled={!isValid}
+          busy={isRunning}
+          onPress={() => runAction(finishBatch)}
+        />
+      }>
+      <QuantityField
+        label="Lost in the oven"
+        qty={lostQty}
+        hint="Burnt or broken pieces count as waste."
+        error={
+          isValid
+            ? undefined
+            : `This batch has only ${formatCount(bake.qty, 'piece')}.`
+        }
+      />
+      <IntegerKeypad
+        value={lostQty}
+        max={MAX_STOCK_QTY}
+        onChange={setLostQty}
+      />
+    </EditSheet>
+  );
+}

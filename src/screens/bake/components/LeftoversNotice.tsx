@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/Notice';
+import {LeftoversSheet} from '../../../components/stock/LeftoversSheet';
+import {sumBy} from '../../../domain/collections';
+import {addDays} from '../../../domain/time';
+import {selectLeftovers} from '../../../features/stock/leftoverSelectors';
+import {useAppSelector} from '../../../hooks/redux';
+import {useBusinessDate} from '../../../hooks/useBusinessDate';
+
+export function LeftoversNotice() {
+  const yesterday = addDays(useBusinessDate(), -1);
+  const leftoverQty = useAppSelector(state =>
+    sumBy(selectLeftovers(state, yesterday), leftover => leftover.qty),
+  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      {leftoverQty > 0 && (
+        <Notice
+          tone="primary"
+          icon="moon-outline"
+          title={`${leftoverQty} left from yesterday`}
+          message="Carry them over or log them as waste."
+          action={
+            <Button
+              label="Review"
+              accessibilityLabel="Review leftovers"
+              onPress={() => setIsSheetOpen(true)}
+            />
+          }
+        />
+      )}
+      {isSheetOpen && (
+        <LeftoversSheet
+          title="Yesterday’s leftovers"
+          businessDate={yesterday}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

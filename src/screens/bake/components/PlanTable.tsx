@@ -1,0 +1,111 @@
+import type {PropsWithChildren} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {ItemPicture} from '../../../components/illustrations/ItemPicture';
+import {Column, Divider, Row, ScrollColumn} from '../../../components/layout';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {sizes, spacing} from '../../../theme/tokens';
+import {
+  FIGURE_LABELS,
+  FIGURE_NAMES,
+  PlanFigure,
+  type PlanRowProps,
+  ProductLevel,
+  ScheduledDemandBadge,
+  StartControl,
+} from './planRowParts';
+
+const PICTURE_MIN_WINDOW_WIDTH = 1150;
+
+export function PlanTable({children}: PropsWithChildren) {
+  return (
+    <Card fill gap="none" padding="none">
+      <Row gap="xs" style={styles.header}>
+        <Text fill variant="label" color="textMuted">
+          Product
+        </Text>
+        {FIGURE_NAMES.map(name => (
+          <Text
+            key={name}
+            variant="label"
+            color="textMuted"
+            align="right"
+            style={columnStyles[name]}>
+            {FIGURE_LABELS[name]}
+          </Text>
+        ))}
+        <Column style={styles.action} />
+      </Row>
+      <ScrollColumn gap="none" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollColumn>
+    </Card>
+  );
+}
+
+export function PlanTableRow({
+  row,
+  scheduledDemand,
+  onStart,
+  onCount,
+}: PlanRowProps) {
+  const hasPicture = useWindowDimensions().width >= PICTURE_MIN_WINDOW_WIDTH;
+  return (
+    <>
+      <Divider />
+      <Column gap="xs" style={styles.row}>
+        <Row gap="xs">
+          <Row fill>
+            {hasPicture && <ItemPicture itemId={row.item.id} size={44} />}
+            <ProductLevel row={row} />
+          </Row>
+          {FIGURE_NAMES.map(name =>
+            name === 'onHand' ? (
+              <Touchable
+                key={name}
+                label={`Count ${row.item.name}`}
+                accessibilityHint={`${row.onHand} on hand`}
+                onPress={() => onCount(row.item)}
+                style={[styles.cell, columnStyles[name]]}>
+                <Icon name="create-outline" size={16} color="textMuted" />
+                <PlanFigure row={row} name={name} />
+              </Touchable>
+            ) : (
+              <Row key={name} style={[styles.cell, columnStyles[name]]}>
+                <PlanFigure row={row} name={name} />
+              </Row>
+            ),
+          )}
+          <Column align="flex-end" style={styles.action}>
+            <StartControl row={row} onStart={onStart} />
+          </Column>
+        </Row>
+        <ScheduledDemandBadge scheduledDemand={scheduledDemand} />
+      </Column>
+    </>
+  );
+}
+
+const columnStyles = StyleSheet.create({
+  par: {width: '8%'},
+  onHand: {width: '12%'},
+  plannedQty: {width: '12%'},
+  bakedQty: {width: '9%'},
+  toBakeQty: {width: '11%'},
+});
+
+const styles = StyleSheet.create({
+  header: {padding: spacing.lg},
+  body: {paddingHorizontal: spacing.lg},
+  row: {paddingVertical: spacing.md},
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    minHeight: sizes.minTouchTarget,
+  },
+  action: {width: 84},
+});
