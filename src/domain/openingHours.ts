@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {convertToLocalTime} from './time';
+import {convertToLocalTime, getWeekdayIndex} from './time';
 import type {DayHours, Store} from './types';
 
 export const WEEKDAY_NAMES = [
@@ -25,6 +25,40 @@ export function formatTimeOfDay(timeOfDay: string): string {
 
 function closesAfterMidnight(hours: DayHours): boolean {
   return hours.isOpen && hours.closesAt <= hours.opensAt;
+}
+
+/** Whether the store is open at "HH:mm" on the calendar `date`. The closing time counts as open. */
+export function isOpenAt(
+  openingHours: DayHours[],
+  date: string,
+  timeOfDay: string,
+): boolean {
+  const weekdayIndex = getWeekdayIndex(date);
+  const hours = openingHours[weekdayIndex];
+  const previousHours = openingHours[(weekdayIndex + 6) % 7];
+  if (
+    closesAfterMidnight(previousHours) &&
+    timeOfDay <= previousHours.closesAt
+  ) {
+    return true;
+  }
+  return (
+    hours.isOpen &&
+    timeOfDay >= hours.opensAt &&
+    (closesAfterMidnight(hours) || timeOfDay <= hours.closesAt)
+  );
+}
+
+/** Returns "Open 6:00 AM to 3:00 PM" or "Closed on Sundays". */
+export function describeDayHours(
+  openingHours: DayHours[],
+  date: string,
+): string {
+  const weekdayIndex = getWeekdayIndex(date);
+  const {isOpen, opensAt, closesAt} = openingHours[weekdayIndex];
+  return isOpen
+    ? `Open ${formatTimeOfDay(opensAt)} to ${formatTimeOfDay(closesAt)}`
+    : `Closed on ${WEEKDAY_NAMES[weekdayIndex]}s`;
 }
 
 export function describeOpeningStatus(

@@ -56,7 +56,10 @@ function getProductKey(line: OrderLine): string {
   return JSON.stringify([
     line.itemId,
     line.unitPriceCents,
-    line.modifiers,
+    line.modifiers.map(({optionId, priceDeltaCents}) => [
+      optionId,
+      priceDeltaCents,
+    ]),
     line.note,
     line.discount,
   ]);
@@ -86,8 +89,23 @@ export function removeLine(cart: Cart, lineId: string): Cart {
   return {...cart, lines: cart.lines.filter(line => line.id !== lineId)};
 }
 
+/** Whether nothing has been entered, apart from the order type. */
+export function isCartBlank(cart: Cart): boolean {
+  return (
+    cart.lines.length === 0 &&
+    cart.allergies.length === 0 &&
+    [cart.customerName, cart.customerPhone, cart.discount, cart.dueAt].every(
+      field => field === null,
+    )
+  );
+}
+
+export function isPickupOrder({type, dueAt}: Cart): boolean {
+  return type === 'phone_pickup' || dueAt !== null;
+}
+
 export function isCustomerMissing(cart: Cart): boolean {
-  return cart.type === 'phone_pickup' && cart.customerName === null;
+  return isPickupOrder(cart) && cart.customerName === null;
 }
 
 /** Returns the message for the server limit that the cart exceeds, or null. */

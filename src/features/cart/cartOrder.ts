@@ -1,10 +1,27 @@
 import type {Cart} from '../../domain/orders/cart';
 import {sendToKitchen} from '../../domain/orders/kitchen';
 import {createOrder, editOrder} from '../../domain/orders/order';
+import {
+  convertOrderToCart,
+  hasSameContent,
+  isOrderEditable,
+} from '../../domain/orders/resumedCart';
 import type {ActionContext, Order} from '../../domain/types';
 import {selectRecord} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 import {selectStore} from '../session/selectors';
+
+/** An unchanged cart records no edit, which could override a real one from an offline device. */
+function applyCartEdits(
+  order: Order,
+  cart: Cart,
+  context: ActionContext,
+): Order {
+  return isOrderEditable(order) &&
+    !hasSameContent(cart, convertOrderToCart(order))
+    ? editOrder(order, cart, context)
+    : order;
+}
 
 /** Returns the open order that `cart` describes, or null if its order is already paid or voided. */
 export function buildCartOrder(
@@ -18,7 +35,7 @@ export function buildCartOrder(
     return null;
   }
   const order = savedOrder
-    ? editOrder(savedOrder, cart, context)
+    ? applyCartEdits(savedOrder, cart, context)
     : createOrder(cart, taxRatePct, context);
   return order.dueAt || order.kitchenAt
     ? sendToKitchen(order, scheduledLeadMin, context)

@@ -1,8 +1,11 @@
-import type {Cart} from '../../domain/orders/cart';
+import {sortBy} from '../../domain/collections';
+import {type Cart, isCartBlank} from '../../domain/orders/cart';
+import {formatOrderNumber} from '../../domain/orders/numbers';
+import {hasSameContent} from '../../domain/orders/resumedCart';
 import {calculateTotals, countUnits} from '../../domain/orders/totals';
 import type {Order} from '../../domain/types';
 import {createSelector} from '../createSelector';
-import {selectRecord} from '../records/selectors';
+import {createListSelector, selectRecord} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 import {selectStore} from '../session/selectors';
 
@@ -33,3 +36,28 @@ export function selectCartItemQty(state: RootState, itemId: string): number {
 export function selectCartUnitCount(state: RootState): number {
   return countUnits(selectCart(state).lines);
 }
+
+export function selectCartTitle(state: RootState): string {
+  const order = selectSavedCartOrder(state);
+  return order ? `Order ${formatOrderNumber(order)}` : 'New order';
+}
+
+export function selectIsCartInUse({cart}: RootState): boolean {
+  return cart.base !== null || !isCartBlank(cart.current);
+}
+
+export function selectHasUnsavedChanges({cart}: RootState): boolean {
+  return cart.base
+    ? !hasSameContent(cart.current, cart.base)
+    : !isCartBlank(cart.current);
+}
+
+/** Earliest first, by due time or else by creation. */
+export const selectUnpaidOrders = createSelector(
+  [createListSelector('order')],
+  orders =>
+    sortBy(
+      orders.filter(order => order.state === 'open'),
+      order => order.dueAt ?? order.createdAt,
+    ),
+);

@@ -9,9 +9,15 @@ import {
 } from '../../domain/orders/cart';
 import type {Discount, OrderLine, OrderType} from '../../domain/types';
 
+interface CartState {
+  current: Cart;
+  /** The saved order that `current` edits, as of the last merge. Null for a new order. */
+  base: Cart | null;
+}
+
 export const cartSlice = createSlice({
   name: 'cart',
-  initialState: () => ({current: createCart()}),
+  initialState: (): CartState => ({current: createCart(), base: null}),
   reducers: {
     lineAdded(state, action: PayloadAction<OrderLine>) {
       state.current = addLine(state.current, action.payload);
@@ -25,14 +31,26 @@ export const cartSlice = createSlice({
     orderTypeChanged(state, action: PayloadAction<OrderType>) {
       state.current.type = action.payload;
     },
-    customerChanged(state, action: PayloadAction<Customer>) {
+    customerChanged(
+      state,
+      action: PayloadAction<Customer & Partial<Pick<Cart, 'allergies'>>>,
+    ) {
       Object.assign(state.current, action.payload);
     },
     discountChanged(state, action: PayloadAction<Discount | null>) {
       state.current.discount = action.payload;
     },
+    dueTimeChanged(state, action: PayloadAction<string | null>) {
+      state.current.dueAt = action.payload;
+    },
     cartReplaced(state, action: PayloadAction<Cart>) {
       state.current = action.payload;
+      if (state.base?.orderId !== action.payload.orderId) {
+        state.base = null;
+      }
+    },
+    cartRebased(_state, action: PayloadAction<CartState>) {
+      return action.payload;
     },
   },
 });
@@ -44,5 +62,7 @@ export const {
   orderTypeChanged,
   customerChanged,
   discountChanged,
+  dueTimeChanged,
   cartReplaced,
+  cartRebased,
 } = cartSlice.actions;

@@ -1,8 +1,23 @@
 import {createCart} from '../../domain/orders/cart';
-import {selectRecord} from '../records/selectors';
+import {sendToKitchen} from '../../domain/orders/kitchen';
+import {
+  convertOrderToCart,
+  extractUnsavedUnits,
+  hasSameContent,
+  isOrderEditable,
+  mergeCarts,
+} from '../../domain/orders/resumedCart';
+import {
+  numberIfOffline,
+  scheduleProvisionalNumber,
+} from '../orders/provisionalNumbers';
+import {selectRequiredRecord} from '../records/selectors';
+import {saveRecords} from '../records/thunks';
 import type {AppThunk} from '../reduxStore';
-import {selectCart} from './selectors';
-import {cartReplaced} from './slice';
+import {selectStore} from '../session/selectors';
+import {buildCartOrder} from './cartOrder';
+import {selectCart, selectSavedCartOrder} from './selectors';
+import {cartRebased, cartReplaced} from './slice';
 
 export function clearCart(): AppThunk<void> {
   return dispatch => {
@@ -10,14 +25,95 @@ export function clearCart(): AppThunk<void> {
   };
 }
 
+/**
+ * Brings the cart up to date with its saved order. Returns `merged` if edits from elsewhere
+ * changed the cart, and `detached` if the order can no longer be edited, in which case the
+ * cart becomes a new order with only the units that were never saved.
+ */
+export function reconcileCart(): AppThunk<'unchanged' | 'merged' | 'detached'> {
+  return (dispatch, getState) => {
+    const {current, base} = getState().cart;
+    const order = selectSavedCartOrder(getState());
+    const remote = order ? convertOrderToCart(order) : base;
+    if (!remote) {
+      return 'unchanged';
+    }
+    // Without a `base`, the order was saved from this cart, which therefore has no edits.
+    const ancestor = base ?? current;
+    if (!order || !isOrderEditable(order)) {
+      dispatch(cartReplaced(extractUnsavedUnits(ancestor, current, remote)));
+      return 'detached';
+    }
+    const merged = mergeCarts(ancestor, current, remote);
+    dispatch(cartRebased({current: merged, base: remote}));
+    return hasSameContent(merged, current) ? 'unchanged' : 'merged';
+  };
+}
+
 /** Clears a restored cart that belongs to another store, or that was sold just before a crash. */
 export function discardStaleCart(storeId: string): AppThunk<void> {
   return (dispatch, getState) => {
-    const state = getState();
-    const isSold =
-      selectRecord(state, 'order', selectCart(state).orderId) !== undefined;
-    if (isSold || state.preferences.lastStoreId !== storeId) {
+    if (getState().preferences.lastStoreId === storeId) {
+      dispatch(reconcileCart());
+    } else {
       dispatch(clearCart());
     }
+  };
+}
+
+/**
+ * Saves the cart as an unpaid order, and clears the cart once that is on disk.
+ * If the save fails, it rejects and keeps the cart.
+ */
+export function saveCartUnpaid({
+  sendsToKitchen,
+}: {
+  sendsToKitchen: boolean;
+}): AppThunk {
+  return async (dispatch, getState) => {
+    const cart = selectCart(getState());
+    if (cart.lines.length === 0) {
+      return;
+    }
+    await dispatch(
+      saveRecords((state, context) => {
+        const openOrder = buildCartOrder(state, cart, context);
+        if (!openOrder) {
+          return [];
+        }
+        const order = sendsToKitchen
+          ? sendToKitchen(
+              openOrder,
+              selectStore(state).scheduledLeadMin,
+              context,
+            )
+          : openOrder;
+        return order === selectSavedCartOrder(state)
+          ? []
+          : [{type: 'order', record: numberIfOffline(state, order)}];
+      }),
+    );
+    const latestCart = selectCart(getState());
+    if (latestCart.orderId === cart.orderId) {
+      // An item that was tapped during the write starts the next order.
+      dispatch(
+        cartReplaced({
+          ...createCart(),
+          lines: extractUnsavedUnits(cart, latestCart, cart).lines,
+        }),
+      );
+    }
+    dispatch(scheduleProvisionalNumber(cart.orderId));
+  };
+}
+
+/** Loads an unpaid order into the cart, after saving the cart's current lines as an unpaid order. */
+export function resumeOrder(orderId: string): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(saveCartUnpaid({sendsToKitchen: false}));
+    const cart = convertOrderToCart(
+      selectRequiredRecord(getState(), 'order', orderId),
+    );
+    dispatch(cartRebased({current: cart, base: cart}));
   };
 }

@@ -15,7 +15,9 @@ import {CartBar} from './components/CartBar';
 import {CartPanel} from './components/CartPanel';
 import {EmptyMenu} from './components/EmptyMenu';
 import {ItemGrid} from './components/ItemGrid';
+import {UnpaidOrdersButton} from './components/UnpaidOrdersButton';
 import {useAddItem} from './useAddItem';
+import {useCartReconciliation} from './useCartReconciliation';
 
 export function RegisterScreen() {
   const isWide = useIsWide();
@@ -28,6 +30,7 @@ export function RegisterScreen() {
   const [query, setQuery] = useState<string | null>(null);
   const businessDate = useBusinessDate();
   const addItem = useAddItem(businessDate);
+  useCartReconciliation();
 
   const category =
     categories.find(({id}) => id === categoryId) ?? categories.at(0);
@@ -42,6 +45,7 @@ export function RegisterScreen() {
           actions={
             <>
               <SyncBadge />
+              {category && <UnpaidOrdersButton />}
               {category && (
                 <IconButton
                   icon={isSearching ? 'close' : 'search'}

@@ -4,22 +4,27 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {useCardStyles} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
-import {Row} from '../../../components/layout';
+import {Column, Row} from '../../../components/layout';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatMoney} from '../../../domain/money';
-import {formatCount} from '../../../domain/text';
+import {formatCount, joinDetails} from '../../../domain/text';
 import {
+  selectCartTitle,
   selectCartTotals,
   selectCartUnitCount,
+  selectIsCartInUse,
+  selectSavedCartOrder,
 } from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {FLOATING_SHADOW, radii, spacing} from '../../../theme/tokens';
-import {CartOptions, useStartCheckout} from './cartControls';
+import {useStartCheckout} from '../cartActions';
+import {CartOptions, CustomerButton} from './cartControls';
 import {CartFooter} from './CartFooter';
 import {CartLines} from './CartLines';
+import {CartMenuButton} from './CartMenuButton';
 import {StockNotice} from './StockNotice';
 
 /** The padding that lets a list scroll clear of the bar. */
@@ -27,15 +32,16 @@ export const CART_BAR_CLEARANCE = 112;
 
 /** The phone's floating cart summary, which opens the cart as a sheet. */
 export function CartBar() {
-  const unitCount = useAppSelector(selectCartUnitCount);
+  const isCartInUse = useAppSelector(selectIsCartInUse);
   // Unmounting also closes the sheet, which would otherwise cover Checkout.
   const isFocused = useIsFocused();
-  return isFocused && unitCount > 0 ? (
-    <FilledCartBar unitCount={unitCount} />
-  ) : null;
+  return isFocused && isCartInUse ? <FilledCartBar /> : null;
 }
 
-function FilledCartBar({unitCount}: {unitCount: number}) {
+function FilledCartBar() {
+  const unitCount = useAppSelector(selectCartUnitCount);
+  const title = useAppSelector(selectCartTitle);
+  const savedOrder = useAppSelector(selectSavedCartOrder);
   const cardStyles = useCardStyles();
   const total = formatMoney(
     useAppSelector(selectCartTotals).totalCents,
@@ -53,7 +59,7 @@ function FilledCartBar({unitCount}: {unitCount: number}) {
         style={styles.summary}>
         <Row gap="xs">
           <Text variant="caption" color="textMuted">
-            {itemCount}
+            {joinDetails(savedOrder && title, itemCount)}
           </Text>
           <Icon name="chevron-up" size={16} color="textMuted" />
         </Row>
@@ -67,16 +73,25 @@ function FilledCartBar({unitCount}: {unitCount: number}) {
           size="large"
           label="Charge"
           accessibilityLabel={`Charge ${total}`}
+          disabled={unitCount === 0}
           onPress={startCheckout}
         />
       </Row>
       {isSheetOpen && (
         <Sheet
-          title="New order"
+          title={title}
           subtitle={itemCount}
           onClose={() => setIsSheetOpen(false)}
           footer={<CartFooter />}>
-          <CartOptions />
+          <Column gap="sm">
+            <Row gap="sm">
+              <Column fill>
+                <CustomerButton />
+              </Column>
+              <CartMenuButton />
+            </Row>
+            <CartOptions />
+          </Column>
           <CartLines />
           <StockNotice />
         </Sheet>

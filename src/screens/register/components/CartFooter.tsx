@@ -2,13 +2,33 @@ import {Button} from '../../../components/Button';
 import {Column, Divider} from '../../../components/layout';
 import {TotalsSummary} from '../../../components/orders/TotalsSummary';
 import {formatMoney} from '../../../domain/money';
+import {isPickupOrder} from '../../../domain/orders/cart';
 import {
+  selectCart,
   selectCartTotals,
   selectCartUnitCount,
+  selectSavedCartOrder,
 } from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
-import {useStartCheckout} from './cartControls';
+import {useSaveUnpaid, useStartCheckout} from '../cartActions';
+
+/** The alternative to charging: for a pickup, which is often paid later, and for a resumed order. */
+function SaveUnpaidButton({disabled}: {disabled: boolean}) {
+  const saveUnpaid = useSaveUnpaid();
+  const savedOrder = useAppSelector(selectSavedCartOrder);
+  const isPickup = useAppSelector(state => isPickupOrder(selectCart(state)));
+  const sendsToKitchen = isPickup && !savedOrder?.kitchenAt;
+  const saveLabel = savedOrder?.kitchenAt ? 'Save changes' : 'Hold again';
+  return isPickup || savedOrder ? (
+    <Button
+      variant="tinted"
+      label={sendsToKitchen ? 'Pay at pickup' : saveLabel}
+      disabled={disabled}
+      onPress={() => saveUnpaid({sendsToKitchen})}
+    />
+  ) : null;
+}
 
 export function CartFooter() {
   const currency = useCurrency();
@@ -16,15 +36,18 @@ export function CartFooter() {
   const unitCount = useAppSelector(selectCartUnitCount);
   const startCheckout = useStartCheckout();
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <Divider />
       <TotalsSummary totals={totals} />
-      <Button
-        size="large"
-        label={`Charge ${formatMoney(totals.totalCents, currency)}`}
-        disabled={unitCount === 0}
-        onPress={startCheckout}
-      />
+      <Column gap="sm">
+        <SaveUnpaidButton disabled={unitCount === 0} />
+        <Button
+          size="large"
+          label={`Charge ${formatMoney(totals.totalCents, currency)}`}
+          disabled={unitCount === 0}
+          onPress={startCheckout}
+        />
+      </Column>
     </Column>
   );
 }

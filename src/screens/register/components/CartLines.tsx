@@ -2,15 +2,20 @@ import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
 import {useCardStyles} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
 import {Column, Row, Spacer} from '../../../components/layout';
+import {DiscountSheet} from '../../../components/orders/DiscountSheet';
 import {OrderLineRow} from '../../../components/orders/OrderLineRow';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {Stepper} from '../../../components/Stepper';
+import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {MAX_LINE_QTY} from '../../../domain/orders/cart';
+import {calculateLineTotalCents} from '../../../domain/orders/totals';
 import type {OrderLine} from '../../../domain/types';
 import {selectCart} from '../../../features/cart/selectors';
 import {lineChanged, lineRemoved} from '../../../features/cart/slice';
+import {selectAllergyWarning} from '../../../features/cart/warnings';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {radii, spacing} from '../../../theme/tokens';
 import {ModifierSheet} from './ModifierSheet';
@@ -41,14 +46,26 @@ interface CartLineProps {
 
 const CartLine = memo(({line, isExpanded, onExpand}: CartLineProps) => {
   const cardStyles = useCardStyles();
+  const allergyWarning = useAppSelector(state =>
+    selectAllergyWarning(state, line),
+  );
   return (
     <Column style={isExpanded && [styles.expandedLine, cardStyles.selected]}>
       <Touchable
         label={`${line.qty} × ${line.nameSnapshot}`}
+        accessibilityHint={allergyWarning ?? undefined}
         aria-expanded={isExpanded}
         onPress={() => onExpand(isExpanded ? null : line.id)}
         style={styles.summary}>
         <OrderLineRow line={line} />
+        {allergyWarning ? (
+          <Row gap="xs">
+            <Icon name="warning" size={16} color="dangerText" />
+            <Text fill variant="badge" color="dangerText">
+              {allergyWarning}
+            </Text>
+          </Row>
+        ) : null}
       </Touchable>
       {isExpanded && <LineControls line={line} />}
     </Column>
@@ -70,8 +87,20 @@ function LineControls({line}: {line: OrderLine}) {
     ));
   }
 
+  function editDiscount(): void {
+    showDialog(close => (
+      <DiscountSheet
+        targetName={`${line.qty} × ${line.nameSnapshot}`}
+        baseCents={calculateLineTotalCents(line)}
+        discount={line.discount}
+        onChange={discount => dispatch(lineChanged({...line, discount}))}
+        onClose={close}
+      />
+    ));
+  }
+
   return (
-    <Row gap="sm">
+    <Row gap="xs" wrap>
       <Stepper
         label={line.nameSnapshot}
         value={line.qty}
@@ -80,6 +109,12 @@ function LineControls({line}: {line: OrderLine}) {
         onChange={qty => dispatch(lineChanged({...line, qty}))}
       />
       <Spacer />
+      <IconButton
+        variant={line.discount ? 'tinted' : 'secondary'}
+        icon="pricetag-outline"
+        label={`Discount ${line.nameSnapshot}`}
+        onPress={editDiscount}
+      />
       <Button variant="secondary" label="Edit" onPress={editLine} />
       <IconButton
         variant="danger"
@@ -92,8 +127,9 @@ function LineControls({line}: {line: OrderLine}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {paddingVertical: 10},
+  summary: {gap: spacing.xs, paddingVertical: 10},
   expandedLine: {
+    marginHorizontal: -spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
     borderWidth: 1,

@@ -1,15 +1,22 @@
+import {type ComponentRef, useRef} from 'react';
+import {ScrollView} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconTile} from '../../../components/IconTile';
-import {Column, ScrollColumn} from '../../../components/layout';
+import {Column, Row} from '../../../components/layout';
 import {Header} from '../../../components/Screen';
 import {formatCount} from '../../../domain/text';
-import {selectCartUnitCount} from '../../../features/cart/selectors';
+import {
+  selectCart,
+  selectCartTitle,
+  selectCartUnitCount,
+} from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {sizes, spacing} from '../../../theme/tokens';
-import {CartOptions} from './cartControls';
+import {CartOptions, CustomerButton} from './cartControls';
 import {CartFooter} from './CartFooter';
 import {CartLines} from './CartLines';
+import {CartMenuButton} from './CartMenuButton';
 import {StockNotice} from './StockNotice';
 
 /** The cart, docked beside the menu. Each part subscribes to only what it shows. */
@@ -17,7 +24,15 @@ export function CartPanel() {
   const styles = useStyles();
   return (
     <Column gap="md" style={styles.panel}>
-      <CartHeader />
+      <Row gap="sm">
+        <Column fill>
+          <CartHeader />
+        </Column>
+        <Column style={styles.customer}>
+          <CustomerButton />
+        </Column>
+        <CartMenuButton />
+      </Row>
       <CartOptions />
       <CartBody />
       <StockNotice />
@@ -29,24 +44,40 @@ export function CartPanel() {
 function CartHeader() {
   return (
     <Header
-      title="New order"
+      title={useAppSelector(selectCartTitle)}
       subtitle={formatCount(useAppSelector(selectCartUnitCount), 'item')}
     />
   );
 }
 
 function CartBody() {
-  const isEmpty = useAppSelector(state => selectCartUnitCount(state) === 0);
-  return isEmpty ? (
+  const styles = useStyles();
+  const lineCount = useAppSelector(state => selectCart(state).lines.length);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const previousLineCountRef = useRef(lineCount);
+
+  function scrollToNewLine(): void {
+    if (lineCount > previousLineCountRef.current) {
+      scrollRef.current?.scrollToEnd({animated: false});
+    }
+    previousLineCountRef.current = lineCount;
+  }
+
+  return lineCount === 0 ? (
     <EmptyState
       picture={<IconTile icon="basket-outline" tone="neutral" size={64} />}
       title="Nothing yet"
       message="Tap an item to start the order."
     />
   ) : (
-    <ScrollColumn>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={scrollToNewLine}
+      style={styles.lines}
+      contentContainerStyle={styles.linesContent}>
       <CartLines />
-    </ScrollColumn>
+    </ScrollView>
   );
 }
 
@@ -59,4 +90,8 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  customer: {maxWidth: '42%'},
+  // An expanded line's outline extends into the panel's padding.
+  lines: {marginHorizontal: -spacing.lg},
+  linesContent: {paddingHorizontal: spacing.lg},
 }));

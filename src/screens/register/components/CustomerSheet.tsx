@@ -1,8 +1,14 @@
+import {useController} from 'react-hook-form';
 import {z} from 'zod';
+import {Chip} from '../../../components/Chips';
+import {Field} from '../../../components/form/Field';
 import {FormTextField} from '../../../components/form/formFields';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {buildPhoneMask} from '../../../components/form/masks';
 import {useZodForm} from '../../../components/form/useZodForm';
+import {Row} from '../../../components/layout';
+import {ALLERGEN_LABELS, ALLERGENS} from '../../../domain/menu/allergens';
+import {isPickupOrder} from '../../../domain/orders/cart';
 import {buildOptionalTextSchema} from '../../../domain/validation';
 import {selectCart} from '../../../features/cart/selectors';
 import {customerChanged} from '../../../features/cart/slice';
@@ -22,20 +28,31 @@ function buildCustomerSchema(isNameRequired: boolean) {
         phone.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT,
       'Enter the whole number, or leave it empty.',
     ),
+    allergies: z.array(z.enum(ALLERGENS)),
   });
 }
 
-export function CustomerSheet({onClose}: {onClose(): void}) {
+interface CustomerSheetProps {
+  /** False when the sheet is opened for the allergies, which the keyboard would cover. */
+  focusesName: boolean;
+  onClose(): void;
+}
+
+export function CustomerSheet({focusesName, onClose}: CustomerSheetProps) {
   const dispatch = useAppDispatch();
-  const {type, customerName, customerPhone} = useAppSelector(selectCart);
-  const form = useZodForm(buildCustomerSchema(type === 'phone_pickup'), {
+  const cart = useAppSelector(selectCart);
+  const {customerName, customerPhone, allergies} = cart;
+  const form = useZodForm(buildCustomerSchema(isPickupOrder(cart)), {
     customerName: customerName ?? '',
     customerPhone: customerPhone ?? '',
+    allergies,
   });
+  const {field} = useController({control: form.control, name: 'allergies'});
+
   return (
     <FormSheet
       title="Customer"
-      subtitle="The name shows on the order’s card."
+      subtitle="The kitchen sees the name and allergies."
       width="narrow"
       form={form}
       onSubmit={customer => {
@@ -46,7 +63,7 @@ export function CustomerSheet({onClose}: {onClose(): void}) {
         control={form.control}
         name="customerName"
         label="Name"
-        autoFocus
+        autoFocus={focusesName}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -62,6 +79,28 @@ export function CustomerSheet({onClose}: {onClose(): void}) {
         autoComplete="off"
         mask={buildPhoneMask}
       />
+      <Field label="Allergies">
+        <Row gap="sm" wrap>
+          {ALLERGENS.map(allergen => {
+            const isSelected = field.value.includes(allergen);
+            return (
+              <Chip
+                key={allergen}
+                role="checkbox"
+                label={ALLERGEN_LABELS[allergen]}
+                selected={isSelected}
+                onPress={() =>
+                  field.onChange(
+                    isSelected
+                      ? field.value.filter(other => other !== allergen)
+                      : [...field.value, allergen],
+                  )
+                }
+              />
+            );
+          })}
+        </Row>
+      </Field>
     </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {Badge, type BadgeProps} from '../../../components/Badge';
 import {useCardStyles} from '../../../components/Card';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
@@ -11,10 +12,10 @@ import type {MenuItem} from '../../../domain/types';
 import {selectCartItemQty} from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
-import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {radii, spacing} from '../../../theme/tokens';
+import {spacing} from '../../../theme/tokens';
 import {useSoldOutToggle} from '../useSoldOutToggle';
 import {useStockBadge} from '../useStockBadge';
+import {CountBubble} from './CountBubble';
 
 const SOLD_OUT_BADGE: BadgeProps = {tone: 'danger', label: 'Sold out'};
 
@@ -27,7 +28,6 @@ interface ItemTileProps {
 
 export const ItemTile = memo(
   ({item, businessDate, pictureSize, onPress}: ItemTileProps) => {
-    const styles = useStyles();
     const cardStyles = useCardStyles();
     const price = formatMoney(item.priceCents, useCurrency());
     const cartQty = useAppSelector(state => selectCartItemQty(state, item.id));
@@ -69,30 +69,14 @@ export const ItemTile = memo(
           </Text>
           {badge && <Badge {...badge} />}
         </Row>
-        {cartQty > 0 && (
-          <Column align="center" justify="center" style={styles.count}>
-            <Text variant="bodyStrong" color="onPrimary" tabular>
-              {cartQty}
-            </Text>
-          </Column>
-        )}
+        <CountBubble count={cartQty} inset={10} />
       </Touchable>
     );
   },
 );
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   tile: {flexGrow: 1, gap: spacing.xxs, padding: 14},
   unavailablePicture: {opacity: 0.35},
   priceRow: {minHeight: 24},
-  count: {
-    position: 'absolute',
-    top: 10,
-    right: 10,
-    minWidth: 28,
-    minHeight: 28,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
-}));
+});

@@ -1,67 +1,123 @@
 /** The parts that the docked cart and the phone's cart sheet share. */
-import {Button, IconButton} from '../../../components/Button';
+import {StyleSheet} from 'react-native';
 import {listChoices} from '../../../components/choices';
-import {Column, Row} from '../../../components/layout';
+import {Icon, type IconName} from '../../../components/Icon';
+import {Column} from '../../../components/layout';
 import {useDialog} from '../../../components/overlays/dialogs';
-import {showToast} from '../../../components/overlays/toasts';
-import {useConfirm} from '../../../components/overlays/useConfirm';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {
-  findExceededLimit,
-  isCustomerMissing,
-} from '../../../domain/orders/cart';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {formatAllergens} from '../../../domain/menu/allergens';
+import {isCustomerMissing} from '../../../domain/orders/cart';
 import {ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
+import {formatPickupTime} from '../../../domain/orders/pickupTimes';
 import {joinDetails} from '../../../domain/text';
 import type {OrderType} from '../../../domain/types';
-import {selectCart, selectCartTotals} from '../../../features/cart/selectors';
+import {selectCart} from '../../../features/cart/selectors';
 import {orderTypeChanged} from '../../../features/cart/slice';
-import {clearCart} from '../../../features/cart/thunks';
+import {selectStore} from '../../../features/session/selectors';
 import {
   useAppDispatch,
   useAppSelector,
   useGetState,
 } from '../../../hooks/redux';
-import {useAppNavigation} from '../../../navigation/routes';
-import {CustomerSheet} from './CustomerSheet';
+import {useClockValue} from '../../../hooks/useClockValue';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {radii, sizes, spacing, type Tone, tones} from '../../../theme/tokens';
+import {useEditCustomer} from '../cartActions';
+import {PickupTimeSheet} from './PickupTimeSheet';
 
 const ORDER_TYPE_CHOICES = listChoices(ORDER_TYPE_LABELS);
 
-function useEditCustomer(): () => Promise<unknown> {
-  const showDialog = useDialog();
-  return () => showDialog(close => <CustomerSheet onClose={close} />);
+interface DetailButtonProps {
+  text: string;
+  label?: string;
+  icon: IconName;
+  tone: Tone;
+  numberOfLines?: number;
+  onPress(): void;
 }
 
-/** The order type, the customer and the button that clears the cart. */
+/** Shows one detail of the order, and opens its editor. */
+function DetailButton({
+  text,
+  label = text,
+  icon,
+  tone,
+  numberOfLines,
+  onPress,
+}: DetailButtonProps) {
+  const {colors} = useTheme();
+  const color = tone === 'neutral' ? 'text' : tones[tone].text;
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      style={[styles.detail, {backgroundColor: colors[tones[tone].tint]}]}>
+      <Icon name={icon} color={color} />
+      <Text
+        variant="bodyStrong"
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.detailText}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CustomerButton() {
+  const editCustomer = useEditCustomer();
+  const name = useAppSelector(state => selectCart(state).customerName);
+  const phone = useAppSelector(state => selectCart(state).customerPhone);
+  return (
+    <DetailButton
+      tone="neutral"
+      icon="person-outline"
+      text={name ?? phone ?? 'Customer'}
+      label={joinDetails(name, phone) || 'Add customer'}
+      numberOfLines={1}
+      onPress={editCustomer}
+    />
+  );
+}
+
+function PickupTimeButton({dueAt}: {dueAt: string}) {
+  const showDialog = useDialog();
+  const {timeZone} = useAppSelector(selectStore);
+  const time = useClockValue(now => formatPickupTime(dueAt, timeZone, now));
+  const isOverdue = useClockValue(now => dueAt < now);
+
+  function editPickupTime(): void {
+    showDialog(close => <PickupTimeSheet onClose={close} />);
+  }
+
+  return (
+    <DetailButton
+      tone={isOverdue ? 'warning' : 'primary'}
+      icon="calendar-outline"
+      text={joinDetails(isOverdue ? 'Was due' : 'Pickup', time)}
+      onPress={editPickupTime}
+    />
+  );
+}
+
+/** The order type, with the pickup time and the allergies if the order has them. */
 export function CartOptions() {
   const dispatch = useAppDispatch();
   const getState = useGetState();
-  const confirm = useConfirm();
   const editCustomer = useEditCustomer();
+  const editAllergies = useEditCustomer({focusesName: false});
   const type = useAppSelector(state => selectCart(state).type);
-  const hasLines = useAppSelector(state => selectCart(state).lines.length > 0);
-  const customer = useAppSelector(state =>
-    joinDetails(
-      selectCart(state).customerName,
-      selectCart(state).customerPhone,
-    ),
+  const dueAt = useAppSelector(state => selectCart(state).dueAt);
+  const allergies = useAppSelector(state =>
+    formatAllergens(selectCart(state).allergies),
   );
 
   function changeOrderType(nextType: OrderType): void {
     dispatch(orderTypeChanged(nextType));
     if (isCustomerMissing(selectCart(getState()))) {
       editCustomer();
-    }
-  }
-
-  async function confirmClearCart(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Clear this order?',
-      message: 'Its items and customer will be removed.',
-      confirmLabel: 'Clear',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      dispatch(clearCart());
     }
   }
 
@@ -73,48 +129,28 @@ export function CartOptions() {
         value={type}
         onChange={changeOrderType}
       />
-      <Row gap="sm">
-        <Button
-          fill
-          variant={customer ? 'tinted' : 'secondary'}
-          icon="person-outline"
-          label={customer || 'Add customer'}
-          onPress={editCustomer}
+      {dueAt ? <PickupTimeButton dueAt={dueAt} /> : null}
+      {allergies ? (
+        <DetailButton
+          tone="danger"
+          icon="medkit-outline"
+          text={`Allergic to ${allergies}`}
+          onPress={editAllergies}
         />
-        <IconButton
-          icon="trash-outline"
-          label="Clear order"
-          disabled={!hasLines && !customer}
-          onPress={confirmClearCart}
-        />
-      </Row>
+      ) : null}
     </Column>
   );
 }
 
-/** Returns a function that opens Checkout, after asking for a phone pickup's missing name. */
-export function useStartCheckout(): () => Promise<void> {
-  const navigation = useAppNavigation();
-  const getState = useGetState();
-  const editCustomer = useEditCustomer();
-  return async () => {
-    const limitMessage = findExceededLimit(
-      selectCart(getState()),
-      selectCartTotals(getState()).totalCents,
-    );
-    if (limitMessage) {
-      showToast({
-        tone: 'danger',
-        title: 'This order is too large',
-        message: limitMessage,
-      });
-      return;
-    }
-    if (isCustomerMissing(selectCart(getState()))) {
-      await editCustomer();
-    }
-    if (!isCustomerMissing(selectCart(getState()))) {
-      navigation.navigate('Checkout');
-    }
-  };
-}
+const styles = StyleSheet.create({
+  detail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.minTouchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  detailText: {flexShrink: 1},
+});

@@ -1,0 +1,53 @@
+/** Dates here are calendar dates in the store's time zone, as a customer names them. */
+import moment from 'moment-timezone';
+import {isOpenAt, listTimesOfDay} from '../openingHours';
+import {formatTime, getBusinessDate} from '../time';
+import type {Store} from '../types';
+
+const PICKUP_STEP_MINUTES = 15;
+const DAY_FORMAT = 'ddd, MMM D';
+
+export interface PickupTime {
+  dueAt: string;
+  isStoreOpen: boolean;
+}
+
+export function getCalendarDate(timestamp: string, timeZone: string): string {
+  return getBusinessDate(timestamp, {timeZone, dayStartHour: 0});
+}
+
+/** Lists the quarter hours of `date` that are after `now`, without those that daylight saving skips. */
+export function listPickupTimes(
+  date: string,
+  {timeZone, openingHours}: Pick<Store, 'timeZone' | 'openingHours'>,
+  now: string,
+): PickupTime[] {
+  return listTimesOfDay(PICKUP_STEP_MINUTES).flatMap(timeOfDay => {
+    const localTime = moment.tz(`${date}T${timeOfDay}`, timeZone);
+    const dueAt = localTime.toISOString();
+    return dueAt > now && localTime.format('HH:mm') === timeOfDay
+      ? {dueAt, isStoreOpen: isOpenAt(openingHours, date, timeOfDay)}
+      : [];
+  });
+}
+
+/** Returns "Today", "Tomorrow" or "Sun, Jan 18". */
+export function formatPickupDay(date: string, today: string): string {
+  return (
+    ['Today', 'Tomorrow'][moment.utc(date).diff(moment.utc(today), 'days')] ??
+    moment.utc(date).format(DAY_FORMAT)
+  );
+}
+
+/** Returns "Tomorrow at 8:30 AM". */
+export function formatPickupTime(
+  dueAt: string,
+  timeZone: string,
+  now: string,
+): string {
+  const day = formatPickupDay(
+    getCalendarDate(dueAt, timeZone),
+    getCalendarDate(now, timeZone),
+  );
+  return `${day} at ${formatTime(dueAt, timeZone)}`;
+}

@@ -1,0 +1,121 @@
+/** A resumed cart edits a saved order. Its `base` is the version of that order that it started from. */
+import {sortBy} from '../collections';
+import {createId} from '../ids';
+import type {Order, OrderLine} from '../types';
+import {calculatePaidCents} from './balances';
+import {type Cart, createCart} from './cart';
+
+export function convertOrderToCart(order: Order): Cart {
+  return {
+    orderId: order.id,
+    type: order.type,
+    customerName: order.customerName,
+    customerPhone: order.customerPhone,
+    // A cart's lines carry no shares, which change whenever any other line does.
+    lines: order.lines.map(line => ({...line, discountCents: 0, taxCents: 0})),
+    discount: order.discount,
+    allergies: order.allergies,
+    dueAt: order.dueAt,
+    editIds: order.editIds,
+  };
+}
+
+/** An order's lines are fixed once it has received money. */
+export function isOrderEditable(order: Order): boolean {
+  return order.state === 'open' && calculatePaidCents(order) === 0;
+}
+
+/** Sorts keys, because the server and the app write them in different orders. */
+function serializeValue(value: unknown): string {
+  return JSON.stringify(value, (_key, part: unknown) =>
+    part && typeof part === 'object' && !Array.isArray(part)
+      ? Object.fromEntries(sortBy(Object.entries(part), ([key]) => key))
+      : part,
+  );
+}
+
+function isDeepEqual(value: unknown, otherValue: unknown): boolean {
+  return serializeValue(value) === serializeValue(otherValue);
+}
+
+export function hasSameContent(cart: Cart, otherCart: Cart): boolean {
+  return isDeepEqual({...cart, editIds: []}, {...otherCart, editIds: []});
+}
+
+/** Returns `remote` with the fields that `local` changed since `base`. */
+function mergeFields<Fields extends object>(
+  base: Fields,
+  local: Fields,
+  remote: Fields,
+): Fields {
+  const changedEntries = Object.entries(local).filter(
+    ([key, value]) => !isDeepEqual(value, base[key as keyof Fields]),
+  );
+  return {...remote, ...Object.fromEntries(changedEntries)};
+}
+
+function findLine(cart: Cart, lineId: string): OrderLine | undefined {
+  return cart.lines.find(line => line.id === lineId);
+}
+
+/** A removal wins unless the other side changed the line. */
+function mergeLine(
+  base?: OrderLine,
+  local?: OrderLine,
+  remote?: OrderLine,
+): OrderLine | undefined {
+  if (base && local && remote) {
+    return mergeFields(base, local, remote);
+  }
+  const remainingLine = local ?? remote;
+  return isDeepEqual(remainingLine, base) ? undefined : remainingLine;
+}
+
+/** Merges the edits that `local` and `remote` made to `base`. If both changed a field, `local` wins. */
+export function mergeCarts(base: Cart, local: Cart, remote: Cart): Cart {
+  const lineIds = new Set(
+    [...remote.lines, ...local.lines].map(line => line.id),
+  );
+  return {
+    ...mergeFields(base, local, remote),
+    lines: [...lineIds].flatMap(
+      id =>
+        mergeLine(
+          findLine(base, id),
+          findLine(local, id),
+          findLine(remote, id),
+        ) ?? [],
+    ),
+  };
+}
+
+/** Returns a new cart with the units that `local` has beyond both `base` and `remote`. */
+export function extractUnsavedUnits(
+  base: Cart,
+  local: Cart,
+  remote: Cart,
+): Cart {
+  const lines = local.lines.flatMap(line => {
+    const savedQty = Math.max(
+      findLine(base, line.id)?.qty ?? 0,
+      findLine(remote, line.id)?.qty ?? 0,
+    );
+    // A saved line's discount has been used on the saved order.
+    const discount = savedQty === 0 ? line.discount : null;
+    return line.qty > savedQty
+      ? {...line, id: createId(), qty: line.qty - savedQty, discount}
+      : [];
+  });
+  const {type, customerName, customerPhone, allergies, dueAt} = local;
+  return lines.length === 0
+    ? createCart()
+    : {
+        ...createCart(),
+        type,
+        customerName,
+        customerPhone,
+        allergies,
+        dueAt,
+        lines,
+      };
+}
