@@ -141,6 +141,10 @@ export class LocalDatabase {
     );
   }
 
+  cacheRecords(records: ConfirmedRecord[]): Promise<void> {
+    return this.runWrite(() => this.cache.writeRecords(records));
+  }
+
   /** Queues a rejected change again. It gets a new id, because the server logged the old one. */
   retryChange(changeId: string, approvedById: string): Promise<void> {
     return this.runWrite(async () => {

@@ -4,6 +4,7 @@ import {createId} from '../../src/domain/ids';
 import type {Schemas} from '../../src/domain/types';
 import {MAX_PULL_SIZE, MAX_PUSH_SIZE} from '../../src/services/syncApi';
 import {FakeStore} from './FakeStore';
+import {FakePayments} from './paymentRoutes';
 
 export const CREDENTIALS = {
   email: 'dana@example.test',
@@ -46,6 +47,7 @@ const NO_STORE = buildRefusal(
 export class FakeServer implements Transport {
   store: FakeStore | null = null;
   pullPageSize = MAX_PULL_SIZE;
+  readonly payments = new FakePayments(() => this.store!);
   /** Keyed by method and path, with each UUID as ":id". A test may wrap or replace a handler. */
   readonly routes: Record<string, RouteHandler> = {
     'POST /auth/sign-in': ({body}) => this.signIn(body),
@@ -61,6 +63,7 @@ export class FakeServer implements Transport {
     },
     'POST /sync': ({body}) => this.pushChanges(body),
     'GET /sync': ({params}) => this.pullPage(params.since, params.limit),
+    ...this.payments.routes,
   };
 
   private readonly activeDeviceIds = new Set<string>();

@@ -52,6 +52,23 @@ export class FakeStore {
     this.changeListeners.forEach(notify => notify());
   }
 
+  getConfirmedRecord(record: TypedRecord): ConfirmedRecord {
+    return this.records.get(getRecordKey(record))!;
+  }
+
+  /** Stores `order` without merging, as the server does with its own changes. */
+  replaceOrder(order: Order): ConfirmedRecord {
+    const confirmed: ConfirmedRecord = {
+      type: 'order',
+      record: order,
+      revision: ++this.revision,
+      updatedAt: new Date().toISOString(),
+    };
+    this.records.set(getRecordKey(confirmed), confirmed);
+    this.changeListeners.forEach(notify => notify());
+    return confirmed;
+  }
+
   /** Returns a copy of the records as they are now. Assign it to `FakeServer.store` to restore it. */
   createBackup(): FakeStore {
     const backup = new FakeStore(this.id);
@@ -81,7 +98,7 @@ export class FakeStore {
         : {
             changeId: change.id,
             outcome: 'applied',
-            confirmed: this.records.get(getRecordKey(change))!,
+            confirmed: this.getConfirmedRecord(change),
           };
     });
   }

@@ -21,6 +21,10 @@ export function mergeOrder(stored: Order, incoming: Order): Order {
       [...stored.payments, ...incoming.payments],
       payment => payment.id,
     ),
+    refunds: keepFirstByKey(
+      [...stored.refunds, ...incoming.refunds],
+      refund => refund.id,
+    ),
     events: keepFirstByKey(
       sortBy([...stored.events, ...incoming.events], event => event.at),
       event => event.toState,

@@ -1,6 +1,7 @@
 import {getBusinessDate} from '../../domain/time';
 import type {
   ActionContext,
+  ConfirmedRecord,
   RecordOf,
   RecordType,
   TypedRecord,
@@ -52,4 +53,10 @@ export function updateRecord<Type extends RecordType>(
     const record = update(current, context);
     return record === current ? [] : [{type, record} as TypedRecord];
   }, author);
+}
+
+/** Stores records that the server returned outside sync. A lower revision replaces nothing. */
+export function cacheConfirmedRecords(records: ConfirmedRecord[]): AppThunk {
+  return (_dispatch, _getState, runtime) =>
+    runtime.getConnection().database.cacheRecords(records);
 }
