@@ -1991,8 +1991,8 @@ components:
       - results
     Recipe:
       type: object
-      description: A dough formula. Flour is the implicit 100% and is not among the
-        ingredients.
+      description: A dough formula. Flour is the implicit 100%; a flour ingredient
+        is a share of it.
       properties:
         id:
           type: string

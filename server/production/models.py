@@ -11,7 +11,7 @@ MAX_STOCK_COUNT = 9999
 
 class Recipe(StoreRecord):
     name = models.CharField(max_length=80)
-    # Everything but the flour, which is the implicit 100%.
+    # Flour is the implicit 100%. An ingredient named as a flour is a share of it.
     ingredients = models.JSONField()
     piece_weight_g = models.PositiveSmallIntegerField(
         validators=[MinValueValidator(1), MaxValueValidator(5000)]

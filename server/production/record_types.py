@@ -1,5 +1,7 @@
 from collections.abc import Iterable
+from dataclasses import replace
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from django.db.models import Q
 from rest_framework.exceptions import PermissionDenied
@@ -31,6 +33,7 @@ from sync.references import Reference
 BAKERY_ROLES = (Role.MANAGER, Role.BAKER)
 # Allows for the server capping a timestamp from a device whose clock is slightly fast.
 CLOCK_TOLERANCE = timedelta(minutes=1)
+DEADLINE_FIELDS_BY_START_FIELD = {"started_at": "boil_ends_at", "oven_start_at": "oven_ends_at"}
 
 
 class RecipeRecordType(RecordType):
@@ -40,12 +43,7 @@ class RecipeRecordType(RecordType):
 
     def merge(self, stored: Record | None, change: Change, context: PushContext) -> Record:
         if stored and not stored["deleted_at"] and change.record["deleted_at"]:
-            usage = {"store_id": context.store_id, "recipe_id": change.record_id}
-            items = MenuItem.objects.filter(**usage, deleted_at=None).order_by("name")
-            if item_names := list(items.values_list("name", flat=True)):
-                raise ConflictError(f"This recipe is used by {', '.join(item_names)}.")
-            if DoughBatch.objects.filter(**usage, state__in=UNFINISHED_DOUGH_STATES).exists():
-                raise ConflictError("This recipe is used by dough that is not finished.")
+            _check_recipe_unused(change.record_id, context.store_id)
         return super().merge(stored, change, context)
 
 
@@ -61,9 +59,10 @@ class DoughBatchRecordType(RecordType):
         yield Reference(StaffMember, record["approved_by_id"])
 
     def merge(self, stored: Record | None, change: Change, context: PushContext) -> Record:
-        was_ready = stored and stored["ready_at"]
-        if not was_ready and _is_ready_early(change.record):
-            _check_approval(change, context, "A manager must approve marking dough ready early.")
+        if _is_ready_early(change.record) and _has_earliest_ready_time(change.record, stored):
+            change = _add_approver(
+                change, context, "A manager must approve marking dough ready early."
+            )
         transitions = {
             "mixed_at": [],
             "bulk_proof_at": [],
@@ -96,7 +95,7 @@ class BakeBatchRecordType(RecordType):
     def merge(self, stored: Record | None, change: Change, context: PushContext) -> Record:
         unready_dough = DoughBatch.objects.filter(id=change.record["dough_batch_id"], ready_at=None)
         if stored is None and change.record["dough_batch_id"] and unready_dough.exists():
-            _check_approval(
+            change = _add_approver(
                 change, context, "A manager must approve baking from dough that is not ready."
             )
         transitions = {
@@ -105,9 +104,10 @@ class BakeBatchRecordType(RecordType):
             "cancelled_at": [],
             "done_at": ["business_date", "lost_qty"],
         }
-        return merge_furthest_state(
+        merged = merge_furthest_state(
             stored, change, states=BakeState.values, transitions=transitions
         )
+        return merged | _merge_deadlines(merged, [stored, change.record]) if stored else merged
 
     def get_working_set_filter(self, window_start: datetime) -> Q:
         # An unfinished dough's remaining pieces are derived from all of its bakes.
@@ -144,6 +144,41 @@ def _is_ready_early(dough: Record) -> bool:
     )
 
 
-def _check_approval(change: Change, context: PushContext, refusal_message: str) -> None:
-    if context.manager_ids.isdisjoint({change.record["approved_by_id"], change.approved_by_id}):
-        raise PermissionDenied(refusal_message)
+def _has_earliest_ready_time(dough: Record, stored: Record | None) -> bool:
+    return stored is None or stored["ready_at"] is None or dough["ready_at"] < stored["ready_at"]
+
+
+def _add_approver(change: Change, context: PushContext, refusal_message: str) -> Change:
+    """Return `change` with its approving manager in the record, or raise PermissionDenied."""
+    for staff_id in (change.record["approved_by_id"], change.approved_by_id):
+        if staff_id in context.manager_ids:
+            return replace(change, record=change.record | {"approved_by_id": staff_id})
+    raise PermissionDenied(refusal_message)
+
+
+def _merge_deadlines(merged: Record, versions: list[Record]) -> Record:
+    """Return each timer's latest deadline among the `versions` that share its merged start.
+
+    A stale device can then neither restart a running timer nor undo its extension.
+    """
+    merged_deadlines = {}
+    for start_field, deadline_field in DEADLINE_FIELDS_BY_START_FIELD.items():
+        deadlines = [
+            version[deadline_field]
+            for version in versions
+            if version[deadline_field] and version[start_field] == merged[start_field]
+        ]
+        merged_deadlines[deadline_field] = max(deadlines, default=merged[deadline_field])
+    return merged_deadlines
+
+
+def _check_recipe_unused(recipe_id: UUID, store_id: UUID) -> None:
+    usage = {"store_id": store_id, "recipe_id": recipe_id}
+    items = MenuItem.objects.filter(**usage, deleted_at=None)
+    batches = DoughBatch.objects.filter(**usage, state__in=UNFINISHED_DOUGH_STATES)
+    names = [item.name for item in items.order_by("name")] + [
+        f"{dough.recipe_snapshot['name']} #{dough.batch_number}"
+        for dough in batches.order_by("mixed_at")
+    ]
+    if names:
+        raise ConflictError(f"This recipe is used by {', '.join(names)}.")

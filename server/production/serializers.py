@@ -51,7 +51,7 @@ class FormulaSerializer(RecordSerializer):
 
 
 class RecipeSerializer(FormulaSerializer):
-    """A dough formula. Flour is the implicit 100% and is not among the ingredients."""
+    """A dough formula. Flour is the implicit 100%; a flour ingredient is a share of it."""
 
     class Meta:
         model = Recipe
@@ -81,6 +81,8 @@ class DoughBatchSerializer(RecordSerializer):
     def validate(self, attrs: Record) -> Record:
         if attrs[DOUGH_TIME_FIELDS[attrs["state"]]] is None:
             raise serializers.ValidationError(MISSING_TIME_MESSAGE)
+        if attrs["state"] == DoughState.DISCARDED and attrs["discard_reason"] is None:
+            raise serializers.ValidationError("Discarded dough needs a reason.")
         return attrs
 
 

@@ -75,3 +75,8 @@ def build_stock_count(**overrides):
         "staffId": generate_id(),
         **overrides,
     }
+
+
+def build_timestamp(time_of_day):
+    """Return the timestamp of `time_of_day` ("07:30", in UTC) on BUSINESS_DATE."""
+    return f"{BUSINESS_DATE}T{time_of_day}:00.000Z"
