@@ -23,7 +23,7 @@ const TIME_FIELDS = {
   discarded: 'discardedAt',
   used: 'usedAt',
 } as const satisfies Record<DoughState, keyof DoughBatch>;
-const DOUGH_STATES = Object.keys(TIME_FIELDS);
+const DOUGH_STATES = Object.keys(TIME_FIELDS) as DoughState[];
 
 export function isDoughUnfinished({state}: DoughBatch): boolean {
   return state !== 'used' && state !== 'discarded';
@@ -94,6 +94,24 @@ export function moveDough(
     : dough;
 }
 
+export interface DoughStep {
+  state: DoughState;
+  at: string;
+}
+
+/** Returns the states that the batch has entered, in order. */
+export function listDoughSteps(dough: DoughBatch): DoughStep[] {
+  return DOUGH_STATES.flatMap(state => {
+    const at = dough[TIME_FIELDS[state]];
+    return at === null ? [] : [{state, at}];
+  });
+}
+
+/** Returns when the batch entered its current state. */
+export function getStateStart(dough: DoughBatch): string {
+  return dough[TIME_FIELDS[dough.state]] ?? dough.mixedAt;
+}
+
 export interface RetardWindow {
   readyAt: string;
   overdueAt: string;
@@ -120,6 +138,23 @@ export function getRetardWindow({
   };
 }
 
+export type RetardPhase = 'early' | 'inWindow' | 'overdue';
+
+/** Returns null unless the batch is in the cooler. Both ends of the window are inside it. */
+export function getRetardPhase(
+  dough: DoughBatch,
+  now: string,
+): RetardPhase | null {
+  const retardWindow = getRetardWindow(dough);
+  if (!retardWindow) {
+    return null;
+  }
+  if (now < retardWindow.readyAt) {
+    return 'early';
+  }
+  return now > retardWindow.overdueAt ? 'overdue' : 'inWindow';
+}
+
 export function countRemainingPieces(
   dough: DoughBatch,
   bakes: BakeBatch[],
@@ -128,4 +163,8 @@ export function countRemainingPieces(
     bake => bake.doughBatchId === dough.id && bake.state !== 'cancelled',
   );
   return Math.max(0, dough.expectedPieces - sumBy(ownBakes, bake => bake.qty));
+}
+
+export function isBeforeRetard({state}: DoughBatch): boolean {
+  return DOUGH_STATES.indexOf(state) < DOUGH_STATES.indexOf('retarding');
 }

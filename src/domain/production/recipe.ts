@@ -2,6 +2,7 @@
 import {sumBy} from '../collections';
 import {divideRoundingHalfUp} from '../decimal';
 import {convertToMilliPct, HUNDRED_PERCENT_MILLI_PCT} from '../tax';
+import {normalizeText} from '../text';
 import type {Formula, Ingredient} from '../types';
 
 export const MIN_FLOUR_G = 500;
@@ -11,12 +12,58 @@ export interface ScaledIngredient extends Ingredient {
   weightMg: number;
 }
 
+const FLOUR_WORD_PATTERN = /\b(flours?|semolina|farine|farina|harina)\b/;
+const GRAIN_NAME_PATTERN =
+  /^((whole|dark|light|white)[ -]?)?(wheat|meal|rye|spelt|durum|high[ -]gluten|all[ -]purpose)$/;
+
+/** Whether the ingredient is a share of the 100% of flour, rather than an addition to it. */
+export function isFlour({name}: Pick<Ingredient, 'name'>): boolean {
+  const text = normalizeText(name);
+  return FLOUR_WORD_PATTERN.test(text) || GRAIN_NAME_PATTERN.test(text);
+}
+
+/** Whether the ingredient restates the implicit flour. */
+export function isBaseFlour({name}: Ingredient): boolean {
+  return normalizeText(name) === 'flour';
+}
+
+export function isWater({name}: Ingredient): boolean {
+  return /\bwater\b/.test(normalizeText(name));
+}
+
+export function sumMilliPct(ingredients: Ingredient[]): number {
+  return sumBy(ingredients, ({bakersPct}) => convertToMilliPct(bakersPct));
+}
+
+/** Converts thousandths of a percent to the API's decimal: 1800 is "1.8". */
+export function formatBakersPct(milliPct: number): string {
+  return String(milliPct / 1000);
+}
+
+/** Returns the flours that make up the 100%. The implicit flour has the share that the others leave. */
+export function listFlours(ingredients: Ingredient[]): Ingredient[] {
+  const namedFlours = ingredients.filter(
+    ingredient => isFlour(ingredient) && !isBaseFlour(ingredient),
+  );
+  const baseMilliPct = HUNDRED_PERCENT_MILLI_PCT - sumMilliPct(namedFlours);
+  return baseMilliPct > 0
+    ? [
+        {name: 'Flour', bakersPct: formatBakersPct(baseMilliPct)},
+        ...namedFlours,
+      ]
+    : namedFlours;
+}
+
+function listAdditions(ingredients: Ingredient[]): Ingredient[] {
+  return ingredients.filter(ingredient => !isFlour(ingredient));
+}
+
 /** Returns the weights for `flourG` of flour, with the flour itself first. */
 export function scaleIngredients(
-  formula: Formula,
+  {ingredients}: Formula,
   flourG: number,
 ): ScaledIngredient[] {
-  return [{name: 'Flour', bakersPct: '100'}, ...formula.ingredients].map(
+  return [...listFlours(ingredients), ...listAdditions(ingredients)].map(
     ingredient => ({
       ...ingredient,
       weightMg: divideRoundingHalfUp(
@@ -27,19 +74,44 @@ export function scaleIngredients(
   );
 }
 
-export function calculateTotalMilliPct(formula: Formula): number {
-  return (
-    HUNDRED_PERCENT_MILLI_PCT +
-    sumBy(formula.ingredients, ({bakersPct}) => convertToMilliPct(bakersPct))
-  );
+export function calculateTotalMilliPct({
+  ingredients,
+}: Pick<Formula, 'ingredients'>): number {
+  return HUNDRED_PERCENT_MILLI_PCT + sumMilliPct(listAdditions(ingredients));
+}
+
+export function calculateHydrationPct(ingredients: Ingredient[]): string {
+  return formatBakersPct(sumMilliPct(ingredients.filter(isWater)));
 }
 
 export function calculateExpectedPieces(
-  formula: Formula,
+  formula: Pick<Formula, 'ingredients' | 'pieceWeightG'>,
   flourG: number,
 ): number {
   return Math.floor(
     (flourG * calculateTotalMilliPct(formula)) /
       (formula.pieceWeightG * HUNDRED_PERCENT_MILLI_PCT),
   );
+}
+
+/** Returns the least flour, in whole grams, that yields `pieceCount` pieces. */
+export function calculateFlourG(formula: Formula, pieceCount: number): number {
+  return Math.ceil(
+    (pieceCount * formula.pieceWeightG * HUNDRED_PERCENT_MILLI_PCT) /
+      calculateTotalMilliPct(formula),
+  );
+}
+
+/** Formats as kilograms to the gram from 100 g, and as grams to three digits below that. */
+export function formatWeight(weightMg: number): string {
+  return weightMg >= 100_000
+    ? `${divideRoundingHalfUp(weightMg, 1000) / 1000} kg`
+    : `${Number((weightMg / 1000).toPrecision(3))} g`;
+}
+
+/** Formats as "12–36 h", with non-breaking characters that keep the range on one line. */
+export function formatRetardHours({minRetardH, maxRetardH}: Formula): string {
+  return minRetardH === maxRetardH
+    ? `${maxRetardH} h`
+    : `${minRetardH}–\u2060${maxRetardH}\u00a0h`;
 }

@@ -1,0 +1,48 @@
+import {createId} from '../../domain/ids';
+import {createDoughBatch, moveDough} from '../../domain/production/dough';
+import type {DoughState, Formula, Recipe} from '../../domain/types';
+import {selectDoughBatches} from '../production/selectors';
+import {saveRecords, updateRecord} from '../records/thunks';
+import type {AppThunk} from '../reduxStore';
+
+export function startDoughBatch(recipe: Recipe, flourG: number): AppThunk {
+  return saveRecords((state, context) => [
+    {
+      type: 'doughBatch',
+      record: createDoughBatch(
+        {recipe, flourG, knownBatches: selectDoughBatches(state)},
+        context,
+      ),
+    },
+  ]);
+}
+
+export function advanceDough(
+  doughId: string,
+  toState: DoughState,
+  details: Parameters<typeof moveDough>[3] = {},
+): AppThunk {
+  return updateRecord(
+    'doughBatch',
+    doughId,
+    (dough, context) => moveDough(dough, toState, context, details),
+    {approvedById: details.approvedById},
+  );
+}
+
+export function addRecipe(formula: Formula): AppThunk {
+  return saveRecords(() => [
+    {type: 'recipe', record: {id: createId(), ...formula, deletedAt: null}},
+  ]);
+}
+
+export function editRecipe(recipeId: string, formula: Formula): AppThunk {
+  return updateRecord('recipe', recipeId, recipe => ({...recipe, ...formula}));
+}
+
+export function deleteRecipe(recipeId: string): AppThunk {
+  return updateRecord('recipe', recipeId, (recipe, {now}) => ({
+    ...recipe,
+    deletedAt: now,
+  }));
+}

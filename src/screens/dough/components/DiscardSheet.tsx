@@ -1,0 +1,69 @@
+import {useWatch} from 'react-hook-form';
+import {z} from 'zod';
+import {Chip} from '../../../components/Chips';
+import {FormTextField} from '../../../components/form/formFields';
+import {FormSheet} from '../../../components/form/FormSheet';
+import {useZodForm} from '../../../components/form/useZodForm';
+import {Row} from '../../../components/layout';
+import {formatDoughName} from '../../../domain/production/dough';
+import type {DoughBatch} from '../../../domain/types';
+import {buildRequiredTextSchema} from '../../../domain/validation';
+import {advanceDough} from '../../../features/dough/thunks';
+import {useAppDispatch} from '../../../hooks/redux';
+
+const COMMON_REASONS = [
+  'Over-proofed',
+  'Did not rise',
+  'Mixed wrong',
+  'Dropped',
+  'Cooler failed',
+  'Not needed',
+];
+
+const discardSchema = z.object({
+  discardReason: buildRequiredTextSchema(200, 'Choose a reason, or type one.'),
+});
+
+interface DiscardSheetProps {
+  dough: DoughBatch;
+  onClose(): void;
+}
+
+export function DiscardSheet({dough, onClose}: DiscardSheetProps) {
+  const dispatch = useAppDispatch();
+  const form = useZodForm(discardSchema, {discardReason: ''});
+  const discardReason = useWatch({
+    control: form.control,
+    name: 'discardReason',
+  });
+  return (
+    <FormSheet
+      title={`Discard ${formatDoughName(dough)}?`}
+      subtitle="This can’t be undone."
+      form={form}
+      submitLabel="Discard batch"
+      onSubmit={details =>
+        dispatch(advanceDough(dough.id, 'discarded', details))
+      }
+      onClose={onClose}>
+      <Row wrap gap="sm" role="radiogroup" aria-label="Common reasons">
+        {COMMON_REASONS.map(reason => (
+          <Chip
+            key={reason}
+            label={reason}
+            selected={reason === discardReason}
+            onPress={() =>
+              form.setValue('discardReason', reason, {shouldValidate: true})
+            }
+          />
+        ))}
+      </Row>
+      <FormTextField
+        control={form.control}
+        name="discardReason"
+        label="Reason"
+        placeholder="Or type your own"
+      />
+    </FormSheet>
+  );
+}
