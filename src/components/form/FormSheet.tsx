@@ -6,12 +6,9 @@ import {
 } from 'react-hook-form';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {Button} from '../Button';
-import {Sheet, type SheetProps} from '../overlays/Sheet';
-import {
-  type Confirmation,
-  DISCARD_EDITS,
-  useConfirm,
-} from '../overlays/useConfirm';
+import {EditSheet} from '../overlays/EditSheet';
+import type {SheetProps} from '../overlays/Sheet';
+import {type Confirmation, useConfirm} from '../overlays/useConfirm';
 import {Text} from '../Text';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
@@ -47,16 +44,11 @@ export function FormSheet<Values extends FieldValues, Output>({
     }
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirm(DISCARD_EDITS))) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
+    <EditSheet
       {...sheetProps}
-      onClose={requestClose}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <>
           {Object.keys(errors).length > 0 && (

@@ -1,9 +1,8 @@
 import {sumBy} from '../collections';
 import {getWeekdayIndex} from '../time';
 import type {BakeBatch, MenuItem} from '../types';
+import {isLowStock} from './availability';
 import {getBakeTimer} from './bake';
-
-const LOW_STOCK_PAR_FRACTION = 0.25;
 
 export interface BakePlanRow {
   item: MenuItem;
@@ -46,7 +45,7 @@ export function buildBakePlanRow(
     plannedQty,
     bakedQty: sumQty(bakesOfDate.filter(bake => bake.state === 'done')),
     toBakeQty: Math.max(0, par - onHand - plannedQty),
-    isLow: onHand + runningQty < par * LOW_STOCK_PAR_FRACTION,
+    isLow: par > 0 && isLowStock(item, onHand + runningQty, businessDate),
   };
 }
 

@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
-import {Column, Row, ScrollColumn} from '../../components/layout';
+import {Column, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import {convertToLocalTime, getDayStart} from '../../domain/time';
@@ -22,6 +22,7 @@ import {LeftoversNotice} from './components/LeftoversNotice';
 import {LowStockNotice} from './components/LowStockNotice';
 import {PlanList} from './components/PlanList';
 import {ReadyDoughList} from './components/ReadyDoughList';
+import {TimerScrollView} from './components/TimerScrollView';
 import {WasteSheet} from './components/WasteSheet';
 
 type OpenSheet =
@@ -70,7 +71,6 @@ export function BakePlanScreen() {
   return (
     <>
       <Screen
-        scroll={!isWide}
         title="Bake plan"
         subtitle={convertToLocalTime(dayStart, store.timeZone).format(
           'dddd, MMMM D',
@@ -103,20 +103,20 @@ export function BakePlanScreen() {
               )}
               {planList}
             </Column>
-            <Column style={styles.sideColumn}>
-              <ScrollColumn contentContainerStyle={bottomPadding}>
+            <Column style={[styles.sideColumn, bottomPadding]}>
+              <TimerScrollView>
                 <BatchList />
                 <ReadyDoughList />
-              </ScrollColumn>
+              </TimerScrollView>
             </Column>
           </Row>
         ) : (
-          <>
+          <TimerScrollView>
             <BatchList />
             <LeftoversNotice />
             {planList}
             <ReadyDoughList />
-          </>
+          </TimerScrollView>
         )}
       </Screen>
       {sheet?.name === 'batch' && (

@@ -18,6 +18,7 @@ import {AttentionCard} from './components/AttentionCard';
 import {FirstStepsCard} from './components/FirstStepsCard';
 import {SectionTiles} from './components/SectionTiles';
 import {TodayStats} from './components/TodayStats';
+import {useTileLayout} from './useTileLayout';
 
 function getGreeting(hour: number): string {
   if (hour < 12) {
@@ -41,6 +42,7 @@ function HomeContent() {
     getGreeting(convertToLocalTime(now, store.timeZone).hour()),
   );
   const openingStatus = useClockValue(now => describeOpeningStatus(store, now));
+  const hasSeveralTileRows = useTileLayout().rows.length > 1;
   const SwitchButton = isWide ? Button : IconButton;
 
   return (
@@ -65,7 +67,10 @@ function HomeContent() {
         staff.role === 'manager' && <FirstStepsCard />
       )}
       {isWide ? (
-        <Row gap="lg" align="stretch" style={styles.wideBody}>
+        <Row
+          gap="lg"
+          align="stretch"
+          style={hasSeveralTileRows && styles.wideBody}>
           <Column fill gap="lg">
             <SectionTiles />
           </Column>

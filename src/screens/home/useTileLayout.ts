@@ -4,7 +4,6 @@ import {type Section, SECTIONS_BY_ROLE} from '../../domain/permissions';
 import {selectCurrentStaff} from '../../features/staff/selectors';
 import {useAppSelector} from '../../hooks/redux';
 
-const MAX_SINGLE_COLUMN_TILE_COUNT = 2;
 const DETAILS_MIN_WINDOW_WIDTH = 600;
 const THREE_COLUMN_MIN_WINDOW_WIDTH = 1150;
 
@@ -21,9 +20,6 @@ export function useTileLayout(): TileLayout {
   const {width} = useWindowDimensions();
   const {role} = useAppSelector(selectCurrentStaff);
   const sections = SECTIONS_BY_ROLE[role].filter(section => section !== 'Home');
-  if (sections.length <= MAX_SINGLE_COLUMN_TILE_COUNT) {
-    return {rows: splitIntoChunks(sections, 1), hasDetails: true};
-  }
   const columnCount = width >= THREE_COLUMN_MIN_WINDOW_WIDTH ? 3 : 2;
   const firstRowLength = sections.length % columnCount || columnCount;
   return {
@@ -31,6 +27,6 @@ export function useTileLayout(): TileLayout {
       sections.slice(0, firstRowLength),
       ...splitIntoChunks(sections.slice(firstRowLength), columnCount),
     ],
-    hasDetails: width >= DETAILS_MIN_WINDOW_WIDTH,
+    hasDetails: sections.length === 1 || width >= DETAILS_MIN_WINDOW_WIDTH,
   };
 }

@@ -23,7 +23,7 @@ export function PlanCard({
   return (
     <Card padding="md" gap="sm" justify="space-between" style={styles.grow}>
       <Row gap="sm">
-        <ItemPicture itemId={row.item.id} size={44} />
+        <ItemPicture itemId={row.item.id} size={40} />
         <ProductLevel row={row} />
         <IconButton
           variant="plain"

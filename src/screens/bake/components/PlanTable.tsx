@@ -89,11 +89,11 @@ export function PlanTableRow({
 }
 
 const columnStyles = StyleSheet.create({
-  par: {width: '8%'},
-  onHand: {width: '12%'},
-  plannedQty: {width: '12%'},
-  bakedQty: {width: '9%'},
-  toBakeQty: {width: '11%'},
+  par: {width: '7%'},
+  onHand: {width: '14%'},
+  plannedQty: {width: '13%'},
+  bakedQty: {width: '10%'},
+  toBakeQty: {width: '12%'},
 });
 
 const styles = StyleSheet.create({

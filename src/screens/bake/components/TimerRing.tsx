@@ -22,7 +22,7 @@ const CIRCLE_PROPS = {
   strokeWidth: STROKE_WIDTH,
   fill: 'none',
 };
-const MAX_TITLE_LENGTH = '00:00'.length;
+const MAX_TITLE_LENGTH = '0:00'.length;
 
 interface TimerRingProps {
   label: string;

@@ -19,7 +19,8 @@ const SECTION_TILES: Record<TileSection, ComponentType> = {
 
 export function SectionTiles() {
   const isWide = useIsWide();
-  return useTileLayout().rows.map(sections => (
+  const {rows} = useTileLayout();
+  return rows.map(sections => (
     <Row
       key={sections[0]}
       gap={isWide ? 'lg' : 'md'}

@@ -1,0 +1,32 @@
+import {screen} from '@testing-library/react-native';
+import type {TypedRecord} from '../src/domain/types';
+import {BAKERY_MENU} from './bakeBuilders';
+import {launchSignedInApp} from './renderApp';
+import {pressButton, pressControl} from './userActions';
+
+export function launchBakePlan(
+  records: TypedRecord[] = [],
+  options: Parameters<typeof launchSignedInApp>[0] = {},
+) {
+  return launchSignedInApp({
+    role: 'baker',
+    section: 'Bake',
+    layout: 'phone',
+    menu: BAKERY_MENU,
+    records,
+    ...options,
+  });
+}
+
+export async function selectChoice(fieldLabel: string, choiceLabel: string) {
+  await pressButton(new RegExp(`^${fieldLabel}: `));
+  await pressControl('radio', choiceLabel);
+}
+
+export function expectLabel(label: string) {
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+}
+
+export function expectText(text: string) {
+  expect(screen.getByText(text)).toBeOnTheScreen();
+}
