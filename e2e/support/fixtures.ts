@@ -4,9 +4,14 @@ import {
   type Page,
   test as baseTest,
 } from '@playwright/test';
+import http from 'node:http';
 import {createAccount} from '../../dev/scripts/scratchServer';
 import {seedDemoStore} from '../../dev/seed/seedDemoStore';
 import type {Schemas} from '../../src/domain/types';
+
+// `createAccount` blocks the event loop, so a pooled socket that the server closed
+// in the meantime would be reused, and its request would fail.
+http.globalAgent = new http.Agent({keepAlive: false});
 
 export const TABLET = {width: 1280, height: 800};
 export const PHONE = {width: 390, height: 844};
