@@ -126,16 +126,14 @@ test('on-hand is never negative, and is the same for any order and repetition of
   const record = fc
     .tuple(builder, fc.integer({min: 1, max: 60}), time)
     .map(([buildRecord, qty, at]) => buildRecord(qty, at));
-  const arrivals = fc
-    .array(record, {maxLength: 12})
-    .chain(records =>
-      fc.tuple(
-        fc.constant(records),
-        fc.shuffledSubarray([...records, ...records], {
-          minLength: 2 * records.length,
-        }),
-      ),
-    );
+  const arrivals = fc.array(record, {maxLength: 12}).chain(records =>
+    fc.tuple(
+      fc.constant(records),
+      fc.shuffledSubarray([...records, ...records], {
+        minLength: 2 * records.length,
+      }),
+    ),
+  );
 
   fc.assert(
     fc.property(arrivals, time, ([records, shuffledRecords], until) => {

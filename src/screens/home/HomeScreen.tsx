@@ -18,7 +18,7 @@ import {AttentionCard} from './components/AttentionCard';
 import {FirstStepsCard} from './components/FirstStepsCard';
 import {SectionTiles} from './components/SectionTiles';
 import {TodayStats} from './components/TodayStats';
-import {useTileLayout} from './useTileLayout';
+import {SIDE_COLUMN_WIDTH, useTileLayout} from './useTileLayout';
 
 function getGreeting(hour: number): string {
   if (hour < 12) {
@@ -92,5 +92,5 @@ function HomeContent() {
 
 const styles = StyleSheet.create({
   wideBody: {flexGrow: 1},
-  sideColumn: {width: 276},
+  sideColumn: {width: SIDE_COLUMN_WIDTH},
 });

@@ -3,9 +3,12 @@ import {splitIntoChunks} from '../../domain/collections';
 import {type Section, SECTIONS_BY_ROLE} from '../../domain/permissions';
 import {selectCurrentStaff} from '../../features/staff/selectors';
 import {useAppSelector} from '../../hooks/redux';
+import {useIsWide} from '../../hooks/useIsWide';
+import {sizes} from '../../theme/tokens';
 
 const DETAILS_MIN_WINDOW_WIDTH = 600;
-const THREE_COLUMN_MIN_WINDOW_WIDTH = 1150;
+const THREE_COLUMN_MIN_WIDTH = 790;
+export const SIDE_COLUMN_WIDTH = 276;
 
 export type TileSection = Exclude<Section, 'Home'>;
 
@@ -20,7 +23,10 @@ export function useTileLayout(): TileLayout {
   const {width} = useWindowDimensions();
   const {role} = useAppSelector(selectCurrentStaff);
   const sections = SECTIONS_BY_ROLE[role].filter(section => section !== 'Home');
-  const columnCount = width >= THREE_COLUMN_MIN_WINDOW_WIDTH ? 3 : 2;
+  const availableWidth = useIsWide()
+    ? width - sizes.railWidth - SIDE_COLUMN_WIDTH
+    : width;
+  const columnCount = availableWidth >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
   const firstRowLength = sections.length % columnCount || columnCount;
   return {
     rows: [

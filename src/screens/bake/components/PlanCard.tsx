@@ -21,7 +21,7 @@ export function PlanCard({
   onCount,
 }: PlanRowProps) {
   return (
-    <Card padding="md" gap="sm" justify="space-between" style={styles.grow}>
+    <Card padding="md" gap="sm" style={styles.grow}>
       <Row gap="sm">
         <ItemPicture itemId={row.item.id} size={40} />
         <ProductLevel row={row} />
