@@ -85,7 +85,12 @@ CHANNEL_LAYERS: dict[str, Any] = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_ACKS_LATE = True
 CELERY_BEAT_SCHEDULE = {
-    "settle-pending-payments": {"task": "payments.tasks.settle_pending_payments", "schedule": 60},
+    "settle-pending-payments": {
+        "task": "payments.tasks.settle_pending_payments",
+        "schedule": 60,
+        # A run that no worker has started by the next one is discarded.
+        "options": {"expires": 60},
+    },
 }
 
 # Online payments are off while the URL is empty. Once it is set, both secrets are required.

@@ -32,10 +32,20 @@ def calculate_paid_cents(order: Record) -> int:
     return sum_amounts(list_received_payments(order)) - sum_amounts(reversals)
 
 
+def is_total_covered(order: Record, rows: list[Record]) -> bool:
+    """Return whether `rows` add up to the order's total. A total of zero still needs a row."""
+    return bool(rows and sum_amounts(rows) >= order["total_cents"])
+
+
 def is_fully_paid(order: Record) -> bool:
     return bool(
         list_received_payments(order) and calculate_paid_cents(order) >= order["total_cents"]
     )
+
+
+def is_fully_refunded(order: Record) -> bool:
+    refunds = list_refunds(order, kind=RefundKind.SALE, status=RefundStatus.COMPLETED)
+    return is_total_covered(order, refunds)
 
 
 def is_overpaid(order: Record) -> bool:
@@ -57,7 +67,11 @@ def is_sale_over_refunded(order: Record) -> bool:
         for refunded_line in refund["lines"]:
             refunded_qtys[refunded_line["line_id"]] += refunded_line["qty"]
     sold_qtys = Counter({str(line["id"]): line["qty"] for line in order["lines"]})
-    return sum_amounts(sale_refunds) > order["total_cents"] or not refunded_qtys <= sold_qtys
+    return (
+        sum_amounts(sale_refunds) > order["total_cents"]
+        or sum_amounts(sale_refunds, "tax_cents") > order["tax_cents"]
+        or not refunded_qtys <= sold_qtys
+    )
 
 
 def is_over_refunded(order: Record) -> bool:

@@ -5,9 +5,9 @@ from typing import Any
 
 from rest_framework.exceptions import ValidationError
 
-from orders.balances import list_received_payments, list_refunds, sum_amounts
+from orders.balances import is_fully_refunded, is_total_covered, list_received_payments
 from orders.models import UNPAID_STATES, KitchenState, OrderState, PaymentMethod, RefundKind
-from orders.states import get_state_rank
+from orders.states import get_furthest_state, get_state_rank
 from sync.changes import Record
 from sync.policies import pick_fields
 
@@ -39,6 +39,7 @@ def merge_order(stored: Record | None, incoming: Record) -> Record:
             "number": None,
             "paid_date": None,
             "review_flags": [],
+            "flagged_at": None,
             "payments": [],
             "refunds": [],
         }
@@ -54,34 +55,42 @@ def merge_order(stored: Record | None, incoming: Record) -> Record:
         # Rescheduling may move the time later. Otherwise the first sending counts.
         "kitchen_at": (
             content["kitchen_at"]
-            if content["due_at"]
+            if content["due_at"] and content["kitchen_at"]
             else _get_earliest("kitchen_at", stored, incoming)
         ),
         "kitchen_ready_at": _get_earliest("kitchen_ready_at", stored, incoming),
-        "payments": _merge_immutable_rows(
-            stored["payments"], _drop_online_rows(incoming["payments"])
-        ),
-        "refunds": _merge_immutable_rows(stored["refunds"], _drop_online_rows(incoming["refunds"])),
+        "payments": _merge_money_rows(stored["payments"], incoming["payments"]),
+        "refunds": _merge_money_rows(stored["refunds"], incoming["refunds"]),
         "events": _merge_events(stored["events"], incoming["events"]),
     }
     _check_money(incoming, merged)
-    return merged
+    return merged if is_fully_refunded(merged) else _remove_refunded_state(merged)
 
 
-def _drop_online_rows(rows: list[Record]) -> list[Record]:
+def _merge_money_rows(stored_rows: list[Record], incoming_rows: list[Record]) -> list[Record]:
     """Online payments and refunds belong to the server; a device's copies of them are ignored."""
-    return [row for row in rows if row["method"] != PaymentMethod.ONLINE]
+    online_ids = {row["id"] for row in stored_rows if row["method"] == PaymentMethod.ONLINE}
+    device_rows = [row for row in incoming_rows if row["method"] != PaymentMethod.ONLINE]
+    if any(row["id"] in online_ids for row in device_rows):
+        raise ValidationError("An online payment or refund cannot be changed to cash or card.")
+    return _merge_immutable_rows(stored_rows, device_rows)
+
+
+def _remove_refunded_state(order: Record) -> Record:
+    """A device may have counted an online refund that is unconfirmed, or lines that lost."""
+    if order["state"] != OrderState.REFUNDED:
+        return order
+    events = [event for event in order["events"] if event["to_state"] != OrderState.REFUNDED]
+    return {**order, "events": events, "state": get_furthest_state(events)}
 
 
 def _check_money(incoming: Record, merged: Record) -> None:
     payments = list_received_payments(merged)
-    is_covered = payments and sum_amounts(payments) >= incoming["total_cents"]
-    if incoming["state"] not in UNPAID_STATES and not is_covered:
+    if incoming["state"] not in UNPAID_STATES and not is_total_covered(incoming, payments):
         raise ValidationError("The payments do not cover the order's total.")
-    sale_refunds = list_refunds(merged, kind=RefundKind.SALE)
-    if incoming["state"] == OrderState.REFUNDED and not (
-        sale_refunds and sum_amounts(sale_refunds) >= incoming["total_cents"]
-    ):
+    # Failed refunds count here, because the device may have last seen them pending.
+    sale_refunds = [refund for refund in merged["refunds"] if refund["kind"] == RefundKind.SALE]
+    if incoming["state"] == OrderState.REFUNDED and not is_total_covered(incoming, sale_refunds):
         raise ValidationError("The refunds do not cover the order's total.")
     payment_ids = {payment["id"] for payment in payments}
     if any(refund["payment_id"] not in payment_ids for refund in merged["refunds"]):

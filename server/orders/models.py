@@ -92,6 +92,8 @@ class Order(StoreRecord):
     review_flags = ArrayField(
         models.CharField(max_length=24, choices=ReviewFlag.choices), default=list
     )
+    # When a flag was last raised. An earlier review clears nothing.
+    flagged_at = models.DateTimeField(null=True, default=None)
     reviewed_at = models.DateTimeField(null=True, default=None)
     reviewed_by_id = models.UUIDField(null=True, default=None)
     created_by = models.UUIDField()

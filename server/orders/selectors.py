@@ -1,4 +1,5 @@
 import re
+import unicodedata
 from datetime import date
 from uuid import UUID
 
@@ -7,14 +8,17 @@ from rest_framework.exceptions import NotFound
 
 from orders.record_types import OrderRecordType
 from sync.changes import Record
-from sync.repository import load_records
+from sync.repository import RecordsById, load_records
+from sync.revisions import lock_store
 
 ORDER_RECORD_TYPE = OrderRecordType()
 MIN_PHONE_QUERY_DIGITS = 4
+# Any digits before these are a country code, which a saved number may lack.
+MAX_PHONE_QUERY_DIGITS = 10
 
 
 def get_order(*, store_id: UUID, order_id: UUID) -> Record:
-    order = load_records(ORDER_RECORD_TYPE, store_id, [order_id]).get(order_id)
+    order = _load_orders(store_id, [order_id]).get(order_id)
     if order is None:
         raise NotFound("This order has not reached the server yet.")
     return order
@@ -31,18 +35,26 @@ def search_orders(
             business_date=business_date, number__gte=number
         )
     ids = list(orders.order_by("-business_date", "-number").values_list("id", flat=True)[:limit])
-    records = load_records(ORDER_RECORD_TYPE, store_id, ids)
+    records = _load_orders(store_id, ids)
     return [records[order_id] for order_id in ids]
+
+
+def _load_orders(store_id: UUID, ids: list[UUID]) -> RecordsById:
+    """An order spans several queries. The lock keeps a write from committing between them."""
+    with lock_store(store_id):
+        return load_records(ORDER_RECORD_TYPE, store_id, ids)
 
 
 def _build_search_filter(query: str) -> Q:
     """Match a number ("146", "#146"), a provisional number ("L3"), a phone number or a name."""
+    # Otherwise unaccent would turn a full-width percent sign into a wildcard, after escaping.
+    query = unicodedata.normalize("NFKC", query)
     condition = Q(*(Q(customer_name__unaccent__icontains=word) for word in query.split()))
     if match := re.fullmatch(r"#?([0-9]{1,9})", query):
         condition |= Q(number=int(match[1]))
     if match := re.fullmatch(r"[Ll]([0-9]{1,9})", query):
         condition |= Q(provisional_number=int(match[1]))
-    digits = re.findall(r"[0-9]", query)
-    if len(digits) >= MIN_PHONE_QUERY_DIGITS:
+    digits = re.findall(r"[0-9]", query)[-MAX_PHONE_QUERY_DIGITS:]
+    if len(digits) >= MIN_PHONE_QUERY_DIGITS and not re.search(r"[#A-Za-z]", query):
         condition |= Q(customer_phone__regex=r"\D*".join(digits))
     return condition

@@ -5,7 +5,7 @@ from core.money import MAX_PRICE_CENTS
 from core.serializers import CamelCaseSerializer, RecordSerializer, validate_unique_ids
 from orders.models import Order, OrderEvent, OrderLine, OrderState, ReviewFlag
 from orders.money_serializers import DiscountSerializer, PaymentSerializer, RefundSerializer
-from orders.states import get_state_rank
+from orders.states import get_furthest_state, get_state_rank
 from orders.totals import calculate_line_total_cents, has_correct_totals
 from sync.changes import Record
 
@@ -121,7 +121,6 @@ class OrderSerializer(RecordSerializer):
     def validate(self, attrs: Record) -> Record:
         if not has_correct_totals(attrs):
             raise serializers.ValidationError("The order's totals do not add up.")
-        reached_states = {OrderState.OPEN, *(event["to_state"] for event in attrs["events"])}
-        if attrs["state"] != max(reached_states, key=get_state_rank):
+        if attrs["state"] != get_furthest_state(attrs["events"]):
             raise serializers.ValidationError("The order's status does not match its history.")
         return attrs

@@ -7,7 +7,7 @@ from uuid import UUID, uuid5
 from orders.balances import (
     RECEIVED_STATUSES,
     is_fully_paid,
-    is_overpaid,
+    is_fully_refunded,
     list_received_payments,
     list_refunds,
     sum_amounts,
@@ -19,9 +19,8 @@ from orders.models import (
     PaymentStatus,
     RefundKind,
     RefundStatus,
-    ReviewFlag,
 )
-from orders.review import set_review_flag
+from orders.review import update_overpaid_flag
 from orders.states import get_state_rank
 from sync.changes import Record
 
@@ -38,9 +37,7 @@ def settle_order(order: Record, *, at: datetime) -> Record:
     if is_newly_paid or order["state"] not in UNPAID_STATES:
         order = _settle_refunds(_settle_payment(order, at))
     payments = [_settle_payment_status(order, payment) for payment in order["payments"]]
-    return set_review_flag(
-        {**order, "payments": payments}, ReviewFlag.OVERPAID, is_set=is_overpaid(order)
-    )
+    return update_overpaid_flag({**order, "payments": payments})
 
 
 def _settle_payment(order: Record, at: datetime) -> Record:
@@ -51,11 +48,11 @@ def _settle_payment(order: Record, at: datetime) -> Record:
 
 
 def _settle_refunds(order: Record) -> Record:
-    refunds = list_refunds(order, kind=RefundKind.SALE, status=RefundStatus.COMPLETED)
-    if not refunds or sum_amounts(refunds) < order["total_cents"]:
+    if not is_fully_refunded(order):
         return order
+    last_refund = list_refunds(order, kind=RefundKind.SALE, status=RefundStatus.COMPLETED)[-1]
     return _move_order(
-        order, OrderState.REFUNDED, staff_id=refunds[-1]["staff_id"], at=refunds[-1]["created_at"]
+        order, OrderState.REFUNDED, staff_id=last_refund["staff_id"], at=last_refund["created_at"]
     )
 
 

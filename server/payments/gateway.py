@@ -7,6 +7,7 @@ from uuid import UUID
 
 import httpx
 from django.conf import settings
+from django.db import connection
 from rest_framework import serializers, status
 from rest_framework.exceptions import APIException
 
@@ -51,6 +52,11 @@ class CreatedGatewayPaymentSerializer(GatewayPaymentSerializer):
 
 class GatewayRefundSerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(RefundStatus.choices)
+
+
+def check_is_configured() -> None:
+    if not settings.PAYMENT_GATEWAY_URL:
+        raise GatewayNotConfiguredError
 
 
 def create_payment(
@@ -102,8 +108,9 @@ def _send_request(
     body: dict[str, Any] | None = None,
     idempotency_key: UUID | None = None,
 ) -> Record:
-    if not settings.PAYMENT_GATEWAY_URL:
-        raise GatewayNotConfiguredError
+    check_is_configured()
+    # Returns the connection to the pool, which requests waiting on a slow gateway would exhaust.
+    connection.close()
     headers = {"Authorization": f"Bearer {settings.PAYMENT_GATEWAY_API_KEY}"}
     if idempotency_key:
         headers["Idempotency-Key"] = str(idempotency_key)

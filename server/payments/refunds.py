@@ -16,7 +16,7 @@ from orders.models import (
     RefundStatus,
     ReviewFlag,
 )
-from orders.review import set_review_flag
+from orders.review import add_review_flag
 from orders.services import update_order
 from payments import gateway
 from payments.rows import add_row, get_row, has_row, replace_row
@@ -25,12 +25,7 @@ from sync.changes import PushContext, Record
 
 def start_refund(*, scope: StoreScope, payment: Payment, refund: Record) -> Record:
     """Refund an online payment and return the order. Idempotent by the refund's id."""
-    staff = PushContext(scope.store_id)
-    if (
-        refund["approved_by_id"] not in staff.manager_ids
-        or refund["staff_id"] not in staff.active_roles_by_staff_id
-    ):
-        raise PermissionDenied("A manager must approve a refund.")
+    gateway.check_is_configured()
     row = {
         **refund,
         "payment_id": payment.id,
@@ -51,8 +46,15 @@ def start_refund(*, scope: StoreScope, payment: Payment, refund: Record) -> Reco
 
 
 def _add_refund(order: Record, refund: Record) -> Record:
+    # First, because refusing a retry would tell the device that a stored refund did not happen.
     if has_row(order, "refunds", refund["id"]):
         return order
+    staff = PushContext(order["store_id"])
+    if (
+        refund["approved_by_id"] not in staff.manager_ids
+        or refund["staff_id"] not in staff.active_roles_by_staff_id
+    ):
+        raise PermissionDenied("A manager must approve a refund.")
     if Refund.objects.filter(id=refund["id"]).exists():
         raise ConflictError("This refund could not be started. Try again.")
     if get_row(order, "payments", refund["payment_id"])["status"] not in RECEIVED_STATUSES:
@@ -67,20 +69,27 @@ def _add_refund(order: Record, refund: Record) -> Record:
 
 def submit_refund(refund: Refund) -> Record:
     """Send a pending refund to the gateway, store its status and return the order."""
-    result = gateway.refund_payment(
-        str(refund.payment.provider_ref),
-        refund_id=refund.id,
-        amount_cents=refund.amount_cents + refund.tip_cents,
-    )
+    status = _send_refund(refund)
 
     def apply_status(order: Record) -> Record:
         row = get_row(order, "refunds", refund.id)
         if row["status"] != RefundStatus.PENDING:
             return order
-        if result["status"] == RefundStatus.FAILED:
-            order = set_review_flag(order, ReviewFlag.REFUND_FAILED)
-        return replace_row(order, "refunds", {**row, "status": result["status"]})
+        if status == RefundStatus.FAILED:
+            order = add_review_flag(order, ReviewFlag.REFUND_FAILED)
+        return replace_row(order, "refunds", {**row, "status": status})
 
     return update_order(
         store_id=refund.order.store_id, order_id=refund.order_id, update=apply_status
     )
+
+
+def _send_refund(refund: Refund) -> RefundStatus:
+    amount_cents = refund.amount_cents + refund.tip_cents
+    # Refunding a free line moves no money, and the gateway takes only positive amounts.
+    if amount_cents == 0:
+        return RefundStatus.COMPLETED
+    result = gateway.refund_payment(
+        str(refund.payment.provider_ref), refund_id=refund.id, amount_cents=amount_cents
+    )
+    return RefundStatus(result["status"])

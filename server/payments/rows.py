@@ -15,8 +15,7 @@ def has_row(order: Record, key: str, row_id: UUID) -> bool:
 
 
 def add_row(order: Record, key: str, new_row: Record) -> Record:
-    """Append `new_row`, unless a row with its id is already there."""
-    return order if has_row(order, key, new_row["id"]) else {**order, key: [*order[key], new_row]}
+    return {**order, key: [*order[key], new_row]}
 
 
 def replace_row(order: Record, key: str, new_row: Record) -> Record:

@@ -9,7 +9,7 @@ from accounts.authentication import StoreScope
 from core.errors import ConflictError
 from orders.balances import RECEIVED_STATUSES, calculate_paid_cents
 from orders.models import OrderState, Payment, PaymentMethod, PaymentStatus, ReviewFlag
-from orders.review import set_review_flag
+from orders.review import add_review_flag
 from orders.selectors import get_order
 from orders.services import update_order
 from payments import gateway
@@ -23,7 +23,8 @@ def start_payment(*, scope: StoreScope, order_id: UUID, payment: Record) -> Reco
     order = get_order(store_id=scope.store_id, order_id=order_id)
     if has_row(order, "payments", payment["id"]):
         return order
-    _check_new_payment(scope, order, payment)
+    _check_amount_is_due(order, payment)
+    _check_payment_ids(scope, payment)
 
     store = Store.objects.get(id=scope.store_id)
     created = gateway.create_payment(
@@ -44,14 +45,25 @@ def start_payment(*, scope: StoreScope, order_id: UUID, payment: Record) -> Reco
         "created_at": timezone.now(),
     }
     return update_order(
-        store_id=store.id, order_id=order_id, update=lambda latest: add_row(latest, "payments", row)
+        store_id=store.id, order_id=order_id, update=lambda latest: _add_payment(latest, row)
     )
 
 
-def _check_new_payment(scope: StoreScope, order: Record, payment: Record) -> None:
+def _add_payment(order: Record, payment: Record) -> Record:
+    if has_row(order, "payments", payment["id"]):
+        return order
+    # The order may have changed during the gateway call. Nobody can pay a QR that is never shown.
+    _check_amount_is_due(order, payment)
+    return add_row(order, "payments", payment)
+
+
+def _check_amount_is_due(order: Record, payment: Record) -> None:
     due_cents = order["total_cents"] - calculate_paid_cents(order)
     if order["state"] != OrderState.OPEN or payment["amount_cents"] > due_cents:
         raise ConflictError("This order no longer owes that amount.")
+
+
+def _check_payment_ids(scope: StoreScope, payment: Record) -> None:
     is_own_staff = StaffMember.objects.filter(
         store_id=scope.store_id, id=payment["staff_id"]
     ).exists()
@@ -68,6 +80,8 @@ def refresh_payment(payment: Payment) -> Record:
 
 
 def cancel_payment(payment: Payment) -> Record:
+    if payment.status != PaymentStatus.PENDING:
+        return get_order(store_id=payment.order.store_id, order_id=payment.order_id)
     return record_gateway_status(payment, gateway.cancel_payment(str(payment.provider_ref)))
 
 
@@ -90,7 +104,7 @@ def record_gateway_status(payment: Payment, gateway_payment: Record) -> Record:
 def _capture_payment(order: Record, payment: Record, captured_cents: int) -> Record:
     """Record the amount that really moved, even after a failure, and flag an unexpected one."""
     if captured_cents != payment["amount_cents"] + payment["tip_cents"]:
-        order = set_review_flag(order, ReviewFlag.AMOUNT_MISMATCH)
+        order = add_review_flag(order, ReviewFlag.AMOUNT_MISMATCH)
     # A shortfall comes off the tip first.
     tip_cents = min(payment["tip_cents"], max(0, captured_cents - payment["amount_cents"]))
     captured_fields = {

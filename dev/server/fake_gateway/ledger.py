@@ -65,8 +65,8 @@ class Ledger:
         """Return the refund's status. It fails if it exceeds what is left of the capture."""
         with self._open_transaction():
             payment = self._find_payment(provider_ref)
-            refunds = {idempotency_key: amount_cents} | payment.refunded_cents_by_key
-            _check_repeated_request(refunds[idempotency_key], amount_cents)
+            refunds = dict(payment.refunded_cents_by_key)
+            _check_repeated_request(refunds.setdefault(idempotency_key, amount_cents), amount_cents)
             if payment.status != "captured" or sum(refunds.values()) > payment.amount_cents:
                 return "failed"
             payment.refunded_cents_by_key = refunds
