@@ -1,10 +1,12 @@
 from datetime import datetime
+from functools import partial
 
 import pytest
 from django.core.cache import cache
+from django.utils import timezone
 
 from stores.models import Role
-from tests.builders import build_category, build_menu_item
+from tests.builders import build_category, build_menu_item, refund_order
 from tests.clients import DeviceClient, create_token_client, save_record, sign_in
 from tests.factories import StaffMemberFactory, StoreFactory, UserFactory
 
@@ -73,3 +75,25 @@ def category(device_client):
 @pytest.fixture
 def menu_item(device_client, category):
     return save_record(device_client, "menuItem", build_menu_item(category))
+
+
+@pytest.fixture
+def save_order(device_client):
+    """A function that pushes versions of an order in turn, and returns the last merged one."""
+
+    def save_versions(*versions):
+        return [save_record(device_client, "order", version) for version in versions][-1]
+
+    return save_versions
+
+
+@pytest.fixture
+def add_refund(manager):
+    """`refund_order`, approved by the store's manager."""
+    return partial(refund_order, staffId=str(manager.id), approvedById=str(manager.id))
+
+
+@pytest.fixture
+def review_order(manager):
+    """A function that returns an order as the store's manager reviews it now."""
+    return lambda order: order | {"reviewedAt": timezone.now(), "reviewedById": manager.id}

@@ -1,5 +1,7 @@
 """One valid record of each type, for the tests that every record type must pass."""
 
+from copy import deepcopy
+
 from tests.builders import (
     build_category,
     build_device,
@@ -15,6 +17,7 @@ from tests.builders import (
     refund_order,
 )
 from tests.clients import save_record
+from tests.order_builders import build_discount
 from tests.production_builders import (
     build_bake_batch,
     build_dough_batch,
@@ -36,10 +39,16 @@ SAMPLE_BUILDERS = {
     "doughBatch": lambda client: build_dough_batch(),
     "bakeBatch": lambda client: build_bake_batch(),
     "stockCount": lambda client: build_stock_count(),
-    "order": lambda client: refund_order(
-        build_paid_order(lines=[build_order_line(modifiers=[build_line_modifier()])]), 100
-    ),
+    "order": lambda client: _build_sample_order(),
 }
+
+
+def _build_sample_order():
+    """Return an order with every nested record: 400 - 40 - 36 + 29 = 353, of which 100 refunded."""
+    amounts = {"discount": build_discount(), "discountCents": 76, "taxCents": 29}
+    lines = [build_order_line(modifiers=[build_line_modifier()], **deepcopy(amounts))]
+    order = build_paid_order(subtotalCents=400, totalCents=353, **amounts) | {"lines": lines}
+    return refund_order(order, 100)
 
 
 def build_sample(client, record_type):

@@ -21,6 +21,27 @@ REFERENCES = [
     ("order", "payments.0.staffId", "staffMember", "id"),
     ("order", "payments.0.deviceId", "device", "id"),
     ("order", "events.0.staffId", "staffMember", "id"),
+    ("order", "reviewedById", "staffMember", "id"),
+    ("order", "discount.presetId", "discountPreset", "id"),
+    ("order", "discount.approvedById", "staffMember", "id"),
+    ("order", "lines.0.discount.presetId", "discountPreset", "id"),
+    ("order", "lines.0.discount.approvedById", "staffMember", "id"),
+    ("order", "lines.0.modifiers.0.stockItemId", "menuItem", "id"),
+    ("order", "refunds.0.staffId", "staffMember", "id"),
+    ("order", "refunds.0.approvedById", "staffMember", "id"),
+    ("order", "refunds.0.deviceId", "device", "id"),
+    ("menuItem", "recipeId", "recipe", "id"),
+    ("modifierGroup", "options.0.stockItemId", "menuItem", "id"),
+    ("soldOutFlag", "id", "menuItem", "id"),
+    ("doughBatch", "recipeId", "recipe", "id"),
+    ("doughBatch", "staffId", "staffMember", "id"),
+    ("doughBatch", "approvedById", "staffMember", "id"),
+    ("bakeBatch", "itemId", "menuItem", "id"),
+    ("bakeBatch", "doughBatchId", "doughBatch", "id"),
+    ("bakeBatch", "staffId", "staffMember", "id"),
+    ("bakeBatch", "approvedById", "staffMember", "id"),
+    ("stockCount", "itemId", "menuItem", "id"),
+    ("stockCount", "staffId", "staffMember", "id"),
 ]
 PRIMARY_KEYS = [
     (name, path)
@@ -133,3 +154,12 @@ def test_change_id_used_by_another_store_does_not_drop_a_sale(device_client, oth
     result = push_record(device_client, "order", sale, id=change_id)
 
     assert result["confirmed"]["record"]["id"] == sale["id"]
+
+
+def test_refund_of_a_payment_of_another_store_is_rejected(device_client, other_store_client):
+    foreign_id = get_value(save_sample(other_store_client, "order"), "payments.0.id")
+    order = replace_value(build_sample(device_client, "order"), "refunds.0.paymentId", foreign_id)
+
+    result = push_record(device_client, "order", order)
+
+    assert result["reason"] == "A refund is for a payment that this order did not receive."
