@@ -62,6 +62,8 @@ export async function startScratchServer(): Promise<ScratchServer> {
       'config.asgi:application',
       `--port=${port}`,
       '--log-level=warning',
+      // createAccount blocks the event loop, so Node would reuse a connection closed meanwhile.
+      '--timeout-keep-alive=600',
     ],
     env,
   );
