@@ -8,6 +8,7 @@ import type {
   Socket,
   SocketHandlers,
 } from '../../src/platform/types';
+import {MemoryNotifications} from './MemoryNotifications';
 import {MemoryStorage} from './MemoryStorage';
 
 /** How a MemoryPlatform reaches its server. */
@@ -30,6 +31,7 @@ export const nodeTransport: Transport = {
 /** A device in memory, for scripts and tests. Its storage outlives an app that runs on it. */
 export class MemoryPlatform implements Platform {
   readonly storage = new MemoryStorage();
+  readonly notifications = new MemoryNotifications();
   secret: string | null = null;
   isScreenKeptAwake = false;
   biometricSensor: 'absent' | 'accepts' | 'refuses' = 'absent';

@@ -1,6 +1,7 @@
 import * as idb from 'idb-keyval';
 import type {KeyValueStorage, Platform} from '../../src/platform/types';
 import {openWebSocket} from '../../src/platform/webSocket';
+import {BrowserNotifications} from './BrowserNotifications';
 
 const SECRET_KEY = 'secret';
 
@@ -48,6 +49,7 @@ export const browserPlatform: Platform = {
       // eslint-disable-next-line no-alert -- The dialog stands in for the system prompt.
       window.confirm(`Simulated fingerprint: ${promptMessage}`),
   },
+  notifications: new BrowserNotifications(),
   keepScreenAwake() {
     const wakeLock = navigator.wakeLock.request().catch(() => null);
     return () => wakeLock.then(lock => lock?.release());

@@ -29,6 +29,38 @@ export interface Biometrics {
   confirmIdentity(promptMessage: string): Promise<boolean>;
 }
 
+export type NotificationChannel = 'timers' | 'orders';
+
+/** A `muted` notification appears without sound. An `inexact` alarm may be minutes late. */
+export type NotificationAccess = 'granted' | 'denied' | 'muted' | 'inexact';
+
+export interface Alarm {
+  id: string;
+  title: string;
+  body: string;
+  /** Epoch milliseconds on the device's clock. */
+  triggerAtMs: number;
+}
+
+/** Notifee's limit on Android. iOS allows 64. */
+export const MAX_PENDING_ALARMS = 50;
+
+/** Local notifications. Each method may reject. */
+export interface Notifications {
+  /** Resolves with `denied` before permission has been requested, too. */
+  getAccess(channel: NotificationChannel): Promise<NotificationAccess>;
+  /** Resolves once the system prompt is answered, whatever the answer. */
+  requestPermission(): Promise<void>;
+  /** Opens the system settings page that lifts the current restriction on `channel`. */
+  openSettings(channel: NotificationChannel): Promise<void>;
+  listAlarmIds(): Promise<{pendingIds: string[]; displayedIds: string[]}>;
+  /** Replaces the pending alarm with the same id. An alarm that is due is displayed at once. */
+  scheduleAlarm(alarm: Alarm): Promise<void>;
+  /** Removes the alarm, whether pending or displayed. */
+  cancelAlarm(id: string): Promise<void>;
+  playOrderSound(): Promise<void>;
+}
+
 export interface SocketHandlers {
   onOpen(): void;
   onMessage(): void;
@@ -51,6 +83,7 @@ export interface Platform {
   httpAdapter: AxiosRequestConfig['adapter'];
   openSocket(url: string, handlers: SocketHandlers): Socket;
   biometrics: Biometrics;
+  notifications: Notifications;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
 }

@@ -5,6 +5,7 @@ import {openWebSocket} from '../webSocket';
 import {biometrics} from './biometrics';
 import {keepScreenAwake} from './keepAwake';
 import {network} from './network';
+import {notifications} from './notifications';
 import {secureStorage} from './secureStorage';
 
 export const nativePlatform: Platform = {
@@ -16,5 +17,6 @@ export const nativePlatform: Platform = {
   httpAdapter: 'xhr',
   openSocket: openWebSocket,
   biometrics,
+  notifications,
   keepScreenAwake,
 };
