@@ -10,6 +10,7 @@ import {
 import {useAppSelector} from '../hooks/redux';
 import {useSyncToasts} from '../hooks/useSyncToasts';
 import {StaffSwitchScreen} from '../screens/staffSwitch/StaffSwitchScreen';
+import {EndedTimerBanner} from './alarms/EndedTimerBanner';
 import {RootNavigator} from './RootNavigator';
 
 /** Shows the staff switch while locked. The screens stay mounted, so no edit is lost. */
@@ -33,6 +34,7 @@ export function LockGate() {
           </Column>
         </SheetVisibilityContext>
       )}
+      {isLocked && <EndedTimerBanner />}
       {isLocked && <StaffSwitchScreen />}
     </Column>
   );

@@ -1,5 +1,5 @@
 import type {NavigationAction, NavigationState} from '@react-navigation/native';
-import type {PropsWithChildren} from 'react';
+import {type PropsWithChildren, useRef} from 'react';
 import {Banner} from '../components/Banner';
 import {Column, Row} from '../components/layout';
 import {DialogProvider} from '../components/overlays/dialogs';
@@ -9,6 +9,8 @@ import {selectRejectedCount} from '../features/syncStatus/selectors';
 import {useAppSelector} from '../hooks/redux';
 import {useIsWide} from '../hooks/useIsWide';
 import {ReportActivityContext} from '../hooks/useReportActivity';
+import {EndedTimerBanner} from './alarms/EndedTimerBanner';
+import {SectionSounds} from './alarms/SectionSounds';
 import {BottomBar, Rail} from './SectionBars';
 import {buildOpenSectionAction, type RouteName} from './routes';
 import {SCREENS} from './screenRegistry';
@@ -38,6 +40,14 @@ export function NavigationShell({
       locksWhenIdle(SCREENS[name as RouteName].section),
     ),
   );
+  const lastRegisterTouchMs = useRef(0);
+
+  function reportTouch(): void {
+    reportActivity();
+    if (section === 'Register') {
+      lastRegisterTouchMs.current = Date.now();
+    }
+  }
 
   function openSection(nextSection: Section): void {
     navigation.dispatch(buildOpenSectionAction(nextSection, state.routes));
@@ -48,10 +58,15 @@ export function NavigationShell({
       fill
       gap="none"
       align="stretch"
-      onTouchStart={reportActivity}
-      onPointerDown={reportActivity}>
+      onTouchStart={reportTouch}
+      onPointerDown={reportTouch}>
       {isWide && <Rail currentSection={section} onSelect={openSection} />}
       <Column fill>
+        <EndedTimerBanner
+          navigation={{currentSection: section, openSection}}
+          lastTouchMs={lastRegisterTouchMs}
+        />
+        <SectionSounds section={section} />
         {rejectedCount > 0 && routeName !== 'NeedsReview' && (
           <Banner
             tone="danger"
@@ -60,7 +75,7 @@ export function NavigationShell({
             onPress={() => navigation.navigate('NeedsReview')}
           />
         )}
-        {/* Dialogs mount here so that their touches bubble to `reportActivity`. */}
+        {/* Dialogs mount here so that their touches bubble to `reportTouch`. */}
         <ReportActivityContext value={reportActivity}>
           <DialogProvider>{children}</DialogProvider>
         </ReportActivityContext>

@@ -10,6 +10,7 @@ import {
   UpdateRequiredScreen,
 } from '../screens/startup/startupErrorScreens';
 import {StoreSetupScreen} from '../screens/storeSetup/StoreSetupScreen';
+import {AlarmScheduler} from './alarms/AlarmScheduler';
 import {LockGate} from './LockGate';
 
 const SCREENS_BY_PHASE: Record<SessionPhase, ComponentType> = {
@@ -26,9 +27,12 @@ export function SessionGate() {
   const phase = useAppSelector(state => state.session.phase);
   const PhaseScreen = SCREENS_BY_PHASE[phase];
   return (
-    // The key closes any open dialog when the phase changes.
-    <DialogProvider key={phase}>
-      <PhaseScreen />
-    </DialogProvider>
+    <>
+      <AlarmScheduler />
+      {/* The key closes any open dialog when the phase changes. */}
+      <DialogProvider key={phase}>
+        <PhaseScreen />
+      </DialogProvider>
+    </>
   );
 }

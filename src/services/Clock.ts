@@ -15,6 +15,11 @@ export class Clock {
     return new Date(Date.now() + this.offsetMs).toISOString();
   }
 
+  /** Returns the server's time minus the device's. */
+  getOffsetMs(): number {
+    return this.offsetMs;
+  }
+
   async loadOffset(): Promise<void> {
     this.offsetMs = (await readJson<number>(this.storage, STORAGE_KEY)) ?? 0;
   }

@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {NotificationChannel} from '../../platform/types';
 import {sessionEnded, sessionStarted} from '../session/slice';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -7,6 +8,10 @@ interface PreferencesState {
   theme: ThemePreference;
   /** The manager in whose name this device's biometrics approve, or null if they are off. */
   biometricsManagerId: string | null;
+  enabledChannels: Record<NotificationChannel, boolean>;
+  /** Android reports a permission that was never requested as denied. */
+  hasRequestedNotifications: boolean;
+  acknowledgedTimerIds: string[];
   lastServerUrl: string | null;
   lastEmail: string | null;
   lastStoreId: string | null;
@@ -15,6 +20,9 @@ interface PreferencesState {
 const initialState: PreferencesState = {
   theme: 'system',
   biometricsManagerId: null,
+  enabledChannels: {timers: true, orders: true},
+  hasRequestedNotifications: false,
+  acknowledgedTimerIds: [],
   lastServerUrl: null,
   lastEmail: null,
   lastStoreId: null,
@@ -29,6 +37,20 @@ export const preferencesSlice = createSlice({
     },
     biometricsManagerChanged(state, action: PayloadAction<string | null>) {
       state.biometricsManagerId = action.payload;
+    },
+    channelToggled(
+      state,
+      {
+        payload,
+      }: PayloadAction<{channel: NotificationChannel; isEnabled: boolean}>,
+    ) {
+      state.enabledChannels[payload.channel] = payload.isEnabled;
+    },
+    notificationsRequested(state) {
+      state.hasRequestedNotifications = true;
+    },
+    acknowledgedTimersChanged(state, action: PayloadAction<string[]>) {
+      state.acknowledgedTimerIds = action.payload;
     },
     storeOpened(state, action: PayloadAction<string>) {
       state.lastStoreId = action.payload;
@@ -45,5 +67,11 @@ export const preferencesSlice = createSlice({
       }),
 });
 
-export const {themeChanged, biometricsManagerChanged, storeOpened} =
-  preferencesSlice.actions;
+export const {
+  themeChanged,
+  biometricsManagerChanged,
+  channelToggled,
+  notificationsRequested,
+  acknowledgedTimersChanged,
+  storeOpened,
+} = preferencesSlice.actions;

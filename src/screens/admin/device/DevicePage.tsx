@@ -23,6 +23,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import type {AdminPageProps} from '../AdminPageProps';
 import {BiometricsRow} from './BiometricsRow';
 import {DeviceNameSheet} from './DeviceNameSheet';
+import {SoundsGroup} from './SoundsGroup';
 import {SyncStatusGroup} from './SyncStatusGroup';
 
 const THEME_CHOICES = listChoices<ThemePreference>({
@@ -61,6 +62,7 @@ export function DevicePage({onBack}: AdminPageProps) {
           onChange={nextTheme => dispatch(themeChanged(nextTheme))}
         />
       </Field>
+      <SoundsGroup />
       <SyncStatusGroup />
       {session && (
         <ListGroup title="Account">

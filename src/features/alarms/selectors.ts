@@ -1,0 +1,49 @@
+import {sortBy} from '../../domain/collections';
+import type {NotificationChannel} from '../../platform/types';
+import {createSelector} from '../createSelector';
+import {
+  selectUnfinishedBakes,
+  selectUnfinishedDough,
+} from '../production/selectors';
+import {selectTable} from '../records/selectors';
+import type {RootState} from '../reduxStore';
+import {listBakeTimers, listDoughTimers, type Timer} from './timers';
+
+const NO_TIMERS: Timer[] = [];
+
+export function selectIsChannelEnabled(
+  state: RootState,
+  channel: NotificationChannel,
+): boolean {
+  return state.preferences.enabledChannels[channel];
+}
+
+export function selectHasRequestedNotifications(state: RootState): boolean {
+  return state.preferences.hasRequestedNotifications;
+}
+
+const selectTimers = createSelector(
+  [
+    selectUnfinishedBakes,
+    selectUnfinishedDough,
+    (state: RootState) => selectTable(state, 'menuItem'),
+  ],
+  (bakes, doughBatches, items) =>
+    sortBy(
+      [
+        ...bakes.flatMap(bake =>
+          listBakeTimers(bake, items.get(bake.itemId)?.name ?? 'Unknown item'),
+        ),
+        ...doughBatches.flatMap(listDoughTimers),
+      ],
+      timer => timer.endsAt,
+    ),
+);
+
+/** Returns the running and ended timers for which this device raises alarms, in deadline order. */
+export function selectAlarmTimers(state: RootState): Timer[] {
+  return state.session.phase === 'ready' &&
+    selectIsChannelEnabled(state, 'timers')
+    ? selectTimers(state)
+    : NO_TIMERS;
+}

@@ -1,0 +1,85 @@
+import {act} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {
+  createBakeBatch,
+  moveToOven,
+  startBoil,
+} from '../src/domain/production/bake';
+import {createDoughBatch, moveDough} from '../src/domain/production/dough';
+import type {BakeBatch, DoughBatch} from '../src/domain/types';
+import {BAGEL, buildContext, getTimeMinutesAgo} from './builders';
+import {
+  advanceTime,
+  openSection,
+  pressButton,
+  pressControl,
+} from './userActions';
+
+function buildBake(): BakeBatch {
+  return createBakeBatch(
+    BAGEL,
+    {qty: 24, boilSeconds: 30, ovenMinutes: 1},
+    buildContext(),
+  );
+}
+
+/** "24 × Bagel", whose boil ends in 30 seconds. */
+export function buildBoilingBake() {
+  return {
+    type: 'bakeBatch',
+    record: startBoil(buildBake(), buildContext()),
+  } as const;
+}
+
+/** "24 × Bagel", whose oven timer ends in 60 seconds. */
+export function buildOvenBake() {
+  return {
+    type: 'bakeBatch',
+    record: moveToOven(buildBake(), buildContext()),
+  } as const;
+}
+
+/** "Classic #1", with a retard window of 60 to 120 minutes. */
+export function buildRetardingDough(elapsedMinutes: number): {
+  type: 'doughBatch';
+  record: DoughBatch;
+} {
+  const context = buildContext({now: getTimeMinutesAgo(elapsedMinutes)});
+  const recipe = {
+    id: 'classic',
+    name: 'Classic',
+    ingredients: [],
+    pieceWeightG: 115,
+    minRetardH: 1,
+    maxRetardH: 2,
+    deletedAt: null,
+  };
+  const dough = createDoughBatch(
+    {recipe, flourG: 10_000, knownBatches: []},
+    context,
+  );
+  return {
+    type: 'doughBatch',
+    record: moveDough(dough, 'retarding', context, {expectedPieces: 140}),
+  };
+}
+
+export async function returnFromBackground() {
+  const listeners = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = listeners.calls.filter(
+    (_call, index) =>
+      listeners.results[index].value.remove.mock.calls.length === 0,
+  );
+  act(() => activeCalls.forEach(([, listener]) => listener('active')));
+  await advanceTime(0);
+}
+
+export async function openDevicePage() {
+  await openSection('Admin');
+  await pressButton('This device');
+}
+
+export async function toggleDeviceSwitch(label: string) {
+  await openDevicePage();
+  await pressControl('switch', label);
+}
