@@ -2,16 +2,43 @@ import {createThemedStyles} from '../theme/createThemedStyles';
 import {radii, sizes, spacing} from '../theme/tokens';
 import type {Choice, ChoiceProps} from './choices';
 import {Icon} from './Icon';
-import {Row} from './layout';
+import {Column, Row} from './layout';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {Touchable, touchStyles} from './Touchable';
 
 export interface Segment<Value> extends Choice<Value> {
   isIconOnly?: boolean;
+  /** Disables the segment, and is shown under its label. */
+  disabledReason?: string;
 }
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   choices: Segment<Value>[];
+}
+
+/** Not a disabled Touchable, whose opacity would make the reason illegible. */
+function DisabledSegment({label, disabledReason}: Segment<string>) {
+  const styles = useStyles();
+  return (
+    <Column
+      accessible
+      role="radio"
+      aria-label={`${label}, ${disabledReason}`}
+      aria-checked={false}
+      aria-disabled
+      justify="center"
+      style={styles.segment}>
+      <Text
+        variant="bodyStrong"
+        align="center"
+        style={[styles.label, touchStyles.disabled]}>
+        {label}
+      </Text>
+      <Text variant="badge" color="textMuted" align="center">
+        {disabledReason}
+      </Text>
+    </Column>
+  );
 }
 
 export function SegmentedControl<Value extends string>({
@@ -26,6 +53,9 @@ export function SegmentedControl<Value extends string>({
       {choices.map(choice => {
         const isSelected = choice.value === value;
         const color = isSelected ? 'onPrimary' : 'textMuted';
+        if (choice.disabledReason) {
+          return <DisabledSegment key={choice.value} {...choice} />;
+        }
         return (
           <Touchable
             key={choice.value}

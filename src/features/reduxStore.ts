@@ -8,6 +8,7 @@ import {
 import {persistReducer, persistStore} from 'redux-persist';
 import type {KeyValueStorage} from '../platform/types';
 import {cartSlice} from './cart/slice';
+import {createPaidCartListener} from './checkout/paidCartListener';
 import {preferencesSlice} from './preferences/slice';
 import {recordsReducer} from './records/reducer';
 import type {Runtime} from './Runtime';
@@ -43,7 +44,7 @@ export function createReduxStore(runtime: Runtime) {
         // These development checks walk every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(createPaidCartListener()),
   });
   const rehydration = new Promise<void>(resolve =>
     persistStore(reduxStore, null, resolve),

@@ -1,17 +1,32 @@
+import {sortBy} from '../collections';
 import {createId} from '../ids';
 import type {ActionContext, Order, Payment} from '../types';
-import {calculateDueCents} from './balances';
-import {moveOrder} from './order';
+import {calculateDueCents, listReceivedPayments} from './balances';
+import {isLaterState, moveOrder} from './order';
+
+/** What the customer is asked for in one payment. */
+export type Charge = Pick<Payment, 'amountCents' | 'tipCents'>;
 
 /** A payment that the device records itself. Only the server records an online one. */
-export interface Tender extends Pick<
-  Payment,
-  'id' | 'amountCents' | 'tipCents' | 'tenderedCents'
-> {
+export interface Tender extends Charge, Pick<Payment, 'id' | 'tenderedCents'> {
   method: 'cash' | 'card';
 }
 
-/** Adds the payment. Once the order is covered it becomes paid and catches up with the kitchen. */
+export function calculateChargeCents({amountCents, tipCents}: Charge): number {
+  return amountCents + tipCents;
+}
+
+export function isPaid(order: Order): boolean {
+  return isLaterState(order.state, 'voided');
+}
+
+export function getLatestPayment(order: Order): Payment | undefined {
+  return sortBy(listReceivedPayments(order), payment => payment.createdAt).at(
+    -1,
+  );
+}
+
+/** Adds the payment, unless the order already has one with `tender.id`. */
 export function addPayment(
   order: Order,
   tender: Tender,
@@ -22,6 +37,9 @@ export function addPayment(
     throw new RangeError(
       `tenderedCents (${tenderedCents}) is less than amountCents (${amountCents}) plus tipCents (${tipCents})`,
     );
+  }
+  if (order.payments.some(({id}) => id === tender.id)) {
+    return order;
   }
   const payment: Payment = {
     ...tender,
@@ -39,6 +57,7 @@ export function addPayment(
   );
 }
 
+/** An open order that owes nothing becomes paid and catches up with the kitchen. */
 export function markPaidIfCovered(order: Order, context: ActionContext): Order {
   if (order.state !== 'open' || calculateDueCents(order) > 0) {
     return order;

@@ -12,6 +12,7 @@ import {
   listRefunds,
   sumTips,
 } from './balances';
+import {describeDiscount} from './discounts';
 import {
   ORDER_STATE_LABELS,
   ORDER_TYPE_LABELS,
@@ -19,8 +20,8 @@ import {
 } from './labels';
 import {describeProvisionalNumber, formatOrderNumber} from './numbers';
 import {getStateTime} from './order';
-import {calculateChangeCents} from './payments';
-import {calculateDiscountCents, calculateLineTotalCents} from './totals';
+import {calculateChangeCents, calculateChargeCents} from './payments';
+import {calculateDiscountedLineCents, calculateLineTotalCents} from './totals';
 
 /** An amount with its label, or a detail of the row above it. */
 export type ReceiptRow =
@@ -50,7 +51,7 @@ function buildDetailRows(labels: (string | false | null)[]): ReceiptRow[] {
 }
 
 function calculateLineDiscountCents(line: OrderLine): number {
-  return calculateDiscountCents(line.discount, calculateLineTotalCents(line));
+  return calculateLineTotalCents(line) - calculateDiscountedLineCents(line);
 }
 
 function buildLineRows(line: OrderLine, currency: Currency): ReceiptRow[] {
@@ -80,7 +81,7 @@ function buildTotalRows(order: Order, currency: Currency): ReceiptRow[] {
     ...buildAmountRows('Item discounts', -lineDiscountCents, currency),
     ...(order.discount
       ? buildAmountRows(
-          order.discount.name,
+          describeDiscount(order.discount, currency),
           lineDiscountCents - order.discountCents,
           currency,
         )
@@ -110,18 +111,14 @@ export function buildTenderRows(
       sumTips(payments) - sumTips(listRefunds(order, 'reversal')),
       currency,
     ),
-    ...payments.flatMap(payment =>
-      buildAmountRows(
+    ...payments.flatMap(payment => [
+      ...buildAmountRows(
         PAYMENT_METHOD_LABELS[payment.method],
-        payment.tenderedCents ?? payment.amountCents + payment.tipCents,
+        payment.tenderedCents ?? calculateChargeCents(payment),
         currency,
       ),
-    ),
-    ...buildAmountRows(
-      'Change',
-      sumBy(payments, calculateChangeCents),
-      currency,
-    ),
+      ...buildAmountRows('Change', calculateChangeCents(payment), currency),
+    ]),
     ...buildAmountRows('Still due', calculateDueCents(order), currency),
   ];
 }

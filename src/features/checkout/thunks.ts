@@ -1,37 +1,118 @@
-import {payWithCash} from '../../domain/orders/payments';
+import {moveOrder} from '../../domain/orders/order';
+import {
+  addPayment,
+  isPaid,
+  payWithCash,
+  type Tender,
+} from '../../domain/orders/payments';
+import {needsPreparation} from '../../domain/orders/preparation';
+import type {ActionContext, Order} from '../../domain/types';
 import {buildCartOrder} from '../cart/cartOrder';
 import {selectCart} from '../cart/selectors';
-import {clearCart} from '../cart/thunks';
 import {
   numberIfOffline,
   scheduleProvisionalNumber,
 } from '../orders/provisionalNumbers';
-import {saveRecords} from '../records/thunks';
-import type {AppThunk} from '../reduxStore';
+import {selectRecord, selectTable} from '../records/selectors';
+import {saveRecords, updateRecord} from '../records/thunks';
+import type {AppThunk, RootState} from '../reduxStore';
+import {selectStore} from '../session/selectors';
+import {
+  type CheckoutTarget,
+  selectIsInCart,
+  selectOwnLatestPayment,
+} from './selectors';
+
+function buildOpenOrder(
+  state: RootState,
+  target: CheckoutTarget,
+  context: ActionContext,
+): Order | null {
+  if (selectIsInCart(state, target)) {
+    return buildCartOrder(state, selectCart(state), context);
+  }
+  const order = selectRecord(state, 'order', target.orderId);
+  return order?.state === 'open' ? order : null;
+}
+
+/** Completes a paid order that is being handed off or that the store completes automatically. */
+function completeIfFinished(
+  state: RootState,
+  {isHandOff}: CheckoutTarget,
+  order: Order,
+  context: ActionContext,
+): Order {
+  const isFinished =
+    isHandOff ||
+    (selectStore(state).autoCompleteOrders &&
+      !needsPreparation(order, selectTable(state, 'menuItem')));
+  return isFinished && isPaid(order)
+    ? moveOrder(order, 'completed', context)
+    : order;
+}
 
 /**
- * Sells the cart for cash and resolves once the sale is on disk. A repeated call
- * saves nothing. If the save fails, it rejects and keeps the cart.
+ * Saves the target's order after `update`, and resolves once it is on disk. Saves nothing
+ * if the order is already paid or voided. If the save fails, it rejects and keeps the cart.
  */
-export function sellCartForCash(tenderedCents: number): AppThunk {
-  return async (dispatch, getState) => {
-    const cart = selectCart(getState());
-    if (cart.lines.length === 0) {
-      return;
-    }
+export function saveOpenOrder(
+  target: CheckoutTarget,
+  update: (order: Order, context: ActionContext) => Order = order => order,
+): AppThunk {
+  return async dispatch => {
     await dispatch(
       saveRecords((state, context) => {
-        const openOrder = buildCartOrder(state, cart, context);
+        const openOrder = buildOpenOrder(state, target, context);
         if (!openOrder) {
           return [];
         }
-        const order = payWithCash(openOrder, tenderedCents, context);
-        return [{type: 'order', record: numberIfOffline(state, order)}];
+        const order = completeIfFinished(
+          state,
+          target,
+          update(openOrder, context),
+          context,
+        );
+        return order === selectRecord(state, 'order', order.id)
+          ? []
+          : [{type: 'order', record: numberIfOffline(state, order)}];
       }),
     );
-    if (selectCart(getState()).orderId === cart.orderId) {
-      dispatch(clearCart());
+    dispatch(scheduleProvisionalNumber(target.orderId));
+  };
+}
+
+/** Records a cash or card payment. Idempotent by `tender.id`. */
+export function takePayment(target: CheckoutTarget, tender: Tender): AppThunk {
+  return saveOpenOrder(target, (order, context) =>
+    addPayment(order, tender, context),
+  );
+}
+
+/** Pays everything that the cart owes in cash. A repeated call saves nothing. */
+export function sellCartForCash(tenderedCents: number): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      saveOpenOrder(
+        {orderId: selectCart(getState()).orderId, source: 'cart'},
+        (order, context) => payWithCash(order, tenderedCents, context),
+      ),
+    );
+}
+
+/** Applies the completion rules to an order that the server marked paid for this device's QR code. */
+export function finishOnlineSale(target: CheckoutTarget): AppThunk {
+  return async (dispatch, getState) => {
+    const payment = selectOwnLatestPayment(getState(), target.orderId);
+    if (payment?.method === 'online') {
+      const save = updateRecord(
+        'order',
+        target.orderId,
+        (order, context) =>
+          completeIfFinished(getState(), target, order, context),
+        {staffId: payment.staffId},
+      );
+      // The sale is already on the server. If this save fails, the order stays on the board.
+      await dispatch(save).catch(() => {});
     }
-    dispatch(scheduleProvisionalNumber(cart.orderId));
   };
 }

@@ -5,7 +5,8 @@ import {formatMoney} from '../../../domain/money';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {useTheme} from '../../../theme/ThemeProvider';
-import {type Tone, tones} from '../../../theme/tokens';
+import {spacing, type Tone, tones} from '../../../theme/tokens';
+import {useIsShort} from '../useIsShort';
 
 interface AmountPanelProps {
   label: string;
@@ -18,6 +19,7 @@ export function AmountPanel({label, cents, tone}: AmountPanelProps) {
   const {colors} = useTheme();
   const cardStyles = useCardStyles();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const amount = formatMoney(cents, useCurrency());
   const palette = tone === 'input' ? null : tones[tone];
   const frameStyle = palette
@@ -31,7 +33,7 @@ export function AmountPanel({label, cents, tone}: AmountPanelProps) {
       gap="none"
       padding={isWide ? 'xl' : 'lg'}
       justify="center"
-      style={[styles.panel, frameStyle]}>
+      style={[styles.panel, isShort && styles.compactPanel, frameStyle]}>
       <Text variant="label" color={palette?.text ?? 'textMuted'}>
         {label}
       </Text>
@@ -47,4 +49,7 @@ export function AmountPanel({label, cents, tone}: AmountPanelProps) {
   );
 }
 
-const styles = StyleSheet.create({panel: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  panel: {flexGrow: 1},
+  compactPanel: {paddingVertical: spacing.sm},
+});

@@ -7,22 +7,41 @@ import {SectionLabel} from '../../../components/Text';
 import {suggestCashAmounts} from '../../../domain/cash';
 import {formatCompactMoney} from '../../../domain/money';
 import {MAX_ORDER_TOTAL_CENTS} from '../../../domain/orders/cart';
-import {sellCartForCash} from '../../../features/checkout/thunks';
-import {useAppDispatch} from '../../../hooks/redux';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {
+  calculateChargeCents,
+  type Charge,
+} from '../../../domain/orders/payments';
+import {MAX_TIP_CENTS} from '../../../domain/orders/tips';
+import type {CheckoutTarget} from '../../../features/checkout/selectors';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsShort} from '../useIsShort';
+import {useTakePayment} from '../useTakePayment';
 import {AmountPanel} from './AmountPanel';
 
-export function CashTender({dueCents}: {dueCents: number}) {
-  const dispatch = useAppDispatch();
+interface CashTenderProps {
+  target: CheckoutTarget;
+  charge: Charge;
+}
+
+export function CashTender({target, charge}: CashTenderProps) {
   const isWide = useIsWide();
+  const buttonSize = useIsShort() ? 'regular' : 'large';
   const currency = useCurrency();
   const [tenderedCents, setTenderedCents] = useState(0);
-  const {runAction} = useAsyncAction('This sale was not saved');
+  const takePayment = useTakePayment(target);
+  const dueCents = calculateChargeCents(charge);
+  const surplusCents = tenderedCents - charge.amountCents;
+  const canKeepChange =
+    tenderedCents > dueCents && surplusCents <= MAX_TIP_CENTS;
 
-  function takeCash(amountCents: number): void {
-    runAction(() => dispatch(sellCartForCash(amountCents)));
+  function takeCash(cashCents: number, tipCents = charge.tipCents): void {
+    takePayment({
+      ...charge,
+      method: 'cash',
+      tipCents,
+      tenderedCents: cashCents,
+    });
   }
 
   const keypad = (
@@ -58,7 +77,7 @@ export function CashTender({dueCents}: {dueCents: number}) {
         <Row gap={isWide ? 'md' : 'sm'}>
           <Button
             fill
-            size="large"
+            size={buttonSize}
             variant="tinted"
             label="Exact"
             onPress={() => takeCash(dueCents)}
@@ -67,7 +86,7 @@ export function CashTender({dueCents}: {dueCents: number}) {
             <Button
               key={amountCents}
               fill
-              size="large"
+              size={buttonSize}
               variant="tinted"
               label={formatCompactMoney(amountCents, currency)}
               onPress={() => takeCash(amountCents)}
@@ -86,12 +105,25 @@ export function CashTender({dueCents}: {dueCents: number}) {
           </>
         )}
       </ScrollColumn>
-      <Button
-        size="large"
-        label="Confirm cash payment"
-        disabled={tenderedCents < dueCents}
-        onPress={() => takeCash(tenderedCents)}
-      />
+      <Row gap={isWide ? 'lg' : 'sm'} align="stretch">
+        {canKeepChange && (
+          <Button
+            fill
+            size={buttonSize}
+            variant="secondary"
+            label="Keep the change"
+            onPress={() => takeCash(tenderedCents, surplusCents)}
+          />
+        )}
+        <Button
+          fill
+          size={buttonSize}
+          label={canKeepChange && !isWide ? 'Confirm' : 'Confirm cash payment'}
+          accessibilityLabel="Confirm cash payment"
+          disabled={tenderedCents < dueCents}
+          onPress={() => takeCash(tenderedCents)}
+        />
+      </Row>
     </Column>
   );
 }

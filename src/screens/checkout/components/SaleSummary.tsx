@@ -3,14 +3,11 @@ import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {IconTile} from '../../../components/IconTile';
 import {Column, Grid} from '../../../components/layout';
-import {OrderBreakdown} from '../../../components/orders/OrderBreakdown';
+import {ReceiptView} from '../../../components/orders/ReceiptView';
 import {Screen} from '../../../components/Screen';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
 import {SectionLabel, Text} from '../../../components/Text';
-import {sumBy} from '../../../domain/collections';
-import {formatMoney} from '../../../domain/money';
 import {ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
 import {
   describeProvisionalNumber,
@@ -20,27 +17,34 @@ import {
 import {calculateChangeCents} from '../../../domain/orders/payments';
 import {joinDetails} from '../../../domain/text';
 import {formatDateTime} from '../../../domain/time';
-import type {Order} from '../../../domain/types';
+import type {Order, Payment} from '../../../domain/types';
 import {selectStore} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useIsWide} from '../../../hooks/useIsWide';
+import {PaymentResult} from './PaymentResult';
 
 // Long enough to read the order number to the customer.
 const AUTO_RETURN_DELAY_MS = 2000;
 
 interface SaleSummaryProps {
   order: Order;
+  /** The change of any earlier part has already been given. */
+  finalPayment: Payment;
+  doneLabel: string;
   onDone(): void;
 }
 
-export function SaleSummary({order, onDone}: SaleSummaryProps) {
+export function SaleSummary({
+  order,
+  finalPayment,
+  doneLabel,
+  onDone,
+}: SaleSummaryProps) {
   const isWide = useIsWide();
   const isFocused = useIsFocused();
-  const {name, currency, timeZone} = useAppSelector(selectStore);
-  const changeCents = sumBy(order.payments, calculateChangeCents);
-  const change = formatMoney(changeCents, currency);
+  const {name, timeZone} = useAppSelector(selectStore);
   const returnsAutomatically =
-    isFocused && changeCents === 0 && hasNumber(order);
+    isFocused && calculateChangeCents(finalPayment) === 0 && hasNumber(order);
 
   useEffect(() => {
     if (returnsAutomatically) {
@@ -53,9 +57,12 @@ export function SaleSummary({order, onDone}: SaleSummaryProps) {
     <Screen
       scroll
       title="Sale complete"
-      subtitle={joinDetails(name, formatDateTime(order.createdAt, timeZone))}
+      subtitle={joinDetails(
+        name,
+        formatDateTime(finalPayment.createdAt, timeZone),
+      )}
       actions={<SyncBadge />}
-      footer={<Button size="large" label="New order" onPress={onDone} />}>
+      footer={<Button size="large" label={doneLabel} onPress={onDone} />}>
       <Grid
         columnCount={isWide ? 2 : 1}
         gap={isWide ? 'lg' : 'md'}
@@ -66,25 +73,7 @@ export function SaleSummary({order, onDone}: SaleSummaryProps) {
           align="center"
           justify="center"
           style={styles.card}>
-          <IconTile icon="checkmark" tone="success" size={isWide ? 88 : 56} />
-          {changeCents > 0 ? (
-            <Column
-              accessible
-              role="group"
-              aria-label={`Change due ${change}`}
-              align="center">
-              <Text variant="label" color="successText">
-                Change due
-              </Text>
-              <Text variant="display" color="successText" tabular>
-                {change}
-              </Text>
-            </Column>
-          ) : (
-            <Text variant="title" color="successText">
-              No change due
-            </Text>
-          )}
+          <PaymentResult payment={finalPayment} />
           <Column gap="xxs">
             <Text variant="statValue" align="center">
               Order {formatOrderNumber(order)}
@@ -100,7 +89,7 @@ export function SaleSummary({order, onDone}: SaleSummaryProps) {
         </Card>
         <Card padding={isWide ? 'xl' : 'lg'} style={styles.card}>
           <SectionLabel>Receipt</SectionLabel>
-          <OrderBreakdown order={order} />
+          <ReceiptView hidesHeader order={order} />
         </Card>
       </Grid>
     </Screen>

@@ -1,0 +1,44 @@
+import {StyleSheet} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Column, Divider, ScrollColumn} from '../../../components/layout';
+import {OrderLineRow} from '../../../components/orders/OrderLineRow';
+import {TotalsSummary} from '../../../components/orders/TotalsSummary';
+import {SectionLabel, Text} from '../../../components/Text';
+import {formatMoney} from '../../../domain/money';
+import type {Bill} from '../../../features/checkout/selectors';
+import {useCurrency} from '../../../hooks/useCurrency';
+import type {Adjustment} from '../useAdjustments';
+import {AdjustmentButtons} from './AdjustmentButtons';
+
+export interface BillProps {
+  bill: Bill;
+  adjustments: Adjustment[];
+}
+
+/** The order beside the tender, in the tablet layout. */
+export function BillCard({bill, adjustments}: BillProps) {
+  const currency = useCurrency();
+  return (
+    <Card padding="xl" gap="lg" style={styles.card}>
+      <Column>
+        <SectionLabel>
+          {bill.paidCents > 0 ? 'Remaining' : 'Total due'}
+        </SectionLabel>
+        <Text variant="display" tabular numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(bill.dueCents, currency)}
+        </Text>
+      </Column>
+      <Divider />
+      <ScrollColumn>
+        {bill.content.lines.map(line => (
+          <OrderLineRow key={line.id} line={line} />
+        ))}
+      </ScrollColumn>
+      <AdjustmentButtons adjustments={adjustments} />
+      <Divider />
+      <TotalsSummary totals={bill.content} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {width: '35%'}});

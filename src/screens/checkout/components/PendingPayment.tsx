@@ -1,0 +1,113 @@
+import {useEffect} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {Button} from '../../../components/Button';
+import {Column, ScrollColumn} from '../../../components/layout';
+import {Notice} from '../../../components/Notice';
+import {ProgressBar} from '../../../components/ProgressBar';
+import {Text} from '../../../components/Text';
+import {formatMoney} from '../../../domain/money';
+import {
+  calculateRemainingMs,
+  PAYMENT_TIMEOUT_MS,
+} from '../../../domain/orders/onlinePayments';
+import {calculateChargeCents} from '../../../domain/orders/payments';
+import {formatCountdown} from '../../../domain/production/countdown';
+import {SECOND_MS} from '../../../domain/time';
+import type {Payment} from '../../../domain/types';
+import {selectIsOffline} from '../../../features/syncStatus/selectors';
+import {useAppSelector} from '../../../hooks/redux';
+import {useClockValue} from '../../../hooks/useClockValue';
+import {useCurrency} from '../../../hooks/useCurrency';
+import {useRuntime} from '../../../hooks/useRuntime';
+import {lightColors, radii, spacing} from '../../../theme/tokens';
+
+/** Dark on light inside a quiet zone in both themes, because many scanners read no inverted code. */
+function PaymentQrCode({payload}: {payload: string}) {
+  const {width, height} = useWindowDimensions();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Payment QR code"
+      style={styles.quietZone}>
+      <QRCode
+        value={payload}
+        size={Math.round(Math.min(0.6 * width, 0.3 * height))}
+        color={lightColors.text}
+        backgroundColor={lightColors.surface}
+      />
+    </View>
+  );
+}
+
+function Countdown({payment}: {payment: Payment}) {
+  const remainingSeconds = useClockValue(now =>
+    Math.ceil(calculateRemainingMs(payment, now) / SECOND_MS),
+  );
+  return (
+    <Column gap="sm" style={styles.countdown}>
+      <ProgressBar
+        label="Time left"
+        fraction={(remainingSeconds * SECOND_MS) / PAYMENT_TIMEOUT_MS}
+      />
+      <Text color="textMuted" align="center" tabular>
+        Waiting for payment · {formatCountdown(remainingSeconds)} left
+      </Text>
+    </Column>
+  );
+}
+
+interface PendingPaymentProps {
+  payment: Payment;
+  isCancelling: boolean;
+  onCancel(): void;
+}
+
+export function PendingPayment({
+  payment,
+  isCancelling,
+  onCancel,
+}: PendingPaymentProps) {
+  const {platform} = useRuntime();
+  const currency = useCurrency();
+  const isOffline = useAppSelector(selectIsOffline);
+  useEffect(() => platform.keepScreenAwake(), [platform]);
+  return (
+    <Column fill gap="md">
+      {isOffline && (
+        <Notice
+          tone="warning"
+          title="This payment can’t be confirmed yet"
+          message="It will show here once the connection is back."
+        />
+      )}
+      <ScrollColumn gap="md" contentContainerStyle={styles.content}>
+        <Text variant="title" align="center" tabular>
+          Scan to pay {formatMoney(calculateChargeCents(payment), currency)}
+        </Text>
+        {payment.qrPayload ? (
+          <PaymentQrCode payload={payment.qrPayload} />
+        ) : null}
+        <Countdown payment={payment} />
+      </ScrollColumn>
+      <Button
+        size="large"
+        variant="secondary"
+        label="Cancel QR payment"
+        busy={isCancelling}
+        onPress={onCancel}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {alignItems: 'center', justifyContent: 'center'},
+  quietZone: {
+    padding: spacing.xxl,
+    borderRadius: radii.card,
+    backgroundColor: lightColors.surface,
+  },
+  countdown: {width: '100%', maxWidth: 300},
+});

@@ -1,0 +1,72 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {Card} from '../../../components/Card';
+import {Column, Row} from '../../../components/layout';
+import {Screen} from '../../../components/Screen';
+import {SyncBadge} from '../../../components/sync/SyncBadge';
+import {Text} from '../../../components/Text';
+import {formatMoney} from '../../../domain/money';
+import {ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
+import {formatOrderNumber} from '../../../domain/orders/numbers';
+import {joinDetails} from '../../../domain/text';
+import {useCurrency} from '../../../hooks/useCurrency';
+import {useGutter, useIsWide} from '../../../hooks/useIsWide';
+import {BillButton} from './BillButton';
+import {BillCard, type BillProps} from './BillCard';
+
+interface TenderLayoutProps extends BillProps {
+  chargeCents: number;
+  methodControl: ReactNode;
+  onBack(): void;
+}
+
+/** Puts the tender, `children`, beside the bill on a tablet and on its own on a phone. */
+export function TenderLayout({
+  bill,
+  adjustments,
+  chargeCents,
+  methodControl,
+  onBack,
+  children,
+}: PropsWithChildren<TenderLayoutProps>) {
+  const isWide = useIsWide();
+  const currency = useCurrency();
+  const bottomPadding = {paddingBottom: useGutter()};
+  const {content, savedOrder} = bill;
+  return (
+    <Screen
+      title="Checkout"
+      subtitle={joinDetails(
+        savedOrder && formatOrderNumber(savedOrder),
+        ORDER_TYPE_LABELS[content.type],
+        content.customerName,
+      )}
+      onBack={onBack}
+      actions={
+        isWide ? (
+          <SyncBadge />
+        ) : (
+          <Text variant="statValue" tabular>
+            {formatMoney(chargeCents, currency)}
+          </Text>
+        )
+      }>
+      {isWide ? (
+        <Row fill gap="lg" align="stretch" style={bottomPadding}>
+          <BillCard bill={bill} adjustments={adjustments} />
+          <Card fill padding="xl" gap="lg">
+            {methodControl}
+            {children}
+          </Card>
+        </Row>
+      ) : (
+        <Column fill gap="md" style={bottomPadding}>
+          <Row gap="sm">
+            <Column fill>{methodControl}</Column>
+            <BillButton bill={bill} adjustments={adjustments} />
+          </Row>
+          {children}
+        </Column>
+      )}
+    </Screen>
+  );
+}
