@@ -1,0 +1,28 @@
+import {sortBy} from '../collections';
+import {matchesQuery} from '../text';
+import type {Order} from '../types';
+
+const MIN_PHONE_QUERY_DIGITS = 4;
+
+function extractDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
+/** Matches a number ("146", "#146"), a provisional number ("L3"), a name or a phone, as the server does. */
+export function matchesOrderQuery(order: Order, query: string): boolean {
+  const digits = extractDigits(query);
+  return (
+    matchesQuery(order.customerName ?? '', query) ||
+    (/^#?\d+$/.test(query) && order.number === Number(digits)) ||
+    (/^l\d+$/i.test(query) && order.provisionalNumber === Number(digits)) ||
+    (digits.length >= MIN_PHONE_QUERY_DIGITS &&
+      extractDigits(order.customerPhone ?? '').includes(digits))
+  );
+}
+
+export function sortNewestFirst(orders: Order[]): Order[] {
+  return sortBy(
+    orders,
+    order => order.businessDate + order.createdAt,
+  ).reverse();
+}
