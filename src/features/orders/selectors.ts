@@ -2,7 +2,9 @@ import {
   buildBoardColumns,
   calculateTypicalWaitMinutes,
 } from '../../domain/orders/board';
+import {listReviewFlags} from '../../domain/orders/corrections';
 import {summarizeSales} from '../../domain/orders/salesSummary';
+import {sortNewestFirst} from '../../domain/orders/search';
 import {getDayStart} from '../../domain/time';
 import {createSelector} from '../createSelector';
 import {createListSelector} from '../records/selectors';
@@ -35,4 +37,8 @@ export const selectTypicalWaitMinutes = createSelector(
 export const selectSalesSummary = createSelector(
   [selectOrdersOfDate],
   summarizeSales,
+);
+
+export const selectFlaggedOrders = createSelector([selectOrders], orders =>
+  sortNewestFirst(orders.filter(order => listReviewFlags(order).length > 0)),
 );

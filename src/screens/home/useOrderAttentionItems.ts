@@ -1,7 +1,9 @@
 import {getWaitStart} from '../../domain/orders/board';
 import {formatOrderNumber} from '../../domain/orders/numbers';
 import {canOpenSection} from '../../domain/permissions';
+import {formatCount} from '../../domain/text';
 import {formatTime} from '../../domain/time';
+import {selectFlaggedOrders} from '../../features/orders/selectors';
 import {selectStore} from '../../features/session/selectors';
 import {selectCurrentStaff} from '../../features/staff/selectors';
 import {useAppSelector} from '../../hooks/redux';
@@ -16,15 +18,29 @@ export function useOrderAttentionItems(): AttentionItem[] {
   const {timeZone} = useAppSelector(selectStore);
   const {role} = useAppSelector(selectCurrentStaff);
   const lateOrders = useLateOrders();
+  const flaggedCount = useAppSelector(selectFlaggedOrders).length;
   if (!canOpenSection(role, 'Orders')) {
     return [];
   }
-  return lateOrders.slice(0, MAX_LATE_ORDER_ITEMS).map(order => ({
-    key: order.id,
-    icon: 'alarm-outline',
-    tone: 'warning',
-    title: `Order ${formatOrderNumber(order)} is late`,
-    detail: `Waiting since ${formatTime(getWaitStart(order), timeZone)}`,
-    onPress: () => navigation.navigate('OrderDetail', {orderId: order.id}),
-  }));
+  const reviewItem: AttentionItem = {
+    key: 'flaggedOrders',
+    icon: 'flag-outline',
+    tone: 'danger',
+    title: `${formatCount(flaggedCount, 'order needs', 'orders need')} review`,
+    detail: 'Waiting for a manager to settle',
+    onPress: () => navigation.navigate('NeedsReview'),
+  };
+  const lateItems = lateOrders
+    .slice(0, MAX_LATE_ORDER_ITEMS)
+    .map((order): AttentionItem => ({
+      key: order.id,
+      icon: 'alarm-outline',
+      tone: 'warning',
+      title: `Order ${formatOrderNumber(order)} is late`,
+      detail: `Waiting since ${formatTime(getWaitStart(order), timeZone)}`,
+      onPress: () => navigation.navigate('OrderDetail', {orderId: order.id}),
+    }));
+  return role === 'manager' && flaggedCount > 0
+    ? [reviewItem, ...lateItems]
+    : lateItems;
 }

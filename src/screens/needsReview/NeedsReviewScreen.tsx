@@ -3,23 +3,34 @@ import {EmptyState} from '../../components/EmptyState';
 import {IconTile} from '../../components/IconTile';
 import {Grid} from '../../components/layout';
 import {Screen} from '../../components/Screen';
+import {canOpenSection} from '../../domain/permissions';
+import {selectFlaggedOrders} from '../../features/orders/selectors';
+import {selectCurrentStaff} from '../../features/staff/selectors';
 import {selectRejectedEntries} from '../../features/syncStatus/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useIsWide} from '../../hooks/useIsWide';
 import type {ScreenProps} from '../../navigation/routes';
+import {FlaggedOrderCard} from './components/FlaggedOrderCard';
 import {RejectedChangeCard} from './components/RejectedChangeCard';
 
 export function NeedsReviewScreen({navigation}: ScreenProps<'NeedsReview'>) {
   const isWide = useIsWide();
   const entries = useAppSelector(selectRejectedEntries);
+  const {role} = useAppSelector(selectCurrentStaff);
+  const flaggedOrders = useAppSelector(selectFlaggedOrders);
+  const orders = canOpenSection(role, 'Orders') ? flaggedOrders : [];
+  const hasItems = orders.length + entries.length > 0;
   return (
     <Screen
-      scroll={entries.length > 0}
+      scroll={hasItems}
       title="Needs review"
-      subtitle="Changes that the server did not accept"
+      subtitle="For a manager to settle"
       onBack={navigation.goBack}>
-      {entries.length > 0 ? (
+      {hasItems ? (
         <Grid columnCount={isWide ? 2 : 1}>
+          {orders.map(order => (
+            <FlaggedOrderCard key={order.id} order={order} />
+          ))}
           {entries.map(entry => (
             <RejectedChangeCard key={entry.change.id} entry={entry} />
           ))}
@@ -28,7 +39,7 @@ export function NeedsReviewScreen({navigation}: ScreenProps<'NeedsReview'>) {
         <EmptyState
           picture={<IconTile icon="checkmark-done" tone="success" size={88} />}
           title="Nothing needs review"
-          message="If the server refuses a change, it waits here for a manager.">
+          message="An order whose money doesn’t add up, or a change that the server refuses, waits here for a manager.">
           <Button size="large" label="Done" onPress={navigation.goBack} />
         </EmptyState>
       )}

@@ -1,49 +1,43 @@
-import {Badge} from '../../components/Badge';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {IconTile} from '../../components/IconTile';
 import {Column, Grid} from '../../components/layout';
 import {ListGroup, ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {OrderBreakdown} from '../../components/orders/OrderBreakdown';
-import {ORDER_STATE_TONES} from '../../components/orders/orderStateTones';
 import {Screen} from '../../components/Screen';
-import {SectionLabel} from '../../components/Text';
-import {getBoardMove} from '../../domain/orders/board';
-import {
-  ORDER_STATE_LABELS,
-  ORDER_TYPE_LABELS,
-} from '../../domain/orders/labels';
+import {listReviewFlags} from '../../domain/orders/corrections';
+import {ORDER_TYPE_LABELS} from '../../domain/orders/labels';
 import {
   describeProvisionalNumber,
   formatOrderNumber,
 } from '../../domain/orders/numbers';
 import {joinDetails} from '../../domain/text';
 import {formatDateTime} from '../../domain/time';
-import {advanceOrder} from '../../features/orders/thunks';
 import {selectRecord} from '../../features/records/selectors';
 import {selectStore} from '../../features/session/selectors';
 import {selectRecordSyncStatus} from '../../features/syncStatus/selectors';
-import {useAppDispatch, useAppSelector} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useAppSelector} from '../../hooks/redux';
 import {useIsWide} from '../../hooks/useIsWide';
 import type {ScreenProps} from '../../navigation/routes';
+import {OrderBadges} from '../orders/components/OrderBadges';
+import {OrderStateBadge} from '../orders/components/OrderStateBadge';
+import {OrderActions} from './components/OrderActions';
 import {OrderHistory} from './components/OrderHistory';
+import {OrderItems} from './components/OrderItems';
+import {OrderPayments} from './components/OrderPayments';
+import {OrderReview} from './components/OrderReview';
 
 export function OrderDetailScreen({
   navigation,
   route,
 }: ScreenProps<'OrderDetail'>) {
   const {orderId} = route.params;
-  const dispatch = useAppDispatch();
   const isWide = useIsWide();
   const {timeZone} = useAppSelector(selectStore);
   const order = useAppSelector(state => selectRecord(state, 'order', orderId));
   const isRejected = useAppSelector(
     state => selectRecordSyncStatus(state, orderId) === 'rejected',
   );
-  const {runAction} = useAsyncAction('The order was not moved');
 
   if (!order) {
     return (
@@ -57,7 +51,6 @@ export function OrderDetailScreen({
     );
   }
 
-  const move = getBoardMove(order);
   return (
     <Screen
       scroll
@@ -68,23 +61,8 @@ export function OrderDetailScreen({
         formatDateTime(order.createdAt, timeZone),
       )}
       onBack={navigation.goBack}
-      actions={
-        <Badge
-          tone={ORDER_STATE_TONES[order.state]}
-          label={ORDER_STATE_LABELS[order.state]}
-        />
-      }
-      footer={
-        move && (
-          <Button
-            size="large"
-            label={move.label}
-            onPress={() =>
-              runAction(() => dispatch(advanceOrder(order.id, move.toState)))
-            }
-          />
-        )
-      }>
+      actions={<OrderStateBadge state={order.state} />}
+      footer={<OrderActions order={order} />}>
       {isRejected && (
         <Notice
           tone="danger"
@@ -92,12 +70,15 @@ export function OrderDetailScreen({
           message="This order is only on this device. A manager can send it again from Needs review."
         />
       )}
+      <OrderBadges allergies={order.allergies} dueAt={order.dueAt} />
       <Grid columnCount={isWide ? 2 : 1} gap="lg">
-        <Column gap="sm">
-          <SectionLabel>Items and payment</SectionLabel>
-          <Card>
-            <OrderBreakdown order={order} />
-          </Card>
+        <Column gap="lg">
+          {listReviewFlags(order).length > 0 && (
+            <Card>
+              <OrderReview order={order} />
+            </Card>
+          )}
+          <OrderItems order={order} />
         </Column>
         <Column gap="lg">
           {(order.customerName ?? order.customerPhone) !== null && (
@@ -109,6 +90,7 @@ export function OrderDetailScreen({
               />
             </ListGroup>
           )}
+          <OrderPayments order={order} />
           <OrderHistory order={order} />
         </Column>
       </Grid>

@@ -1,18 +1,22 @@
-import {ListGroup, ListRow} from '../../components/ListRow';
+import {useState} from 'react';
+import {SearchField} from '../../components/form/SearchField';
 import {Screen} from '../../components/Screen';
-import {formatOrderNumber} from '../../domain/orders/numbers';
-import {selectOrders} from '../../features/orders/selectors';
-import {useAppSelector} from '../../hooks/redux';
+import {cleanText} from '../../domain/text';
+import type {ScreenProps} from '../../navigation/routes';
+import {SearchResults} from './components/SearchResults';
 
-export function OrderSearchScreen() {
-  const records = useAppSelector(selectOrders);
+export function OrderSearchScreen({navigation}: ScreenProps<'OrderSearch'>) {
+  const [text, setText] = useState('');
+  const query = cleanText(text);
   return (
-    <Screen scroll title="Find an order">
-      <ListGroup>
-        {records.map(record => (
-          <ListRow key={record.id} title={formatOrderNumber(record)} />
-        ))}
-      </ListGroup>
+    <Screen title="Find an order" onBack={navigation.goBack}>
+      <SearchField
+        autoFocus
+        label="Number, name or phone"
+        query={text}
+        onChange={setText}
+      />
+      <SearchResults key={query} query={query} />
     </Screen>
   );
 }

@@ -4,11 +4,10 @@ import {ListGroup, ListRow} from '../../../components/ListRow';
 import {ORDER_STATE_TONES} from '../../../components/orders/orderStateTones';
 import {Text} from '../../../components/Text';
 import {ORDER_STATE_LABELS} from '../../../domain/orders/labels';
-import {formatTime} from '../../../domain/time';
 import type {Order, OrderState} from '../../../domain/types';
 import {selectTable} from '../../../features/records/selectors';
-import {selectStore} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
 
 const STATE_ICONS: Record<OrderState, IconName> = {
   open: 'create-outline',
@@ -21,13 +20,18 @@ const STATE_ICONS: Record<OrderState, IconName> = {
 };
 
 export function OrderHistory({order}: {order: Order}) {
-  const {timeZone} = useAppSelector(selectStore);
+  const formatTimestamp = useFormatTimestamp();
   const staffById = useAppSelector(state => selectTable(state, 'staffMember'));
+  const creation = {
+    toState: 'open',
+    staffId: order.createdBy,
+    at: order.createdAt,
+  } as const;
   return (
     <ListGroup title="History">
-      {order.events.map(({id, toState, staffId, at}) => (
+      {[creation, ...order.events].map(({toState, staffId, at}) => (
         <ListRow
-          key={id}
+          key={toState}
           leading={
             <IconTile
               icon={STATE_ICONS[toState]}
@@ -35,11 +39,11 @@ export function OrderHistory({order}: {order: Order}) {
               size={40}
             />
           }
-          title={ORDER_STATE_LABELS[toState]}
+          title={toState === 'open' ? 'Ordered' : ORDER_STATE_LABELS[toState]}
           detail={staffById.get(staffId)?.displayName}
           trailing={
             <Text color="textMuted" tabular>
-              {formatTime(at, timeZone)}
+              {formatTimestamp(at)}
             </Text>
           }
         />

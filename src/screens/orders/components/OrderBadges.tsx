@@ -4,15 +4,18 @@ import {formatAllergy} from '../../../domain/orders/labels';
 import type {Order} from '../../../domain/types';
 import {useFormatTimestamp} from '../useFormatTimestamp';
 
+interface OrderBadgesProps extends Pick<Order, 'allergies' | 'dueAt'> {
+  isUnpaid?: boolean;
+}
+
 /** What the kitchen must not miss: allergies, a missing payment and a due time. */
-export function OrderBadges({order}: {order: Order}) {
-  const isUnpaid = order.state === 'open';
-  if (!isUnpaid && order.dueAt === null && order.allergies.length === 0) {
+export function OrderBadges({allergies, dueAt, isUnpaid}: OrderBadgesProps) {
+  if (!isUnpaid && dueAt === null && allergies.length === 0) {
     return null;
   }
   return (
     <Row wrap gap="xs">
-      {order.allergies.map(allergen => (
+      {allergies.map(allergen => (
         <Badge
           key={allergen}
           tone="danger"
@@ -21,7 +24,7 @@ export function OrderBadges({order}: {order: Order}) {
         />
       ))}
       {isUnpaid && <Badge tone="warning" icon="wallet" label="Unpaid" />}
-      {order.dueAt !== null && <DueBadge dueAt={order.dueAt} />}
+      {dueAt !== null && <DueBadge dueAt={dueAt} />}
     </Row>
   );
 }

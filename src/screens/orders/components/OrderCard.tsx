@@ -95,7 +95,11 @@ export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
               describeProvisionalNumber(order),
             )}
           </Text>
-          <OrderBadges order={order} />
+          <OrderBadges
+            allergies={order.allergies}
+            dueAt={order.dueAt}
+            isUnpaid={order.state === 'open'}
+          />
           {order.lines.map(line => (
             <CardLine key={line.id} line={line} />
           ))}

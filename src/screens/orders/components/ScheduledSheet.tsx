@@ -37,7 +37,7 @@ export function ScheduledSheet({orders, onClose}: ScheduledSheetProps) {
   return (
     <Sheet
       title="Scheduled"
-      subtitle={`Each joins the board ${formatMinutes(store.scheduledLeadMin)} before it is due`}
+      subtitle={`Each joins the board ${formatMinutes(store.scheduledLeadMin)} ahead`}
       onClose={onClose}>
       {[...ordersByDate].map(([date, ordersOfDate]) => (
         <ListGroup key={date} title={formatDayHeading(date, today)}>

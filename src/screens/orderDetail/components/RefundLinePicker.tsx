@@ -1,0 +1,51 @@
+import {ItemPicture} from '../../../components/illustrations/ItemPicture';
+import {ListGroup, ListRow} from '../../../components/ListRow';
+import {Stepper} from '../../../components/Stepper';
+import {listModifierNames} from '../../../domain/menu/modifiers';
+import {getRefundableQty} from '../../../domain/orders/refundAmounts';
+import {joinDetails} from '../../../domain/text';
+import type {Order} from '../../../domain/types';
+
+interface RefundLinePickerProps {
+  order: Order;
+  /** Null lists the lines without steppers. */
+  qtysByLineId: Record<string, number> | null;
+  onChange(qtysByLineId: Record<string, number>): void;
+}
+
+export function RefundLinePicker({
+  order,
+  qtysByLineId,
+  onChange,
+}: RefundLinePickerProps) {
+  return (
+    <ListGroup>
+      {order.lines.map(line => {
+        const refundableQty = getRefundableQty(order, line);
+        return (
+          <ListRow
+            key={line.id}
+            leading={<ItemPicture itemId={line.itemId} size={36} />}
+            title={`${line.qty} × ${line.nameSnapshot}`}
+            detail={joinDetails(
+              refundableQty < line.qty &&
+                `${line.qty - refundableQty} already refunded`,
+              ...listModifierNames(line.modifiers),
+            )}
+            trailing={
+              qtysByLineId && (
+                <Stepper
+                  label={line.nameSnapshot}
+                  value={qtysByLineId[line.id] ?? 0}
+                  min={0}
+                  max={refundableQty}
+                  onChange={qty => onChange({...qtysByLineId, [line.id]: qty})}
+                />
+              )
+            }
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,158 @@
+import {Button} from '../../../components/Button';
+import {ChipRow} from '../../../components/Chips';
+import {listChoices} from '../../../components/choices';
+import {Field} from '../../../components/form/Field';
+import {
+  FormSwitchRow,
+  FormTextField,
+} from '../../../components/form/formFields';
+import {useZodForm} from '../../../components/form/useZodForm';
+import {Notice} from '../../../components/Notice';
+import {Sheet} from '../../../components/overlays/Sheet';
+import {
+  DISCARD_EDITS,
+  useConfirm,
+} from '../../../components/overlays/useConfirm';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {useManagerApproval} from '../../../components/staff/useManagerApproval';
+import {Text} from '../../../components/Text';
+import {sumBy} from '../../../domain/collections';
+import {formatMoney} from '../../../domain/money';
+import {formatOrderNumber} from '../../../domain/orders/numbers';
+import {hasOnlineDraft} from '../../../domain/orders/refunds';
+import type {Order} from '../../../domain/types';
+import {selectIsOffline} from '../../../features/syncStatus/selectors';
+import {useAppSelector} from '../../../hooks/redux';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useCurrency} from '../../../hooks/useCurrency';
+import {spacing} from '../../../theme/tokens';
+import {describeRefunds, formatAmountWithTips} from '../describeRefunds';
+import {draftFormRefunds, refundFormSchema} from '../refundForm';
+import {NETWORK_REQUIRED_TITLE, useIssueRefunds} from '../useIssueRefunds';
+import {RefundLinePicker} from './RefundLinePicker';
+
+const SCOPE_CHOICES = listChoices({
+  whole: 'Whole order',
+  lines: 'Choose items',
+});
+const REASON_CHOICES = [
+  'Wrong item',
+  'Quality',
+  'Long wait',
+  'Changed mind',
+].map(reason => ({value: reason, label: reason}));
+
+interface RefundSheetProps {
+  order: Order;
+  onClose(): void;
+}
+
+export function RefundSheet({order, onClose}: RefundSheetProps) {
+  const currency = useCurrency();
+  const confirm = useConfirm();
+  const requestApproval = useManagerApproval();
+  const issueRefunds = useIssueRefunds(order);
+  const isOffline = useAppSelector(selectIsOffline);
+  const {isRunning, runAction} = useAsyncAction('The refund was not confirmed');
+  const form = useZodForm(refundFormSchema, {
+    scope: 'whole',
+    qtysByLineId: {},
+    reason: '',
+    isOnlineInCash: false,
+  });
+  const {errors, isDirty, isSubmitted} = form.formState;
+  const editOptions = {shouldDirty: true, shouldValidate: isSubmitted};
+  const values = form.watch();
+  const drafts = draftFormRefunds(order, values);
+  const amount = formatAmountWithTips(drafts, currency);
+  const tipCents = sumBy(drafts, draft => draft.tipCents);
+  const isBlocked = isOffline && hasOnlineDraft(drafts);
+  const number = formatOrderNumber(order);
+
+  const submitRefund = form.handleSubmit(async parsedValues => {
+    const managerId = await requestApproval(
+      `Refund ${amount} of order ${number}`,
+    );
+    if (managerId) {
+      await issueRefunds(draftFormRefunds(order, parsedValues), managerId);
+      onClose();
+    }
+  });
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirm(DISCARD_EDITS))) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={`Refund order ${number}`}
+      onClose={requestClose}
+      footer={
+        <>
+          <Text variant="caption" color="textMuted" align="center">
+            Give back {describeRefunds(drafts, currency)}
+            {tipCents > 0 &&
+              `, with the ${formatMoney(tipCents, currency)} tip included`}
+            .
+          </Text>
+          <Button
+            size="large"
+            label={`Refund ${amount}`}
+            busy={isRunning}
+            disabled={isBlocked}
+            onPress={() => runAction(submitRefund)}
+          />
+        </>
+      }>
+      <Field error={errors.scope?.message}>
+        <SegmentedControl
+          label="What to refund"
+          choices={SCOPE_CHOICES}
+          value={values.scope}
+          onChange={scope => form.setValue('scope', scope, editOptions)}
+        />
+      </Field>
+      <RefundLinePicker
+        order={order}
+        qtysByLineId={values.scope === 'lines' ? values.qtysByLineId : null}
+        onChange={qtysByLineId => {
+          form.setValue('qtysByLineId', qtysByLineId, editOptions);
+          form.clearErrors('scope');
+        }}
+      />
+      <Field label="Reason">
+        <ChipRow
+          label="Common reasons"
+          bleed={spacing.lg}
+          choices={REASON_CHOICES}
+          value={values.reason}
+          onChange={reason => form.setValue('reason', reason, editOptions)}
+        />
+        <FormTextField
+          hideLabel
+          control={form.control}
+          name="reason"
+          label="Reason"
+          placeholder="Or type a reason"
+        />
+      </Field>
+      {isBlocked && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={NETWORK_REQUIRED_TITLE}
+          message="Wait for the connection, or give it in cash."
+        />
+      )}
+      {(hasOnlineDraft(drafts) || values.isOnlineInCash) && (
+        <FormSwitchRow
+          control={form.control}
+          name="isOnlineInCash"
+          label="Give the online part in cash"
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import {SectionList, StyleSheet} from 'react-native';
+import {useCardStyles} from '../../../components/Card';
+import {Column} from '../../../components/layout';
+import {SectionLabel} from '../../../components/Text';
+import {groupBy} from '../../../domain/collections';
+import {formatMoney} from '../../../domain/money';
+import {formatDayHeading} from '../../../domain/orders/labels';
+import {
+  matchesOrderQuery,
+  sortNewestFirst,
+} from '../../../domain/orders/search';
+import {formatTime} from '../../../domain/time';
+import {selectTable} from '../../../features/records/selectors';
+import {cacheConfirmedRecords} from '../../../features/records/thunks';
+import {selectStore} from '../../../features/session/selectors';
+import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useBusinessDate} from '../../../hooks/useBusinessDate';
+import {useAppNavigation} from '../../../navigation/routes';
+import {spacing} from '../../../theme/tokens';
+import {OrderRow} from '../../orders/components/OrderRow';
+import {useOlderOrders} from '../useOlderOrders';
+import {SearchFooter} from './SearchFooter';
+
+export function SearchResults({query}: {query: string}) {
+  const cardStyles = useCardStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const today = useBusinessDate();
+  const {currency, timeZone} = useAppSelector(selectStore);
+  const localOrdersById = useAppSelector(state => selectTable(state, 'order'));
+  const olderOrders = useOlderOrders(query);
+  const {runAction} = useAsyncAction('The order could not be opened');
+
+  const remoteRecords = olderOrders.records.filter(
+    ({record}) => !localOrdersById.has(record.id),
+  );
+  const orders = sortNewestFirst([
+    ...[...localOrdersById.values()].filter(order =>
+      matchesOrderQuery(order, query),
+    ),
+    ...remoteRecords.map(({record}) => record),
+  ]);
+  const sections = [...groupBy(orders, order => order.businessDate)].map(
+    ([key, data]) => ({key, data}),
+  );
+
+  async function openOrder(orderId: string): Promise<void> {
+    const remoteRecord = remoteRecords.find(
+      ({record}) => record.id === orderId,
+    );
+    if (remoteRecord) {
+      await dispatch(cacheConfirmedRecords([remoteRecord]));
+    }
+    navigation.navigate('OrderDetail', {orderId});
+  }
+
+  return (
+    <SectionList
+      sections={sections}
+      windowSize={5}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+      renderSectionHeader={({section}) => (
+        <Column style={styles.heading}>
+          <SectionLabel>{formatDayHeading(section.key, today)}</SectionLabel>
+        </Column>
+      )}
+      renderItem={({item: order}) => (
+        <Column style={[cardStyles.card, styles.card]}>
+          <OrderRow
+            order={order}
+            detail={formatTime(order.createdAt, timeZone)}
+            value={formatMoney(order.totalCents, currency)}
+            onPress={() => runAction(() => openOrder(order.id))}
+          />
+        </Column>
+      )}
+      ListFooterComponent={
+        <SearchFooter
+          olderOrders={olderOrders}
+          query={query}
+          hasResults={orders.length > 0}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {paddingBottom: spacing.lg},
+  heading: {paddingVertical: spacing.sm},
+  card: {paddingHorizontal: spacing.lg, marginBottom: spacing.sm},
+});

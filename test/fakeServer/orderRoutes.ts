@@ -1,0 +1,36 @@
+import {sortBy} from '../../src/domain/collections';
+import {matchesOrderQuery} from '../../src/domain/orders/search';
+import type {Schemas} from '../../src/domain/types';
+import type {FakeServer} from './FakeServer';
+
+/** A cursor from before the store's first record, so that a pull omits no expired record. */
+const FULL_HISTORY_CURSOR = '0.0';
+
+function getSortKey(businessDate: string, number: number | null): string {
+  return businessDate + String(number).padStart(9, '0');
+}
+
+export function attachOrderRoutes(server: FakeServer, pageSize = 30) {
+  server.routes['GET /orders'] = ({
+    params: {query, afterDate, afterNumber},
+  }) => {
+    const matches = server
+      .store!.pullPage(FULL_HISTORY_CURSOR, Infinity)!
+      .records.filter(confirmed => confirmed.type === 'order')
+      .filter(
+        ({record}) =>
+          matchesOrderQuery(record, query) &&
+          getSortKey(record.businessDate, record.number) <
+            getSortKey(afterDate, afterNumber),
+      );
+    const page: Schemas['OrderSearchPage'] = {
+      records: sortBy(matches, ({record}) =>
+        getSortKey(record.businessDate, record.number),
+      )
+        .reverse()
+        .slice(0, pageSize),
+      hasMore: matches.length > pageSize,
+    };
+    return [200, page];
+  };
+}
