@@ -66,11 +66,16 @@ function buildRandomLine(
 }
 
 /** Builds a plausible cart from the menu in `state`: something to eat, and often a drink. */
-export function buildRandomCart(state: RootState, random: Random): Cart {
+export function buildRandomCart(
+  state: RootState,
+  random: Random,
+  firstCategoryName?: string,
+): Cart {
   const categories = selectSellableCategories(state);
   const drinks = categories.filter(category => category.name === 'Drinks');
   const chosenCategories = [
-    random.pickSkewedItem(categories.slice(0, 2)),
+    categories.find(({name}) => name === firstCategoryName) ??
+      random.pickSkewedItem(categories.slice(0, 2)),
     ...(random.pickBoolean(0.3) ? [random.pickItem(categories)] : []),
     ...(random.pickBoolean(0.55) ? drinks : []),
   ];

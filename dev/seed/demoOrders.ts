@@ -1,61 +1,164 @@
-import {BOARD_STATES, type BoardState} from '../../src/domain/orders/board';
 import {suggestCashAmounts} from '../../src/domain/cash';
+import {sortBy} from '../../src/domain/collections';
+import {createId} from '../../src/domain/ids';
+import {calculateDueCents} from '../../src/domain/orders/balances';
+import {BOARD_STATES, moveOnBoard} from '../../src/domain/orders/board';
+import type {Cart} from '../../src/domain/orders/cart';
+import {createPresetDiscount} from '../../src/domain/orders/discounts';
+import {sendToKitchen} from '../../src/domain/orders/kitchen';
 import {createOrder, moveOrder} from '../../src/domain/orders/order';
-import {payWithCash} from '../../src/domain/orders/payments';
-import type {ActionContext, Order, TypedRecord} from '../../src/domain/types';
+import {
+  addPayment,
+  payWithCash,
+  type Tender,
+} from '../../src/domain/orders/payments';
+import {listRefundableLines} from '../../src/domain/orders/refundAmounts';
+import {
+  addRefunds,
+  createRefund,
+  draftSaleRefunds,
+} from '../../src/domain/orders/refunds';
+import {convertToLocalTime} from '../../src/domain/time';
+import type {
+  ActionContext,
+  Order,
+  Role,
+  TypedRecord,
+} from '../../src/domain/types';
+import {selectDiscountPresets} from '../../src/features/menu/selectors';
 import type {RootState} from '../../src/features/reduxStore';
 import {selectStore} from '../../src/features/session/selectors';
 import {buildRandomCart} from './demoCart';
+import {ORDER_PLANS, type OrderPlan} from './demoOrderPlans';
 import {buildPastContext} from './pastContext';
 import {Random} from './Random';
 
-interface OrderPlan {
-  minutesAgo: number;
-  finalState: BoardState;
+interface OrderSeed {
+  state: RootState;
+  plan: OrderPlan;
+  random: Random;
+  /** Returns the context of an action `elapsedMinutes` after the order was created. */
+  buildContext(role: Role, elapsedMinutes?: number): ActionContext;
 }
 
-const COMPLETED_ORDER_COUNT = 84;
+const TIP_CHOICES_CENTS = [0, 0, 100, 100, 200];
 
-const OPEN_ORDER_PLANS: OrderPlan[] = [
-  {minutesAgo: 11, finalState: 'in_progress'},
-  {minutesAgo: 6, finalState: 'ready'},
-  {minutesAgo: 5, finalState: 'in_progress'},
-  {minutesAgo: 2, finalState: 'paid'},
-  {minutesAgo: 1, finalState: 'paid'},
-];
+function buildCart({state, plan, random, buildContext}: OrderSeed): Cart {
+  const presets = selectDiscountPresets(state);
+  const hasDiscount = presets.length > 0 && random.pickBoolean(0.08);
+  const orderHour = convertToLocalTime(
+    buildContext('cashier').now,
+    selectStore(state).timeZone,
+  ).startOf('hour');
+  return {
+    ...buildRandomCart(state, random, plan.categoryName),
+    discount: hasDiscount
+      ? createPresetDiscount(random.pickItem(presets))
+      : null,
+    dueAt: plan.dueAfterHours
+      ? orderHour.add(plan.dueAfterHours, 'hours').toISOString()
+      : null,
+    ...plan.cart,
+  };
+}
 
-function buildOrder(
-  state: RootState,
-  context: ActionContext,
-  {minutesAgo, finalState}: OrderPlan,
-  random: Random,
+function buildCardTender(amountCents: number, tipCents = 0): Tender {
+  return {
+    id: createId(),
+    method: 'card',
+    amountCents,
+    tipCents,
+    tenderedCents: null,
+  };
+}
+
+function addPlannedPayments(
+  order: Order,
+  {state, plan, random, buildContext}: OrderSeed,
 ): Order {
-  const {taxRatePct, currency} = selectStore(state);
-  const saleContext = buildPastContext(state, context, minutesAgo, 'cashier');
-  let order = createOrder(
-    buildRandomCart(state, random),
-    taxRatePct,
-    saleContext,
-  );
-  const tenderedCents = random.pickItem([
-    order.totalCents,
-    ...suggestCashAmounts(order.totalCents, currency),
-  ]);
-  order = payWithCash(order, tenderedCents, saleContext);
+  const context = buildContext('cashier');
+  const {totalCents} = order;
+  const payRestWithCash = (dueOrder: Order) => {
+    const dueCents = calculateDueCents(dueOrder);
+    const amounts = suggestCashAmounts(dueCents, selectStore(state).currency);
+    return payWithCash(
+      dueOrder,
+      random.pickItem([dueCents, ...amounts]),
+      context,
+    );
+  };
+  switch (plan.payment) {
+    case 'none':
+      return order;
+    case 'split':
+      return payRestWithCash(
+        addPayment(order, buildCardTender(Math.floor(totalCents / 2)), context),
+      );
+    case 'twice':
+      return addPayment(
+        payRestWithCash(order),
+        buildCardTender(totalCents),
+        context,
+      );
+    default:
+      return random.pickBoolean(0.72)
+        ? addPayment(
+            order,
+            buildCardTender(totalCents, random.pickItem(TIP_CHOICES_CENTS)),
+            context,
+          )
+        : payRestWithCash(order);
+  }
+}
 
-  let moveMinutesAgo = minutesAgo;
+function applyBoardMoves(
+  order: Order,
+  {plan, random, buildContext}: OrderSeed,
+): Order {
+  let movedOrder = order;
+  let elapsedMinutes = 0;
   for (const toState of BOARD_STATES.slice(
     1,
-    BOARD_STATES.indexOf(finalState) + 1,
+    BOARD_STATES.indexOf(plan.boardState ?? 'paid') + 1,
   )) {
-    moveMinutesAgo -= random.pickInteger(60, 170) / 60;
-    order = moveOrder(
-      order,
+    elapsedMinutes += random.pickInteger(60, 170) / 60;
+    movedOrder = moveOnBoard(
+      movedOrder,
       toState,
-      buildPastContext(state, context, moveMinutesAgo, 'kitchen'),
+      buildContext('kitchen', elapsedMinutes),
     );
   }
-  return order;
+  return movedOrder;
+}
+
+function applyOutcome(order: Order, {plan, buildContext}: OrderSeed): Order {
+  const context = buildContext('manager', 10);
+  switch (plan.outcome) {
+    case 'voided':
+      return moveOrder(order, 'voided', context);
+    case 'refunded':
+      return addRefunds(
+        order,
+        draftSaleRefunds(order, listRefundableLines(order), 'Wrong item').map(
+          draft => createRefund(order, draft, context.staffId, context),
+        ),
+        context,
+      );
+    default:
+      return order;
+  }
+}
+
+function buildOrder(seed: OrderSeed): Order {
+  const {taxRatePct, scheduledLeadMin} = selectStore(seed.state);
+  const context = seed.buildContext('cashier');
+  let order = createOrder(buildCart(seed), taxRatePct, context);
+  if (order.dueAt || (seed.plan.boardState && seed.plan.payment === 'none')) {
+    order = sendToKitchen(order, scheduledLeadMin, context);
+  }
+  order = addPlannedPayments(order, seed);
+  order = applyBoardMoves(order, seed);
+  return applyOutcome(order, seed);
 }
 
 /** Builds the last three hours' orders, with some in each column of the board. */
@@ -64,15 +167,19 @@ export function buildDemoOrders(
   context: ActionContext,
 ): TypedRecord[] {
   const random = new Random('orders');
-  const completedPlans = Array.from(
-    {length: COMPLETED_ORDER_COUNT},
-    (_, index): OrderPlan => ({
-      minutesAgo: 180 - 2 * index,
-      finalState: 'completed',
-    }),
-  );
-  return [...completedPlans, ...OPEN_ORDER_PLANS].map(plan => ({
+  return sortBy(ORDER_PLANS, plan => -plan.minutesAgo).map(plan => ({
     type: 'order',
-    record: buildOrder(state, context, plan, random),
+    record: buildOrder({
+      state,
+      plan,
+      random,
+      buildContext: (role, elapsedMinutes = 0) =>
+        buildPastContext(
+          state,
+          context,
+          plan.minutesAgo - elapsedMinutes,
+          role,
+        ),
+    }),
   }));
 }
