@@ -25,6 +25,8 @@ export const openingHoursSchema = z.object({
 export const orderSettingsSchema = z.object({
   lateThresholdMin: buildIntegerSchema(1, 240),
   dayStartHour: z.number(),
+  scheduledLeadMin: buildIntegerSchema(0, 720),
+  autoCompleteOrders: z.boolean(),
 });
 
 /** The settings that store setup does not ask for. */

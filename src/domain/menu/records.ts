@@ -1,5 +1,6 @@
 import {createId} from '../ids';
-import type {Category, MenuItem, ModifierGroup, ModifierOption} from '../types';
+import {normalizeText} from '../text';
+import type {Category, MenuItem, ModifierGroup, ModifierOption, RecordOf, RecordType, TypedRecord} from '../types';
 
 type Fields<Record, Required extends keyof Record> = Pick<Record, Required> &
   Partial<Record>;
@@ -72,4 +73,31 @@ export function listInMenuOrder<Record extends MenuRecord>(
   return records
     .filter(record => record.deletedAt === null)
     .sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1));
+}
+
+/** The sort order that puts a new record after all of `records`. */
+export function getNextSortOrder(records: {sortOrder: number}[]): number {
+  return records.reduce((next, {sortOrder}) => Math.max(next, sortOrder + 1), 0);
+}
+
+/** Ignores case, accents and spacing. */
+export function findByName<Record extends {name: string}>(
+  records: Record[],
+  name: string,
+): Record | undefined {
+  const normalizedName = normalizeText(name);
+  return records.find(record => normalizeText(record.name) === normalizedName);
+}
+
+export function tagRecords<Type extends RecordType>(type: Type, records: RecordOf<Type>[]): TypedRecord[] {
+  return records.map(record => ({type, record}) as TypedRecord);
+}
+
+const SUMMARY_NAME_COUNT = 3;
+
+/** Lists the first names and counts the rest: "Plain, Sesame, Poppy and 9 more". */
+export function summarizeNames(records: {name: string}[]): string {
+  const names = records.slice(0, SUMMARY_NAME_COUNT).map(({name}) => name).join(', ');
+  const remainingCount = records.length - SUMMARY_NAME_COUNT;
+  return remainingCount > 0 ? `${names} and ${remainingCount} more` : names;
 }

@@ -1,10 +1,13 @@
 import {createId} from '../ids';
-import type {MenuItem, ModifierGroup, TypedRecord} from '../types';
+import type {Category, MenuItem, ModifierGroup, Recipe, TypedRecord} from '../types';
 import {
   createCategory,
   createMenuItem,
   createModifierGroup,
   createModifierOption,
+  findByName,
+  getNextSortOrder,
+  tagRecords,
 } from './records';
 import {STARTER_CATEGORIES} from './starter/categories';
 import {STARTER_GROUPS, type StarterGroup} from './starter/groups';
@@ -15,12 +18,18 @@ interface ItemEntry {
   groupKeys: string[];
 }
 
-function buildGroups(entries: ItemEntry[]): ModifierGroup[] {
+interface ExistingMenu {
+  categories?: Category[];
+  recipes?: Recipe[];
+  groups?: ModifierGroup[];
+}
+
+function buildGroups(entries: ItemEntry[], firstSortOrder: number): ModifierGroup[] {
   return Object.entries<StarterGroup>(STARTER_GROUPS).map(
-    ([key, group], sortOrder) =>
+    ([key, group], index) =>
       createModifierGroup({
         ...group,
-        sortOrder,
+        sortOrder: firstSortOrder + index,
         itemIds: entries
           .filter(({groupKeys}) => groupKeys.includes(key))
           .map(({item}) => item.id),
@@ -36,16 +45,37 @@ function buildGroups(entries: ItemEntry[]): ModifierGroup[] {
   );
 }
 
-/** Builds the chain's menu and recipes with new ids. Each record precedes those that refer to it. */
-export function buildStarterMenu(): TypedRecord[] {
+/** Keeps the rule and prices of the store's `group`, and links it to the starter items. */
+function extendGroup(group: ModifierGroup, starterGroup: ModifierGroup): ModifierGroup {
+  return {
+    ...group,
+    itemIds: [...group.itemIds, ...starterGroup.itemIds],
+    options: group.options.map(option => ({
+      ...option,
+      stockItemId: findByName(starterGroup.options, option.name)?.stockItemId ?? option.stockItemId,
+    })),
+  };
+}
+
+/**
+ * Builds the chain's menu and recipes, reusing each existing category, recipe and group
+ * that has the same name. Each record precedes those that refer to it.
+ */
+export function buildStarterMenu({
+  categories: existingCategories = [],
+  recipes: existingRecipes = [],
+  groups: existingGroups = [],
+}: ExistingMenu = {}): TypedRecord[] {
   const recipesByKey = Object.fromEntries(
     Object.entries(STARTER_RECIPES).map(([key, formula]) => [
       key,
-      {id: createId(), ...formula, deletedAt: null},
+      findByName(existingRecipes, formula.name) ?? {id: createId(), ...formula, deletedAt: null},
     ]),
   );
-  const categories = STARTER_CATEGORIES.map(({name}, sortOrder) =>
-    createCategory({name, sortOrder}),
+  const categories = STARTER_CATEGORIES.map(
+    ({name}, index) =>
+      findByName(existingCategories, name) ??
+      createCategory({name, sortOrder: getNextSortOrder(existingCategories) + index}),
   );
   const entries = STARTER_CATEGORIES.flatMap(({items}, categoryIndex) =>
     items.map(({groupKeys = [], recipeKey, ...fields}, sortOrder) => ({
@@ -58,16 +88,14 @@ export function buildStarterMenu(): TypedRecord[] {
       }),
     })),
   );
+  const groups = buildGroups(entries, getNextSortOrder(existingGroups)).map(group => {
+    const existingGroup = findByName(existingGroups, group.name);
+    return existingGroup ? extendGroup(existingGroup, group) : group;
+  });
   return [
-    ...Object.values(recipesByKey).map(record => ({
-      type: 'recipe' as const,
-      record,
-    })),
-    ...categories.map(record => ({type: 'category' as const, record})),
-    ...entries.map(({item}) => ({type: 'menuItem' as const, record: item})),
-    ...buildGroups(entries).map(record => ({
-      type: 'modifierGroup' as const,
-      record,
-    })),
+    ...tagRecords('recipe', Object.values(recipesByKey).filter(recipe => !existingRecipes.includes(recipe))),
+    ...tagRecords('category', categories.filter(category => !existingCategories.includes(category))),
+    ...tagRecords('menuItem', entries.map(({item}) => item)),
+    ...tagRecords('modifierGroup', groups),
   ];
 }

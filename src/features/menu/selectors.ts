@@ -1,8 +1,8 @@
-import {groupBy} from '../../domain/collections';
+import {groupItemsByCategory} from '../../domain/menu/categories';
 import {listInMenuOrder} from '../../domain/menu/records';
 import type {ModifierGroup} from '../../domain/types';
 import {createSelector} from '../createSelector';
-import {createListSelector} from '../records/selectors';
+import {createListSelector, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 
 export const selectCategories = createSelector(
@@ -24,24 +24,17 @@ export const selectActiveItems = createSelector([selectMenuItems], items =>
   items.filter(item => item.active),
 );
 
-/**
- * The categories that have something to sell, each with its active items. A deleted
- * category is included if another device added an item to it in the meantime.
- */
+/** Every category with all of its items, inactive ones included. */
+export const selectCategoriesWithItems = createSelector(
+  [createListSelector('category'), selectMenuItems],
+  groupItemsByCategory,
+);
+
+/** The categories that have something to sell, each with its active items. */
 export const selectSellableCategories = createSelector(
   [createListSelector('category'), selectActiveItems],
-  (categories, items) => {
-    const itemsByCategoryId = groupBy(items, item => item.categoryId);
-    return listInMenuOrder(
-      categories
-        .map(category => ({
-          ...category,
-          deletedAt: null,
-          items: itemsByCategoryId.get(category.id) ?? [],
-        }))
-        .filter(category => category.items.length > 0),
-    );
-  },
+  (categories, items) =>
+    groupItemsByCategory(categories, items).filter(category => category.items.length > 0),
 );
 
 export function selectItemModifierGroups(
@@ -61,3 +54,8 @@ export const selectDiscountPresets = createSelector(
   [createListSelector('discountPreset')],
   presets => listInMenuOrder(presets),
 );
+
+/** The device holds only recent orders, so false does not mean that the item was never sold. */
+export function selectHasLocalOrders(state: RootState, itemId: string): boolean {
+  return [...selectTable(state, 'order').values()].some(order => order.lines.some(line => line.itemId === itemId));
+}

@@ -7,6 +7,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {ValueRow} from '../../../components/ValueRow';
 import {CURRENCIES} from '../../../domain/currencies';
+import {mergeFields} from '../../../domain/menu/edits';
 import {formatTimeOfDay, WEEKDAY_NAMES} from '../../../domain/openingHours';
 import {formatTaxRate} from '../../../domain/tax';
 import {formatMinutes} from '../../../domain/time';
@@ -45,6 +46,8 @@ export function StoreSettingsPage({onBack}: AdminPageProps) {
           label="New day starts at"
           value={formatTimeOfDay(`${store.dayStartHour}:00`)}
         />
+        <ValueRow label="Scheduled orders show" value={store.scheduledLeadMin > 0 ? `${formatMinutes(store.scheduledLeadMin)} ahead` : 'When due'} />
+        <ValueRow label="Nothing to prepare" value={store.autoCompleteOrders ? 'Completes at once' : 'Goes to the board'} />
       </SettingsCard>
       <SettingsCard title="Opening hours" EditSheet={OpeningHoursSheet}>
         {store.openingHours.map(({isOpen, opensAt, closesAt}, dayIndex) => (
@@ -83,10 +86,7 @@ function SettingsCard({
         store={store}
         onSubmit={settings =>
           dispatch(
-            updateRecord('store', store.id, latest => ({
-              ...latest,
-              ...settings,
-            })),
+            updateRecord('store', store.id, latest => mergeFields(latest, store, settings)),
           )
         }
         onClose={close}

@@ -1,6 +1,7 @@
 import {FormProvider} from 'react-hook-form';
 import {
   FormSelectField,
+  FormSwitchRow,
   FormTextField,
 } from '../../../components/form/formFields';
 import {FormSheet} from '../../../components/form/FormSheet';
@@ -63,6 +64,8 @@ export function OrderSettingsSheet({store, ...sheetProps}: SettingsSheetProps) {
   const form = useZodForm(orderSettingsSchema, {
     lateThresholdMin: String(store.lateThresholdMin),
     dayStartHour: store.dayStartHour,
+    scheduledLeadMin: String(store.scheduledLeadMin),
+    autoCompleteOrders: store.autoCompleteOrders,
   });
   return (
     <FormSheet title="Orders" form={form} {...sheetProps}>
@@ -84,6 +87,8 @@ export function OrderSettingsSheet({store, ...sheetProps}: SettingsSheetProps) {
           label: formatTimeOfDay(time),
         }))}
       />
+      <FormTextField control={form.control} name="scheduledLeadMin" label="Scheduled orders show" suffix="min ahead" inputMode="numeric" hint="A pickup or catering order reaches the board this long before it is due." />
+      <FormSwitchRow control={form.control} name="autoCompleteOrders" label="Complete orders with nothing to prepare" detail="Once paid, an order such as a whole bagel or a juice skips the board." />
     </FormSheet>
   );
 }

@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {Button} from '../../../../components/Button';
+import {SearchField} from '../../../../components/form/SearchField';
+import {Icon} from '../../../../components/Icon';
+import {ItemPicture} from '../../../../components/illustrations/ItemPicture';
+import {ListRow} from '../../../../components/ListRow';
+import {Sheet} from '../../../../components/overlays/Sheet';
+import type {CategoryWithItems} from '../../../../domain/menu/categories';
+import {listIds, setIncluded} from '../../../../domain/menu/edits';
+import type {MenuItem} from '../../../../domain/types';
+import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
+import {useAppSelector} from '../../../../hooks/redux';
+import {ItemSectionList} from '../components/ItemSectionList';
+
+interface ItemPickerSheetProps {
+  /** May include deleted items, which `selectedCount` omits. */
+  itemIds: string[];
+  selectedCount: number;
+  onChange(itemIds: string[]): void;
+  onClose(): void;
+}
+
+export function ItemPickerSheet({itemIds, selectedCount, onChange, onClose}: ItemPickerSheetProps) {
+  const categories = useAppSelector(selectCategoriesWithItems);
+  const [query, setQuery] = useState('');
+  const selectedIds = new Set(itemIds);
+
+  function renderCategoryAction({name, items}: CategoryWithItems) {
+    const isSelected = items.every(({id}) => selectedIds.has(id));
+    const label = isSelected ? 'Clear all' : 'Select all';
+    return <Button variant="plain" label={label} accessibilityLabel={`${label} in ${name}`} onPress={() => onChange(setIncluded(itemIds, listIds(items), !isSelected))} />;
+  }
+
+  function renderRow({id, name, active}: MenuItem) {
+    const isSelected = selectedIds.has(id);
+    return (
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        leading={<ItemPicture itemId={id} size={40} />}
+        title={name}
+        detail={active ? undefined : 'Inactive'}
+        trailing={<Icon name={isSelected ? 'checkbox' : 'square-outline'} size={24} color={isSelected ? 'primaryText' : 'textMuted'} />}
+        onPress={() => onChange(setIncluded(itemIds, [id], !isSelected))}
+      />
+    );
+  }
+
+  return (
+    <Sheet holdsList title="Offered on" subtitle={`${selectedCount} selected`} onClose={onClose} footer={<Button size="large" label="Done" onPress={onClose} />}>
+      <SearchField label="Search items" query={query} onChange={setQuery} />
+      <ItemSectionList categories={categories} query={query} renderCategoryAction={renderCategoryAction} renderRow={renderRow} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import {StyleSheet} from 'react-native';
+import {useCardStyles} from '../../../../components/Card';
+import {listChoices} from '../../../../components/choices';
+import {Illustration} from '../../../../components/illustrations/Illustration';
+import {Grid} from '../../../../components/layout';
+import {Sheet} from '../../../../components/overlays/Sheet';
+import {Text} from '../../../../components/Text';
+import {Touchable} from '../../../../components/Touchable';
+import type {IllustrationName} from '../../../../domain/types';
+import {useIsWide} from '../../../../hooks/useIsWide';
+import {spacing} from '../../../../theme/tokens';
+
+export const ILLUSTRATION_LABELS: Record<IllustrationName, string> = {
+  'bagel-plain': 'Plain bagel',
+  'bagel-everything': 'Everything',
+  'bagel-sesame': 'Sesame',
+  'bagel-poppy': 'Poppy',
+  'bagel-cinnamon-raisin': 'Cinnamon raisin',
+  'bagel-onion': 'Onion',
+  'bagel-salt': 'Salt',
+  'bagel-whole-wheat': 'Whole wheat',
+  'bagel-cheese': 'Cheese',
+  'bagel-blueberry': 'Blueberry',
+  'bagel-egg': 'Egg bagel',
+  'bagel-pumpernickel': 'Dark rye',
+  dozen: 'Bag of bagels',
+  'sandwich-egg': 'Egg sandwich',
+  'sandwich-lox': 'Lox sandwich',
+  'sandwich-deli': 'Deli sandwich',
+  spread: 'Spread',
+  coffee: 'Coffee',
+  'iced-coffee': 'Iced coffee',
+  tea: 'Tea',
+  juice: 'Juice',
+  cookie: 'Cookie',
+};
+
+interface IllustrationSheetProps {
+  selectedName: IllustrationName;
+  onClose(pickedName?: IllustrationName): void;
+}
+
+export function IllustrationSheet({selectedName, onClose}: IllustrationSheetProps) {
+  const cardStyles = useCardStyles();
+  const isWide = useIsWide();
+  return (
+    <Sheet title="Choose a picture" width="wide" onClose={() => onClose()}>
+      <Grid columnCount={isWide ? 6 : 3} gap="sm">
+        {listChoices(ILLUSTRATION_LABELS).map(({value, label}) => (
+          <Touchable
+            key={value}
+            role="radio"
+            label={label}
+            aria-checked={value === selectedName}
+            onPress={() => onClose(value)}
+            style={[cardStyles.card, styles.tile, value === selectedName && cardStyles.selected]}>
+            <Illustration name={value} size={64} />
+            <Text variant="caption" align="center">{label}</Text>
+          </Touchable>
+        ))}
+      </Grid>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {flexGrow: 1, alignItems: 'center', gap: spacing.xs, padding: spacing.sm},
+});

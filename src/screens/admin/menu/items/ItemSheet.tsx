@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {FormSheet} from '../../../../components/form/FormSheet';
+import {useZodForm} from '../../../../components/form/useZodForm';
+import {buildItemSchema, getItemFormValues, getNewItemFormValues, NEW_CATEGORY_ID} from '../../../../domain/menu/itemForm';
+import type {MenuItem} from '../../../../domain/types';
+import {selectCategoriesWithItems, selectMenuItems, selectModifierGroups} from '../../../../features/menu/selectors';
+import {saveItem} from '../../../../features/menu/thunks';
+import {useAppDispatch, useAppSelector} from '../../../../hooks/redux';
+import {useCurrency} from '../../../../hooks/useCurrency';
+import {BakingSection} from './sections/BakingSection';
+import {DeleteSection} from './sections/DeleteSection';
+import {DetailsSection} from './sections/DetailsSection';
+import {ModifiersSection} from './sections/ModifiersSection';
+import {PictureSection} from './sections/PictureSection';
+import {SellingSection} from './sections/SellingSection';
+
+interface ItemSheetProps {
+  /** Undefined to add a new item. */
+  item?: MenuItem;
+  defaultCategoryId?: string;
+  onClose(): void;
+}
+
+export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
+  const dispatch = useAppDispatch();
+  const currency = useCurrency();
+  const items = useAppSelector(selectMenuItems);
+  const categories = useAppSelector(selectCategoriesWithItems);
+  const groups = useAppSelector(selectModifierGroups);
+  const [initialValues] = useState(() =>
+    item
+      ? getItemFormValues(item, groups, currency)
+      : getNewItemFormValues(defaultCategoryId ?? categories[0]?.id ?? NEW_CATEGORY_ID, currency),
+  );
+  const form = useZodForm(buildItemSchema({item, items, categories, currency}), initialValues);
+  return (
+    <FormSheet
+      title={item?.name ?? 'New item'}
+      form={form}
+      onSubmit={edit => dispatch(saveItem(item, initialValues.groupIds, edit))}
+      onClose={onClose}>
+      <DetailsSection control={form.control} />
+      <PictureSection control={form.control} />
+      <SellingSection control={form.control} />
+      <ModifiersSection control={form.control} />
+      <BakingSection control={form.control} />
+      {item && <DeleteSection item={item} onDeleted={onClose} />}
+    </FormSheet>
+  );
+}

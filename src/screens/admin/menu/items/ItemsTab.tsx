@@ -1,0 +1,58 @@
+import {useCallback, useState} from 'react';
+import {ChipRow} from '../../../../components/Chips';
+import {SearchField} from '../../../../components/form/SearchField';
+import {Column} from '../../../../components/layout';
+import {useDialog} from '../../../../components/overlays/dialogs';
+import type {MenuItem} from '../../../../domain/types';
+import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
+import {useAppSelector} from '../../../../hooks/redux';
+import {AddButton} from '../components/AddButton';
+import {ItemSectionList} from '../components/ItemSectionList';
+import {listRecordChoices} from '../components/recordChoices';
+import {ReorderButton} from '../components/ReorderButton';
+import {ItemRow} from './ItemRow';
+import {ItemSheet} from './ItemSheet';
+import {StarterMenuPrompt} from './StarterMenuPrompt';
+
+const ALL_CHOICE = {value: 'all', label: 'All'};
+
+export function ItemsTab() {
+  const showDialog = useDialog();
+  const categories = useAppSelector(selectCategoriesWithItems);
+  const [query, setQuery] = useState('');
+  const [filterId, setFilterId] = useState(ALL_CHOICE.value);
+  // A search covers the whole menu.
+  const openCategory = query ? undefined : categories.find(({id}) => id === filterId);
+  const openCategoryId = openCategory?.id;
+
+  const openEditor = useCallback(
+    (item?: MenuItem) => showDialog(close => <ItemSheet item={item} defaultCategoryId={openCategoryId} onClose={close} />),
+    [showDialog, openCategoryId],
+  );
+
+  function changeFilter(id: string): void {
+    setFilterId(id);
+    setQuery('');
+  }
+
+  if (categories.every(({items}) => items.length === 0)) {
+    return <StarterMenuPrompt onAddItem={openEditor} />;
+  }
+  return (
+    <>
+      <ItemSectionList
+        categories={openCategory ? [openCategory] : categories}
+        query={query}
+        header={
+          <Column gap="md">
+            <SearchField label="Search items" query={query} onChange={setQuery} />
+            <ChipRow label="Show category" choices={[ALL_CHOICE, ...listRecordChoices(categories)]} value={openCategoryId ?? ALL_CHOICE.value} onChange={changeFilter} />
+          </Column>
+        }
+        renderCategoryAction={({name, items}) => !query && <ReorderButton type="menuItem" listName={name} records={items} />}
+        renderRow={item => <ItemRow item={item} onPress={openEditor} />}
+      />
+      <AddButton label="Add item" onPress={openEditor} />
+    </>
+  );
+}

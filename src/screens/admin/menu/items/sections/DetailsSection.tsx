@@ -1,0 +1,32 @@
+import {useWatch} from 'react-hook-form';
+import {FormSelectField, FormTextField} from '../../../../../components/form/formFields';
+import {CURRENCIES} from '../../../../../domain/currencies';
+import {NEW_CATEGORY_ID} from '../../../../../domain/menu/itemForm';
+import {selectCategoriesWithItems} from '../../../../../features/menu/selectors';
+import {useAppSelector} from '../../../../../hooks/redux';
+import {useCurrency} from '../../../../../hooks/useCurrency';
+import {listRecordChoices} from '../../components/recordChoices';
+import type {ItemSectionProps} from './ItemSectionProps';
+
+export function DetailsSection({control}: ItemSectionProps) {
+  const currency = useCurrency();
+  const categories = useAppSelector(selectCategoriesWithItems);
+  const categoryId = useWatch({control, name: 'categoryId'});
+  return (
+    <>
+      <FormTextField control={control} name="name" label="Name" autoComplete="off" />
+      <FormTextField control={control} name="priceCents" label="Price" prefix={CURRENCIES[currency].symbol} inputMode="decimal" />
+      {categories.length > 0 && (
+        <FormSelectField
+          control={control}
+          name="categoryId"
+          label="Category"
+          choices={[...listRecordChoices(categories), {value: NEW_CATEGORY_ID, label: 'New category', icon: 'add'}]}
+        />
+      )}
+      {categoryId === NEW_CATEGORY_ID && (
+        <FormTextField control={control} name="newCategoryName" label="Category name" hint="A tab on the register, such as Bagels or Drinks." />
+      )}
+    </>
+  );
+}
