@@ -48,9 +48,11 @@ export function mergeEntries<Entry extends {id: string}>(
 ): Entry[] {
   const ids = mergeIds(listIds(latest), listIds(original), listIds(edited));
   return ids.flatMap(id => {
-    const [latestEntry, originalEntry, editedEntry] = [latest, original, edited].map(
-      entries => entries.find(entry => entry.id === id),
-    );
+    const [latestEntry, originalEntry, editedEntry] = [
+      latest,
+      original,
+      edited,
+    ].map(entries => entries.find(entry => entry.id === id));
     return latestEntry && originalEntry && editedEntry
       ? mergeFields(latestEntry, originalEntry, editedEntry)
       : (editedEntry ?? latestEntry ?? []);

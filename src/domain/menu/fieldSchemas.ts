@@ -1,4 +1,9 @@
-import {formatMoney, formatMoneyInput, MAX_PRICE_CENTS, parseMoney} from '../money';
+import {
+  formatMoney,
+  formatMoneyInput,
+  MAX_PRICE_CENTS,
+  parseMoney,
+} from '../money';
 import type {Currency} from '../types';
 import {buildParsedTextSchema, buildRequiredTextSchema} from '../validation';
 import {findByName} from './records';
@@ -41,6 +46,6 @@ export function buildPriceDeltaSchema(currency: Currency) {
   return buildAmountSchema(
     currency,
     text => parseMoney(text.trim() || '0', currency),
-    `Enter an amount such as ${example} or -${example}.`,
+    `Type it as ${example} or -${example}.`,
   );
 }

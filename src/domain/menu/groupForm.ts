@@ -13,10 +13,15 @@ const MAX_ITEM_COUNT = 5000;
 
 export type GroupEdit = Omit<ModifierGroup, 'id' | 'sortOrder' | 'deletedAt'>;
 
-export function getOptionFormValues(option: ModifierOption, currency: Currency) {
+export function getOptionFormValues(
+  option: ModifierOption,
+  currency: Currency,
+) {
   return {
     ...option,
-    priceDeltaCents: option.priceDeltaCents ? formatMoneyInput(option.priceDeltaCents, currency) : '',
+    priceDeltaCents: option.priceDeltaCents
+      ? formatMoneyInput(option.priceDeltaCents, currency)
+      : '',
     stockItemId: option.stockItemId ?? '',
   };
 }
@@ -40,9 +45,17 @@ interface RuleViolation {
 }
 
 /** Returns why the register could not satisfy the group's rule, or null if it can. */
-export function findRuleViolation({minSelect, maxSelect, allowRepeats, options}: GroupEdit): RuleViolation | null {
+function findRuleViolation({
+  minSelect,
+  maxSelect,
+  allowRepeats,
+  options,
+}: GroupEdit): RuleViolation | null {
   if (minSelect > maxSelect) {
-    return {path: ['maxSelect'], message: `Enter ${minSelect} or more, or lower “At least”.`};
+    return {
+      path: ['maxSelect'],
+      message: `Enter ${minSelect} or more, or lower “At least”.`,
+    };
   }
   if (!allowRepeats && minSelect > options.length) {
     return {
@@ -66,14 +79,16 @@ const selectionLimitsSchema = z.object({
 });
 
 /** Returns the typed limits as a sentence, or null while they are invalid. */
-export function explainSelectionLimits(values: z.input<typeof selectionLimitsSchema>): string | null {
+export function explainSelectionLimits(
+  values: z.input<typeof selectionLimitsSchema>,
+): string | null {
   const {data: limits} = selectionLimitsSchema.safeParse(values);
   if (!limits || limits.minSelect > limits.maxSelect) {
     return null;
   }
   const {minSelect, maxSelect} = limits;
   if (minSelect === 0) {
-    return `Optional: customers may choose up to ${maxSelect}`;
+    return `Customers may choose up to ${maxSelect}`;
   }
   return minSelect === maxSelect
     ? `Customers must choose exactly ${minSelect}`
@@ -93,29 +108,58 @@ function buildOptionsSchema(currency: Currency) {
   return z.array(optionSchema).superRefine((options, context) => {
     options.forEach((option, index) => {
       if (findByName(options, option.name) !== option) {
-        context.addIssue({code: 'custom', path: [index, 'name'], message: 'Another option has this name.'});
+        context.addIssue({
+          code: 'custom',
+          path: [index, 'name'],
+          message: 'Another option has this name.',
+        });
       }
     });
   });
 }
 
-export function buildGroupSchema(group: ModifierGroup, groups: ModifierGroup[], currency: Currency) {
+/** Two devices' edits can each be valid and still merge into an unsatisfiable rule. */
+function findMergeViolation(merged: ModifierGroup): RuleViolation | null {
+  return merged.options.length === 0 || findRuleViolation(merged)
+    ? {
+        path: ['minSelect'],
+        message:
+          'This conflicts with a change on another device. Close the group and open it again.',
+      }
+    : null;
+}
+
+/** `group` is the version that the form opened with, and `groups` are the latest versions. */
+export function buildGroupSchema(
+  group: ModifierGroup,
+  groups: ModifierGroup[],
+  currency: Currency,
+) {
+  const latest = groups.find(({id}) => id === group.id) ?? group;
   return selectionLimitsSchema
     .extend({
       name: buildUniqueNameSchema(80, groups, group.name),
       allowRepeats: z.boolean(),
       options: buildOptionsSchema(currency),
-      itemIds: z.array(z.string()).max(MAX_ITEM_COUNT, `Choose ${MAX_ITEM_COUNT} items or fewer.`),
+      itemIds: z
+        .array(z.string())
+        .max(MAX_ITEM_COUNT, `Choose ${MAX_ITEM_COUNT} items or fewer.`),
     })
     .superRefine((edit, context) => {
-      const violation = findRuleViolation(edit);
+      const violation =
+        findRuleViolation(edit) ??
+        findMergeViolation(mergeGroupEdit(latest, group, edit));
       if (violation) {
         context.addIssue({code: 'custom', ...violation});
       }
     });
 }
 
-export function mergeGroupEdit(latest: ModifierGroup, original: ModifierGroup, edit: GroupEdit): ModifierGroup {
+export function mergeGroupEdit(
+  latest: ModifierGroup,
+  original: ModifierGroup,
+  edit: GroupEdit,
+): ModifierGroup {
   return {
     ...mergeFields(latest, original, edit),
     itemIds: mergeIds(latest.itemIds, original.itemIds, edit.itemIds),

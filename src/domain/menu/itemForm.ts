@@ -1,7 +1,15 @@
 import {z} from 'zod';
 import {formatMoneyInput} from '../money';
 import {WEEKDAY_NAMES} from '../openingHours';
-import type {Allergen, Category, Currency, IllustrationName, MenuItem, ModifierGroup, TaxClass} from '../types';
+import type {
+  Allergen,
+  Category,
+  Currency,
+  IllustrationName,
+  MenuItem,
+  ModifierGroup,
+  TaxClass,
+} from '../types';
 import {buildIntegerSchema, buildRequiredTextSchema} from '../validation';
 import {listIds} from './edits';
 import {buildPriceSchema, buildUniqueNameSchema} from './fieldSchemas';
@@ -43,7 +51,10 @@ export function getItemFormValues(
 
 export type ItemFormValues = ReturnType<typeof getItemFormValues>;
 
-export function getNewItemFormValues(categoryId: string, currency: Currency): ItemFormValues {
+export function getNewItemFormValues(
+  categoryId: string,
+  currency: Currency,
+): ItemFormValues {
   const item = createMenuItem({name: '', priceCents: 0, categoryId});
   return {...getItemFormValues(item, [], currency), priceCents: ''};
 }
@@ -61,7 +72,9 @@ const MAX_PAR_LEVEL = 9999;
 const bakingSchema = z
   .object({
     parLevel: buildIntegerSchema(0, MAX_PAR_LEVEL),
-    weekdayPars: z.array(buildOptionalIntegerSchema(0, MAX_PAR_LEVEL)).nullable(),
+    weekdayPars: z
+      .array(buildOptionalIntegerSchema(0, MAX_PAR_LEVEL))
+      .nullable(),
     boilSeconds: buildIntegerSchema(0, 3600),
     ovenMinutes: buildOptionalIntegerSchema(1, 240),
     recipeId: z.string().transform(id => id || null),
@@ -72,11 +85,16 @@ const bakingSchema = z
   }));
 
 /** A hidden field is neither validated nor saved. */
-function clearHiddenFields({baking, hasWeekdayPars, ...values}: ItemFormValues) {
+function clearHiddenFields({
+  baking,
+  hasWeekdayPars,
+  ...values
+}: ItemFormValues) {
   const weekdayPars = hasWeekdayPars ? baking.weekdayPars : null;
   return {
     ...values,
-    newCategoryName: values.categoryId === NEW_CATEGORY_ID ? values.newCategoryName : null,
+    newCategoryName:
+      values.categoryId === NEW_CATEGORY_ID ? values.newCategoryName : null,
     baking: values.bakedProduct ? {...baking, weekdayPars} : null,
   };
 }
@@ -89,10 +107,20 @@ interface ItemSchemaContext {
   currency: Currency;
 }
 
-export function buildItemSchema({item, items, categories, currency}: ItemSchemaContext) {
-  function isNameAvailable({name, categoryId}: Pick<MenuItem, 'name' | 'categoryId'>): boolean {
+export function buildItemSchema({
+  item,
+  items,
+  categories,
+  currency,
+}: ItemSchemaContext) {
+  function isNameAvailable({
+    name,
+    categoryId,
+  }: Pick<MenuItem, 'name' | 'categoryId'>): boolean {
     const isUnchanged = name === item?.name && categoryId === item.categoryId;
-    const siblings = items.filter(other => other.categoryId === categoryId && other.id !== item?.id);
+    const siblings = items.filter(
+      other => other.categoryId === categoryId && other.id !== item?.id,
+    );
     return isUnchanged || !findByName(siblings, name);
   }
 
@@ -115,7 +143,10 @@ export function buildItemSchema({item, items, categories, currency}: ItemSchemaC
       path: ['name'],
       message: 'This category already has an item with this name.',
     });
-  return z.custom<ItemFormValues>().transform(clearHiddenFields).pipe(visibleFieldsSchema);
+  return z
+    .custom<ItemFormValues>()
+    .transform(clearHiddenFields)
+    .pipe(visibleFieldsSchema);
 }
 
 export type ItemEdit = z.output<ReturnType<typeof buildItemSchema>>;

@@ -1,7 +1,6 @@
 import {z} from 'zod';
-import {formatDecimal} from '../decimal';
 import {formatMoney, formatMoneyInput, MAX_PRICE_CENTS} from '../money';
-import {parseDiscountValue} from '../orders/discounts';
+import {MILLI_PCT_PER_PERCENT, parseDiscountValue} from '../orders/discounts';
 import type {Currency, DiscountPreset} from '../types';
 import {mergeFields} from './edits';
 import {buildUniqueNameSchema} from './fieldSchemas';
@@ -9,15 +8,29 @@ import {buildUniqueNameSchema} from './fieldSchemas';
 export type PresetEdit = Pick<DiscountPreset, 'name' | 'kind' | 'value'>;
 
 /** `preset` is undefined for a new one. */
-export function getPresetFormValues(preset: DiscountPreset | undefined, currency: Currency) {
+export function getPresetFormValues(
+  preset: DiscountPreset | undefined,
+  currency: Currency,
+) {
   if (!preset) {
     return {name: '', kind: 'percent' as const, value: ''};
   }
   const {name, kind, value} = preset;
-  return {name, kind, value: kind === 'percent' ? String(Number(formatDecimal(value, 3))) : formatMoneyInput(value, currency)};
+  return {
+    name,
+    kind,
+    value:
+      kind === 'percent'
+        ? String(value / MILLI_PCT_PER_PERCENT)
+        : formatMoneyInput(value, currency),
+  };
 }
 
-export function buildPresetSchema(preset: DiscountPreset | undefined, presets: DiscountPreset[], currency: Currency) {
+export function buildPresetSchema(
+  preset: DiscountPreset | undefined,
+  presets: DiscountPreset[],
+  currency: Currency,
+) {
   const invalidMessages = {
     percent: 'Enter a percent above 0, up to 100.',
     amount: `Enter an amount above 0, up to ${formatMoney(MAX_PRICE_CENTS, currency)}.`,
@@ -31,7 +44,11 @@ export function buildPresetSchema(preset: DiscountPreset | undefined, presets: D
     .transform((fields, context): PresetEdit => {
       const value = parseDiscountValue(fields.value, fields.kind, currency);
       if (value === null) {
-        context.addIssue({code: 'custom', path: ['value'], message: invalidMessages[fields.kind]});
+        context.addIssue({
+          code: 'custom',
+          path: ['value'],
+          message: invalidMessages[fields.kind],
+        });
         return z.NEVER;
       }
       return {...fields, value};
@@ -39,8 +56,13 @@ export function buildPresetSchema(preset: DiscountPreset | undefined, presets: D
 }
 
 /** `kind` is the unit of `value`, so the two merge as one field. */
-export function mergePresetEdit(latest: DiscountPreset, original: DiscountPreset, edit: PresetEdit): DiscountPreset {
-  const isValueUnchanged = edit.kind === original.kind && edit.value === original.value;
+export function mergePresetEdit(
+  latest: DiscountPreset,
+  original: DiscountPreset,
+  edit: PresetEdit,
+): DiscountPreset {
+  const isValueUnchanged =
+    edit.kind === original.kind && edit.value === original.value;
   const {kind, value} = isValueUnchanged ? latest : edit;
   return {...mergeFields(latest, original, edit), kind, value};
 }

@@ -1,6 +1,14 @@
 import {createId} from '../ids';
 import {normalizeText} from '../text';
-import type {Category, MenuItem, ModifierGroup, ModifierOption, RecordOf, RecordType, TypedRecord} from '../types';
+import type {
+  Category,
+  MenuItem,
+  ModifierGroup,
+  ModifierOption,
+  RecordOf,
+  RecordType,
+  TypedRecord,
+} from '../types';
 
 type Fields<Record, Required extends keyof Record> = Pick<Record, Required> &
   Partial<Record>;
@@ -77,7 +85,10 @@ export function listInMenuOrder<Record extends MenuRecord>(
 
 /** The sort order that puts a new record after all of `records`. */
 export function getNextSortOrder(records: {sortOrder: number}[]): number {
-  return records.reduce((next, {sortOrder}) => Math.max(next, sortOrder + 1), 0);
+  return records.reduce(
+    (next, {sortOrder}) => Math.max(next, sortOrder + 1),
+    0,
+  );
 }
 
 /** Ignores case, accents and spacing. */
@@ -89,7 +100,10 @@ export function findByName<Record extends {name: string}>(
   return records.find(record => normalizeText(record.name) === normalizedName);
 }
 
-export function tagRecords<Type extends RecordType>(type: Type, records: RecordOf<Type>[]): TypedRecord[] {
+export function tagRecords<Type extends RecordType>(
+  type: Type,
+  records: RecordOf<Type>[],
+): TypedRecord[] {
   return records.map(record => ({type, record}) as TypedRecord);
 }
 
@@ -97,7 +111,10 @@ const SUMMARY_NAME_COUNT = 3;
 
 /** Lists the first names and counts the rest: "Plain, Sesame, Poppy and 9 more". */
 export function summarizeNames(records: {name: string}[]): string {
-  const names = records.slice(0, SUMMARY_NAME_COUNT).map(({name}) => name).join(', ');
+  const names = records
+    .slice(0, SUMMARY_NAME_COUNT)
+    .map(({name}) => name)
+    .join(', ');
   const remainingCount = records.length - SUMMARY_NAME_COUNT;
   return remainingCount > 0 ? `${names} and ${remainingCount} more` : names;
 }

@@ -1,5 +1,11 @@
 import {createId} from '../ids';
-import type {Category, MenuItem, ModifierGroup, Recipe, TypedRecord} from '../types';
+import type {
+  Category,
+  MenuItem,
+  ModifierGroup,
+  Recipe,
+  TypedRecord,
+} from '../types';
 import {
   createCategory,
   createMenuItem,
@@ -24,7 +30,10 @@ interface ExistingMenu {
   groups?: ModifierGroup[];
 }
 
-function buildGroups(entries: ItemEntry[], firstSortOrder: number): ModifierGroup[] {
+function buildGroups(
+  entries: ItemEntry[],
+  firstSortOrder: number,
+): ModifierGroup[] {
   return Object.entries<StarterGroup>(STARTER_GROUPS).map(
     ([key, group], index) =>
       createModifierGroup({
@@ -46,13 +55,18 @@ function buildGroups(entries: ItemEntry[], firstSortOrder: number): ModifierGrou
 }
 
 /** Keeps the rule and prices of the store's `group`, and links it to the starter items. */
-function extendGroup(group: ModifierGroup, starterGroup: ModifierGroup): ModifierGroup {
+function extendGroup(
+  group: ModifierGroup,
+  starterGroup: ModifierGroup,
+): ModifierGroup {
   return {
     ...group,
     itemIds: [...group.itemIds, ...starterGroup.itemIds],
     options: group.options.map(option => ({
       ...option,
-      stockItemId: findByName(starterGroup.options, option.name)?.stockItemId ?? option.stockItemId,
+      stockItemId:
+        findByName(starterGroup.options, option.name)?.stockItemId ??
+        option.stockItemId,
     })),
   };
 }
@@ -69,13 +83,20 @@ export function buildStarterMenu({
   const recipesByKey = Object.fromEntries(
     Object.entries(STARTER_RECIPES).map(([key, formula]) => [
       key,
-      findByName(existingRecipes, formula.name) ?? {id: createId(), ...formula, deletedAt: null},
+      findByName(existingRecipes, formula.name) ?? {
+        id: createId(),
+        ...formula,
+        deletedAt: null,
+      },
     ]),
   );
   const categories = STARTER_CATEGORIES.map(
     ({name}, index) =>
       findByName(existingCategories, name) ??
-      createCategory({name, sortOrder: getNextSortOrder(existingCategories) + index}),
+      createCategory({
+        name,
+        sortOrder: getNextSortOrder(existingCategories) + index,
+      }),
   );
   const entries = STARTER_CATEGORIES.flatMap(({items}, categoryIndex) =>
     items.map(({groupKeys = [], recipeKey, ...fields}, sortOrder) => ({
@@ -88,14 +109,27 @@ export function buildStarterMenu({
       }),
     })),
   );
-  const groups = buildGroups(entries, getNextSortOrder(existingGroups)).map(group => {
-    const existingGroup = findByName(existingGroups, group.name);
-    return existingGroup ? extendGroup(existingGroup, group) : group;
-  });
+  const groups = buildGroups(entries, getNextSortOrder(existingGroups)).map(
+    group => {
+      const existingGroup = findByName(existingGroups, group.name);
+      return existingGroup ? extendGroup(existingGroup, group) : group;
+    },
+  );
   return [
-    ...tagRecords('recipe', Object.values(recipesByKey).filter(recipe => !existingRecipes.includes(recipe))),
-    ...tagRecords('category', categories.filter(category => !existingCategories.includes(category))),
-    ...tagRecords('menuItem', entries.map(({item}) => item)),
+    ...tagRecords(
+      'recipe',
+      Object.values(recipesByKey).filter(
+        recipe => !existingRecipes.includes(recipe),
+      ),
+    ),
+    ...tagRecords(
+      'category',
+      categories.filter(category => !existingCategories.includes(category)),
+    ),
+    ...tagRecords(
+      'menuItem',
+      entries.map(({item}) => item),
+    ),
     ...tagRecords('modifierGroup', groups),
   ];
 }

@@ -34,7 +34,9 @@ export const selectCategoriesWithItems = createSelector(
 export const selectSellableCategories = createSelector(
   [createListSelector('category'), selectActiveItems],
   (categories, items) =>
-    groupItemsByCategory(categories, items).filter(category => category.items.length > 0),
+    groupItemsByCategory(categories, items).filter(
+      category => category.items.length > 0,
+    ),
 );
 
 export function selectItemModifierGroups(
@@ -56,6 +58,11 @@ export const selectDiscountPresets = createSelector(
 );
 
 /** The device holds only recent orders, so false does not mean that the item was never sold. */
-export function selectHasLocalOrders(state: RootState, itemId: string): boolean {
-  return [...selectTable(state, 'order').values()].some(order => order.lines.some(line => line.itemId === itemId));
+export function selectHasLocalOrders(
+  state: RootState,
+  itemId: string,
+): boolean {
+  return [...selectTable(state, 'order').values()].some(order =>
+    order.lines.some(line => line.itemId === itemId),
+  );
 }

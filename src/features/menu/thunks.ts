@@ -1,16 +1,26 @@
 import {mergeFields, setIncluded} from '../../domain/menu/edits';
-import {findRuleViolation, type GroupEdit, mergeGroupEdit} from '../../domain/menu/groupForm';
 import type {ItemEdit} from '../../domain/menu/itemForm';
-import {createCategory, createMenuItem, getNextSortOrder, tagRecords} from '../../domain/menu/records';
+import {
+  createCategory,
+  createMenuItem,
+  getNextSortOrder,
+  tagRecords,
+} from '../../domain/menu/records';
 import {buildStarterMenu} from '../../domain/menu/starterMenu';
-import type {MenuItem, ModifierGroup, RecordOf} from '../../domain/types';
+import type {MenuItem, ModifierGroup, TypedRecord} from '../../domain/types';
 import {selectRecipes} from '../production/selectors';
 import {selectRequiredRecord, selectTable} from '../records/selectors';
-import {saveRecords, updateRecord} from '../records/thunks';
+import {saveRecords} from '../records/thunks';
 import type {AppThunk, RootState} from '../reduxStore';
-import {selectCategories, selectHasLocalOrders, selectMenuItems, selectModifierGroups} from './selectors';
+import {
+  selectCategories,
+  selectHasLocalOrders,
+  selectMenuItems,
+  selectModifierGroups,
+} from './selectors';
 
-export type MenuRecordType = 'category' | 'menuItem' | 'modifierGroup' | 'discountPreset';
+export type MenuRecordType =
+  'category' | 'menuItem' | 'modifierGroup' | 'discountPreset';
 
 function selectNextSortOrder(state: RootState, type: MenuRecordType): number {
   return getNextSortOrder([...selectTable(state, type).values()]);
@@ -29,9 +39,16 @@ export function loadStarterMenu(): AppThunk {
   );
 }
 
-/** Saves a new `record` after all others of its `type`. */
-export function appendMenuRecord<Type extends MenuRecordType>(type: Type, record: RecordOf<Type>): AppThunk {
-  return saveRecords(state => tagRecords(type, [{...record, sortOrder: selectNextSortOrder(state, type)}]));
+/** Saves a new record after all others of its type. */
+export function appendMenuRecord({
+  type,
+  record,
+}: Extract<TypedRecord, {type: MenuRecordType}>): AppThunk {
+  return saveRecords(state =>
+    tagRecords(type, [
+      {...record, sortOrder: selectNextSortOrder(state, type)},
+    ]),
+  );
 }
 
 /** Deactivates an item that has local orders. The server does the same for older orders. */
@@ -39,12 +56,17 @@ export function deleteMenuRecord(type: MenuRecordType, id: string): AppThunk {
   return saveRecords((state, {now}) => {
     const isSoldItem = type === 'menuItem' && selectHasLocalOrders(state, id);
     const fields = isSoldItem ? {active: false} : {deletedAt: now};
-    return tagRecords(type, [{...selectRequiredRecord(state, type, id), ...fields}]);
+    return tagRecords(type, [
+      {...selectRequiredRecord(state, type, id), ...fields},
+    ]);
   });
 }
 
 /** Saves only the records whose sort order changes. */
-export function reorderMenuRecords(type: MenuRecordType, orderedIds: string[]): AppThunk {
+export function reorderMenuRecords(
+  type: MenuRecordType,
+  orderedIds: string[],
+): AppThunk {
   return saveRecords(state =>
     tagRecords(
       type,
@@ -57,10 +79,22 @@ export function reorderMenuRecords(type: MenuRecordType, orderedIds: string[]): 
 }
 
 /** Returns the next version of each group that is in only one of the two id lists. */
-function relinkGroups(groups: ModifierGroup[], itemId: string, originalIds: string[], editedIds: string[]): ModifierGroup[] {
+function relinkGroups(
+  groups: ModifierGroup[],
+  itemId: string,
+  originalIds: string[],
+  editedIds: string[],
+): ModifierGroup[] {
   return groups
     .filter(({id}) => originalIds.includes(id) !== editedIds.includes(id))
-    .map(group => ({...group, itemIds: setIncluded(group.itemIds, [itemId], editedIds.includes(group.id))}));
+    .map(group => ({
+      ...group,
+      itemIds: setIncluded(
+        group.itemIds,
+        [itemId],
+        editedIds.includes(group.id),
+      ),
+    }));
 }
 
 /** Saves an item with its new category and its group links. `original` is undefined for a new item. */
@@ -71,30 +105,36 @@ export function saveItem(
 ): AppThunk {
   return saveRecords(state => {
     const newCategories = newCategoryName
-      ? [createCategory({name: newCategoryName, sortOrder: selectNextSortOrder(state, 'category')})]
+      ? [
+          createCategory({
+            name: newCategoryName,
+            sortOrder: selectNextSortOrder(state, 'category'),
+          }),
+        ]
       : [];
     const categoryId = newCategories[0]?.id ?? details.categoryId;
-    const sortOrder = categoryId === original?.categoryId ? original.sortOrder : selectNextSortOrder(state, 'menuItem');
+    const sortOrder =
+      categoryId === original?.categoryId
+        ? original.sortOrder
+        : selectNextSortOrder(state, 'menuItem');
     const fields = {...details, ...baking, categoryId, sortOrder};
     const item = original
-      ? mergeFields(selectRequiredRecord(state, 'menuItem', original.id), original, fields)
+      ? mergeFields(
+          selectRequiredRecord(state, 'menuItem', original.id),
+          original,
+          fields,
+        )
       : createMenuItem(fields);
-    const groups = relinkGroups(selectModifierGroups(state), item.id, originalGroupIds, groupIds);
+    const groups = relinkGroups(
+      selectModifierGroups(state),
+      item.id,
+      originalGroupIds,
+      groupIds,
+    );
     return [
       ...tagRecords('category', newCategories),
       {type: 'menuItem', record: item},
       ...tagRecords('modifierGroup', groups),
     ];
-  });
-}
-
-/** Rejects if `edit` and another device's change together give an unsatisfiable rule. */
-export function editModifierGroup(original: ModifierGroup, edit: GroupEdit): AppThunk {
-  return updateRecord('modifierGroup', original.id, latest => {
-    const group = mergeGroupEdit(latest, original, edit);
-    if (group.options.length === 0 || findRuleViolation(group)) {
-      throw new Error('Another device changed this group’s choices. Close it and open it again.');
-    }
-    return group;
   });
 }

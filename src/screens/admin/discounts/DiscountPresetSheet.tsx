@@ -6,7 +6,13 @@ import {useZodForm} from '../../../components/form/useZodForm';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {CURRENCIES} from '../../../domain/currencies';
 import {createId} from '../../../domain/ids';
-import {buildPresetSchema, getPresetFormValues, mergePresetEdit, type PresetEdit} from '../../../domain/menu/presetForm';
+import {
+  buildPresetSchema,
+  getPresetFormValues,
+  mergePresetEdit,
+  type PresetEdit,
+} from '../../../domain/menu/presetForm';
+import {DISCOUNT_KIND_LABELS} from '../../../domain/orders/discounts';
 import type {DiscountPreset} from '../../../domain/types';
 import {selectDiscountPresets} from '../../../features/menu/selectors';
 import {appendMenuRecord} from '../../../features/menu/thunks';
@@ -15,36 +21,59 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {DeleteButton} from '../menu/components/DeleteButton';
 
-const KIND_LABELS = {percent: 'Percent', amount: 'Amount'};
-
 interface DiscountPresetSheetProps {
   /** Undefined to add a new preset. */
   preset?: DiscountPreset;
   onClose(): void;
 }
 
-export function DiscountPresetSheet({preset, onClose}: DiscountPresetSheetProps) {
+export function DiscountPresetSheet({
+  preset,
+  onClose,
+}: DiscountPresetSheetProps) {
   const dispatch = useAppDispatch();
   const currency = useCurrency();
   const presets = useAppSelector(selectDiscountPresets);
-  const form = useZodForm(buildPresetSchema(preset, presets, currency), getPresetFormValues(preset, currency));
-  const {field: kindField} = useController({control: form.control, name: 'kind'});
+  const form = useZodForm(
+    buildPresetSchema(preset, presets, currency),
+    getPresetFormValues(preset, currency),
+  );
+  const {field: kindField} = useController({
+    control: form.control,
+    name: 'kind',
+  });
   const isPercent = kindField.value === 'percent';
 
   function savePreset(edit: PresetEdit): Promise<void> {
     return dispatch(
       preset
-        ? updateRecord('discountPreset', preset.id, latest => mergePresetEdit(latest, preset, edit))
-        : appendMenuRecord('discountPreset', {id: createId(), sortOrder: 0, deletedAt: null, ...edit}),
+        ? updateRecord('discountPreset', preset.id, latest =>
+            mergePresetEdit(latest, preset, edit),
+          )
+        : appendMenuRecord({
+            type: 'discountPreset',
+            record: {id: createId(), sortOrder: 0, deletedAt: null, ...edit},
+          }),
     );
   }
 
   return (
-    <FormSheet title={preset?.name ?? 'New discount'} width="narrow" form={form} onSubmit={savePreset} onClose={onClose}>
-      <FormTextField control={form.control} name="name" label="Name" autoComplete="off" autoFocus={!preset} />
+    <FormSheet
+      title={preset?.name ?? 'New discount'}
+      width="narrow"
+      form={form}
+      onSubmit={savePreset}
+      onClose={onClose}>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        autoComplete="off"
+        autoFocus={!preset}
+      />
       <SegmentedControl
         label="Kind of discount"
-        choices={listChoices(KIND_LABELS)}
+        choices={listChoices(DISCOUNT_KIND_LABELS)}
         value={kindField.value}
         onChange={kind => {
           kindField.onChange(kind);
@@ -54,13 +83,19 @@ export function DiscountPresetSheet({preset, onClose}: DiscountPresetSheetProps)
       <FormTextField
         control={form.control}
         name="value"
-        label={`${KIND_LABELS[kindField.value]} off`}
+        label={`${DISCOUNT_KIND_LABELS[kindField.value]} off`}
         prefix={isPercent ? undefined : CURRENCIES[currency].symbol}
         suffix={isPercent ? '%' : undefined}
         inputMode="decimal"
       />
       {preset && (
-        <DeleteButton label="Delete discount" type="discountPreset" record={preset} message="The register stops offering it. Past orders keep it." onDeleted={onClose} />
+        <DeleteButton
+          label="Delete discount"
+          type="discountPreset"
+          record={preset}
+          message="The register stops offering it. Past orders keep it."
+          onDeleted={onClose}
+        />
       )}
     </FormSheet>
   );

@@ -12,7 +12,10 @@ export function DiscountsPage({onBack}: AdminPageProps) {
   const currency = useCurrency();
   const presets = useAppSelector(selectDiscountPresets);
   return (
-    <Screen title="Discounts" subtitle="Cashiers apply these without a manager" onBack={onBack}>
+    <Screen
+      title="Discounts"
+      subtitle="Cashiers apply these without a manager"
+      onBack={onBack}>
       <RecordList
         type="discountPreset"
         records={presets}
@@ -21,13 +24,16 @@ export function DiscountsPage({onBack}: AdminPageProps) {
         emptyState={{
           picture: <IconTile icon="pricetag" size={88} />,
           title: 'No discounts yet',
-          message: 'Add the ones you give often, such as a staff meal or day-old bagels.',
+          message:
+            'Add the ones you give often, such as a staff meal or day-old bagels.',
         }}
         getRowProps={preset => ({
           leading: <IconTile icon="pricetag" tone="success" size={40} />,
           detail: `${formatDiscountValue(preset, currency)} off`,
         })}
-        renderEditor={(preset, close) => <DiscountPresetSheet preset={preset} onClose={close} />}
+        renderEditor={(preset, close) => (
+          <DiscountPresetSheet preset={preset} onClose={close} />
+        )}
       />
     </Screen>
   );

@@ -10,14 +10,26 @@ import {CategoriesTab} from './categories/CategoriesTab';
 import {GroupsTab} from './groups/GroupsTab';
 import {ItemsTab} from './items/ItemsTab';
 
-const TAB_LABELS = {items: 'Items', categories: 'Categories', groups: 'Modifiers'};
+const TAB_LABELS = {
+  items: 'Items',
+  categories: 'Categories',
+  groups: 'Modifiers',
+};
 
 export function MenuPage({onBack}: AdminPageProps) {
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>('items');
   const itemCount = useAppSelector(state => selectMenuItems(state).length);
   return (
-    <Screen title="Menu editor" subtitle={formatCount(itemCount, 'item')} onBack={onBack}>
-      <SegmentedControl label="Part of the menu" choices={listChoices(TAB_LABELS)} value={tab} onChange={setTab} />
+    <Screen
+      title="Menu editor"
+      subtitle={formatCount(itemCount, 'item')}
+      onBack={onBack}>
+      <SegmentedControl
+        label="Part of the menu"
+        choices={listChoices(TAB_LABELS)}
+        value={tab}
+        onChange={setTab}
+      />
       {tab === 'items' && <ItemsTab />}
       {tab === 'categories' && <CategoriesTab />}
       {tab === 'groups' && <GroupsTab />}

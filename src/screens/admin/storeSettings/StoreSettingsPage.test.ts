@@ -12,7 +12,11 @@ async function openSettingsEditor(buttonName: string) {
   const {serverStore, platform} = await launchSignedInApp({section: 'Admin'});
   await pressButton('Store settings');
   await pressButton(buttonName);
-  return {platform, getSavedStore: () => serverStore.listRecords('store')[0]};
+  return {
+    platform,
+    serverStore,
+    getSavedStore: () => serverStore.listRecords('store')[0],
+  };
 }
 
 test('a new tax rate applies to the next sale', async () => {
@@ -108,4 +112,44 @@ test('a failed save gives a toast and keeps the edits', async () => {
 
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Smith Street')).toBeOnTheScreen();
+});
+
+test('saves the lead time and automatic completion', async () => {
+  const {getSavedStore} = await openSettingsEditor('Edit orders');
+  await fillField('Scheduled orders show', '45');
+  await pressControl('switch', 'Complete orders with nothing to prepare');
+
+  await pressButton('Save');
+
+  expect(getSavedStore()).toMatchObject({
+    scheduledLeadMin: 45,
+    autoCompleteOrders: true,
+  });
+  expect(screen.getByText('45 min ahead')).toBeOnTheScreen();
+});
+
+test('refuses a lead time above 12 hours', async () => {
+  await openSettingsEditor('Edit orders');
+  await fillField('Scheduled orders show', '721');
+
+  await pressButton('Save');
+
+  expect(
+    screen.getByText('Enter a whole number from 0 to 720.'),
+  ).toBeOnTheScreen();
+});
+
+test('a rename keeps a tax rate that another device saved meanwhile', async () => {
+  const {serverStore, getSavedStore} = await openSettingsEditor('Edit store');
+  serverStore.addRecords([
+    {type: 'store', record: {...getSavedStore(), taxRatePct: '7.000'}},
+  ]);
+  await fillField('Store name', 'Smith Street');
+
+  await pressButton('Save');
+
+  expect(getSavedStore()).toMatchObject({
+    name: 'Smith Street',
+    taxRatePct: '7.000',
+  });
 });

@@ -46,8 +46,20 @@ export function StoreSettingsPage({onBack}: AdminPageProps) {
           label="New day starts at"
           value={formatTimeOfDay(`${store.dayStartHour}:00`)}
         />
-        <ValueRow label="Scheduled orders show" value={store.scheduledLeadMin > 0 ? `${formatMinutes(store.scheduledLeadMin)} ahead` : 'When due'} />
-        <ValueRow label="Nothing to prepare" value={store.autoCompleteOrders ? 'Completes at once' : 'Goes to the board'} />
+        <ValueRow
+          label="Scheduled orders show"
+          value={
+            store.scheduledLeadMin > 0
+              ? `${formatMinutes(store.scheduledLeadMin)} ahead`
+              : 'When due'
+          }
+        />
+        <ValueRow
+          label="Nothing to prepare"
+          value={
+            store.autoCompleteOrders ? 'Completes at once' : 'Goes to the board'
+          }
+        />
       </SettingsCard>
       <SettingsCard title="Opening hours" EditSheet={OpeningHoursSheet}>
         {store.openingHours.map(({isOpen, opensAt, closesAt}, dayIndex) => (
@@ -86,7 +98,9 @@ function SettingsCard({
         store={store}
         onSubmit={settings =>
           dispatch(
-            updateRecord('store', store.id, latest => mergeFields(latest, store, settings)),
+            updateRecord('store', store.id, latest =>
+              mergeFields(latest, store, settings),
+            ),
           )
         }
         onClose={close}

@@ -87,8 +87,20 @@ export function OrderSettingsSheet({store, ...sheetProps}: SettingsSheetProps) {
           label: formatTimeOfDay(time),
         }))}
       />
-      <FormTextField control={form.control} name="scheduledLeadMin" label="Scheduled orders show" suffix="min ahead" inputMode="numeric" hint="A pickup or catering order reaches the board this long before it is due." />
-      <FormSwitchRow control={form.control} name="autoCompleteOrders" label="Complete orders with nothing to prepare" detail="Once paid, an order such as a whole bagel or a juice skips the board." />
+      <FormTextField
+        control={form.control}
+        name="scheduledLeadMin"
+        label="Scheduled orders show"
+        suffix="min ahead"
+        inputMode="numeric"
+        hint="A pickup or catering order reaches the board this long before it is due."
+      />
+      <FormSwitchRow
+        control={form.control}
+        name="autoCompleteOrders"
+        label="Complete orders with nothing to prepare"
+        detail="Once paid, an order such as a whole bagel or a juice skips the board."
+      />
     </FormSheet>
   );
 }

@@ -17,13 +17,21 @@ export function CategoriesTab() {
       emptyState={{
         picture: <IconTile icon="albums" size={88} />,
         title: 'No categories yet',
-        message: 'Each category is a tab on the register, such as Bagels or Drinks.',
+        message:
+          'Each category is a tab on the register, such as Bagels or Drinks.',
       }}
       getRowProps={({items}) => ({
         detail: formatCount(items.length, 'item'),
-        leading: items.length > 0 ? <ItemPicture itemId={items[0].id} size={44} /> : <IconTile icon="albums" tone="neutral" size={44} />,
+        leading:
+          items.length > 0 ? (
+            <ItemPicture itemId={items[0].id} size={44} />
+          ) : (
+            <IconTile icon="albums" tone="neutral" size={44} />
+          ),
       })}
-      renderEditor={(category, close) => <CategorySheet category={category} onClose={close} />}
+      renderEditor={(category, close) => (
+        <CategorySheet category={category} onClose={close} />
+      )}
     />
   );
 }

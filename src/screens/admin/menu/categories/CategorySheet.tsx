@@ -23,24 +23,50 @@ export function CategorySheet({category, onClose}: CategorySheetProps) {
   const dispatch = useAppDispatch();
   const categories = useAppSelector(selectCategoriesWithItems);
   const items = categories.find(({id}) => id === category?.id)?.items ?? [];
-  const form = useZodForm(z.object({name: buildUniqueNameSchema(80, categories, category?.name)}), {name: category?.name ?? ''});
+  const form = useZodForm(
+    z.object({name: buildUniqueNameSchema(80, categories, category?.name)}),
+    {name: category?.name ?? ''},
+  );
 
   function saveCategory(edit: {name: string}): Promise<void> {
     return dispatch(
       category
-        ? updateRecord('category', category.id, latest => mergeFields(latest, category, edit))
-        : appendMenuRecord('category', createCategory(edit)),
+        ? updateRecord('category', category.id, latest =>
+            mergeFields(latest, category, edit),
+          )
+        : appendMenuRecord({type: 'category', record: createCategory(edit)}),
     );
   }
 
   return (
-    <FormSheet title={category?.name ?? 'New category'} width="narrow" form={form} onSubmit={saveCategory} onClose={onClose}>
-      <FormTextField control={form.control} name="name" label="Name" autoComplete="off" autoFocus={!category} />
+    <FormSheet
+      title={category?.name ?? 'New category'}
+      width="narrow"
+      form={form}
+      onSubmit={saveCategory}
+      onClose={onClose}>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        autoComplete="off"
+        autoFocus={!category}
+      />
       {items.length > 0 && (
-        <Notice tone="neutral" title="Only an empty category can be deleted" message={`First move ${summarizeNames(items)} to another category.`} />
+        <Notice
+          tone="neutral"
+          title="Only an empty category can be deleted"
+          message={`First move its items to another one: ${summarizeNames(items)}.`}
+        />
       )}
       {category && items.length === 0 && (
-        <DeleteButton label="Delete category" type="category" record={category} message="It has no items, so nothing else changes." onDeleted={onClose} />
+        <DeleteButton
+          label="Delete category"
+          type="category"
+          record={category}
+          message="It has no items, so nothing else changes."
+          onDeleted={onClose}
+        />
       )}
     </FormSheet>
   );

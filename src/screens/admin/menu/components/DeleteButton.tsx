@@ -1,6 +1,9 @@
 import {Button} from '../../../../components/Button';
 import {useConfirm} from '../../../../components/overlays/useConfirm';
-import {deleteMenuRecord, type MenuRecordType} from '../../../../features/menu/thunks';
+import {
+  deleteMenuRecord,
+  type MenuRecordType,
+} from '../../../../features/menu/thunks';
 import {useAppDispatch} from '../../../../hooks/redux';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import type {NamedRecord} from './ReorderButton';
@@ -11,21 +14,41 @@ interface DeleteButtonProps {
   record: NamedRecord;
   /** The consequences, shown in the confirmation. */
   message: string;
+  confirmLabel?: string;
   onDeleted(): void;
 }
 
-export function DeleteButton({label, type, record, message, onDeleted}: DeleteButtonProps) {
+export function DeleteButton({
+  label,
+  type,
+  record,
+  message,
+  confirmLabel = 'Delete',
+  onDeleted,
+}: DeleteButtonProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const {runAction} = useAsyncAction('Not deleted');
 
   async function deleteRecord(): Promise<void> {
-    const isConfirmed = await confirm({title: `Delete ${record.name}?`, message, confirmLabel: 'Delete', isDestructive: true});
+    const isConfirmed = await confirm({
+      title: `${confirmLabel} ${record.name}?`,
+      message,
+      confirmLabel,
+      isDestructive: true,
+    });
     if (isConfirmed) {
       await dispatch(deleteMenuRecord(type, record.id));
       onDeleted();
     }
   }
 
-  return <Button variant="danger" icon="trash-outline" label={label} onPress={() => runAction(deleteRecord)} />;
+  return (
+    <Button
+      variant="danger"
+      icon="trash-outline"
+      label={label}
+      onPress={() => runAction(deleteRecord)}
+    />
+  );
 }

@@ -8,7 +8,10 @@ import {setIncluded} from '../../../../domain/menu/edits';
 
 /** A multiple choice, bound to a field that holds the selected values. */
 export function FormChipsField<Values extends FieldValues, Output>({
-  control, name, choices, ...fieldProps
+  control,
+  name,
+  choices,
+  ...fieldProps
 }: FieldBinding<Values, Output> & FieldProps & {choices: Choice<string>[]}) {
   const {field} = useController({control, name});
   const selectedValues: string[] = field.value;
@@ -18,7 +21,17 @@ export function FormChipsField<Values extends FieldValues, Output>({
         {choices.map(({value, label}) => {
           const isSelected = selectedValues.includes(value);
           return (
-            <Chip key={value} role="checkbox" label={label} selected={isSelected} onPress={() => field.onChange(setIncluded(selectedValues, [value], !isSelected))} />
+            <Chip
+              key={value}
+              role="checkbox"
+              label={label}
+              selected={isSelected}
+              onPress={() =>
+                field.onChange(
+                  setIncluded(selectedValues, [value], !isSelected),
+                )
+              }
+            />
           );
         })}
       </Row>

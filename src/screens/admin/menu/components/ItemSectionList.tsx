@@ -1,7 +1,15 @@
-import {type ReactElement, type ReactNode, useDeferredValue, useMemo} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+} from 'react';
 import {SectionList, View} from 'react-native';
 import {Text} from '../../../../components/Text';
-import {type CategoryWithItems, searchCategories} from '../../../../domain/menu/categories';
+import {
+  type CategoryWithItems,
+  searchCategories,
+} from '../../../../domain/menu/categories';
 import type {MenuItem} from '../../../../domain/types';
 import {createThemedStyles} from '../../../../theme/createThemedStyles';
 import {radii, spacing} from '../../../../theme/tokens';
@@ -12,22 +20,37 @@ interface ItemSectionListProps {
   query: string;
   /** Scrolls with the list. */
   header?: ReactElement;
+  /** The parent's horizontal padding, over which `header` may draw. */
+  bleed?: number;
   /** `category` holds only the items that match `query`. */
   renderCategoryAction(category: CategoryWithItems): ReactNode;
   renderRow(item: MenuItem): ReactNode;
 }
 
 /** A virtualized list of the items that match `query`, with one card per category. */
-export function ItemSectionList({categories, query, header, renderCategoryAction, renderRow}: ItemSectionListProps) {
+export function ItemSectionList({
+  categories,
+  query,
+  header,
+  bleed = 0,
+  renderCategoryAction,
+  renderRow,
+}: ItemSectionListProps) {
   const styles = useStyles();
   const deferredQuery = useDeferredValue(query);
   const sections = useMemo(
-    () => searchCategories(categories, deferredQuery).map(category => ({key: category.id, category, data: category.items})),
+    () =>
+      searchCategories(categories, deferredQuery).map(category => ({
+        key: category.id,
+        category,
+        data: category.items,
+      })),
     [categories, deferredQuery],
   );
   return (
     <SectionList
-      style={styles.list}
+      style={[styles.list, {marginHorizontal: -bleed}]}
+      contentContainerStyle={{paddingHorizontal: bleed}}
       sections={sections}
       initialNumToRender={14}
       windowSize={7}
@@ -36,14 +59,23 @@ export function ItemSectionList({categories, query, header, renderCategoryAction
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Text color="textMuted" align="center" style={styles.emptyText}>
-          {deferredQuery ? `Nothing matches “${deferredQuery}”. Try another word.` : 'No items here yet.'}
+          {deferredQuery
+            ? `Nothing matches “${deferredQuery}”. Try another word.`
+            : 'No items here yet.'}
         </Text>
       }
       renderSectionHeader={({section: {category}}) => (
-        <ListHeading title={category.name}>{renderCategoryAction(category)}</ListHeading>
+        <ListHeading title={category.name}>
+          {renderCategoryAction(category)}
+        </ListHeading>
       )}
       renderItem={({item, index, section}) => (
-        <View style={[styles.row, index === 0 && styles.firstRow, index === section.data.length - 1 && styles.lastRow]}>
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.firstRow,
+            index === section.data.length - 1 && styles.lastRow,
+          ]}>
           {renderRow(item)}
         </View>
       )}
@@ -61,6 +93,14 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  firstRow: {borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
-  lastRow: {marginBottom: spacing.sm, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    marginBottom: spacing.sm,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 }));

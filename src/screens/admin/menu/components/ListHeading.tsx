@@ -5,7 +5,10 @@ import {SectionLabel} from '../../../../components/Text';
 import {sizes} from '../../../../theme/tokens';
 
 /** `children` are the actions beside the title. */
-export function ListHeading({title, children}: PropsWithChildren<{title: string}>) {
+export function ListHeading({
+  title,
+  children,
+}: PropsWithChildren<{title: string}>) {
   return (
     <Row style={styles.heading}>
       <Column fill>

@@ -7,11 +7,26 @@ interface MoveButtonsProps {
   onMove(toIndex: number): void;
 }
 
-export function MoveButtons({name, index, entryCount, onMove}: MoveButtonsProps) {
+export function MoveButtons({
+  name,
+  index,
+  entryCount,
+  onMove,
+}: MoveButtonsProps) {
   return (
     <>
-      <IconButton icon="arrow-up" label={`Move ${name} up`} disabled={index === 0} onPress={() => onMove(index - 1)} />
-      <IconButton icon="arrow-down" label={`Move ${name} down`} disabled={index === entryCount - 1} onPress={() => onMove(index + 1)} />
+      <IconButton
+        icon="arrow-up"
+        label={`Move ${name} up`}
+        disabled={index === 0}
+        onPress={() => onMove(index - 1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={`Move ${name} down`}
+        disabled={index === entryCount - 1}
+        onPress={() => onMove(index + 1)}
+      />
     </>
   );
 }

@@ -22,7 +22,11 @@ interface RecordListProps<Record> {
 
 /** A short list whose records can be added, edited and reordered. */
 export function RecordList<Record extends NamedRecord>({
-  addLabel, emptyState, getRowProps, renderEditor, ...reorderProps
+  addLabel,
+  emptyState,
+  getRowProps,
+  renderEditor,
+  ...reorderProps
 }: RecordListProps<Record>) {
   const showDialog = useDialog();
   const {records} = reorderProps;
@@ -47,7 +51,12 @@ export function RecordList<Record extends NamedRecord>({
           </ListHeading>
           <ListGroup>
             {records.map(record => (
-              <ListRow key={record.id} title={record.name} onPress={() => openEditor(record)} {...getRowProps(record)} />
+              <ListRow
+                key={record.id}
+                title={record.name}
+                onPress={() => openEditor(record)}
+                {...getRowProps(record)}
+              />
             ))}
           </ListGroup>
         </ScrollColumn>

@@ -1,12 +1,15 @@
 import {useController, useForm} from 'react-hook-form';
 import {FlatList} from 'react-native';
-import {Button, IconButton} from '../../../../components/Button';
+import {Button} from '../../../../components/Button';
 import {FormSheet} from '../../../../components/form/FormSheet';
 import {Divider, Row} from '../../../../components/layout';
 import {ListRow} from '../../../../components/ListRow';
 import {useDialog} from '../../../../components/overlays/dialogs';
 import {listIds} from '../../../../domain/menu/edits';
-import {type MenuRecordType, reorderMenuRecords} from '../../../../features/menu/thunks';
+import {
+  type MenuRecordType,
+  reorderMenuRecords,
+} from '../../../../features/menu/thunks';
 import {useAppDispatch} from '../../../../hooks/redux';
 import {MoveButtons} from './MoveButtons';
 
@@ -23,6 +26,11 @@ interface ReorderProps {
 
 export function ReorderButton(props: ReorderProps) {
   const showDialog = useDialog();
+
+  function openSheet(): void {
+    showDialog(close => <ReorderSheet {...props} onClose={close} />);
+  }
+
   if (props.records.length < 2) {
     return null;
   }
@@ -32,14 +40,21 @@ export function ReorderButton(props: ReorderProps) {
       icon="swap-vertical"
       label="Reorder"
       accessibilityLabel={`Reorder ${props.listName}`}
-      onPress={() => showDialog(close => <ReorderSheet {...props} onClose={close} />)}
+      onPress={openSheet}
     />
   );
 }
 
-function ReorderSheet({type, listName, records, onClose}: ReorderProps & {onClose(): void}) {
+function ReorderSheet({
+  type,
+  listName,
+  records,
+  onClose,
+}: ReorderProps & {onClose(): void}) {
   const dispatch = useAppDispatch();
-  const form = useForm({defaultValues: {entries: records.map(({id, name}) => ({id, name}))}});
+  const form = useForm({
+    defaultValues: {entries: records.map(({id, name}) => ({id, name}))},
+  });
   const {field} = useController({control: form.control, name: 'entries'});
 
   function moveEntry(entry: NamedRecord, toIndex: number): void {
@@ -54,7 +69,9 @@ function ReorderSheet({type, listName, records, onClose}: ReorderProps & {onClos
       title={`Reorder ${listName}`}
       subtitle="The register shows them in this order"
       form={form}
-      onSubmit={({entries}) => dispatch(reorderMenuRecords(type, listIds(entries)))}
+      onSubmit={({entries}) =>
+        dispatch(reorderMenuRecords(type, listIds(entries)))
+      }
       onClose={onClose}>
       <FlatList
         data={field.value}
@@ -65,9 +82,19 @@ function ReorderSheet({type, listName, records, onClose}: ReorderProps & {onClos
             trailing={
               <Row gap="xs">
                 {index > 1 && (
-                  <IconButton variant="plain" icon="push-outline" label={`Move ${entry.name} to the top`} onPress={() => moveEntry(entry, 0)} />
+                  <Button
+                    variant="plain"
+                    label="Top"
+                    accessibilityLabel={`Move ${entry.name} to the top`}
+                    onPress={() => moveEntry(entry, 0)}
+                  />
                 )}
-                <MoveButtons name={entry.name} index={index} entryCount={field.value.length} onMove={toIndex => moveEntry(entry, toIndex)} />
+                <MoveButtons
+                  name={entry.name}
+                  index={index}
+                  entryCount={field.value.length}
+                  onMove={toIndex => moveEntry(entry, toIndex)}
+                />
               </Row>
             }
           />

@@ -18,13 +18,21 @@ export function GroupsTab() {
       emptyState={{
         picture: <IconTile icon="options" size={88} />,
         title: 'No modifiers yet',
-        message: 'A group is a choice such as size or spread. Set it up once and use it on many items.',
+        message:
+          'A group is a choice such as size or spread. Set it up once and use it on many items.',
       }}
       getRowProps={group => ({
         detail: summarizeNames(group.options),
-        trailing: <Badge label={describeGroupRule(group)} tone={group.minSelect > 0 ? 'primary' : 'neutral'} />,
+        trailing: (
+          <Badge
+            label={describeGroupRule(group)}
+            tone={group.minSelect > 0 ? 'primary' : 'neutral'}
+          />
+        ),
       })}
-      renderEditor={(group, close) => <GroupSheet group={group} onClose={close} />}
+      renderEditor={(group, close) => (
+        <GroupSheet group={group} onClose={close} />
+      )}
     />
   );
 }

@@ -20,7 +20,12 @@ interface ItemPickerSheetProps {
   onClose(): void;
 }
 
-export function ItemPickerSheet({itemIds, selectedCount, onChange, onClose}: ItemPickerSheetProps) {
+export function ItemPickerSheet({
+  itemIds,
+  selectedCount,
+  onChange,
+  onClose,
+}: ItemPickerSheetProps) {
   const categories = useAppSelector(selectCategoriesWithItems);
   const [query, setQuery] = useState('');
   const selectedIds = new Set(itemIds);
@@ -28,7 +33,16 @@ export function ItemPickerSheet({itemIds, selectedCount, onChange, onClose}: Ite
   function renderCategoryAction({name, items}: CategoryWithItems) {
     const isSelected = items.every(({id}) => selectedIds.has(id));
     const label = isSelected ? 'Clear all' : 'Select all';
-    return <Button variant="plain" label={label} accessibilityLabel={`${label} in ${name}`} onPress={() => onChange(setIncluded(itemIds, listIds(items), !isSelected))} />;
+    return (
+      <Button
+        variant="plain"
+        label={label}
+        accessibilityLabel={`${label} in ${name}`}
+        onPress={() =>
+          onChange(setIncluded(itemIds, listIds(items), !isSelected))
+        }
+      />
+    );
   }
 
   function renderRow({id, name, active}: MenuItem) {
@@ -40,16 +54,32 @@ export function ItemPickerSheet({itemIds, selectedCount, onChange, onClose}: Ite
         leading={<ItemPicture itemId={id} size={40} />}
         title={name}
         detail={active ? undefined : 'Inactive'}
-        trailing={<Icon name={isSelected ? 'checkbox' : 'square-outline'} size={24} color={isSelected ? 'primaryText' : 'textMuted'} />}
+        trailing={
+          <Icon
+            name={isSelected ? 'checkbox' : 'square-outline'}
+            size={24}
+            color={isSelected ? 'primaryText' : 'textMuted'}
+          />
+        }
         onPress={() => onChange(setIncluded(itemIds, [id], !isSelected))}
       />
     );
   }
 
   return (
-    <Sheet holdsList title="Offered on" subtitle={`${selectedCount} selected`} onClose={onClose} footer={<Button size="large" label="Done" onPress={onClose} />}>
+    <Sheet
+      holdsList
+      title="Offered on"
+      subtitle={`${selectedCount} selected`}
+      onClose={onClose}
+      footer={<Button size="large" label="Done" onPress={onClose} />}>
       <SearchField label="Search items" query={query} onChange={setQuery} />
-      <ItemSectionList categories={categories} query={query} renderCategoryAction={renderCategoryAction} renderRow={renderRow} />
+      <ItemSectionList
+        categories={categories}
+        query={query}
+        renderCategoryAction={renderCategoryAction}
+        renderRow={renderRow}
+      />
     </Sheet>
   );
 }

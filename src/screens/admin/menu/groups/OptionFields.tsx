@@ -4,7 +4,11 @@ import {Platform, StyleSheet} from 'react-native';
 import {IconButton} from '../../../../components/Button';
 import {Card} from '../../../../components/Card';
 import {listChoices} from '../../../../components/choices';
-import {FormSelectField, FormSwitchRow, FormTextField} from '../../../../components/form/formFields';
+import {
+  FormSelectField,
+  FormSwitchRow,
+  FormTextField,
+} from '../../../../components/form/formFields';
 import {Column, Row} from '../../../../components/layout';
 import {Text} from '../../../../components/Text';
 import {CURRENCIES} from '../../../../domain/currencies';
@@ -20,14 +24,19 @@ import {listRecordChoices, NONE_CHOICE} from '../components/recordChoices';
 import type {GroupSectionProps} from './GroupSectionProps';
 
 // The iOS number pads have no minus key.
-const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const SIGNED_KEYBOARD_TYPE =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface OptionProps extends GroupSectionProps {
   index: number;
 }
 
 /** An option's name and price. Its other fields, and `children`, show once it is expanded. */
-export function OptionFields({control, index, children}: PropsWithChildren<OptionProps>) {
+export function OptionFields({
+  control,
+  index,
+  children,
+}: PropsWithChildren<OptionProps>) {
   const currency = useCurrency();
   const [isExpanded, setIsExpanded] = useState(false);
   const label = `Option ${index + 1}`;
@@ -35,7 +44,14 @@ export function OptionFields({control, index, children}: PropsWithChildren<Optio
     <Column gap="xs">
       <Row gap="xs" align="flex-start">
         <Column fill>
-          <FormTextField hideLabel control={control} name={`options.${index}.name`} label={`${label} name`} placeholder="Option name" autoComplete="off" />
+          <FormTextField
+            hideLabel
+            control={control}
+            name={`options.${index}.name`}
+            label={`${label} name`}
+            placeholder="Option name"
+            autoComplete="off"
+          />
         </Column>
         <Column style={styles.price}>
           <FormTextField
@@ -48,10 +64,15 @@ export function OptionFields({control, index, children}: PropsWithChildren<Optio
             keyboardType={SIGNED_KEYBOARD_TYPE}
           />
         </Column>
-        <IconButton variant={isExpanded ? 'tinted' : 'plain'} icon={isExpanded ? 'chevron-up' : 'chevron-down'} label={`${label} details`} onPress={() => setIsExpanded(!isExpanded)} />
+        <IconButton
+          variant={isExpanded ? 'tinted' : 'plain'}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={`${label} details`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       </Row>
       {isExpanded ? (
-        <Card padding="md">
+        <Card padding="md" gap="lg">
           <OptionDetailFields control={control} index={index} />
           {children}
         </Card>
@@ -65,28 +86,62 @@ export function OptionFields({control, index, children}: PropsWithChildren<Optio
 function OptionSummary({control, index}: OptionProps) {
   const [isDefault, isPreparation, stockItemId, allergens = []] = useWatch({
     control,
-    name: [`options.${index}.isDefault`, `options.${index}.isPreparation`, `options.${index}.stockItemId`, `options.${index}.allergens`],
+    name: [
+      `options.${index}.isDefault`,
+      `options.${index}.isPreparation`,
+      `options.${index}.stockItemId`,
+      `options.${index}.allergens`,
+    ],
   });
-  const stockItem = useAppSelector(state => selectRecord(state, 'menuItem', stockItemId));
+  const stockItem = useAppSelector(state =>
+    selectRecord(state, 'menuItem', stockItemId),
+  );
   const summary = joinDetails(
     isDefault && 'Preselected',
     isPreparation && 'Prepared',
     stockItem && `Uses one ${stockItem.name}`,
     allergens.map(allergen => ALLERGEN_LABELS[allergen]).join(', '),
   );
-  return summary ? <Text variant="caption" color="textMuted">{summary}</Text> : null;
+  return summary ? (
+    <Text variant="caption" color="textMuted">
+      {summary}
+    </Text>
+  ) : null;
 }
 
 function OptionDetailFields({control, index}: OptionProps) {
-  const bakedItems = useAppSelector(selectMenuItems).filter(item => item.bakedProduct);
+  const bakedItems = useAppSelector(selectMenuItems).filter(
+    item => item.bakedProduct,
+  );
   return (
     <>
       <Column>
-        <FormSwitchRow control={control} name={`options.${index}.isDefault`} label="Preselected" detail="Already chosen when the item is tapped." />
-        <FormSwitchRow control={control} name={`options.${index}.isPreparation`} label="Counts as preparation" detail="Like toasting: the kitchen makes it, and it may be taxed." />
+        <FormSwitchRow
+          control={control}
+          name={`options.${index}.isDefault`}
+          label="Preselected"
+          detail="Already chosen when the item is tapped."
+        />
+        <FormSwitchRow
+          control={control}
+          name={`options.${index}.isPreparation`}
+          label="Counts as preparation"
+          detail="Like toasting: the kitchen makes it, and it may be taxed."
+        />
       </Column>
-      <FormSelectField control={control} name={`options.${index}.stockItemId`} label="Uses stock of" hint="Each choice takes one piece of this baked item." choices={[NONE_CHOICE, ...listRecordChoices(bakedItems)]} />
-      <FormChipsField control={control} name={`options.${index}.allergens`} label="Allergens" choices={listChoices(ALLERGEN_LABELS)} />
+      <FormSelectField
+        control={control}
+        name={`options.${index}.stockItemId`}
+        label="Uses stock of"
+        hint="Each choice takes one piece of this baked item."
+        choices={[NONE_CHOICE, ...listRecordChoices(bakedItems)]}
+      />
+      <FormChipsField
+        control={control}
+        name={`options.${index}.allergens`}
+        label="Allergens"
+        choices={listChoices(ALLERGEN_LABELS)}
+      />
     </>
   );
 }

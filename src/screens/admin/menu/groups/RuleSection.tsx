@@ -1,5 +1,8 @@
 import {useWatch} from 'react-hook-form';
-import {FormSwitchRow, FormTextField} from '../../../../components/form/formFields';
+import {
+  FormSwitchRow,
+  FormTextField,
+} from '../../../../components/form/formFields';
 import {Grid} from '../../../../components/layout';
 import {Notice} from '../../../../components/Notice';
 import {explainSelectionLimits} from '../../../../domain/menu/groupForm';
@@ -7,16 +10,34 @@ import {FormSection} from '../components/FormSection';
 import type {GroupSectionProps} from './GroupSectionProps';
 
 export function RuleSection({control}: GroupSectionProps) {
-  const [minSelect, maxSelect] = useWatch({control, name: ['minSelect', 'maxSelect']});
+  const [minSelect, maxSelect] = useWatch({
+    control,
+    name: ['minSelect', 'maxSelect'],
+  });
   const explanation = explainSelectionLimits({minSelect, maxSelect});
   return (
     <FormSection title="How many to choose">
       <Grid columnCount={2}>
-        <FormTextField control={control} name="minSelect" label="At least" inputMode="numeric" />
-        <FormTextField control={control} name="maxSelect" label="At most" inputMode="numeric" />
+        <FormTextField
+          control={control}
+          name="minSelect"
+          label="At least"
+          inputMode="numeric"
+        />
+        <FormTextField
+          control={control}
+          name="maxSelect"
+          label="At most"
+          inputMode="numeric"
+        />
       </Grid>
       {explanation !== null && <Notice tone="primary" title={explanation} />}
-      <FormSwitchRow control={control} name="allowRepeats" label="Allow repeats" detail="One option can be chosen several times, as in a mixed dozen." />
+      <FormSwitchRow
+        control={control}
+        name="allowRepeats"
+        label="Allow repeats"
+        detail="One option can be chosen several times, as in a mixed dozen."
+      />
     </FormSection>
   );
 }

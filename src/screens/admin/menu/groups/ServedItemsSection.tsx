@@ -15,16 +15,31 @@ export function ServedItemsSection({control}: GroupSectionProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {field, fieldState} = useController({control, name: 'itemIds'});
   const selectedIds = new Set(field.value);
-  const items = useAppSelector(selectMenuItems).filter(({id}) => selectedIds.has(id));
+  const items = useAppSelector(selectMenuItems).filter(({id}) =>
+    selectedIds.has(id),
+  );
   const summary = summarizeNames(items) || 'No items yet';
   return (
     <Field label="Offered on" error={fieldState.error?.message}>
-      <Touchable label={`Offered on: ${summary}`} onPress={() => setIsPickerOpen(true)} style={fieldStyles.box}>
-        <Text fill numberOfLines={2} color={items.length > 0 ? 'text' : 'textMuted'}>{summary}</Text>
+      <Touchable
+        label={`Offered on: ${summary}`}
+        onPress={() => setIsPickerOpen(true)}
+        style={fieldStyles.box}>
+        <Text
+          fill
+          numberOfLines={2}
+          color={items.length > 0 ? 'text' : 'textMuted'}>
+          {summary}
+        </Text>
         <Icon name="chevron-down" color="textMuted" />
       </Touchable>
       {isPickerOpen && (
-        <ItemPickerSheet itemIds={field.value} selectedCount={items.length} onChange={field.onChange} onClose={() => setIsPickerOpen(false)} />
+        <ItemPickerSheet
+          itemIds={field.value}
+          selectedCount={items.length}
+          onChange={field.onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Field>
   );

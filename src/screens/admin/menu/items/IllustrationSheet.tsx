@@ -40,7 +40,10 @@ interface IllustrationSheetProps {
   onClose(pickedName?: IllustrationName): void;
 }
 
-export function IllustrationSheet({selectedName, onClose}: IllustrationSheetProps) {
+export function IllustrationSheet({
+  selectedName,
+  onClose,
+}: IllustrationSheetProps) {
   const cardStyles = useCardStyles();
   const isWide = useIsWide();
   return (
@@ -53,9 +56,15 @@ export function IllustrationSheet({selectedName, onClose}: IllustrationSheetProp
             label={label}
             aria-checked={value === selectedName}
             onPress={() => onClose(value)}
-            style={[cardStyles.card, styles.tile, value === selectedName && cardStyles.selected]}>
+            style={[
+              cardStyles.card,
+              styles.tile,
+              value === selectedName && cardStyles.selected,
+            ]}>
             <Illustration name={value} size={64} />
-            <Text variant="caption" align="center">{label}</Text>
+            <Text variant="caption" align="center">
+              {label}
+            </Text>
           </Touchable>
         ))}
       </Grid>
@@ -64,5 +73,10 @@ export function IllustrationSheet({selectedName, onClose}: IllustrationSheetProp
 }
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, alignItems: 'center', gap: spacing.xs, padding: spacing.sm},
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
 });

@@ -17,7 +17,11 @@ interface ItemRowProps {
 
 export const ItemRow = memo(({item, onPress}: ItemRowProps) => {
   const currency = useCurrency();
-  const groupNames = useAppSelector(state => selectItemModifierGroups(state, item.id).map(group => group.name).join(', '));
+  const groupNames = useAppSelector(state =>
+    selectItemModifierGroups(state, item.id)
+      .map(group => group.name)
+      .join(', '),
+  );
   return (
     <ListRow
       leading={<ItemPicture itemId={item.id} size={44} />}
@@ -25,7 +29,10 @@ export const ItemRow = memo(({item, onPress}: ItemRowProps) => {
       detail={groupNames}
       trailing={
         <Column align="flex-end" gap="xxs">
-          <Text tabular variant="bodyStrong" color={item.active ? 'text' : 'textMuted'}>
+          <Text
+            tabular
+            variant="bodyStrong"
+            color={item.active ? 'text' : 'textMuted'}>
             {formatMoney(item.priceCents, currency)}
           </Text>
           {!item.active && <Badge label="Inactive" />}

@@ -1,9 +1,18 @@
 import {useState} from 'react';
 import {FormSheet} from '../../../../components/form/FormSheet';
 import {useZodForm} from '../../../../components/form/useZodForm';
-import {buildItemSchema, getItemFormValues, getNewItemFormValues, NEW_CATEGORY_ID} from '../../../../domain/menu/itemForm';
+import {
+  buildItemSchema,
+  getItemFormValues,
+  getNewItemFormValues,
+  NEW_CATEGORY_ID,
+} from '../../../../domain/menu/itemForm';
 import type {MenuItem} from '../../../../domain/types';
-import {selectCategoriesWithItems, selectMenuItems, selectModifierGroups} from '../../../../features/menu/selectors';
+import {
+  selectCategoriesWithItems,
+  selectMenuItems,
+  selectModifierGroups,
+} from '../../../../features/menu/selectors';
 import {saveItem} from '../../../../features/menu/thunks';
 import {useAppDispatch, useAppSelector} from '../../../../hooks/redux';
 import {useCurrency} from '../../../../hooks/useCurrency';
@@ -30,9 +39,15 @@ export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
   const [initialValues] = useState(() =>
     item
       ? getItemFormValues(item, groups, currency)
-      : getNewItemFormValues(defaultCategoryId ?? categories[0]?.id ?? NEW_CATEGORY_ID, currency),
+      : getNewItemFormValues(
+          defaultCategoryId ?? categories[0]?.id ?? NEW_CATEGORY_ID,
+          currency,
+        ),
   );
-  const form = useZodForm(buildItemSchema({item, items, categories, currency}), initialValues);
+  const form = useZodForm(
+    buildItemSchema({item, items, categories, currency}),
+    initialValues,
+  );
   return (
     <FormSheet
       title={item?.name ?? 'New item'}

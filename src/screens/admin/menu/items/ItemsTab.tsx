@@ -6,6 +6,7 @@ import {useDialog} from '../../../../components/overlays/dialogs';
 import type {MenuItem} from '../../../../domain/types';
 import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
+import {useGutter} from '../../../../hooks/useIsWide';
 import {AddButton} from '../components/AddButton';
 import {ItemSectionList} from '../components/ItemSectionList';
 import {listRecordChoices} from '../components/recordChoices';
@@ -18,15 +19,25 @@ const ALL_CHOICE = {value: 'all', label: 'All'};
 
 export function ItemsTab() {
   const showDialog = useDialog();
+  const gutter = useGutter();
   const categories = useAppSelector(selectCategoriesWithItems);
   const [query, setQuery] = useState('');
   const [filterId, setFilterId] = useState(ALL_CHOICE.value);
   // A search covers the whole menu.
-  const openCategory = query ? undefined : categories.find(({id}) => id === filterId);
+  const openCategory = query
+    ? undefined
+    : categories.find(({id}) => id === filterId);
   const openCategoryId = openCategory?.id;
 
   const openEditor = useCallback(
-    (item?: MenuItem) => showDialog(close => <ItemSheet item={item} defaultCategoryId={openCategoryId} onClose={close} />),
+    (item?: MenuItem) =>
+      showDialog(close => (
+        <ItemSheet
+          item={item}
+          defaultCategoryId={openCategoryId}
+          onClose={close}
+        />
+      )),
     [showDialog, openCategoryId],
   );
 
@@ -43,13 +54,28 @@ export function ItemsTab() {
       <ItemSectionList
         categories={openCategory ? [openCategory] : categories}
         query={query}
+        bleed={gutter}
         header={
           <Column gap="md">
-            <SearchField label="Search items" query={query} onChange={setQuery} />
-            <ChipRow label="Show category" choices={[ALL_CHOICE, ...listRecordChoices(categories)]} value={openCategoryId ?? ALL_CHOICE.value} onChange={changeFilter} />
+            <SearchField
+              label="Search items"
+              query={query}
+              onChange={setQuery}
+            />
+            <ChipRow
+              label="Show category"
+              bleed={gutter}
+              choices={[ALL_CHOICE, ...listRecordChoices(categories)]}
+              value={openCategoryId ?? ALL_CHOICE.value}
+              onChange={changeFilter}
+            />
           </Column>
         }
-        renderCategoryAction={({name, items}) => !query && <ReorderButton type="menuItem" listName={name} records={items} />}
+        renderCategoryAction={({name, items}) =>
+          !query && (
+            <ReorderButton type="menuItem" listName={name} records={items} />
+          )
+        }
         renderRow={item => <ItemRow item={item} onPress={openEditor} />}
       />
       <AddButton label="Add item" onPress={openEditor} />

@@ -1,5 +1,9 @@
 import {useWatch} from 'react-hook-form';
-import {FormSelectField, FormSwitchRow, FormTextField} from '../../../../../components/form/formFields';
+import {
+  FormSelectField,
+  FormSwitchRow,
+  FormTextField,
+} from '../../../../../components/form/formFields';
 import {Grid} from '../../../../../components/layout';
 import {WEEKDAY_NAMES} from '../../../../../domain/openingHours';
 import {selectRecipes} from '../../../../../features/production/selectors';
@@ -13,15 +17,39 @@ export function BakingSection({control}: ItemSectionProps) {
   const recipes = useAppSelector(selectRecipes);
   return (
     <FormSection title="Baking">
-      <FormSwitchRow control={control} name="bakedProduct" label="Baked here" detail="Puts it on the Bake plan and counts its stock." />
+      <FormSwitchRow
+        control={control}
+        name="bakedProduct"
+        label="Baked here"
+        detail="Puts it on the Bake plan and counts its stock."
+      />
       {isBaked && (
         <>
           <ParFields control={control} />
           <Grid columnCount={2}>
-            <FormTextField control={control} name="baking.boilSeconds" label="Boil" suffix="sec" inputMode="numeric" />
-            <FormTextField control={control} name="baking.ovenMinutes" label="Oven" suffix="min" inputMode="numeric" hint="Optional" />
+            <FormTextField
+              control={control}
+              name="baking.boilSeconds"
+              label="Boil"
+              suffix="sec"
+              inputMode="numeric"
+            />
+            <FormTextField
+              control={control}
+              name="baking.ovenMinutes"
+              label="Oven"
+              suffix="min"
+              inputMode="numeric"
+              hint="Optional"
+            />
           </Grid>
-          <FormSelectField control={control} name="baking.recipeId" label="Dough recipe" hint="Recipes are kept in Admin, under Recipes." choices={[NONE_CHOICE, ...listRecordChoices(recipes)]} />
+          <FormSelectField
+            control={control}
+            name="baking.recipeId"
+            label="Dough recipe"
+            hint="Recipes are kept in Admin, under Recipes."
+            choices={[NONE_CHOICE, ...listRecordChoices(recipes)]}
+          />
         </>
       )}
     </FormSection>
@@ -29,15 +57,37 @@ export function BakingSection({control}: ItemSectionProps) {
 }
 
 function ParFields({control}: ItemSectionProps) {
-  const [hasWeekdayPars, parLevel] = useWatch({control, name: ['hasWeekdayPars', 'baking.parLevel']});
+  const [hasWeekdayPars, parLevel] = useWatch({
+    control,
+    name: ['hasWeekdayPars', 'baking.parLevel'],
+  });
   return (
     <>
-      <FormTextField control={control} name="baking.parLevel" label="Par" suffix="pieces" inputMode="numeric" hint="How many the Bake plan aims to have on hand." />
-      <FormSwitchRow control={control} name="hasWeekdayPars" label="Different par on some days" detail="A day left empty uses the par above." />
+      <FormTextField
+        control={control}
+        name="baking.parLevel"
+        label="Par"
+        suffix="pieces"
+        inputMode="numeric"
+        hint="How many the Bake plan aims to have on hand."
+      />
+      <FormSwitchRow
+        control={control}
+        name="hasWeekdayPars"
+        label="Different par on some days"
+        detail="A day left empty uses the par above."
+      />
       {hasWeekdayPars && (
         <Grid columnCount={2}>
           {WEEKDAY_NAMES.map((dayName, dayIndex) => (
-            <FormTextField key={dayName} control={control} name={`baking.weekdayPars.${dayIndex}`} label={dayName} placeholder={parLevel} inputMode="numeric" />
+            <FormTextField
+              key={dayName}
+              control={control}
+              name={`baking.weekdayPars.${dayIndex}`}
+              label={dayName}
+              placeholder={parLevel}
+              inputMode="numeric"
+            />
           ))}
         </Grid>
       )}

@@ -10,7 +10,9 @@ interface DeleteSectionProps {
 }
 
 export function DeleteSection({item, onDeleted}: DeleteSectionProps) {
-  const hasOrders = useAppSelector(state => selectHasLocalOrders(state, item.id));
+  const hasOrders = useAppSelector(state =>
+    selectHasLocalOrders(state, item.id),
+  );
   return (
     <>
       <Divider />
@@ -18,9 +20,10 @@ export function DeleteSection({item, onDeleted}: DeleteSectionProps) {
         label="Delete item"
         type="menuItem"
         record={item}
+        confirmLabel={hasOrders ? 'Deactivate' : 'Delete'}
         message={
           hasOrders
-            ? 'It has past orders, so it is deactivated instead: it leaves the register and stays in this list as inactive.'
+            ? 'It has past orders, so it can’t be deleted. It leaves the register and stays in this list as inactive.'
             : 'It leaves the register on every device. If it was ever sold, it returns to this list as inactive, for your reports.'
         }
         onDeleted={onDeleted}

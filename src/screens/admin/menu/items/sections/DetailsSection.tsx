@@ -1,5 +1,8 @@
 import {useWatch} from 'react-hook-form';
-import {FormSelectField, FormTextField} from '../../../../../components/form/formFields';
+import {
+  FormSelectField,
+  FormTextField,
+} from '../../../../../components/form/formFields';
 import {CURRENCIES} from '../../../../../domain/currencies';
 import {NEW_CATEGORY_ID} from '../../../../../domain/menu/itemForm';
 import {selectCategoriesWithItems} from '../../../../../features/menu/selectors';
@@ -14,18 +17,37 @@ export function DetailsSection({control}: ItemSectionProps) {
   const categoryId = useWatch({control, name: 'categoryId'});
   return (
     <>
-      <FormTextField control={control} name="name" label="Name" autoComplete="off" />
-      <FormTextField control={control} name="priceCents" label="Price" prefix={CURRENCIES[currency].symbol} inputMode="decimal" />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoComplete="off"
+      />
+      <FormTextField
+        control={control}
+        name="priceCents"
+        label="Price"
+        prefix={CURRENCIES[currency].symbol}
+        inputMode="decimal"
+      />
       {categories.length > 0 && (
         <FormSelectField
           control={control}
           name="categoryId"
           label="Category"
-          choices={[...listRecordChoices(categories), {value: NEW_CATEGORY_ID, label: 'New category', icon: 'add'}]}
+          choices={[
+            ...listRecordChoices(categories),
+            {value: NEW_CATEGORY_ID, label: 'New category', icon: 'add'},
+          ]}
         />
       )}
       {categoryId === NEW_CATEGORY_ID && (
-        <FormTextField control={control} name="newCategoryName" label="Category name" hint="A tab on the register, such as Bagels or Drinks." />
+        <FormTextField
+          control={control}
+          name="newCategoryName"
+          label="Category name"
+          hint="A tab on the register, such as Bagels or Drinks."
+        />
       )}
     </>
   );

@@ -11,9 +11,17 @@ export function ModifiersSection({control}: ItemSectionProps) {
   return (
     <FormSection title="Modifiers">
       {groups.length > 0 ? (
-        <FormChipsField control={control} name="groupIds" hint="The register asks for these when the item is tapped." choices={listRecordChoices(groups)} />
+        <FormChipsField
+          control={control}
+          name="groupIds"
+          hint="The register asks for these when the item is tapped."
+          choices={listRecordChoices(groups)}
+        />
       ) : (
-        <Text color="textMuted">To offer choices such as size or spread, save this item and add a group in the Modifiers tab.</Text>
+        <Text color="textMuted">
+          To offer choices such as size or spread, save this item and add a
+          group in the Modifiers tab.
+        </Text>
       )}
     </FormSection>
   );

@@ -16,7 +16,9 @@ export function PictureSection({control}: ItemSectionProps) {
   const label = ILLUSTRATION_LABELS[field.value];
 
   async function pickIllustration(): Promise<void> {
-    const name = await showDialog<IllustrationName>(close => <IllustrationSheet selectedName={field.value} onClose={close} />);
+    const name = await showDialog<IllustrationName>(close => (
+      <IllustrationSheet selectedName={field.value} onClose={close} />
+    ));
     if (name) {
       field.onChange(name);
     }
@@ -24,7 +26,10 @@ export function PictureSection({control}: ItemSectionProps) {
 
   return (
     <Field label="Picture">
-      <Touchable label={`Picture: ${label}`} onPress={pickIllustration} style={fieldStyles.box}>
+      <Touchable
+        label={`Picture: ${label}`}
+        onPress={pickIllustration}
+        style={fieldStyles.box}>
         <Illustration name={field.value} size={44} />
         <Text fill>{label}</Text>
         <Icon name="chevron-down" color="textMuted" />

@@ -1,0 +1,164 @@
+import {screen} from '@testing-library/react-native';
+import {BAGEL, buildPaidOrder, COFFEE} from '../../../../../test/builders';
+import {getSavedRecord} from '../../../../../test/menuActions';
+import {launchSignedInApp} from '../../../../../test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  pressControl,
+  unlockAs,
+} from '../../../../../test/userActions';
+import {buildStarterMenu} from '../../../../domain/menu/starterMenu';
+import {MINUTE_MS} from '../../../../domain/time';
+import type {TypedRecord} from '../../../../domain/types';
+
+async function openCoffeeEditor(records: TypedRecord[] = []) {
+  const {serverStore} = await launchSignedInApp({section: 'Admin', records});
+  await pressButton('Coffee');
+  return {
+    serverStore,
+    getSavedItem: () => getSavedRecord(serverStore, 'menuItem', 'Coffee'),
+  };
+}
+
+test('saves the price, picture, tax class, allergens and switches', async () => {
+  const {getSavedItem} = await openCoffeeEditor();
+  await fillField('Price', '$8,71');
+  await pressButton(/^Picture/);
+  await pressControl('radio', 'Iced coffee');
+  await pressButton('Sales tax: Always taxed');
+  await pressControl('radio', 'Never taxed');
+  await pressControl('checkbox', 'Milk');
+  await pressControl('switch', 'Made to order');
+  await pressControl('switch', 'Active');
+
+  await pressButton('Save');
+
+  expect(getSavedItem()).toEqual({
+    ...COFFEE,
+    priceCents: 871,
+    illustration: 'iced-coffee',
+    taxClass: 'exempt',
+    allergens: ['milk'],
+    madeToOrder: false,
+    active: false,
+  });
+});
+
+test('saves the pars, times and recipe of a baked product', async () => {
+  const [recipe] = buildStarterMenu();
+  const {getSavedItem} = await openCoffeeEditor([recipe]);
+  await pressControl('switch', 'Baked here');
+  await fillField('Par', '60');
+  await pressControl('switch', 'Different par on some days');
+  await fillField('Saturday', '120');
+  await fillField('Boil', '45');
+  await fillField('Oven', '16');
+  await pressButton('Dough recipe: None');
+  await pressControl('radio', 'Classic dough');
+
+  await pressButton('Save');
+
+  expect(getSavedItem()).toMatchObject({
+    bakedProduct: true,
+    parLevel: 60,
+    weekdayPars: [60, 60, 60, 60, 60, 120, 60],
+    boilSeconds: 45,
+    ovenMinutes: 16,
+    recipeId: recipe.record.id,
+  });
+});
+
+test('links the item to a modifier group, and unlinks it', async () => {
+  const {serverStore} = await openCoffeeEditor();
+  const getItemIds = () =>
+    getSavedRecord(serverStore, 'modifierGroup', 'Spread').itemIds;
+
+  await pressControl('checkbox', 'Spread');
+  await pressButton('Save');
+  expect(getItemIds()).toEqual([BAGEL.id, COFFEE.id]);
+
+  await pressButton('Coffee');
+  await pressControl('checkbox', 'Spread');
+  await pressButton('Save');
+  expect(getItemIds()).toEqual([BAGEL.id]);
+});
+
+test.each([
+  ['Name', ' ', 'Enter a name.'],
+  ['Name', 'bagel', 'This category already has an item with this name.'],
+  ['Price', 'free', 'Enter a price such as 2.50.'],
+])('refuses %s as %j', async (label, text, expected) => {
+  await openCoffeeEditor();
+  await fillField(label, text);
+
+  await pressButton('Save');
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a price change keeps what another device saved meanwhile', async () => {
+  const {serverStore, getSavedItem} = await openCoffeeEditor();
+  serverStore.addRecords([
+    {type: 'menuItem', record: {...COFFEE, active: false, sortOrder: 7}},
+  ]);
+  await fillField('Price', '3.25');
+
+  await pressButton('Save');
+
+  expect(getSavedItem()).toMatchObject({
+    priceCents: 325,
+    active: false,
+    sortOrder: 7,
+  });
+});
+
+test('edits survive the idle lock', async () => {
+  const {getSavedItem} = await openCoffeeEditor();
+  await fillField('Price', '3.25');
+
+  await advanceTime(3 * MINUTE_MS);
+  await unlockAs('manager');
+  await pressButton('Save');
+
+  expect(getSavedItem().priceCents).toBe(325);
+});
+
+test('deletes an unsold item after a confirmation by name', async () => {
+  const {getSavedItem} = await openCoffeeEditor();
+  await pressButton('Delete item');
+  expect(screen.getByText('Delete Coffee?')).toBeOnTheScreen();
+
+  await pressButton('Delete');
+
+  expect(getSavedItem().deletedAt).toEqual(expect.any(String));
+  expect(screen.queryByText('Coffee')).toBeNull();
+});
+
+test('deleting an item with past orders deactivates it', async () => {
+  const {getSavedItem} = await openCoffeeEditor([
+    {type: 'order', record: buildPaidOrder()},
+  ]);
+  await pressButton('Delete item');
+  expect(screen.getByText(/^It has past orders/)).toBeOnTheScreen();
+
+  await pressButton('Deactivate');
+
+  expect(getSavedItem()).toMatchObject({active: false, deletedAt: null});
+  expect(screen.getByText('Inactive')).toBeOnTheScreen();
+});
+
+test('a deleted item returns as inactive if the server has its orders', async () => {
+  const {serverStore} = await openCoffeeEditor();
+  await pressButton('Delete item');
+  await pressButton('Delete');
+  await advanceTime(1000);
+
+  serverStore.addRecords([
+    {type: 'menuItem', record: {...COFFEE, active: false}},
+  ]);
+  await advanceTime(0);
+
+  expect(screen.getByText('Inactive')).toBeOnTheScreen();
+});
