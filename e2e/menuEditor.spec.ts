@@ -1,4 +1,5 @@
-import {expect} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
+import type {Schemas} from '../src/domain/types';
 import {
   chooseOption,
   fillField,
@@ -9,21 +10,26 @@ import {
   unlockAs,
 } from './support/actions';
 import {PHONE, test} from './support/fixtures';
+import {createServerSwitch} from './support/serverSwitch';
+
+async function setUpStarterStore(page: Page, account: Schemas['Credentials']) {
+  await signIn(page, account);
+  await fillField(page, 'Store name', 'Smith Street');
+  await fillField(page, 'Tax rate', '8.875');
+  await fillField(page, 'Your name', 'Dana Rosen');
+  await fillField(page, 'PIN', '1111');
+  await fillField(page, 'Repeat PIN', '1111');
+  await pressButton(page, 'Create store');
+  await pressButton(page, 'Build your menu');
+  await pressButton(page, 'Load the starter menu');
+}
 
 test('a new store loads the starter menu, edits it and sells on a second device', async ({
   openDevice,
   newAccount,
 }) => {
   const office = await openDevice({viewport: PHONE});
-  await signIn(office, newAccount);
-  await fillField(office, 'Store name', 'Smith Street');
-  await fillField(office, 'Tax rate', '8.875');
-  await fillField(office, 'Your name', 'Dana Rosen');
-  await fillField(office, 'PIN', '1111');
-  await fillField(office, 'Repeat PIN', '1111');
-  await pressButton(office, 'Create store');
-  await pressButton(office, 'Build your menu');
-  await pressButton(office, 'Load the starter menu');
+  await setUpStarterStore(office, newAccount);
 
   await pressButton(office, 'Plain');
   await fillField(office, 'Name', 'Café €');
@@ -46,4 +52,33 @@ test('a new store loads the starter menu, edits it and sells on a second device'
   await pressButton(register, /^Exact/);
 
   await expect(getButton(office, /^Start /)).toContainText('1 × Café €');
+});
+
+test('an item deleted offline returns as inactive if another device sold it', async ({
+  openDevice,
+  newAccount,
+  serverUrl,
+}) => {
+  const office = await openDevice();
+  const setServerReachable = await createServerSwitch(office, serverUrl);
+  await setUpStarterStore(office, newAccount);
+  const register = await openDevice();
+  await signIn(register, newAccount);
+  await unlockAs(register, 'manager');
+  await openSection(register, 'Register');
+  await chooseOption(register, 'Drinks');
+  await pressButton(register, 'Lemonade');
+
+  await setServerReachable(false);
+  await pressButton(register, /^Charge/);
+  await pressButton(register, '$10');
+  await expect(register.getByText('Order #1')).toBeVisible();
+  await fillField(office, 'Search items', 'lemon');
+  await pressButton(office, 'Lemonade');
+  await pressButton(office, 'Delete item');
+  await pressButton(office, 'Delete');
+  await expect(office.getByText('39 items')).toBeVisible();
+  await setServerReachable(true);
+
+  await expect(getButton(office, 'Lemonade')).toContainText('Inactive');
 });

@@ -6,6 +6,7 @@ import {
   getNextSortOrder,
   tagRecords,
 } from '../../domain/menu/records';
+import {listReorderedRecords} from '../../domain/menu/sortOrders';
 import {buildStarterMenu} from '../../domain/menu/starterMenu';
 import type {MenuItem, ModifierGroup, TypedRecord} from '../../domain/types';
 import {selectRecipes} from '../production/selectors';
@@ -62,7 +63,6 @@ export function deleteMenuRecord(type: MenuRecordType, id: string): AppThunk {
   });
 }
 
-/** Saves only the records whose sort order changes. */
 export function reorderMenuRecords(
   type: MenuRecordType,
   orderedIds: string[],
@@ -70,10 +70,9 @@ export function reorderMenuRecords(
   return saveRecords(state =>
     tagRecords(
       type,
-      orderedIds.flatMap((id, sortOrder) => {
-        const latest = selectRequiredRecord(state, type, id);
-        return latest.sortOrder === sortOrder ? [] : {...latest, sortOrder};
-      }),
+      listReorderedRecords(
+        orderedIds.map(id => selectRequiredRecord(state, type, id)),
+      ),
     ),
   );
 }

@@ -75,6 +75,7 @@ function ReorderSheet({
       onClose={onClose}>
       <FlatList
         data={field.value}
+        windowSize={3}
         ItemSeparatorComponent={Divider}
         renderItem={({item: entry, index}) => (
           <ListRow
