@@ -15,7 +15,7 @@ export interface BakePlanRow {
   isLow: boolean;
 }
 
-export function getPar(item: MenuItem, businessDate: string): number {
+function getPar(item: MenuItem, businessDate: string): number {
   return item.weekdayPars?.[getWeekdayIndex(businessDate)] ?? item.parLevel;
 }
 
