@@ -4,9 +4,13 @@ MAX_PRICE_CENTS = 9_999_999
 HUNDRED_PERCENT_MILLI_PCT = 100_000
 
 
+def divide_rounding_half_up(dividend: int, divisor: int) -> int:
+    return (2 * dividend + divisor) // (2 * divisor)
+
+
 def calculate_percentage_cents(*, cents: int, milli_pct: int) -> int:
     """Return `milli_pct` thousandths of a percent of `cents`, rounded half up."""
-    return (cents * milli_pct + HUNDRED_PERCENT_MILLI_PCT // 2) // HUNDRED_PERCENT_MILLI_PCT
+    return divide_rounding_half_up(cents * milli_pct, HUNDRED_PERCENT_MILLI_PCT)
 
 
 def calculate_tax_cents(*, taxable_cents: int, tax_rate_pct: Decimal) -> int:

@@ -2,7 +2,9 @@
 
 from collections import Counter
 
+from core.money import divide_rounding_half_up
 from orders.models import OrderState, PaymentStatus, RefundKind, RefundStatus
+from orders.totals import calculate_line_total_cents
 from sync.changes import Record
 
 RECEIVED_STATUSES = (PaymentStatus.CAPTURED, PaymentStatus.REFUNDED)
@@ -50,7 +52,38 @@ def is_fully_refunded(order: Record) -> bool:
 
 def is_overpaid(order: Record) -> bool:
     owed_cents: int = 0 if order["state"] == OrderState.VOIDED else order["total_cents"]
-    return calculate_paid_cents(order) > owed_cents
+    # A payment that makes up for an excessive refund is no overpayment.
+    return calculate_paid_cents(order) > owed_cents + _calculate_surplus_refund_cents(order)
+
+
+def _calculate_surplus_refund_cents(order: Record) -> int:
+    """Return the part of the sale refunds that exceeds the value of their lines."""
+    refunded_qtys = _count_refunded_units(order)
+    value_cents = sum(
+        _calculate_units_value_cents(line, min(line["qty"], refunded_qtys[str(line["id"])]))
+        for line in order["lines"]
+    )
+    return max(0, sum_amounts(list_refunds(order, kind=RefundKind.SALE)) - value_cents)
+
+
+def _calculate_units_value_cents(line: Record, qty: int) -> int:
+    net_cents = calculate_line_total_cents(line) - line["discount_cents"]
+    return sum(
+        divide_rounding_half_up(cents * qty, line["qty"])
+        for cents in (net_cents, line["tax_cents"])
+    )
+
+
+def _count_refunded_units(order: Record) -> Counter[str]:
+    refunded_qtys: Counter[str] = Counter()
+    for refund in list_refunds(order, kind=RefundKind.SALE):
+        for refunded_line in refund["lines"]:
+            refunded_qtys[refunded_line["line_id"]] += refunded_line["qty"]
+    return refunded_qtys
+
+
+def is_over_reversed(order: Record) -> bool:
+    return order["paid_date"] is not None and not is_fully_paid(order)
 
 
 def is_payment_over_refunded(order: Record, payment: Record) -> bool:
@@ -62,23 +95,18 @@ def is_payment_over_refunded(order: Record, payment: Record) -> bool:
 
 def is_sale_over_refunded(order: Record) -> bool:
     sale_refunds = list_refunds(order, kind=RefundKind.SALE)
-    refunded_qtys: Counter[str] = Counter()
-    for refund in sale_refunds:
-        for refunded_line in refund["lines"]:
-            refunded_qtys[refunded_line["line_id"]] += refunded_line["qty"]
     sold_qtys = Counter({str(line["id"]): line["qty"] for line in order["lines"]})
     return (
         sum_amounts(sale_refunds) > order["total_cents"]
         or sum_amounts(sale_refunds, "tax_cents") > order["tax_cents"]
-        or not refunded_qtys <= sold_qtys
+        or not _count_refunded_units(order) <= sold_qtys
     )
 
 
 def is_over_refunded(order: Record) -> bool:
     """Return whether more went back than a payment, a line or an overpayment was worth."""
-    is_over_reversed = order["paid_date"] is not None and not is_fully_paid(order)
     return (
-        is_over_reversed
+        is_over_reversed(order)
         or is_sale_over_refunded(order)
         or any(is_payment_over_refunded(order, payment) for payment in order["payments"])
     )

@@ -6,7 +6,12 @@ from rest_framework.exceptions import PermissionDenied
 
 from accounts.authentication import StoreScope
 from core.errors import ConflictError
-from orders.balances import RECEIVED_STATUSES, is_over_refunded
+from orders.balances import (
+    RECEIVED_STATUSES,
+    is_over_reversed,
+    is_payment_over_refunded,
+    is_sale_over_refunded,
+)
 from orders.models import (
     UNPAID_STATES,
     Payment,
@@ -57,12 +62,14 @@ def _add_refund(order: Record, refund: Record) -> Record:
         raise PermissionDenied("A manager must approve a refund.")
     if Refund.objects.filter(id=refund["id"]).exists():
         raise ConflictError("This refund could not be started. Try again.")
-    if get_row(order, "payments", refund["payment_id"])["status"] not in RECEIVED_STATUSES:
+    payment = get_row(order, "payments", refund["payment_id"])
+    if payment["status"] not in RECEIVED_STATUSES:
         raise ConflictError("This payment was never completed.")
     if refund["kind"] == RefundKind.SALE and order["state"] in UNPAID_STATES:
         raise ConflictError("Only a paid order can be refunded.")
     refunded_order = add_row(order, "refunds", refund)
-    if is_over_refunded(refunded_order):
+    is_excessive = is_sale_over_refunded if refund["kind"] == RefundKind.SALE else is_over_reversed
+    if is_excessive(refunded_order) or is_payment_over_refunded(refunded_order, payment):
         raise ConflictError("That is more than is left to refund.")
     return refunded_order
 

@@ -69,7 +69,22 @@ def test_review_does_not_clear_overpaid(save_order, overpaid, review_order):
 
 
 def test_sale_refund_does_not_clear_overpaid(save_order, overpaid, add_refund):
-    assert save_order(add_refund(overpaid, 871))["reviewFlags"] == ["overpaid"]
+    lines = [{"lineId": overpaid["lines"][0]["id"], "qty": 2}]
+
+    assert save_order(add_refund(overpaid, 871, lines=lines))["reviewFlags"] == ["overpaid"]
+
+
+@pytest.mark.parametrize(("collected_cents", "expected_flags"), [(871, []), (872, ["overpaid"])])
+def test_collecting_a_duplicate_refund_is_no_overpayment(
+    save_order, add_refund, review_order, collected_cents, expected_flags
+):
+    paid = pay_order(build_order_of_871())
+    lines = [{"lineId": paid["lines"][0]["id"], "qty": 2}]
+    order = save_order(add_refund(paid, 871, lines=lines), add_refund(paid, 871, lines=lines))
+
+    order = save_order(review_order(add_payment(order, collected_cents)))
+
+    assert order["reviewFlags"] == expected_flags
 
 
 def test_part_payment_of_a_voided_order_is_overpaid(save_order):

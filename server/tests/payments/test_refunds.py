@@ -134,6 +134,16 @@ def test_reversal_returns_an_overpayment_and_keeps_the_sale(
     assert (overpaid["reviewFlags"], order["reviewFlags"]) == (["overpaid"], [])
 
 
+def test_excess_cash_refund_does_not_block_returning_an_overpayment(
+    device_client, open_order, paid_order, save_order, add_refund, gateway
+):
+    save_order(add_refund(pay_order(open_order), 0, tipCents=100))
+
+    start_refund(device_client, paid_order, 871, kind="reversal")
+
+    assert gateway.list_refunded_cents() == [871]
+
+
 def test_reversal_of_the_only_payment_is_refused(device_client, paid_order):
     assert read_error(start_refund(device_client, paid_order, 871, kind="reversal")) == EXCESS_ERROR
 
