@@ -10,18 +10,21 @@ function Hosts({isSheetOpen}: {isSheetOpen: boolean}) {
   );
 }
 
-function showToastAndCloseSheet(tone: 'success' | 'danger') {
+function showToastAndCloseSheet(tone: 'success' | 'warning' | 'danger') {
   render(<Hosts isSheetOpen={false} />);
   screen.rerender(<Hosts isSheetOpen />);
   act(() => showToast({tone, title: 'Result'}));
   screen.rerender(<Hosts isSheetOpen={false} />);
 }
 
-test('a success toast outlives the sheet that showed it', () => {
-  showToastAndCloseSheet('success');
+test.each(['success', 'warning'] as const)(
+  'a %s toast outlives the sheet that showed it',
+  tone => {
+    showToastAndCloseSheet(tone);
 
-  expect(screen.getByText('Result')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Result')).toBeOnTheScreen();
+  },
+);
 
 test('an error toast closes with its sheet', () => {
   showToastAndCloseSheet('danger');

@@ -67,10 +67,10 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const visibleContent = useRef<ToastContent | null>(null);
-  // A sheet that reports success and closes passes its toast to the host below.
+  // A closing sheet passes its toast to the host below, unless it reports that sheet's error.
   useEffect(
     () => () => {
-      if (visibleContent.current?.tone === 'success') {
+      if (visibleContent.current && visibleContent.current.tone !== 'danger') {
         showToast(visibleContent.current);
       }
     },

@@ -76,8 +76,13 @@ export function mergeCarts(base: Cart, local: Cart, remote: Cart): Cart {
   const lineIds = new Set(
     [...remote.lines, ...local.lines].map(line => line.id),
   );
+  const merged = mergeFields(base, local, remote);
+  const addedAllergies = remote.allergies.filter(
+    allergen => !base.allergies.includes(allergen),
+  );
   return {
-    ...mergeFields(base, local, remote),
+    ...merged,
+    allergies: [...new Set([...merged.allergies, ...addedAllergies])],
     lines: [...lineIds].flatMap(
       id =>
         mergeLine(

@@ -19,44 +19,51 @@ import {buildCartOrder} from './cartOrder';
 import {selectCart, selectSavedCartOrder} from './selectors';
 import {cartRebased, cartReplaced} from './slice';
 
-export function clearCart(): AppThunk<void> {
-  return dispatch => {
-    dispatch(cartReplaced(createCart()));
-  };
-}
-
 /**
- * Brings the cart up to date with its saved order. Returns `merged` if edits from elsewhere
- * changed the cart, and `detached` if the order can no longer be edited, in which case the
- * cart becomes a new order with only the units that were never saved.
+ * Brings the cart up to date with its saved order, and returns whether its content changed.
+ * If that order can no longer be edited, the units that were never saved become a new cart.
  */
-export function reconcileCart(): AppThunk<'unchanged' | 'merged' | 'detached'> {
+export function reconcileCart(): AppThunk<boolean> {
   return (dispatch, getState) => {
     const {current, base} = getState().cart;
     const order = selectSavedCartOrder(getState());
     const remote = order ? convertOrderToCart(order) : base;
     if (!remote) {
-      return 'unchanged';
+      return false;
     }
     // Without a `base`, the order was saved from this cart, which therefore has no edits.
     const ancestor = base ?? current;
-    if (!order || !isOrderEditable(order)) {
-      dispatch(cartReplaced(extractUnsavedUnits(ancestor, current, remote)));
-      return 'detached';
+    dispatch(
+      order && isOrderEditable(order)
+        ? cartRebased({
+            current: mergeCarts(ancestor, current, remote),
+            base: remote,
+          })
+        : cartReplaced(extractUnsavedUnits(ancestor, current, remote)),
+    );
+    return !hasSameContent(selectCart(getState()), current);
+  };
+}
+
+/** Starts a new cart. If the cart's order was paid or voided, the units that it lacked carry over. */
+export function clearCart(): AppThunk<void> {
+  return (dispatch, getState) => {
+    const order = selectSavedCartOrder(getState());
+    if (order && order.state !== 'open') {
+      dispatch(reconcileCart());
+    } else {
+      dispatch(cartReplaced(createCart()));
     }
-    const merged = mergeCarts(ancestor, current, remote);
-    dispatch(cartRebased({current: merged, base: remote}));
-    return hasSameContent(merged, current) ? 'unchanged' : 'merged';
   };
 }
 
 /** Clears a restored cart that belongs to another store, or that was sold just before a crash. */
 export function discardStaleCart(storeId: string): AppThunk<void> {
   return (dispatch, getState) => {
-    if (getState().preferences.lastStoreId === storeId) {
+    if (getState().preferences.lastStoreId !== storeId) {
+      dispatch(cartReplaced(createCart()));
+    } else if (selectSavedCartOrder(getState())?.state !== 'open') {
       dispatch(reconcileCart());
-    } else {
-      dispatch(clearCart());
     }
   };
 }

@@ -53,24 +53,25 @@ export function useAddItem(businessDate: string): (item: MenuItem) => void {
   const showDialog = useDialog();
   const addLine = useAddLine(businessDate);
   return useCallback(
-    item => {
+    async item => {
       const state = getState();
       const groups = selectItemModifierGroups(state, item.id);
       const modifiers = getDefaultSelection(groups, option =>
         selectIsSoldOut(state, option, businessDate),
       );
       const line = createLine(item, {modifiers});
-      if (groups.length === 0) {
-        addLine(line);
-      } else {
-        showDialog(close => (
-          <ModifierSheet
-            initialLine={line}
-            submitLabel="Add"
-            onSubmit={addLine}
-            onClose={close}
-          />
-        ));
+      const chosenLine =
+        groups.length === 0
+          ? line
+          : await showDialog<OrderLine>(close => (
+              <ModifierSheet
+                initialLine={line}
+                submitLabel="Add"
+                onClose={close}
+              />
+            ));
+      if (chosenLine) {
+        addLine(chosenLine);
       }
     },
     [addLine, businessDate, getState, showDialog],

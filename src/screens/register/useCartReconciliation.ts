@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {showToast} from '../../components/overlays/toasts';
 import {formatOrderNumber} from '../../domain/orders/numbers';
 import {isOrderEditable} from '../../domain/orders/resumedCart';
@@ -9,12 +9,10 @@ import {
   selectSavedCartOrder,
 } from '../../features/cart/selectors';
 import {reconcileCart} from '../../features/cart/thunks';
+import {selectRecord} from '../../features/records/selectors';
 import {useAppDispatch, useAppSelector, useGetState} from '../../hooks/redux';
 
-function describeDetachedOrder(order: Order | undefined): string {
-  if (!order) {
-    return 'That order is no longer open';
-  }
+function describeDetachedOrder(order: Order): string {
   const name = `Order ${formatOrderNumber(order)}`;
   if (order.state === 'open') {
     return `${name} is partly paid. Finish it under Unpaid.`;
@@ -30,27 +28,33 @@ export function useCartReconciliation(): void {
   const getState = useGetState();
   const isFocused = useIsFocused();
   const order = useAppSelector(selectSavedCartOrder);
+  // Checkout clears a paid cart at once, so the effect may never see that order in the cart.
+  const previousOrderIdRef = useRef<string>(undefined);
 
   useEffect(() => {
-    // Checkout, which covers this screen, clears the cart after its own payments.
-    if (!isFocused && order && !isOrderEditable(order)) {
+    const latestOrder =
+      order ?? selectRecord(getState(), 'order', previousOrderIdRef.current);
+    const isDetached = latestOrder && !isOrderEditable(latestOrder);
+    previousOrderIdRef.current = isDetached ? undefined : order?.id;
+    if (isDetached && !isFocused) {
+      // Checkout covers this screen, and may be between the tenders of a split payment.
       return;
     }
-    const outcome = dispatch(reconcileCart());
-    if (outcome === 'merged') {
+    const hasChanged = dispatch(reconcileCart());
+    if (isDetached) {
       showToast({
         tone: 'warning',
-        title: 'This order was changed on another device',
-        message: 'Those changes are in the cart now.',
-      });
-    } else if (outcome === 'detached') {
-      showToast({
-        tone: 'warning',
-        title: describeDetachedOrder(order),
+        title: describeDetachedOrder(latestOrder),
         message:
           selectCartUnitCount(getState()) > 0
             ? 'What you added is now a new order.'
             : 'It has left the cart.',
+      });
+    } else if (hasChanged && order) {
+      showToast({
+        tone: 'warning',
+        title: 'This order was changed on another device',
+        message: 'Those changes are in the cart now.',
       });
     }
   }, [dispatch, getState, isFocused, order]);

@@ -21,8 +21,9 @@ import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {FLOATING_SHADOW, radii, spacing} from '../../../theme/tokens';
 import {useStartCheckout} from '../cartActions';
+import {useStockWarning} from '../useStockWarning';
 import {CartOptions, CustomerButton} from './cartControls';
-import {CartFooter} from './CartFooter';
+import {CartFooter, CartTotals} from './CartFooter';
 import {CartLines} from './CartLines';
 import {CartMenuButton} from './CartMenuButton';
 import {StockNotice} from './StockNotice';
@@ -47,6 +48,7 @@ function FilledCartBar() {
     useAppSelector(selectCartTotals).totalCents,
     useCurrency(),
   );
+  const stockWarning = useStockWarning();
   const startCheckout = useStartCheckout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const itemCount = formatCount(unitCount, 'item');
@@ -54,10 +56,13 @@ function FilledCartBar() {
     <Row style={[cardStyles.card, styles.bar]}>
       <Touchable
         label="View order"
-        accessibilityHint={itemCount}
+        accessibilityHint={joinDetails(itemCount, stockWarning)}
         onPress={() => setIsSheetOpen(true)}
         style={styles.summary}>
         <Row gap="xs">
+          {stockWarning ? (
+            <Icon name="warning" size={16} color="warningText" />
+          ) : null}
           <Text variant="caption" color="textMuted">
             {joinDetails(savedOrder && title, itemCount)}
           </Text>
@@ -94,6 +99,7 @@ function FilledCartBar() {
           </Column>
           <CartLines />
           <StockNotice />
+          <CartTotals />
         </Sheet>
       )}
     </Row>

@@ -30,24 +30,29 @@ function SaveUnpaidButton({disabled}: {disabled: boolean}) {
   ) : null;
 }
 
-export function CartFooter() {
-  const currency = useCurrency();
-  const totals = useAppSelector(selectCartTotals);
-  const unitCount = useAppSelector(selectCartUnitCount);
-  const startCheckout = useStartCheckout();
+export function CartTotals() {
   return (
     <Column gap="md">
       <Divider />
-      <TotalsSummary totals={totals} />
-      <Column gap="sm">
-        <SaveUnpaidButton disabled={unitCount === 0} />
-        <Button
-          size="large"
-          label={`Charge ${formatMoney(totals.totalCents, currency)}`}
-          disabled={unitCount === 0}
-          onPress={startCheckout}
-        />
-      </Column>
+      <TotalsSummary totals={useAppSelector(selectCartTotals)} />
+    </Column>
+  );
+}
+
+export function CartFooter() {
+  const currency = useCurrency();
+  const {totalCents} = useAppSelector(selectCartTotals);
+  const isEmpty = useAppSelector(state => selectCartUnitCount(state) === 0);
+  const startCheckout = useStartCheckout();
+  return (
+    <Column gap="sm">
+      <SaveUnpaidButton disabled={isEmpty} />
+      <Button
+        size="large"
+        label={`Charge ${formatMoney(totalCents, currency)}`}
+        disabled={isEmpty}
+        onPress={startCheckout}
+      />
     </Column>
   );
 }

@@ -76,15 +76,13 @@ function LineControls({line}: {line: OrderLine}) {
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
 
-  function editLine(): void {
-    showDialog(close => (
-      <ModifierSheet
-        initialLine={line}
-        submitLabel="Update"
-        onSubmit={editedLine => dispatch(lineChanged(editedLine))}
-        onClose={close}
-      />
+  async function editLine(): Promise<void> {
+    const editedLine = await showDialog<OrderLine>(close => (
+      <ModifierSheet initialLine={line} submitLabel="Update" onClose={close} />
     ));
+    if (editedLine) {
+      dispatch(lineChanged(editedLine));
+    }
   }
 
   function editDiscount(): void {

@@ -14,7 +14,7 @@ import {useAppSelector} from '../../../hooks/redux';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {sizes, spacing} from '../../../theme/tokens';
 import {CartOptions, CustomerButton} from './cartControls';
-import {CartFooter} from './CartFooter';
+import {CartFooter, CartTotals} from './CartFooter';
 import {CartLines} from './CartLines';
 import {CartMenuButton} from './CartMenuButton';
 import {StockNotice} from './StockNotice';
@@ -36,6 +36,7 @@ export function CartPanel() {
       <CartOptions />
       <CartBody />
       <StockNotice />
+      <CartTotals />
       <CartFooter />
     </Column>
   );

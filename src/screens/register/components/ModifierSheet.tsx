@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {Button} from '../../../components/Button';
 import {TextField} from '../../../components/form/TextField';
@@ -38,8 +38,8 @@ const MAX_HEADER_ALLERGEN_COUNT = 4;
 interface ModifierSheetProps {
   initialLine: OrderLine;
   submitLabel: 'Add' | 'Update';
-  onSubmit(line: OrderLine): void;
-  onClose(): void;
+  /** Receives the finished line, or nothing if the sheet is cancelled. */
+  onClose(line?: OrderLine): void;
 }
 
 function findProblem(line: OrderLine, groups: ModifierGroup[]): string | null {
@@ -57,7 +57,6 @@ function findProblem(line: OrderLine, groups: ModifierGroup[]): string | null {
 export function ModifierSheet({
   initialLine,
   submitLabel,
-  onSubmit,
   onClose,
 }: ModifierSheetProps) {
   const currency = useCurrency();
@@ -69,7 +68,6 @@ export function ModifierSheet({
   const [selection, setSelection] = useState(initialLine.modifiers);
   const [qty, setQty] = useState(initialLine.qty);
   const [note, setNote] = useState(initialLine.note ?? '');
-  const hasSubmittedRef = useRef(false);
 
   const line = {
     ...initialLine,
@@ -90,15 +88,6 @@ export function ModifierSheet({
 
   async function requestClose(): Promise<void> {
     if (line.note === initialLine.note || (await confirm(DISCARD_EDITS))) {
-      onClose();
-    }
-  }
-
-  function submitLine(): void {
-    // The second tap of a double tap can arrive before the sheet unmounts.
-    if (!hasSubmittedRef.current) {
-      hasSubmittedRef.current = true;
-      onSubmit(line);
       onClose();
     }
   }
@@ -142,7 +131,7 @@ export function ModifierSheet({
               size="large"
               label={`${submitLabel} · ${formatMoney(calculateLineTotalCents(line), currency)}`}
               disabled={problem !== null}
-              onPress={submitLine}
+              onPress={() => onClose(line)}
             />
           </Row>
         </>

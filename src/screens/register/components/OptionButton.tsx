@@ -11,6 +11,7 @@ import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radii, spacing} from '../../../theme/tokens';
 import {useSoldOutToggle} from '../useSoldOutToggle';
 import {useStockBadge} from '../useStockBadge';
+import {CountBubble} from './CountBubble';
 
 interface OptionButtonProps {
   option: ModifierOption;
@@ -51,7 +52,11 @@ export function OptionButton({
       <Touchable
         role={role}
         label={option.name}
-        accessibilityHint={joinDetails(price, stockLabel)}
+        accessibilityHint={joinDetails(
+          showsCount && `${choiceCount} chosen`,
+          price,
+          stockLabel,
+        )}
         aria-checked={isChosen}
         disabled={disabled}
         onPress={
@@ -59,11 +64,6 @@ export function OptionButton({
         }
         onLongPress={toggleSoldOut}
         style={[styles.body, showsCount && styles.bodyBesideButton]}>
-        {showsCount && (
-          <Text variant="title" color="primaryText" tabular>
-            {choiceCount}
-          </Text>
-        )}
         <Column fill>
           <Text
             variant="bodyStrong"
@@ -96,6 +96,7 @@ export function OptionButton({
           onPress={onDecrease}
         />
       )}
+      {showsCount && <CountBubble count={choiceCount} inset={-spacing.sm} />}
     </Row>
   );
 }
@@ -123,5 +124,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.xs,
   },
   soldOutName: {textDecorationLine: 'line-through'},
-  bodyBesideButton: {paddingRight: 0},
+  bodyBesideButton: {paddingRight: 0, marginRight: -spacing.sm},
 }));

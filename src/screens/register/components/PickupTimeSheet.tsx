@@ -20,7 +20,7 @@ import {selectStore} from '../../../features/session/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useRuntime} from '../../../hooks/useRuntime';
 
-const CHIP_DAY_COUNT = 4;
+const CHIP_DAY_COUNT = 3;
 const SCHEDULABLE_DAY_COUNT = 180;
 
 export function PickupTimeSheet({onClose}: {onClose(): void}) {
