@@ -1,4 +1,4 @@
-import {v5 as uuidV5} from 'uuid';
+import {deriveId} from '../ids';
 import {
   addDays,
   addMilliseconds,
@@ -26,7 +26,7 @@ export function getLeftoverEntryId(
   itemId: string,
   businessDate: string,
 ): string {
-  return uuidV5(`leftover:${businessDate}`, itemId);
+  return deriveId(itemId, `leftover:${businessDate}`);
 }
 
 export function getDayEnd(
