@@ -23,7 +23,7 @@ function buildBake(): BakeBatch {
   );
 }
 
-/** "24 × Bagel", whose boil ends in 30 seconds. */
+/** "24 Bagel", whose boil ends in 30 seconds. */
 export function buildBoilingBake() {
   return {
     type: 'bakeBatch',
@@ -31,7 +31,7 @@ export function buildBoilingBake() {
   } as const;
 }
 
-/** "24 × Bagel", whose oven timer ends in 60 seconds. */
+/** "24 Bagel", whose oven timer ends in 60 seconds. */
 export function buildOvenBake() {
   return {
     type: 'bakeBatch',

@@ -24,6 +24,7 @@ const INSTRUCTIONS: Record<Exclude<AccessState, 'granted'>, string> = {
 interface NotificationRestriction {
   title: string;
   instruction: string;
+  canPrompt: boolean;
   actionLabel: string;
   /** Shows the permission prompt or, once that is answered, the system settings. */
   requestAccess(): void;
@@ -45,6 +46,7 @@ export function useNotificationRestriction(
     title:
       access === 'inexact' ? 'Alarms may ring late' : SILENT_TITLES[channel],
     instruction: INSTRUCTIONS[access],
+    canPrompt,
     actionLabel: canPrompt ? 'Allow' : 'Settings',
     requestAccess: () =>
       runAction(() =>
@@ -59,9 +61,13 @@ function useAccessState(channel: NotificationChannel): AccessState {
   const {notifications} = useRuntime().platform;
   const hasRequested = useAppSelector(selectHasRequestedNotifications);
   const foregroundCount = useForegroundCount();
-  const [access, setAccess] = useState<NotificationAccess>('granted');
+  const [accessState, setAccessState] = useState<AccessState>('granted');
   useEffect(() => {
-    notifications.getAccess(channel).then(setAccess, () => setAccess('denied'));
+    const deniedState = hasRequested ? 'denied' : 'unrequested';
+    notifications.getAccess(channel).then(
+      access => setAccessState(access === 'denied' ? deniedState : access),
+      () => setAccessState(deniedState),
+    );
   }, [notifications, channel, hasRequested, foregroundCount]);
-  return access === 'denied' && !hasRequested ? 'unrequested' : access;
+  return accessState;
 }

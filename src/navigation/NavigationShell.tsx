@@ -40,13 +40,11 @@ export function NavigationShell({
       locksWhenIdle(SCREENS[name as RouteName].section),
     ),
   );
-  const lastRegisterTouchMs = useRef(0);
+  const lastTouchMs = useRef(0);
 
   function reportTouch(): void {
     reportActivity();
-    if (section === 'Register') {
-      lastRegisterTouchMs.current = Date.now();
-    }
+    lastTouchMs.current = Date.now();
   }
 
   function openSection(nextSection: Section): void {
@@ -64,7 +62,7 @@ export function NavigationShell({
       <Column fill>
         <EndedTimerBanner
           navigation={{currentSection: section, openSection}}
-          lastTouchMs={lastRegisterTouchMs}
+          lastTouchMs={lastTouchMs}
         />
         <SectionSounds section={section} />
         {rejectedCount > 0 && routeName !== 'NeedsReview' && (

@@ -22,6 +22,10 @@ export function selectHasRequestedNotifications(state: RootState): boolean {
   return state.preferences.hasRequestedNotifications;
 }
 
+export function selectAcknowledgedTimerIds(state: RootState): string[] {
+  return state.preferences.acknowledgedTimerIds;
+}
+
 const selectTimers = createSelector(
   [
     selectUnfinishedBakes,
@@ -32,7 +36,7 @@ const selectTimers = createSelector(
     sortBy(
       [
         ...bakes.flatMap(bake =>
-          listBakeTimers(bake, items.get(bake.itemId)?.name ?? 'Unknown item'),
+          listBakeTimers(bake, items.get(bake.itemId)?.name ?? 'pieces'),
         ),
         ...doughBatches.flatMap(listDoughTimers),
       ],

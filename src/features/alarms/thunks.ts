@@ -5,8 +5,8 @@ import {
   notificationsRequested,
 } from '../preferences/slice';
 import type {AppThunk} from '../reduxStore';
-import {selectAlarmTimers} from './selectors';
-import {TIMER_KINDS} from './timers';
+import {selectAcknowledgedTimerIds, selectAlarmTimers} from './selectors';
+import {listUnhandledTimers, TIMER_KINDS} from './timers';
 
 const DELIVERY_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -22,7 +22,10 @@ export function reconcileAlarms(): AppThunk {
     const access = await notifications.getAccess('timers');
     const {pendingIds, displayedIds} = await notifications.listAlarmIds();
     const now = clock.getNow();
-    const endedTimers = timers.filter(timer => timer.endsAt <= now);
+    const endedTimers = listUnhandledTimers(
+      timers.filter(timer => timer.endsAt <= now),
+      selectAcknowledgedTimerIds(getState()),
+    );
     const undeliveredTimers = endedTimers.filter(timer =>
       pendingIds.includes(timer.id),
     );
@@ -61,7 +64,7 @@ export function reconcileAlarms(): AppThunk {
 /** Hides an ended timer on this device, and prunes the ids of timers that no longer exist. */
 export function acknowledgeTimer(timerId: string): AppThunk<void> {
   return (dispatch, getState) => {
-    const {acknowledgedTimerIds} = getState().preferences;
+    const acknowledgedTimerIds = selectAcknowledgedTimerIds(getState());
     const timerIds = selectAlarmTimers(getState())
       .map(({id}) => id)
       .filter(id => id === timerId || acknowledgedTimerIds.includes(id));

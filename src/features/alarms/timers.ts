@@ -39,9 +39,7 @@ export function listBakeTimers(bake: BakeBatch, itemName: string): Timer[] {
     return [];
   }
   const kind = bake.state === 'boiling' ? 'boil' : 'oven';
-  return [
-    createTimer(kind, bake.id, `${bake.qty} × ${itemName}`, timer.endsAt),
-  ];
+  return [createTimer(kind, bake.id, `${bake.qty} ${itemName}`, timer.endsAt)];
 }
 
 export function listDoughTimers(dough: DoughBatch): Timer[] {

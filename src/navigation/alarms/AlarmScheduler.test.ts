@@ -38,8 +38,8 @@ test('schedules an alarm for each running timer, before anyone unlocks', async (
   });
 
   expect(listPendingAlarms(platform)).toEqual([
-    '14:00:30 Boil timer ended: 24 × Bagel',
-    '14:01:00 Oven timer ended: 24 × Bagel',
+    '14:00:30 Boil timer ended: 24 Bagel',
+    '14:01:00 Oven timer ended: 24 Bagel',
     '15:00:00 Dough is ready: Classic #1',
     '16:00:00 Too long in the cooler: Classic #1',
   ]);
@@ -55,8 +55,8 @@ test('an alarm rings with the app closed', async () => {
 });
 
 test.each([
-  ['moved', moveToOven, '14:01:00 Oven timer ended: 24 × Bagel'],
-  ['extended', extendBakeTimer, '14:01:30 Boil timer ended: 24 × Bagel'],
+  ['moved', moveToOven, '14:01:00 Oven timer ended: 24 Bagel'],
+  ['extended', extendBakeTimer, '14:01:30 Boil timer ended: 24 Bagel'],
 ])(
   'a batch %s on another device replaces its alarm',
   async (_name, updateBake, expected) => {
@@ -84,6 +84,20 @@ test('a displayed alarm stays until its batch is moved', async () => {
   expect(platform.notifications.displayedAlarms.size).toBe(0);
 });
 
+test('acknowledging ready dough removes its notification and keeps the overdue alarm', async () => {
+  const {platform} = await launchSignedInApp({
+    records: [buildRetardingDough(59)],
+  });
+  await advanceTime(65_000);
+
+  await pressButton('Got it');
+
+  expect(platform.notifications.displayedAlarms.size).toBe(0);
+  expect(listPendingAlarms(platform)).toEqual([
+    '15:01:00 Too long in the cooler: Classic #1',
+  ]);
+});
+
 test('a restart cancels no alarm and repeats none', async () => {
   const {platform} = await launchSignedInApp({
     records: [buildBoilingBake(), buildOvenBake()],
@@ -96,7 +110,7 @@ test('a restart cancels no alarm and repeats none', async () => {
   expect(cancelAlarm).not.toHaveBeenCalled();
   expect(platform.notifications.playedSounds).toEqual(['timers']);
   expect(listPendingAlarms(platform)).toEqual([
-    '14:01:00 Oven timer ended: 24 × Bagel',
+    '14:01:00 Oven timer ended: 24 Bagel',
   ]);
 });
 
@@ -141,7 +155,7 @@ test('schedules the 50 earliest alarms, and the next once one has rung', async (
     ],
   });
   expect(listPendingAlarms(platform).slice(49)).toEqual([
-    '14:01:00 Oven timer ended: 24 × Bagel',
+    '14:01:00 Oven timer ended: 24 Bagel',
   ]);
 
   await advanceTime(33_000);

@@ -1,6 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {showToast} from '../../components/overlays/toasts';
 import {
+  selectAcknowledgedTimerIds,
   selectAlarmTimers,
   selectHasRequestedNotifications,
 } from '../../features/alarms/selectors';
@@ -20,6 +21,7 @@ export function AlarmScheduler(): null {
     ({session}) => session.phase === 'ready' || session.phase === 'signedOut',
   );
   const timers = useAppSelector(selectAlarmTimers);
+  const acknowledgedIds = useAppSelector(selectAcknowledgedTimerIds);
   const hasRequested = useAppSelector(selectHasRequestedNotifications);
   const foregroundCount = useForegroundCount();
   const clockOffsetMs = useClockValue(() => clock.getOffsetMs());
@@ -38,6 +40,7 @@ export function AlarmScheduler(): null {
     dispatch,
     areTimersKnown,
     timers,
+    acknowledgedIds,
     hasRequested,
     foregroundCount,
     clockOffsetMs,

@@ -10,7 +10,7 @@ import {launchSignedInApp, restartApp} from '../../../test/renderApp';
 import {advanceTime, openSection, pressButton} from '../../../test/userActions';
 import {moveToOven} from '../../domain/production/bake';
 
-const BOIL_LABEL = 'Boil timer ended, 24 × Bagel';
+const BOIL_LABEL = 'Boil timer ended, 24 Bagel';
 const READY_LABEL = 'Dough is ready, Classic #1';
 
 async function touchEachSecond(secondCount: number) {
@@ -107,6 +107,17 @@ test('acknowledged dough returns at its maximum, and cannot be acknowledged then
     screen.getByLabelText('Too long in the cooler, Classic #1'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Got it')).toBeNull();
+});
+
+test('keeps its space during touches after the last timer is handled', async () => {
+  await launchSignedInApp({records: [buildRetardingDough(60)]});
+  await touchEachSecond(1);
+
+  await pressButton('Got it');
+  expect(screen.getByText('Taken care of')).toBeOnTheScreen();
+
+  await advanceTime(1000);
+  expect(screen.queryByText('Taken care of')).toBeNull();
 });
 
 test('is hidden on a device with bakery alarms off', async () => {

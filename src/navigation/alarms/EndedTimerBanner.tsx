@@ -1,6 +1,9 @@
 import type {RefObject} from 'react';
 import {canOpenSection, type Section} from '../../domain/permissions';
-import {selectAlarmTimers} from '../../features/alarms/selectors';
+import {
+  selectAcknowledgedTimerIds,
+  selectAlarmTimers,
+} from '../../features/alarms/selectors';
 import {acknowledgeTimer} from '../../features/alarms/thunks';
 import {
   countEndedTimers,
@@ -56,9 +59,7 @@ export function EndedTimerBanner({
 
 function useUnhandledTimers(): Timer[] {
   const timers = useAppSelector(selectAlarmTimers);
-  const acknowledgedIds = useAppSelector(
-    state => state.preferences.acknowledgedTimerIds,
-  );
+  const acknowledgedIds = useAppSelector(selectAcknowledgedTimerIds);
   const endedCount = useClockValue(now => countEndedTimers(timers, now));
   return listUnhandledTimers(timers.slice(0, endedCount), acknowledgedIds);
 }

@@ -44,7 +44,7 @@ function RestrictionBanner({channel}: {channel: NotificationChannel}) {
     }
   }, [dispatch, hasRequested]);
 
-  if (!hasRequested || !restriction) {
+  if (!restriction || restriction.canPrompt) {
     return null;
   }
   return (

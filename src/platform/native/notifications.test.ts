@@ -4,7 +4,7 @@ import type {Notifications} from '../types';
 const ALARM = {
   id: 'oven:1',
   title: 'Oven timer ended',
-  body: '24 × Plain',
+  body: '24 Plain',
   triggerAtMs: Date.parse('2026-01-16T14:15:00.000Z'),
 };
 const DENIED = {authorizationStatus: 0};

@@ -51,7 +51,7 @@ export const ADMIN_PAGES: Record<AdminPageName, AdminPage> = {
   },
   device: {
     title: 'This device',
-    summary: 'Name, theme and sync',
+    summary: 'Theme, sounds and sync',
     icon: 'tablet-portrait',
     component: DevicePage,
   },

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
+import {Button, IconButton} from '../../../components/Button';
 import {SwitchRow} from '../../../components/form/SwitchRow';
 import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
@@ -9,6 +9,7 @@ import {Notice} from '../../../components/Notice';
 import {selectIsChannelEnabled} from '../../../features/alarms/selectors';
 import {channelToggled} from '../../../features/preferences/slice';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {useIsWide} from '../../../hooks/useIsWide';
 import {useNotificationRestriction} from '../../../hooks/useNotificationRestriction';
 import type {NotificationChannel} from '../../../platform/types';
 import {spacing} from '../../../theme/tokens';
@@ -62,6 +63,7 @@ function ChannelRow({channel, icon, label, detail}: ChannelRowProps) {
 
 function RestrictionNotice({channel}: {channel: NotificationChannel}) {
   const restriction = useNotificationRestriction(channel);
+  const AccessButton = useIsWide() ? Button : IconButton;
   if (!restriction) {
     return null;
   }
@@ -74,7 +76,8 @@ function RestrictionNotice({channel}: {channel: NotificationChannel}) {
         title={title}
         message={instruction}
         action={
-          <Button
+          <AccessButton
+            icon="open-outline"
             variant="warning"
             label={actionLabel}
             accessibilityLabel={`${actionLabel}: ${title}`}
