@@ -46,7 +46,7 @@ export function AlarmStrip({
             {detail}
           </Text>
           {suffix ? (
-            <Text variant="caption" color={text}>
+            <Text variant="caption" color={text} style={styles.suffix}>
               · {suffix}
             </Text>
           ) : null}
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   },
   message: {flex: 1},
   detail: {flexShrink: 1},
+  suffix: {flexShrink: 0},
   action: {borderLeftWidth: 2},
 });
