@@ -1,5 +1,11 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  resolver: {blockList: [/[/\\]\.venv[/\\]/, /[/\\]\.mypy_cache[/\\]/]},
+  resolver: {
+    blockList: [
+      /[/\\]\.venv[/\\]/,
+      /[/\\]\.mypy_cache[/\\]/,
+      /[/\\]\.vite[/\\]/,
+    ],
+  },
 });
