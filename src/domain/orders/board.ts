@@ -13,7 +13,7 @@ export const BOARD_STATES = [
 export type BoardState = (typeof BOARD_STATES)[number];
 export type BoardColumns = Record<BoardState, Order[]>;
 
-export interface BoardMove {
+interface BoardMove {
   toState: BoardState;
   label: string;
 }

@@ -82,7 +82,7 @@ export function calculateTipBalanceCents(order: Order): number {
 }
 
 /** Returns the sale refunds, less any surplus that the customer has paid back. */
-export function calculateRefundedCents(order: Order): number {
+function calculateRefundedCents(order: Order): number {
   const collectedCents = Math.min(
     calculateSurplusRefundCents(order),
     Math.max(0, calculatePaidCents(order) - order.totalCents),

@@ -24,7 +24,7 @@ export const refundFormSchema = z
     {path: ['scope'], message: 'Choose at least one item.'},
   );
 
-export type RefundFormValues = z.infer<typeof refundFormSchema>;
+type RefundFormValues = z.infer<typeof refundFormSchema>;
 
 function listChosenLines(
   order: Order,

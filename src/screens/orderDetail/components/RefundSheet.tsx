@@ -91,12 +91,14 @@ export function RefundSheet({order, onClose}: RefundSheetProps) {
       onClose={requestClose}
       footer={
         <>
-          <Text variant="caption" color="textMuted" align="center">
-            Give back {describeRefunds(drafts, currency)}
-            {tipCents > 0 &&
-              `, with the ${formatMoney(tipCents, currency)} tip included`}
-            .
-          </Text>
+          {drafts.some(draft => draft.amountCents + draft.tipCents > 0) && (
+            <Text variant="caption" color="textMuted" align="center">
+              Give back {describeRefunds(drafts, currency)}
+              {tipCents > 0 &&
+                `, with the ${formatMoney(tipCents, currency)} tip included`}
+              .
+            </Text>
+          )}
           <Button
             size="large"
             label={`Refund ${amount}`}
