@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Column, Divider, ScrollColumn} from '../../../components/layout';
 import {OrderLineRow} from '../../../components/orders/OrderLineRow';
@@ -15,11 +14,11 @@ export interface BillProps {
   adjustments: Adjustment[];
 }
 
-/** The order beside the tender, in the tablet layout. */
+/** The order and its adjustments, for a window that has room for them. */
 export function BillCard({bill, adjustments}: BillProps) {
   const currency = useCurrency();
   return (
-    <Card padding="xl" gap="lg" style={styles.card}>
+    <Card fill padding="xl" gap="lg">
       <Column>
         <SectionLabel>
           {bill.paidCents > 0 ? 'Remaining' : 'Total due'}
@@ -40,5 +39,3 @@ export function BillCard({bill, adjustments}: BillProps) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({card: {width: '35%'}});

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {Button} from '../../../components/Button';
 import {Column, ScrollColumn} from '../../../components/layout';
@@ -21,10 +21,11 @@ import {useClockValue} from '../../../hooks/useClockValue';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {lightColors, radii, spacing} from '../../../theme/tokens';
+import {useIsShort} from '../useIsShort';
 
 /** Dark on light inside a quiet zone in both themes, because many scanners read no inverted code. */
 function PaymentQrCode({payload}: {payload: string}) {
-  const {width, height} = useWindowDimensions();
+  const isShort = useIsShort();
   return (
     <View
       accessible
@@ -33,7 +34,7 @@ function PaymentQrCode({payload}: {payload: string}) {
       style={styles.quietZone}>
       <QRCode
         value={payload}
-        size={Math.round(Math.min(0.6 * width, 0.3 * height))}
+        size={isShort ? 160 : 232}
         color={lightColors.text}
         backgroundColor={lightColors.surface}
       />

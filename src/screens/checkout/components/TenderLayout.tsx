@@ -1,4 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Column, Row} from '../../../components/layout';
 import {Screen} from '../../../components/Screen';
@@ -13,13 +14,16 @@ import {useGutter, useIsWide} from '../../../hooks/useIsWide';
 import {BillButton} from './BillButton';
 import {BillCard, type BillProps} from './BillCard';
 
+/** From this window height, the narrow layout has room for the bill above the tender. */
+const MIN_STACKED_HEIGHT = 1100;
+
 interface TenderLayoutProps extends BillProps {
   chargeCents: number;
   methodControl: ReactNode;
   onBack(): void;
 }
 
-/** Puts the tender, `children`, beside the bill on a tablet and on its own on a phone. */
+/** Puts the tender, `children`, beside or below the bill on a tablet, and on its own on a phone. */
 export function TenderLayout({
   bill,
   adjustments,
@@ -29,9 +33,11 @@ export function TenderLayout({
   children,
 }: PropsWithChildren<TenderLayoutProps>) {
   const isWide = useIsWide();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
   const currency = useCurrency();
   const bottomPadding = {paddingBottom: useGutter()};
   const {content, savedOrder} = bill;
+  const billCard = <BillCard bill={bill} adjustments={adjustments} />;
   return (
     <Screen
       title="Checkout"
@@ -52,7 +58,7 @@ export function TenderLayout({
       }>
       {isWide ? (
         <Row fill gap="lg" align="stretch" style={bottomPadding}>
-          <BillCard bill={bill} adjustments={adjustments} />
+          <Column style={styles.sideBill}>{billCard}</Column>
           <Card fill padding="xl" gap="lg">
             {methodControl}
             {children}
@@ -60,9 +66,10 @@ export function TenderLayout({
         </Row>
       ) : (
         <Column fill gap="md" style={bottomPadding}>
+          {isStacked && <Column style={styles.stackedBill}>{billCard}</Column>}
           <Row gap="sm">
             <Column fill>{methodControl}</Column>
-            <BillButton bill={bill} adjustments={adjustments} />
+            {!isStacked && <BillButton bill={bill} adjustments={adjustments} />}
           </Row>
           {children}
         </Column>
@@ -70,3 +77,8 @@ export function TenderLayout({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBill: {width: '35%'},
+  stackedBill: {height: '42%'},
+});
