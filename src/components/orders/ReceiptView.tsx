@@ -35,7 +35,7 @@ function ReceiptRowView({row}: {row: ReceiptRow}) {
   }
 }
 
-export function ReceiptRows({rows}: {rows: ReceiptRow[]}) {
+function ReceiptRows({rows}: {rows: ReceiptRow[]}) {
   return (
     <Column gap="sm">
       {rows.map((row, index) => (

@@ -100,10 +100,7 @@ function buildTotalRows(order: Order, currency: Currency): ReceiptRow[] {
 }
 
 /** A tender shows all that the customer handed over: total + tip = tenders − change. */
-export function buildTenderRows(
-  order: Order,
-  currency: Currency,
-): ReceiptRow[] {
+function buildTenderRows(order: Order, currency: Currency): ReceiptRow[] {
   const payments = listReceivedPayments(order);
   return [
     ...buildAmountRows(
@@ -131,10 +128,7 @@ function listRefundedItems(order: Order, refund: Refund): string[] {
   );
 }
 
-export function buildRefundRows(
-  order: Order,
-  currency: Currency,
-): ReceiptRow[] {
+function buildRefundRows(order: Order, currency: Currency): ReceiptRow[] {
   return listRefunds(order).flatMap(refund => [
     {
       kind: 'amount',
