@@ -1,4 +1,4 @@
-import 'react-native-get-random-values';
+import './src/platform/native/polyfills';
 import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import {App} from './src/App';

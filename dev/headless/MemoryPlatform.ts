@@ -8,7 +8,11 @@ import type {
   Socket,
   SocketHandlers,
 } from '../../src/platform/types';
+import {MemoryDatePicker} from './MemoryDatePicker';
+import {MemoryFiles} from './MemoryFiles';
 import {MemoryNotifications} from './MemoryNotifications';
+import {MemoryPhotos} from './MemoryPhotos';
+import {MemoryPrinter} from './MemoryPrinter';
 import {MemoryStorage} from './MemoryStorage';
 
 /** How a MemoryPlatform reaches its server. */
@@ -32,6 +36,11 @@ export const nodeTransport: Transport = {
 export class MemoryPlatform implements Platform {
   readonly storage = new MemoryStorage();
   readonly notifications = new MemoryNotifications();
+  readonly printer = new MemoryPrinter();
+  readonly files = new MemoryFiles();
+  readonly photos = new MemoryPhotos();
+  readonly pickPhoto = this.photos.pickPhoto;
+  readonly datePicker = new MemoryDatePicker();
   secret: string | null = null;
   isScreenKeptAwake = false;
   biometricSensor: 'absent' | 'accepts' | 'refuses' = 'absent';

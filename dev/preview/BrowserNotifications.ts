@@ -3,6 +3,7 @@ import type {
   NotificationChannel,
 } from '../../src/platform/types';
 import {MemoryNotifications} from '../headless/MemoryNotifications';
+import {getSimulatedState} from './simulatedState';
 
 const RESTRICTIONS: NotificationAccess[] = ['denied', 'muted', 'inexact'];
 const BEEP_SECONDS = 0.1;
@@ -17,11 +18,7 @@ export class BrowserNotifications extends MemoryNotifications {
 
   constructor() {
     super();
-    const parameter = new URLSearchParams(window.location.search).get(
-      'notifications',
-    );
-    this.access =
-      RESTRICTIONS.find(access => access === parameter) ?? 'granted';
+    this.access = getSimulatedState('notifications', RESTRICTIONS) ?? 'granted';
   }
 
   override async openSettings(): Promise<void> {

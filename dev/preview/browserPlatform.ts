@@ -1,7 +1,11 @@
 import * as idb from 'idb-keyval';
 import type {KeyValueStorage, Platform} from '../../src/platform/types';
 import {openWebSocket} from '../../src/platform/webSocket';
+import {BrowserCalendar} from './BrowserCalendar';
+import {browserFiles} from './browserFiles';
 import {BrowserNotifications} from './BrowserNotifications';
+import {pickBrowserPhoto} from './browserPhotos';
+import {browserPrinter} from './browserPrinter';
 
 const SECRET_KEY = 'secret';
 
@@ -54,4 +58,8 @@ export const browserPlatform: Platform = {
     const wakeLock = navigator.wakeLock.request().catch(() => null);
     return () => wakeLock.then(lock => lock?.release());
   },
+  printer: browserPrinter,
+  files: browserFiles,
+  pickPhoto: pickBrowserPhoto,
+  datePicker: {Calendar: BrowserCalendar},
 };

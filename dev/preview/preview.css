@@ -20,3 +20,18 @@ body,
 [dir='auto']:not([style*='Ionicons']) {
   font-family: 'Inter Variable', sans-serif !important;
 }
+
+input[type='date'] {
+  padding: 14px;
+  border: 1px solid color-mix(in srgb, currentColor 35%, transparent);
+  border-radius: 12px;
+  outline-offset: -2px;
+  background: none;
+  font:
+    17px 'Inter Variable',
+    sans-serif;
+}
+
+input[type='date']:out-of-range {
+  text-decoration: line-through;
+}

@@ -1,4 +1,5 @@
 import type {AxiosRequestConfig} from 'axios';
+import type {ComponentType} from 'react';
 
 /** `setMany` and `removeMany` are each atomic. A call takes fewer than 999 keys. */
 export interface KeyValueStorage {
@@ -73,6 +74,66 @@ export interface Socket {
   close(): void;
 }
 
+export interface PrinterAddress {
+  host: string;
+  port: number;
+}
+
+export interface Printer {
+  /**
+   * Sends one job over its own TCP connection, or rejects with a `PrinterError`.
+   * Printers do not acknowledge a job, so this also resolves if one is out of paper.
+   */
+  sendBytes(address: PrinterAddress, bytes: Uint8Array): Promise<void>;
+}
+
+export interface TextFile {
+  name: string;
+  text: string;
+}
+
+export interface OutputTextFile extends TextFile {
+  mimeType: string;
+}
+
+/** Each method may reject with a `FileError`. */
+export interface Files {
+  /**
+   * Resolves with null if the user cancels. Bytes that are not UTF-8 become U+FFFD
+   * on Android and a `notUtf8` error on iOS.
+   */
+  pickTextFile(options: {maxBytes: number}): Promise<TextFile | null>;
+  /** Resolves with false if the user cancels. */
+  saveTextFile(file: OutputTextFile): Promise<boolean>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export const MAX_PHOTO_DIMENSION_PX = 1024;
+
+export interface Photo {
+  base64: string;
+  mimeType: string;
+}
+
+/** Dates are `YYYY-MM-DD`, and both bounds are inclusive. */
+export interface DatePickerOptions {
+  value: string;
+  minimumDate?: string;
+  maximumDate: string;
+  colorScheme: 'light' | 'dark';
+}
+
+export interface CalendarProps extends DatePickerOptions {
+  accentColor: string;
+  onChange(date: string): void;
+}
+
+/** Android has a system dialog, which resolves with null if cancelled. iOS has a view to embed. */
+export type DatePicker =
+  | {openDialog(options: DatePickerOptions): Promise<string | null>}
+  | {Calendar: ComponentType<CalendarProps>};
+
 /** Everything that the app needs from the device that it runs on. */
 export interface Platform {
   /** Prefills the sign-in form. Empty if the build has no default. */
@@ -86,4 +147,10 @@ export interface Platform {
   notifications: Notifications;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
+  printer: Printer;
+  files: Files;
+  /** Resolves with null if the user cancels. Rejects with a `PhotoError`. */
+  pickPhoto(source: PhotoSource): Promise<Photo | null>;
+  /** Screens open it with `usePickDate`. */
+  datePicker: DatePicker;
 }

@@ -3,9 +3,13 @@ import {defaultServerUrl} from '../../../app.json';
 import type {Platform} from '../types';
 import {openWebSocket} from '../webSocket';
 import {biometrics} from './biometrics';
+import {datePicker} from './datePicker';
+import {files} from './files';
 import {keepScreenAwake} from './keepAwake';
 import {network} from './network';
 import {notifications} from './notifications';
+import {pickPhoto} from './photos';
+import {printer} from './printer';
 import {secureStorage} from './secureStorage';
 
 export const nativePlatform: Platform = {
@@ -19,4 +23,8 @@ export const nativePlatform: Platform = {
   biometrics,
   notifications,
   keepScreenAwake,
+  printer,
+  files,
+  pickPhoto,
+  datePicker,
 };

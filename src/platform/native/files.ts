@@ -1,0 +1,53 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+} from '@react-native-documents/picker';
+import {Share} from 'react-native';
+import {checkFileSize, FileError} from '../errors';
+import type {Files} from '../types';
+
+async function readText(uri: string, maxBytes: number): Promise<string> {
+  const blob = await (await fetch(uri)).blob();
+  // Some Android document providers report no size to the picker.
+  checkFileSize(blob.size, maxBytes);
+  const text: unknown = await new Response(blob).text();
+  // iOS decodes invalid UTF-8 to nil.
+  if (typeof text !== 'string') {
+    throw new FileError('notUtf8', `${uri} is not valid UTF-8`);
+  }
+  return text;
+}
+
+function isCancellation(error: unknown): boolean {
+  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
+
+export const files: Files = {
+  async pickTextFile({maxBytes}) {
+    try {
+      // No type filter: Android providers give CSV files many different MIME types.
+      const [{uri, name, size}] = await pick();
+      checkFileSize(size ?? 0, maxBytes);
+      return {name: name ?? 'Untitled', text: await readText(uri, maxBytes)};
+    } catch (error) {
+      if (isCancellation(error)) {
+        return null;
+      }
+      throw error instanceof FileError
+        ? error
+        : new FileError('readFailed', String(error));
+    }
+  },
+  async saveTextFile({name, text}) {
+    try {
+      const {action} = await Share.share(
+        {title: name, message: text},
+        {subject: name},
+      );
+      return action === Share.sharedAction;
+    } catch (error) {
+      throw new FileError('writeFailed', String(error));
+    }
+  },
+};
