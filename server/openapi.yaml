@@ -533,6 +533,105 @@ components:
       - revision
       - type
       - updatedAt
+    CashMovement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - paid_in
+          - paid_out
+          type: string
+          x-spec-enum-id: 48ef3ef47dc25034
+        amountCents:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        reason:
+          type: string
+          maxLength: 200
+        businessDate:
+          type: string
+          format: date
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amountCents
+      - approvedById
+      - businessDate
+      - createdAt
+      - deviceId
+      - id
+      - kind
+      - reason
+      - staffId
+    CashMovementChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - cashMovement
+          type: string
+          x-spec-enum-id: 0f6dbce539b1b66c
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/CashMovement'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    CashMovementConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/CashMovement'
+        type:
+          enum:
+          - cashMovement
+          type: string
+          x-spec-enum-id: 0f6dbce539b1b66c
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
     Category:
       type: object
       properties:
@@ -624,6 +723,9 @@ components:
       - $ref: '#/components/schemas/DoughBatchChange'
       - $ref: '#/components/schemas/BakeBatchChange'
       - $ref: '#/components/schemas/StockCountChange'
+      - $ref: '#/components/schemas/DrawerSessionChange'
+      - $ref: '#/components/schemas/CashMovementChange'
+      - $ref: '#/components/schemas/TimeEntryChange'
       discriminator:
         propertyName: type
         mapping:
@@ -640,6 +742,9 @@ components:
           doughBatch: '#/components/schemas/DoughBatchChange'
           bakeBatch: '#/components/schemas/BakeBatchChange'
           stockCount: '#/components/schemas/StockCountChange'
+          drawerSession: '#/components/schemas/DrawerSessionChange'
+          cashMovement: '#/components/schemas/CashMovementChange'
+          timeEntry: '#/components/schemas/TimeEntryChange'
     ChangeResult:
       oneOf:
       - $ref: '#/components/schemas/AppliedResult'
@@ -664,6 +769,9 @@ components:
       - $ref: '#/components/schemas/DoughBatchConfirmedRecord'
       - $ref: '#/components/schemas/BakeBatchConfirmedRecord'
       - $ref: '#/components/schemas/StockCountConfirmedRecord'
+      - $ref: '#/components/schemas/DrawerSessionConfirmedRecord'
+      - $ref: '#/components/schemas/CashMovementConfirmedRecord'
+      - $ref: '#/components/schemas/TimeEntryConfirmedRecord'
       discriminator:
         propertyName: type
         mapping:
@@ -680,6 +788,9 @@ components:
           doughBatch: '#/components/schemas/DoughBatchConfirmedRecord'
           bakeBatch: '#/components/schemas/BakeBatchConfirmedRecord'
           stockCount: '#/components/schemas/StockCountConfirmedRecord'
+          drawerSession: '#/components/schemas/DrawerSessionConfirmedRecord'
+          cashMovement: '#/components/schemas/CashMovementConfirmedRecord'
+          timeEntry: '#/components/schemas/TimeEntryConfirmedRecord'
     Credentials:
       type: object
       properties:
@@ -1038,6 +1149,112 @@ components:
           - doughBatch
           type: string
           x-spec-enum-id: 6fb8d4acf39eade6
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
+    DrawerSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceId:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
+        businessDate:
+          type: string
+          format: date
+        floatCents:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        openedAt:
+          type: string
+          format: date-time
+        openedById:
+          type: string
+          format: uuid
+        countedCents:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedById:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - businessDate
+      - closedAt
+      - closedById
+      - countedCents
+      - deviceId
+      - floatCents
+      - id
+      - openedAt
+      - openedById
+      - state
+    DrawerSessionChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - drawerSession
+          type: string
+          x-spec-enum-id: 355819fd183866ca
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/DrawerSession'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    DrawerSessionConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/DrawerSession'
+        type:
+          enum:
+          - drawerSession
+          type: string
+          x-spec-enum-id: 355819fd183866ca
       required:
       - record
       - revision
@@ -2623,6 +2840,100 @@ components:
           format: uuid
       required:
       - storeId
+    TimeEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        staffId:
+          type: string
+          format: uuid
+        businessDate:
+          type: string
+          format: date
+        clockInAt:
+          type: string
+          format: date-time
+        clockOutAt:
+          type: string
+          format: date-time
+          nullable: true
+        correctedById:
+          type: string
+          format: uuid
+          nullable: true
+        correctionReason:
+          type: string
+          nullable: true
+          maxLength: 200
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - businessDate
+      - clockInAt
+      - clockOutAt
+      - correctedById
+      - correctionReason
+      - deletedAt
+      - id
+      - staffId
+    TimeEntryChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - timeEntry
+          type: string
+          x-spec-enum-id: 750965bcc881ff6e
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/TimeEntry'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    TimeEntryConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/TimeEntry'
+        type:
+          enum:
+          - timeEntry
+          type: string
+          x-spec-enum-id: 750965bcc881ff6e
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
     TokenPair:
       type: object
       properties:

@@ -22,6 +22,7 @@ INSTALLED_APPS = [
     "django.contrib.postgres",
     "django.contrib.sessions",
     "django.contrib.staticfiles",
+    "anymail",
     "rest_framework",
     "drf_spectacular",
     "accounts",
@@ -30,6 +31,13 @@ INSTALLED_APPS = [
     "orders",
     "payments",
     "production",
+    "shifts",
+    "reports",
+    "exports",
+    "royalties",
+    "forecasts",
+    "tracking",
+    "photos",
     "sync",
 ]
 
@@ -91,6 +99,10 @@ CELERY_BEAT_SCHEDULE = {
         # A run that no worker has started by the next one is discarded.
         "options": {"expires": 60},
     },
+    # Each of these acts on the stores whose local time makes it due.
+    "send-nightly-summaries": {"task": "exports.tasks.send_nightly_summaries", "schedule": 600},
+    "refresh-forecasts": {"task": "forecasts.tasks.refresh_forecasts", "schedule": 900},
+    "issue-royalty-statements": {"task": "royalties.tasks.issue_statements", "schedule": 3600},
 }
 
 # Online payments are off while the URL is empty. Once it is set, both secrets are required.

@@ -13,6 +13,7 @@ from production.record_types import (
     RecipeRecordType,
     StockCountRecordType,
 )
+from shifts.record_types import CashMovementRecordType, DrawerSessionRecordType, TimeEntryRecordType
 from stores.record_types import StaffMemberRecordType, StoreRecordType
 from sync.record_type import RecordType
 
@@ -32,5 +33,8 @@ RECORD_TYPES: dict[str, RecordType] = {
         DoughBatchRecordType(),
         BakeBatchRecordType(),
         StockCountRecordType(),
+        DrawerSessionRecordType(),
+        CashMovementRecordType(),
+        TimeEntryRecordType(),
     )
 }

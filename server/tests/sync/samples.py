@@ -24,6 +24,7 @@ from tests.production_builders import (
     build_recipe,
     build_stock_count,
 )
+from tests.shift_builders import build_cash_movement, build_drawer_session, build_time_entry
 
 # Each builder takes the DeviceClient that will push the record, and saves what it depends on.
 SAMPLE_BUILDERS = {
@@ -39,6 +40,9 @@ SAMPLE_BUILDERS = {
     "doughBatch": lambda client: build_dough_batch(),
     "bakeBatch": lambda client: build_bake_batch(),
     "stockCount": lambda client: build_stock_count(),
+    "drawerSession": lambda client: build_drawer_session(),
+    "cashMovement": lambda client: build_cash_movement(),
+    "timeEntry": lambda client: build_time_entry(staffId=str(client.staff_id)),
     "order": lambda client: _build_sample_order(),
 }
 

@@ -1,0 +1,7 @@
+from django.urls import path
+
+from orders.views import OrderSearchView
+
+urlpatterns = [
+    path("orders", OrderSearchView.as_view()),
+]
