@@ -7,7 +7,7 @@ import {
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme/tokens';
-import {Card} from './Card';
+import {useCardStyles} from './Card';
 import {Icon} from './Icon';
 import {Column, Divider} from './layout';
 import {SectionLabel, Text} from './Text';
@@ -82,17 +82,18 @@ export function ListGroup({
   title,
   children,
 }: PropsWithChildren<{title?: string}>) {
+  const cardStyles = useCardStyles();
   return (
     <Column gap="sm">
       {title ? <SectionLabel>{title}</SectionLabel> : null}
-      <Card gap="none" style={styles.group}>
+      <Column style={[cardStyles.card, styles.group]}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <Divider />}
             {row}
           </Fragment>
         ))}
-      </Card>
+      </Column>
     </Column>
   );
 }
@@ -105,5 +106,5 @@ const styles = StyleSheet.create({
     minHeight: LIST_ROW_HEIGHT,
     paddingVertical: spacing.sm,
   },
-  group: {paddingTop: spacing.xs, paddingBottom: spacing.xs},
+  group: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
 });

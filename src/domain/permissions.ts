@@ -1,11 +1,11 @@
 import type {Role} from './types';
 
 export type Section =
-  'Home' | 'Register' | 'Orders' | 'Bake' | 'Dough' | 'Admin';
+  'Home' | 'Register' | 'Orders' | 'Bake' | 'Dough' | 'Reports' | 'Admin';
 
 /** The sections that each role may open, in navigation order. */
 export const SECTIONS_BY_ROLE: Record<Role, Section[]> = {
-  manager: ['Home', 'Register', 'Orders', 'Bake', 'Dough', 'Admin'],
+  manager: ['Home', 'Register', 'Orders', 'Bake', 'Dough', 'Reports', 'Admin'],
   cashier: ['Home', 'Register', 'Orders'],
   kitchen: ['Home', 'Orders'],
   baker: ['Home', 'Bake', 'Dough'],
@@ -16,5 +16,5 @@ export function canOpenSection(role: Role, section: Section): boolean {
 }
 
 export function locksWhenIdle(section: Section): boolean {
-  return section === 'Admin';
+  return section === 'Reports' || section === 'Admin';
 }

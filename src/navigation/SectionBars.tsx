@@ -22,6 +22,7 @@ const SECTION_ICONS = {
   Orders: 'receipt',
   Bake: 'flame',
   Dough: 'layers',
+  Reports: 'bar-chart',
   Admin: 'settings',
 } as const satisfies Record<Section, IconName>;
 

@@ -17,6 +17,10 @@ export type RouteParams = {
   OrderSearch: undefined;
   Bake: undefined;
   Dough: undefined;
+  Drawer: undefined;
+  Reports: undefined;
+  BakeReport: undefined;
+  CloseDay: undefined;
   Admin: {page: AdminPageName} | undefined;
 };
 

@@ -10,6 +10,10 @@ import {OrderDetailScreen} from '../screens/orderDetail/OrderDetailScreen';
 import {OrdersScreen} from '../screens/orders/OrdersScreen';
 import {OrderSearchScreen} from '../screens/orderSearch/OrderSearchScreen';
 import {RegisterScreen} from '../screens/register/RegisterScreen';
+import {DrawerScreen} from '../screens/drawer/DrawerScreen';
+import {ReportsScreen} from '../screens/reports/ReportsScreen';
+import {BakeReportScreen} from '../screens/bakeReport/BakeReportScreen';
+import {CloseDayScreen} from '../screens/closeDay/CloseDayScreen';
 import type {RouteName, ScreenProps} from './routes';
 
 interface ScreenEntry<Name extends RouteName> {
@@ -41,5 +45,13 @@ export const SCREENS: {[Name in RouteName]: ScreenEntry<Name>} = {
   },
   Bake: {component: BakePlanScreen, section: 'Bake'},
   Dough: {component: DoughScreen, section: 'Dough'},
+  Drawer: {component: DrawerScreen, section: 'Register', hidesBottomBar: true},
+  Reports: {component: ReportsScreen, section: 'Reports'},
+  BakeReport: {component: BakeReportScreen, section: 'Reports'},
+  CloseDay: {
+    component: CloseDayScreen,
+    section: 'Reports',
+    hidesBottomBar: true,
+  },
   Admin: {component: AdminScreen, section: 'Admin'},
 };

@@ -7,6 +7,12 @@ import {MenuPage} from './menu/MenuPage';
 import {RecipesPage} from './recipes/RecipesPage';
 import {StaffPage} from './staff/StaffPage';
 import {StoreSettingsPage} from './storeSettings/StoreSettingsPage';
+import {TimeClockPage} from './timeClock/TimeClockPage';
+import {PrintersPage} from './printers/PrintersPage';
+import {PickupScreenPage} from './pickupScreen/PickupScreenPage';
+import {DevicesPage} from './devices/DevicesPage';
+import {StoresPage} from './stores/StoresPage';
+import {RoyaltiesPage} from './royalties/RoyaltiesPage';
 
 interface AdminPage {
   title: string;
@@ -16,7 +22,18 @@ interface AdminPage {
 }
 
 export type AdminPageName =
-  'menu' | 'recipes' | 'discounts' | 'staff' | 'storeSettings' | 'device';
+  | 'menu'
+  | 'royalties'
+  | 'stores'
+  | 'devices'
+  | 'pickupScreen'
+  | 'printers'
+  | 'timeClock'
+  | 'recipes'
+  | 'discounts'
+  | 'staff'
+  | 'storeSettings'
+  | 'device';
 
 export const ADMIN_PAGES: Record<AdminPageName, AdminPage> = {
   menu: {
@@ -43,11 +60,47 @@ export const ADMIN_PAGES: Record<AdminPageName, AdminPage> = {
     icon: 'people',
     component: StaffPage,
   },
+  timeClock: {
+    title: 'Time clock',
+    summary: 'Hours and corrections',
+    icon: 'time',
+    component: TimeClockPage,
+  },
   storeSettings: {
     title: 'Store settings',
     summary: 'Tax, hours and orders',
     icon: 'storefront',
     component: StoreSettingsPage,
+  },
+  stores: {
+    title: 'Your stores',
+    summary: 'Add and compare stores',
+    icon: 'business',
+    component: StoresPage,
+  },
+  royalties: {
+    title: 'Royalties',
+    summary: 'Weekly statements',
+    icon: 'document-text',
+    component: RoyaltiesPage,
+  },
+  printers: {
+    title: 'Printers',
+    summary: 'Receipts and kitchen tickets',
+    icon: 'print',
+    component: PrintersPage,
+  },
+  pickupScreen: {
+    title: 'Pickup screen',
+    summary: 'Show customers what is ready',
+    icon: 'tv',
+    component: PickupScreenPage,
+  },
+  devices: {
+    title: 'Devices',
+    summary: 'Last sync, rename, revoke',
+    icon: 'phone-portrait',
+    component: DevicesPage,
   },
   device: {
     title: 'This device',

@@ -37,6 +37,14 @@ export function describeRecord(
       return record.onHand === null
         ? `Waste of ${record.wasted}`
         : `Count of ${record.onHand}`;
+    case 'drawerSession':
+      return record.state === 'open'
+        ? 'Opening the drawer'
+        : 'Closing the drawer';
+    case 'cashMovement':
+      return `${formatMoney(record.amountCents, currency)} in cash for “${record.reason}”`;
+    case 'timeEntry':
+      return 'Time clock entry';
     case 'order':
       return `Order ${formatOrderNumber(record)} for ${formatMoney(record.totalCents, currency)}`;
   }

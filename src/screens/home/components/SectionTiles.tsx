@@ -8,12 +8,14 @@ import {BakeTile} from './BakeTile';
 import {DoughTile} from './DoughTile';
 import {OrdersTile} from './OrdersTile';
 import {RegisterTile} from './RegisterTile';
+import {ReportsTile} from './ReportsTile';
 
 const SECTION_TILES: Record<TileSection, ComponentType> = {
   Register: RegisterTile,
   Orders: OrdersTile,
   Bake: BakeTile,
   Dough: DoughTile,
+  Reports: ReportsTile,
   Admin: AdminTile,
 };
 
