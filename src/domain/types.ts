@@ -36,6 +36,10 @@ export type DoughState = DoughBatch['state'];
 export type BakeBatch = Schemas['BakeBatch'];
 export type StockCount = Schemas['StockCount'];
 
+export type DrawerSession = Schemas['DrawerSession'];
+export type CashMovement = Schemas['CashMovement'];
+export type TimeEntry = Schemas['TimeEntry'];
+
 export type Change = Schemas['Change'];
 export type ChangeResult = Schemas['ChangeResult'];
 export type ConfirmedRecord = Schemas['ConfirmedRecord'];
