@@ -1,10 +1,14 @@
 """Settings for `npm run dev` and the browser tests. Never use them in production."""
 
 import os
+from pathlib import Path
 
 os.environ.setdefault("SECRET_KEY", "development-only-secret-key-of-sufficient-length")
 os.environ.setdefault("ALLOWED_HOSTS", "*")
 os.environ.setdefault("REDIS_URL", "")
+os.environ.setdefault("DEFAULT_FROM_EMAIL", "Poppyseed <mail@poppyseed.test>")
+os.environ.setdefault("EMAIL_URL", "consolemail://")
+os.environ.setdefault("MEDIA_ROOT", str(Path(__file__).resolve().parents[2] / "build/dev/media"))
 
 from config import settings as production
 from config.settings import *  # noqa: F403
@@ -27,6 +31,10 @@ PASSWORD_HASHERS = [
     "django.contrib.auth.hashers.PBKDF2PasswordHasher",
 ]
 production.REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["sign_in"] = "1000/minute"
+
+# One file per message, from which the browser tests read mailed codes.
+if EMAIL_FILE_PATH := os.environ.get("EMAIL_FILE_PATH"):
+    EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"
 
 if not production.REDIS_URL:
     CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}

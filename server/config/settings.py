@@ -111,6 +111,37 @@ PAYMENT_GATEWAY_API_KEY = env.str("PAYMENT_GATEWAY_API_KEY") if PAYMENT_GATEWAY_
 PAYMENT_WEBHOOK_SECRET = env.str("PAYMENT_WEBHOOK_SECRET") if PAYMENT_GATEWAY_URL else ""
 PAYMENT_GATEWAY_TIMEOUT_SECONDS = 5.0
 
+# Mail has no default transport, so a server that could not deliver it does not start.
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+EMAIL_TIMEOUT = 15
+if ANYMAIL_PROVIDER := env.str("ANYMAIL_PROVIDER", default=""):
+    EMAIL_BACKEND = f"anymail.backends.{ANYMAIL_PROVIDER}.EmailBackend"
+    ANYMAIL = env.json("ANYMAIL")
+else:
+    vars().update(env.email_url("EMAIL_URL"))
+
+STORAGES: dict[str, Any] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+if S3_BUCKET := env.str("S3_BUCKET", default=""):
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": S3_BUCKET,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            "region_name": env.str("S3_REGION", default=None),
+            "access_key": env.str("S3_ACCESS_KEY_ID"),
+            "secret_key": env.str("S3_SECRET_ACCESS_KEY"),
+            "signature_version": "s3v4",
+            # A larger file is buffered on disk while it is read.
+            "max_memory_size": 5 * 1024 * 1024,
+        },
+    }
+else:
+    # The API and the workers must share this directory.
+    MEDIA_ROOT = env.str("MEDIA_ROOT")
+
 AUTH_USER_MODEL = "accounts.User"
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
