@@ -1,9 +1,6 @@
 import os
 from tempfile import TemporaryDirectory
 
-# Deleted when the process exits.
-_media_directory = TemporaryDirectory(prefix="poppyseed-media-")
-
 os.environ.setdefault("DATABASE_URL", "postgresql://localhost/poppyseed")
 os.environ.setdefault("SECRET_KEY", "test-only-secret-key-of-sufficient-length")
 os.environ.setdefault("ALLOWED_HOSTS", "testserver")
@@ -13,8 +10,7 @@ os.environ.update(
     ANYMAIL_PROVIDER="",
     EMAIL_URL="memorymail://",
     S3_BUCKET="",
-    # A worker process that a test starts inherits the directory.
-    MEDIA_ROOT=os.environ.setdefault("TEST_MEDIA_ROOT", _media_directory.name),
+    MEDIA_ROOT="",
 )
 
 from config.settings import *  # noqa: F403
@@ -25,3 +21,7 @@ CELERY_TASK_EAGER_PROPAGATES = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 STATIC_ROOT = None
+
+# Deleted when the process exits.
+_media_directory = TemporaryDirectory(prefix="poppyseed-media-")
+MEDIA_ROOT = _media_directory.name
