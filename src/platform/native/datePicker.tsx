@@ -2,8 +2,8 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import {Appearance, Platform, StyleSheet} from 'react-native';
-import type {CalendarProps, DatePicker, DatePickerOptions} from '../types';
+import {Appearance, StyleSheet} from 'react-native';
+import type {CalendarProps, DatePickerOptions} from '../types';
 
 /** The pickers take instants and display them in the device's time zone. */
 function convertToInstants({
@@ -22,7 +22,7 @@ function formatLocalDate(instant: Date): string {
   return moment(instant).format(moment.HTML5_FMT.DATE);
 }
 
-function openDialog(options: DatePickerOptions): Promise<string | null> {
+export function openDialog(options: DatePickerOptions): Promise<string | null> {
   // The dialog follows the activity's night mode, which the app's theme may differ from.
   Appearance.setColorScheme(options.colorScheme);
   return new Promise<string | null>((resolve, reject) =>
@@ -36,7 +36,7 @@ function openDialog(options: DatePickerOptions): Promise<string | null> {
   ).finally(() => Appearance.setColorScheme('unspecified'));
 }
 
-function Calendar({accentColor, onChange, ...options}: CalendarProps) {
+export function Calendar({accentColor, onChange, ...options}: CalendarProps) {
   return (
     <DateTimePicker
       {...convertToInstants(options)}
@@ -51,6 +51,3 @@ function Calendar({accentColor, onChange, ...options}: CalendarProps) {
 }
 
 const styles = StyleSheet.create({calendar: {alignSelf: 'center'}});
-
-export const datePicker: DatePicker =
-  Platform.OS === 'android' ? {openDialog} : {Calendar};

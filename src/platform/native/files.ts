@@ -2,10 +2,11 @@ import {
   errorCodes,
   isErrorWithCode,
   pick,
+  saveDocuments,
 } from '@react-native-documents/picker';
-import {Share} from 'react-native';
+import {Platform, Share} from 'react-native';
 import {checkFileSize, FileError} from '../errors';
-import type {Files} from '../types';
+import type {Files, OutputTextFile} from '../types';
 
 async function readText(uri: string, maxBytes: number): Promise<string> {
   const blob = await (await fetch(uri)).blob();
@@ -17,6 +18,30 @@ async function readText(uri: string, maxBytes: number): Promise<string> {
     throw new FileError('notUtf8', `${uri} is not valid UTF-8`);
   }
   return text;
+}
+
+async function saveDocument({
+  name,
+  text,
+  mimeType,
+}: OutputTextFile): Promise<boolean> {
+  // BlobProvider, in AndroidManifest.xml, serves this content URI.
+  const sourceUri = URL.createObjectURL(new Blob([text]));
+  const [{error}] = await saveDocuments({
+    sourceUris: [sourceUri],
+    fileName: name,
+    mimeType,
+  });
+  if (error) {
+    throw new Error(error);
+  }
+  return true;
+}
+
+/** The iOS save dialog needs a file on disk, which React Native cannot write. Save to Files takes text. */
+async function shareText({name, text}: OutputTextFile): Promise<boolean> {
+  const {action} = await Share.share({message: text}, {subject: name});
+  return action === Share.sharedAction;
 }
 
 function isCancellation(error: unknown): boolean {
@@ -39,14 +64,15 @@ export const files: Files = {
         : new FileError('readFailed', String(error));
     }
   },
-  async saveTextFile({name, text}) {
+  async saveTextFile(file) {
     try {
-      const {action} = await Share.share(
-        {title: name, message: text},
-        {subject: name},
-      );
-      return action === Share.sharedAction;
+      return await (Platform.OS === 'android'
+        ? saveDocument(file)
+        : shareText(file));
     } catch (error) {
+      if (isCancellation(error)) {
+        return false;
+      }
       throw new FileError('writeFailed', String(error));
     }
   },

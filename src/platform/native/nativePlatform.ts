@@ -1,9 +1,10 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Platform as ReactNativePlatform} from 'react-native';
 import {defaultServerUrl} from '../../../app.json';
 import type {Platform} from '../types';
 import {openWebSocket} from '../webSocket';
 import {biometrics} from './biometrics';
-import {datePicker} from './datePicker';
+import {Calendar, openDialog} from './datePicker';
 import {files} from './files';
 import {keepScreenAwake} from './keepAwake';
 import {network} from './network';
@@ -26,5 +27,5 @@ export const nativePlatform: Platform = {
   printer,
   files,
   pickPhoto,
-  datePicker,
+  datePicker: ReactNativePlatform.OS === 'android' ? {openDialog} : {Calendar},
 };

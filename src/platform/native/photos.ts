@@ -13,6 +13,7 @@ const PICKER_OPTIONS: OptionsCommon = {
   maxHeight: MAX_PHOTO_DIMENSION_PX,
   quality: 0.8,
   includeBase64: true,
+  presentationStyle: 'fullScreen',
   // Converts HEIC to JPEG.
   assetRepresentationMode: 'compatible',
 };

@@ -1,7 +1,7 @@
 import TcpSocket from 'react-native-tcp-socket';
 import {createTcpPrinter} from '../tcpPrinter';
 
-// The library's types require the connect listener that Node's make optional.
+// No `interface: 'wifi'`: on Android it binds the whole process to Wi-Fi, which stops sync over mobile data.
 export const printer = createTcpPrinter(options =>
   TcpSocket.createConnection(options, () => {}),
 );
