@@ -28,7 +28,7 @@ export const UNFINISHED_DOUGH_PLANS: DoughPlan[] = (
     ['Classic dough', 14_000, 19, 'ready'],
     ['Whole wheat dough', 2500, 18.5, 'ready'],
     ['Cinnamon raisin dough', 3000, 18, 'ready'],
-    ['Pumpernickel dough', 2000, 39.5, 'retarding'],
+    ['Pumpernickel dough', 2000, 30, 'retarding'],
     ['Classic dough', 12_000, 16, 'retarding'],
     ['Blueberry dough', 2500, 4, 'retarding'],
     ['Egg dough', 2000, 1.3, 'shaped'],

@@ -53,12 +53,12 @@ const WASTE: Partial<Record<string, {qty: number; reason: WasteReason}>> = {
   Plain: {qty: 2, reason: 'dropped'},
   Salt: {qty: 3, reason: 'misshapen'},
 };
-/** With a 1 minute boil and 16 oven minutes: done 8 minutes ago, in the oven, and boiling. */
+/** With a 1 minute boil and 16 oven minutes: one is done, and no timer ends for 12 minutes. */
 const RECENT_BAKES: Partial<Record<string, {qty: number; minutesAgo: number}>> =
   {
     Sesame: {qty: 48, minutesAgo: 25},
-    Onion: {qty: 24, minutesAgo: 8},
-    Poppy: {qty: 24, minutesAgo: 0},
+    Onion: {qty: 24, minutesAgo: 4},
+    Poppy: {qty: 24, minutesAgo: 1.1},
   };
 
 class ProductionBuilder {

@@ -9,6 +9,7 @@ import {selectStore} from '../../src/features/session/selectors';
 import {signOut} from '../../src/features/session/thunks';
 import {HeadlessApp} from '../headless/HeadlessApp';
 import {MemoryPlatform} from '../headless/MemoryPlatform';
+import {DATABASE_URL, runPythonModule} from '../scripts/serverCommands';
 import {buildDemoDiscounts} from './demoDiscounts';
 import {buildDemoOrders} from './demoOrders';
 import {buildDemoProduction} from './demoProduction';
@@ -29,7 +30,7 @@ function findMidMorningTimeZone(): string {
  * Fills the account's store through the app's own code and the public API. The
  * store is created once, and a morning's work is added to each day that has none.
  */
-export async function seedDemoStore(
+export async function seedDemoMorning(
   serverUrl: string,
   credentials: Schemas['Credentials'],
 ): Promise<void> {
@@ -60,4 +61,13 @@ export async function seedDemoStore(
   } finally {
     await app.dispatch(signOut());
   }
+}
+
+/** Seeds the morning, then writes the eight weeks before it straight to `DATABASE_URL`. */
+export async function seedDemoStore(
+  serverUrl: string,
+  credentials: Schemas['Credentials'],
+): Promise<void> {
+  await seedDemoMorning(serverUrl, credentials);
+  runPythonModule(DATABASE_URL, 'demo_history', credentials.email);
 }

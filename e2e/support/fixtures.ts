@@ -6,7 +6,7 @@ import {
 } from '@playwright/test';
 import http from 'node:http';
 import {createAccount} from '../../dev/scripts/scratchServer';
-import {seedDemoStore} from '../../dev/seed/seedDemoStore';
+import {seedDemoMorning} from '../../dev/seed/seedDemoStore';
 import type {Schemas} from '../../src/domain/types';
 
 // `createAccount` blocks the event loop, so a pooled socket that the server closed
@@ -32,7 +32,7 @@ export const test = baseTest.extend<Fixtures & {databaseUrl: string}>({
   newAccount: ({databaseUrl}, provide) => provide(createAccount(databaseUrl)),
   demoAccount: async ({serverUrl, databaseUrl}, provide) => {
     const credentials = createAccount(databaseUrl);
-    await seedDemoStore(serverUrl, credentials);
+    await seedDemoMorning(serverUrl, credentials);
     await provide(credentials);
   },
   openDevice: async ({browser}, provide) => {
