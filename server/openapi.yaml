@@ -278,6 +278,83 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /reports/period:
+    get:
+      operationId: getPeriodReport
+      description: Report the store's sales, tenders, cash and waste over a range
+        of business dates.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PeriodReport'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/trend:
+    get:
+      operationId: getSalesTrend
+      description: Report only the sales of a range, to compare another period with.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: until
+        schema:
+          type: string
+          format: date-time
+        description: Omits later sales and refunds from `totals`.
+      tags:
+      - reports
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesTrend'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /stores:
     post:
       operationId: createStore
@@ -632,6 +709,33 @@ components:
       - revision
       - type
       - updatedAt
+    CashTotals:
+      type: object
+      properties:
+        floatCents:
+          type: integer
+        salesCents:
+          type: integer
+          description: After change. Excludes tips.
+        tipCents:
+          type: integer
+        refundCents:
+          type: integer
+          description: Includes returned tips and reversals.
+        paidInCents:
+          type: integer
+        paidOutCents:
+          type: integer
+        expectedCents:
+          type: integer
+      required:
+      - expectedCents
+      - floatCents
+      - paidInCents
+      - paidOutCents
+      - refundCents
+      - salesCents
+      - tipCents
     Category:
       type: object
       properties:
@@ -819,6 +923,17 @@ components:
       - closesAt
       - isOpen
       - opensAt
+    DaySales:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        totals:
+          $ref: '#/components/schemas/SalesTotals'
+      required:
+      - date
+      - totals
     Device:
       type: object
       properties:
@@ -1340,6 +1455,20 @@ components:
       - amountCents
       - providerRef
       - status
+    HourSales:
+      type: object
+      properties:
+        hour:
+          type: integer
+          description: 0 to 23, in the store's time zone.
+        grossCents:
+          type: integer
+        orderCount:
+          type: integer
+      required:
+      - grossCents
+      - hour
+      - orderCount
     Ingredient:
       type: object
       properties:
@@ -1353,6 +1482,23 @@ components:
       required:
       - bakersPct
       - name
+    ItemSales:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        qty:
+          type: integer
+        grossCents:
+          type: integer
+      required:
+      - grossCents
+      - itemId
+      - name
+      - qty
     LineModifier:
       type: object
       properties:
@@ -2168,6 +2314,82 @@ components:
       - orderId
       - staffId
       - tipCents
+    PeriodReport:
+      type: object
+      properties:
+        totals:
+          $ref: '#/components/schemas/SalesTotals'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DaySales'
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HourSales'
+        averageTicketCents:
+          type: integer
+        refundedOrderCount:
+          type: integer
+        taxableCents:
+          type: integer
+        exemptCents:
+          type: integer
+        tipCents:
+          type: integer
+        typicalWaitMinutes:
+          type: integer
+          nullable: true
+        tenders:
+          type: array
+          items:
+            $ref: '#/components/schemas/TenderTotal'
+        cash:
+          $ref: '#/components/schemas/CashTotals'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemSales'
+        waste:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProductWaste'
+      required:
+      - averageTicketCents
+      - cash
+      - days
+      - exemptCents
+      - hours
+      - items
+      - refundedOrderCount
+      - taxableCents
+      - tenders
+      - tipCents
+      - totals
+      - typicalWaitMinutes
+      - waste
+    ProductWaste:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        wastedQty:
+          type: integer
+          description: Includes `ovenLossQty`.
+        ovenLossQty:
+          type: integer
+        bakedQty:
+          type: integer
+          description: Includes `ovenLossQty`.
+      required:
+      - bakedQty
+      - itemId
+      - name
+      - ovenLossQty
+      - wastedQty
     PullPage:
       type: object
       properties:
@@ -2424,6 +2646,50 @@ components:
       - outcome
       - reason
       - status
+    SalesTotals:
+      type: object
+      properties:
+        grossCents:
+          type: integer
+        discountCents:
+          type: integer
+        refundCents:
+          type: integer
+          description: Excludes tax.
+        netCents:
+          type: integer
+        taxCents:
+          type: integer
+          description: Tax charged less `refundTaxCents`.
+        refundTaxCents:
+          type: integer
+        orderCount:
+          type: integer
+      required:
+      - discountCents
+      - grossCents
+      - netCents
+      - orderCount
+      - refundCents
+      - refundTaxCents
+      - taxCents
+    SalesTrend:
+      type: object
+      properties:
+        totals:
+          $ref: '#/components/schemas/SalesTotals'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DaySales'
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HourSales'
+      required:
+      - days
+      - hours
+      - totals
     SignInResult:
       type: object
       properties:
@@ -2840,6 +3106,25 @@ components:
           format: uuid
       required:
       - storeId
+    TenderTotal:
+      type: object
+      properties:
+        method:
+          enum:
+          - cash
+          - card
+          - online
+          type: string
+          x-spec-enum-id: 84179882f11da175
+        amountCents:
+          type: integer
+          description: Received less returned. Excludes tips.
+        tipCents:
+          type: integer
+      required:
+      - amountCents
+      - method
+      - tipCents
     TimeEntry:
       type: object
       properties:

@@ -1,13 +1,21 @@
 """Sums over an order's payments and refunds. Amounts exclude tips."""
 
 from collections import Counter
+from typing import NamedTuple
 
 from core.money import divide_rounding_half_up
 from orders.models import OrderState, PaymentStatus, RefundKind, RefundStatus
-from orders.totals import calculate_line_total_cents
+from orders.totals import calculate_line_total_cents, is_line_taxable
 from sync.changes import Record
 
 RECEIVED_STATUSES = (PaymentStatus.CAPTURED, PaymentStatus.REFUNDED)
+
+
+class RefundedValue(NamedTuple):
+    amount_cents: int
+    tax_cents: int
+    # The part of `amount_cents` on which `tax_cents` was charged.
+    taxable_cents: int
 
 
 def sum_amounts(rows: list[Record], column: str = "amount_cents") -> int:
@@ -58,20 +66,23 @@ def is_overpaid(order: Record) -> bool:
 
 def _calculate_surplus_refund_cents(order: Record) -> int:
     """Return the part of the sale refunds that exceeds the value of their lines."""
+    refunded_cents = sum_amounts(list_refunds(order, kind=RefundKind.SALE))
+    return max(0, refunded_cents - calculate_refunded_value(order).amount_cents)
+
+
+def calculate_refunded_value(order: Record) -> RefundedValue:
+    """Return the value of the refunded units. A unit that was refunded twice counts once."""
     refunded_qtys = _count_refunded_units(order)
-    value_cents = sum(
-        _calculate_units_value_cents(line, min(line["qty"], refunded_qtys[str(line["id"])]))
-        for line in order["lines"]
-    )
-    return max(0, sum_amounts(list_refunds(order, kind=RefundKind.SALE)) - value_cents)
-
-
-def _calculate_units_value_cents(line: Record, qty: int) -> int:
-    net_cents = calculate_line_total_cents(line) - line["discount_cents"]
-    return sum(
-        divide_rounding_half_up(cents * qty, line["qty"])
-        for cents in (net_cents, line["tax_cents"])
-    )
+    net_cents = tax_cents = taxable_cents = 0
+    for line in order["lines"]:
+        qty = min(line["qty"], refunded_qtys[str(line["id"])])
+        line_net_cents = calculate_line_total_cents(line) - line["discount_cents"]
+        share_cents = divide_rounding_half_up(line_net_cents * qty, line["qty"])
+        net_cents += share_cents
+        tax_cents += divide_rounding_half_up(line["tax_cents"] * qty, line["qty"])
+        if is_line_taxable(line, order["type"]):
+            taxable_cents += share_cents
+    return RefundedValue(net_cents + tax_cents, tax_cents, taxable_cents)
 
 
 def _count_refunded_units(order: Record) -> Counter[str]:

@@ -103,6 +103,7 @@ class Order(StoreRecord):
         indexes = [
             *StoreRecord.Meta.indexes,
             models.Index(fields=["store", "updated_at"], name="order_updated_at"),
+            models.Index(fields=["store", "paid_date"], name="order_paid_date"),
             models.Index(fields=["store"], condition=IS_UNSETTLED, name="order_unsettled"),
         ]
         constraints = [
@@ -186,7 +187,8 @@ class Payment(MoneyMovement):
                 fields=["created_at"],
                 condition=models.Q(status=PaymentStatus.PENDING),
                 name="payment_pending",
-            )
+            ),
+            models.Index(fields=["business_date"], name="payment_date"),
         ]
         constraints = [
             models.CheckConstraint(
@@ -232,7 +234,8 @@ class Refund(MoneyMovement):
                 fields=["created_at"],
                 condition=models.Q(status=RefundStatus.PENDING),
                 name="refund_pending",
-            )
+            ),
+            models.Index(fields=["business_date"], name="refund_date"),
         ]
         constraints = [
             models.CheckConstraint(

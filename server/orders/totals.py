@@ -17,7 +17,7 @@ def has_correct_totals(order: Record) -> bool:
     gross_amounts = [calculate_line_total_cents(line) for line in lines]
     net_amounts = _apply_discounts(order, gross_amounts)
     taxable_amounts = [
-        cents if _is_taxable(line, order["type"]) else 0
+        cents if is_line_taxable(line, order["type"]) else 0
         for line, cents in zip(lines, net_amounts, strict=True)
     ]
     tax_cents = calculate_tax_cents(
@@ -52,7 +52,7 @@ def _calculate_discount_cents(discount: Record | None, cents: int) -> int:
     return min(cents, int(discount["value"]))
 
 
-def _is_taxable(line: Record, order_type: str) -> bool:
+def is_line_taxable(line: Record, order_type: str) -> bool:
     if line["tax_class"] == TaxClass.TAXABLE_IF_PREPARED:
         return order_type == OrderType.DINE_IN or any(
             modifier["is_preparation"] for modifier in line["modifiers"]

@@ -120,6 +120,10 @@ class BakeBatch(StoreRecord):
     cancelled_at = models.DateTimeField(null=True)
 
     class Meta(StoreRecord.Meta):
+        indexes = [
+            *StoreRecord.Meta.indexes,
+            models.Index(fields=["store", "business_date"], name="bake_batch_date"),
+        ]
         constraints = [
             models.CheckConstraint(
                 condition=models.Q(lost_qty__lte=models.F("qty")), name="bake_loss_within_qty"
@@ -151,6 +155,10 @@ class StockCount(StoreRecord):
     staff_id = models.UUIDField()
 
     class Meta(StoreRecord.Meta):
+        indexes = [
+            *StoreRecord.Meta.indexes,
+            models.Index(fields=["store", "date"], name="stock_count_date"),
+        ]
         constraints = [
             models.CheckConstraint(
                 condition=models.Q(on_hand__isnull=False, wasted=0)

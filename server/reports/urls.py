@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from reports.views import PeriodReportView, SalesTrendView
+
+urlpatterns = [
+    path("reports/period", PeriodReportView.as_view()),
+    path("reports/trend", SalesTrendView.as_view()),
+]

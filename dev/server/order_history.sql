@@ -1,0 +1,84 @@
+-- See order_history.py. Each order is a taxable item with a spread at 150, and an exempt one at 250.
+CREATE TEMPORARY TABLE sale AS
+SELECT
+  gen_random_uuid() AS id,
+  gen_random_uuid() AS line_id,
+  gen_random_uuid() AS payment_id,
+  md5('staff')::uuid AS staff_id,
+  md5('device')::uuid AS device_id,
+  number,
+  business_date,
+  price_cents,
+  round((price_cents + 150) * 0.08875)::integer AS tax_cents,
+  CASE mod(number, 3) WHEN 0 THEN 'cash' ELSE 'card' END AS method,
+  (business_date + time '11:00') AT TIME ZONE 'UTC'
+    + interval '9 hours' * number / %(orders_per_day)s AS paid_at
+FROM
+  generate_series(0, %(day_count)s - 1) AS day_index,
+  generate_series(1, %(orders_per_day)s) AS number,
+  LATERAL (
+    SELECT %(start_date)s + day_index AS business_date, 250 + 25 * mod(number, 30) AS price_cents
+  ) AS derived
+ORDER BY business_date, number;
+
+INSERT INTO orders_order (
+  id, store_id, revision, updated_at, number, business_date, paid_date, type, state, kitchen_state,
+  tax_rate_pct, subtotal_cents, discount_cents, tax_cents, total_cents, lines_updated_at,
+  allergies, edit_ids, review_flags, created_by, created_at
+)
+SELECT
+  id, %(store_id)s, 0, paid_at, number, business_date, business_date,
+  CASE mod(number, 4) WHEN 0 THEN 'dine_in' ELSE 'takeout' END, 'completed', 'unsent',
+  8.875, price_cents + 400, 0, tax_cents, price_cents + 400 + tax_cents, paid_at,
+  '{}', '{}', '{}', staff_id, paid_at
+FROM sale;
+
+INSERT INTO orders_orderline (
+  order_id, qty, discount_cents,
+  id, position, item_id, name_snapshot, unit_price_cents, modifiers, tax_class, tax_cents
+)
+SELECT sale.id, 1, 0, line.*
+FROM sale, LATERAL (
+  VALUES
+    (
+      line_id, 0, md5('item' || price_cents)::uuid, 'Sandwich ' || price_cents, price_cents,
+      jsonb_build_array(jsonb_build_object(
+        'option_id', md5('option')::uuid, 'name', 'Cream cheese', 'price_delta_cents', 150,
+        'is_preparation', true, 'stock_item_id', NULL
+      )),
+      'taxable_if_prepared', tax_cents
+    ),
+    (gen_random_uuid(), 1, md5('bagel')::uuid, 'Plain bagel', 250, '[]', 'taxable_if_prepared', 0)
+) AS line;
+
+INSERT INTO orders_payment (
+  id, order_id, position, method, status, amount_cents, tip_cents, tendered_cents,
+  business_date, staff_id, device_id, created_at
+)
+SELECT
+  payment_id, id, 0, method, 'captured', price_cents + 400 + tax_cents,
+  CASE method WHEN 'card' THEN 100 ELSE 0 END, CASE method WHEN 'cash' THEN 2000 END,
+  business_date, staff_id, device_id, paid_at
+FROM sale;
+
+INSERT INTO orders_orderevent (id, order_id, position, from_state, to_state, staff_id, at)
+SELECT
+  gen_random_uuid(), id, position, from_state, to_state, staff_id,
+  paid_at + interval '4 minutes' * position
+FROM sale, (
+  VALUES (0, 'open', 'paid'), (1, 'paid', 'ready'), (2, 'ready', 'completed')
+) AS event (position, from_state, to_state);
+
+INSERT INTO orders_refund (
+  id, order_id, payment_id, position, kind, method, status, amount_cents, tax_cents, tip_cents,
+  lines, reason, business_date, staff_id, approved_by_id, device_id, created_at
+)
+SELECT
+  gen_random_uuid(), id, payment_id, 0, 'sale', method, 'completed',
+  price_cents + 150 + tax_cents, tax_cents, 0,
+  jsonb_build_array(jsonb_build_object('line_id', line_id, 'qty', 1)), 'Wrong item',
+  business_date, staff_id, staff_id, device_id, paid_at + interval '10 minutes'
+FROM sale
+WHERE mod(number, 100) = 0;
+
+DROP TABLE sale;

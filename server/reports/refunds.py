@@ -1,0 +1,77 @@
+"""How much each refund lowers sales. Mirrors src/domain/reports/salesReductions.ts."""
+
+from dataclasses import dataclass
+from datetime import date
+from typing import NamedTuple
+from uuid import UUID
+
+from orders.balances import calculate_refunded_value, list_refunds, sum_amounts
+from orders.models import Refund, RefundKind
+from orders.selectors import ORDER_RECORD_TYPE
+from reports.types import ReportScope
+from sync.changes import Record
+from sync.repository import load_records
+
+
+@dataclass(frozen=True)
+class SalesReduction:
+    order_id: UUID
+    date: date
+    net_cents: int
+    taxable_cents: int
+    tax_cents: int
+
+
+class _RunningTotal(NamedTuple):
+    net_cents: int
+    taxable_cents: int
+    tax_cents: int
+
+
+def list_sales_reductions(scope: ReportScope) -> list[SalesReduction]:
+    order_ids = Refund.objects.filter(
+        order__store_id=scope.store_id, business_date__range=scope.date_range, kind=RefundKind.SALE
+    ).values_list("order_id", flat=True)
+    orders = load_records(ORDER_RECORD_TYPE, scope.store_id, list(order_ids))
+    return [row for order in orders.values() for row in _list_order_reductions(order, scope)]
+
+
+def _list_order_reductions(order: Record, scope: ReportScope) -> list[SalesReduction]:
+    refunds = list_refunds(order, kind=RefundKind.SALE)
+    reductions = []
+    for index, refund in enumerate(refunds):
+        if _is_in_scope(refund, scope):
+            before = _calculate_running_total(order, refunds[:index])
+            after = _calculate_running_total(order, refunds[: index + 1])
+            reductions.append(
+                SalesReduction(
+                    order_id=order["id"],
+                    date=refund["business_date"],
+                    net_cents=after.net_cents - before.net_cents,
+                    taxable_cents=after.taxable_cents - before.taxable_cents,
+                    tax_cents=after.tax_cents - before.tax_cents,
+                )
+            )
+    return reductions
+
+
+def _is_in_scope(refund: Record, scope: ReportScope) -> bool:
+    return bool(
+        scope.start_date <= refund["business_date"] <= scope.end_date
+        and (scope.until is None or refund["created_at"] <= scope.until)
+    )
+
+
+def _calculate_running_total(order: Record, refunds: list[Record]) -> _RunningTotal:
+    """Sum `refunds`. Several may hold a duplicate, so they are capped at their lines' value."""
+    value = calculate_refunded_value({**order, "refunds": refunds})
+    amount_cents = sum_amounts(refunds)
+    tax_cents = sum_amounts(refunds, "tax_cents")
+    if len(refunds) > 1:
+        amount_cents = min(amount_cents, value.amount_cents)
+        tax_cents = min(tax_cents, value.tax_cents)
+        if amount_cents == value.amount_cents:
+            # A refund that was netted against a duplicate may record less tax than its lines have.
+            tax_cents = value.tax_cents
+    net_cents = amount_cents - tax_cents
+    return _RunningTotal(net_cents, min(net_cents, value.taxable_cents), tax_cents)
