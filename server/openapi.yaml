@@ -75,6 +75,53 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /devices:
+    get:
+      operationId: listDevices
+      description: Return the store's signed-in devices, oldest first.
+      tags:
+      - devices
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SignedInDevice'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /devices/{device_id}/revoke:
+    post:
+      operationId: revokeDevice
+      description: Sign out one of the store's devices.
+      parameters:
+      - in: path
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -2709,6 +2756,32 @@ components:
       - refreshToken
       - storeId
       - token
+    SignedInDevice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        userId:
+          type: string
+          format: uuid
+          description: The account that signed it in.
+        createdAt:
+          type: string
+          format: date-time
+        lastSyncedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Up to 30 seconds behind.
+      required:
+      - createdAt
+      - id
+      - lastSyncedAt
+      - name
+      - userId
     SoldOutFlag:
       type: object
       properties:

@@ -57,6 +57,7 @@ class Device(SyncedModel):
     store = models.ForeignKey("stores.Store", on_delete=models.PROTECT, null=True, related_name="+")
     name = models.CharField(max_length=40)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
+    last_synced_at = models.DateTimeField(null=True, editable=False)
     revoked_at = models.DateTimeField(null=True, blank=True)
 
     def __str__(self) -> str:

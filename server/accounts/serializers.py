@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from accounts.models import Device
+from core.fields import TimestampField
 from core.serializers import CamelCaseSerializer, RecordSerializer
 
 
@@ -27,3 +28,11 @@ class DeviceSerializer(RecordSerializer):
     class Meta:
         model = Device
         fields = ["id", "name"]
+
+
+class SignedInDeviceSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    user_id = serializers.UUIDField(help_text="The account that signed it in.")
+    created_at = TimestampField()
+    last_synced_at = TimestampField(allow_null=True, help_text="Up to 30 seconds behind.")

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from django.contrib.auth import authenticate
@@ -8,6 +9,8 @@ from rest_framework.exceptions import AuthenticationFailed
 from accounts.models import Device, User
 from stores.models import StaffMember
 from sync.revisions import lock_store
+
+SYNC_TIME_RESOLUTION = timedelta(seconds=30)
 
 
 @transaction.atomic
@@ -43,3 +46,11 @@ def add_device_to_store(*, device: Device, store_id: UUID) -> None:
 def revoke_device(*, device: Device) -> None:
     device.revoked_at = timezone.now()
     device.save(update_fields=["revoked_at"])
+
+
+def record_sync_time(*, device: Device) -> None:
+    """Set `last_synced_at`, with at most one write per SYNC_TIME_RESOLUTION."""
+    now = timezone.now()
+    if device.last_synced_at is None or now - device.last_synced_at >= SYNC_TIME_RESOLUTION:
+        device.last_synced_at = now
+        device.save(update_fields=["last_synced_at"])

@@ -1,10 +1,9 @@
-from django.db.models import Exists, OuterRef, Q
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from accounts.models import Device
-from stores.models import StaffMember
+from accounts.selectors import filter_active_devices
 
 DEVICE_CLAIM = "device_id"
 
@@ -18,15 +17,7 @@ def issue_tokens(device: Device) -> dict[str, str]:
 
 def get_active_device(device_id: str) -> Device:
     """Return the device, or raise AuthenticationFailed if it or its account has lost access."""
-    active_membership = StaffMember.objects.filter(
-        store=OuterRef("store"), auth_user=OuterRef("user"), active=True
-    )
-    device = (
-        Device.objects.select_related("user")
-        .filter(Q(store=None) | Exists(active_membership))
-        .filter(id=device_id, revoked_at=None, user__is_active=True)
-        .first()
-    )
+    device = filter_active_devices().select_related("user").filter(id=device_id).first()
     if device is None:
         raise AuthenticationFailed("This device has been signed out. Sign in again.")
     return device

@@ -3,7 +3,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.authentication import get_store_scope
+from accounts.authentication import get_device, get_store_scope
+from accounts.services import record_sync_time
 from core.serializers import ErrorSerializer
 from core.views import validate_input
 from sync.changes import Change
@@ -31,6 +32,8 @@ class SyncView(APIView):
         query = validate_input(PullQuerySerializer, request.query_params)
         cursor = decode_cursor(query["since"]) if query.get("since") else None
         page = pull_records(store_id=scope.store_id, cursor=cursor, limit=query["limit"])
+        # A cycle pulls only after it has pushed its queue, so a pull marks the device as synced.
+        record_sync_time(device=get_device(request))
         return Response(serialize_page(page), headers={"Cache-Control": "no-store"})
 
     @extend_schema(

@@ -37,6 +37,7 @@ const SIGNED_OUT = buildRefusal(
   'This device has been signed out. Sign in again.',
   'authentication_failed',
 );
+const NOT_FOUND = buildRefusal(404, 'Not found.', 'not_found');
 const NO_STORE = buildRefusal(
   403,
   'Set up your store first.',
@@ -62,10 +63,17 @@ export class FakeServer implements Transport {
       return [201, {storeId: store.id}];
     },
     'POST /sync': ({body}) => this.pushChanges(body),
-    'GET /sync': ({params}) => this.pullPage(params.since, params.limit),
+    'GET /sync': ({params, deviceId}) => {
+      this.syncTimesByDeviceId.set(deviceId, new Date().toISOString());
+      return this.pullPage(params.since, params.limit);
+    },
+    'GET /devices': () => [200, this.listDevices()],
     ...this.payments.routes,
   };
 
+  private readonly userId = createId();
+  private readonly createdAt = new Date().toISOString();
+  private readonly syncTimesByDeviceId = new Map<string, string>();
   private readonly activeDeviceIds = new Set<string>();
   private readonly deviceIdsByToken = new Map<string, string>();
 
@@ -79,7 +87,7 @@ export class FakeServer implements Transport {
         record: {
           ...manager,
           role: 'manager',
-          authUserId: createId(),
+          authUserId: this.userId,
           active: true,
           activeUpdatedAt,
         },
@@ -103,7 +111,7 @@ export class FakeServer implements Transport {
     const handleRoute =
       this.routes[
         `${config.method!.toUpperCase()} ${path.replace(/[0-9a-f-]{36}/g, ':id')}`
-      ];
+      ] ?? (() => NOT_FOUND);
     const [status, body = ''] =
       PUBLIC_PATHS.includes(path) || this.activeDeviceIds.has(deviceId)
         ? await handleRoute({
@@ -167,6 +175,17 @@ export class FakeServer implements Transport {
     return page
       ? [200, page]
       : buildRefusal(400, 'The cursor is not valid.', 'invalid_cursor');
+  }
+
+  private listDevices(): Schemas['SignedInDevice'][] {
+    return this.store!.listRecords('device')
+      .filter(({id}) => this.activeDeviceIds.has(id))
+      .map(device => ({
+        ...device,
+        userId: this.userId,
+        createdAt: this.createdAt,
+        lastSyncedAt: this.syncTimesByDeviceId.get(device.id) ?? null,
+      }));
   }
 
   private signIn({email, password}: Schemas['Credentials']): FakeResponse {

@@ -1,0 +1,9 @@
+import type {Schemas} from '../domain/types';
+import type {ApiClient} from './ApiClient';
+
+/** Returns the store's signed-in devices, oldest first. */
+export function fetchDevices(
+  api: ApiClient,
+): Promise<Schemas['SignedInDevice'][]> {
+  return api.sendRequest({url: '/devices'});
+}
