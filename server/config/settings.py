@@ -34,6 +34,7 @@ INSTALLED_APPS = [
     "shifts",
     "reports",
     "exports",
+    "summaries",
     "royalties",
     "forecasts",
     "tracking",
@@ -99,8 +100,9 @@ CELERY_BEAT_SCHEDULE = {
         # A run that no worker has started by the next one is discarded.
         "options": {"expires": 60},
     },
+    "sweep-exports": {"task": "exports.tasks.sweep_exports", "schedule": 60},
     # Each of these acts on the stores whose local time makes it due.
-    "send-nightly-summaries": {"task": "exports.tasks.send_nightly_summaries", "schedule": 600},
+    "send-nightly-summaries": {"task": "summaries.tasks.send_nightly_summaries", "schedule": 600},
     "refresh-forecasts": {"task": "forecasts.tasks.refresh_forecasts", "schedule": 900},
     "issue-royalty-statements": {"task": "royalties.tasks.issue_statements", "schedule": 3600},
 }
