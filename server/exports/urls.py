@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from exports.views import ExportsView, ExportView, download_export
+
+urlpatterns = [
+    path("exports", ExportsView.as_view()),
+    path("exports/download", download_export, name="download-export"),
+    path("exports/<uuid:id>", ExportView.as_view()),
+]
