@@ -122,6 +122,63 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /exports:
+    post:
+      operationId: createExport
+      description: Queue a CSV export. Repeating the request while it is unfinished
+        creates nothing.
+      tags:
+      - exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /exports/{id}:
+    get:
+      operationId: getExport
+      description: Return an export's progress and, once it is ready, a newly signed
+        link.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -395,6 +452,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SalesTrend'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /royalties:
+    get:
+      operationId: getRoyalties
+      description: Return the current week's fees so far, and the issued statements,
+        newest first.
+      tags:
+      - royalties
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Royalties'
           description: ''
         4XX:
           content:
@@ -1433,6 +1512,54 @@ components:
       required:
       - code
       - message
+    Export:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - queued
+          - running
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 9c335faefb3d3a84
+        progressPct:
+          type: integer
+        downloadPath:
+          type: string
+          nullable: true
+          description: Null until the file is ready. Needs no Bearer token, and expires
+            in 10 minutes.
+      required:
+      - downloadPath
+      - id
+      - progressPct
+      - status
+    ExportRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - orders
+          - item_sales
+          - tax
+          - hours
+          type: string
+          x-spec-enum-id: e51dccd5c051143b
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+      required:
+      - endDate
+      - kind
+      - startDate
     FirstManager:
       type: object
       properties:
@@ -2693,6 +2820,91 @@ components:
       - outcome
       - reason
       - status
+    Royalties:
+      type: object
+      properties:
+        currentWeek:
+          allOf:
+          - $ref: '#/components/schemas/RoyaltyCharge'
+          nullable: true
+          description: Null without a rate.
+        statements:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoyaltyStatement'
+      required:
+      - currentWeek
+      - statements
+    RoyaltyCharge:
+      type: object
+      properties:
+        weekStart:
+          type: string
+          format: date
+        weekEnd:
+          type: string
+          format: date
+          description: Inclusive.
+        netSalesCents:
+          type: integer
+        royaltyPct:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,3})?$
+        royaltyCents:
+          type: integer
+        marketingPct:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,3})?$
+        marketingCents:
+          type: integer
+        totalCents:
+          type: integer
+      required:
+      - marketingCents
+      - marketingPct
+      - netSalesCents
+      - royaltyCents
+      - royaltyPct
+      - totalCents
+      - weekEnd
+      - weekStart
+    RoyaltyStatement:
+      type: object
+      properties:
+        currency:
+          enum:
+          - USD
+          - CAD
+          - MXN
+          - GBP
+          - EUR
+          - CHF
+          - ILS
+          - AUD
+          - NZD
+          - JPY
+          type: string
+          x-spec-enum-id: 61940be8accdf57c
+        issuedAt:
+          type: string
+          format: date-time
+        charge:
+          $ref: '#/components/schemas/RoyaltyCharge'
+        adjustments:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoyaltyCharge'
+        totalCents:
+          type: integer
+          description: Includes adjustments. Negative is a credit.
+      required:
+      - adjustments
+      - charge
+      - currency
+      - issuedAt
+      - totalCents
     SalesTotals:
       type: object
       properties:

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from royalties.views import RoyaltiesView
+
+urlpatterns = [
+    path("royalties", RoyaltiesView.as_view()),
+]
