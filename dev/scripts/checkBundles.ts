@@ -1,8 +1,10 @@
-/** `npm run check:bundles`: builds both release bundles and verifies that they hold only product code. */
+/** `npm run check:bundles`: builds both release bundles and verifies that they hold only product code that Hermes can run. */
 import {readFileSync, mkdirSync} from 'node:fs';
+import {SourceMap, type SourceMapping} from 'node:module';
 import path from 'node:path';
 import {ROOT_DIRECTORY, runCommand} from './runCommand';
 import {runScript} from './runScript';
+import {findUnsupportedReferences} from './unsupportedReferences';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test'];
@@ -30,11 +32,13 @@ function buildBundle(platform: 'android' | 'ios'): string {
   return bundlePath;
 }
 
+function readSourceMap(bundlePath: string): SourceMap {
+  return new SourceMap(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
+}
+
 function verifyModules(bundlePath: string): void {
   const bundleName = path.basename(bundlePath);
-  const {sources}: {sources: string[]} = JSON.parse(
-    readFileSync(`${bundlePath}.map`, 'utf8'),
-  );
+  const {sources} = readSourceMap(bundlePath).payload;
   const developmentModules = sources
     .map(source => path.relative(ROOT_DIRECTORY, source))
     .filter(source =>
@@ -48,6 +52,25 @@ function verifyModules(bundlePath: string): void {
   console.log(
     `${bundleName}: ${sources.length} modules, none from dev/ or test/`,
   );
+}
+
+function verifyHermesSupport(bundlePath: string): void {
+  const bundleName = path.basename(bundlePath);
+  const sourceMap = readSourceMap(bundlePath);
+  const references = findUnsupportedReferences(
+    readFileSync(bundlePath, 'utf8'),
+    ({line, column}) => {
+      const {originalSource = bundlePath}: Partial<SourceMapping> =
+        sourceMap.findEntry(line - 1, column);
+      return path.relative(ROOT_DIRECTORY, originalSource);
+    },
+  );
+  if (references.length > 0) {
+    throw new Error(
+      `${bundleName} uses what Hermes lacks (see dev/scripts/hermesSupport.ts):\n${references.join('\n')}`,
+    );
+  }
+  console.log(`${bundleName}: no global or built-in that Hermes lacks`);
 }
 
 function compileBytecode(bundlePath: string): void {
@@ -70,7 +93,9 @@ function compileBytecode(bundlePath: string): void {
 runScript(() => {
   mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
   const androidBundlePath = buildBundle('android');
-  verifyModules(androidBundlePath);
-  verifyModules(buildBundle('ios'));
+  for (const bundlePath of [androidBundlePath, buildBundle('ios')]) {
+    verifyModules(bundlePath);
+    verifyHermesSupport(bundlePath);
+  }
   compileBytecode(androidBundlePath);
 });
