@@ -569,6 +569,44 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /time-entries:
+    get:
+      operationId: listTimeEntries
+      description: List the store's undeleted time entries in a range of business
+        dates.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - time-entries
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TimeEntry'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
 components:
   schemas:
     AppliedResult:

@@ -8,11 +8,12 @@ from accounts.models import Device
 from catalog.models import DiscountPreset, MenuItem
 from catalog.record_types import build_option_reference
 from orders.merge import merge_order
-from orders.models import IS_UNSETTLED, Order, OrderEvent, OrderLine, Payment, Refund
+from orders.models import IS_UNSETTLED, Order, OrderEvent, OrderLine, Payment, PaymentMethod, Refund
 from orders.numbering import assign_order_numbers
 from orders.review import list_discounts, parse_optional_uuid, review_merge
 from orders.serializers import OrderSerializer
 from orders.settlement import settle_order
+from shifts.selectors import build_session_filter, list_long_drawer_sessions
 from stores.models import StaffMember
 from sync.changes import Change, PushContext, Record
 from sync.record_type import ChildTable, RecordType
@@ -59,3 +60,17 @@ class OrderRecordType(RecordType):
 
     def get_working_set_filter(self, window_start: datetime) -> Q:
         return Q(updated_at__gte=window_start) | IS_UNSETTLED
+
+    def list_required_ids(self, store_id: UUID, window_start: datetime) -> list[UUID]:
+        return [
+            order_id
+            for session in list_long_drawer_sessions(store_id=store_id, window_start=window_start)
+            for model in (Payment, Refund)
+            for order_id in model.objects.filter(
+                build_session_filter(session),
+                method=PaymentMethod.CASH,
+                order__store_id=store_id,
+                # Implied by the session filter, but lets the query use `order_updated_at`.
+                order__updated_at__gte=session.opened_at,
+            ).values_list("order_id", flat=True)
+        ]

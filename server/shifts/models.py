@@ -67,6 +67,8 @@ class TimeEntry(StoreRecord):
     clock_out_at = models.DateTimeField(null=True)
     corrected_by_id = models.UUIDField(null=True)
     correction_reason = models.CharField(max_length=200, null=True)
+    # The timestamp of the latest correction's change. It stays on the server.
+    corrected_at = models.DateTimeField(null=True, default=None)
     deleted_at = models.DateTimeField(null=True)
 
     class Meta(StoreRecord.Meta):

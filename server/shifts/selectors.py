@@ -3,9 +3,9 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
-from shifts.models import TimeEntry
+from shifts.models import DrawerSession, DrawerState, TimeEntry
 
 
 @dataclass(frozen=True)
@@ -13,6 +13,24 @@ class WorkedEntry:
     entry: TimeEntry
     # 0 without a clock-out. Excludes minutes that an earlier entry of the same person covers.
     worked_minutes: int
+
+
+def build_recent_drawer_filter(window_start: datetime) -> Q:
+    return Q(updated_at__gte=window_start) | Q(state=DrawerState.OPEN)
+
+
+def list_long_drawer_sessions(*, store_id: UUID, window_start: datetime) -> list[DrawerSession]:
+    """Return the sessions of a first pull that were opened before `window_start`."""
+    sessions = DrawerSession.objects.filter(store_id=store_id, opened_at__lt=window_start)
+    return list(sessions.filter(build_recent_drawer_filter(window_start)))
+
+
+def build_session_filter(session: DrawerSession) -> Q:
+    """Match the payments, refunds or cash movements made during `session` on its device."""
+    since_opening = Q(device_id=session.device_id, created_at__gte=session.opened_at)
+    return (
+        since_opening & Q(created_at__lte=session.closed_at) if session.closed_at else since_opening
+    )
 
 
 def query_time_entries(*, store_id: UUID, start_date: date, end_date: date) -> QuerySet[TimeEntry]:

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from core.serializers import RecordSerializer
-from shifts.models import CashMovement, DrawerSession, DrawerState, TimeEntry
+from shifts.models import CashMovement, CashMovementKind, DrawerSession, DrawerState, TimeEntry
 from sync.changes import Record
 
 CLOSING_FIELDS = ["counted_cents", "closed_at", "closed_by_id"]
@@ -27,6 +27,8 @@ class DrawerSessionSerializer(RecordSerializer):
             raise serializers.ValidationError(
                 "A drawer is counted when it is closed, and only then."
             )
+        if not is_open and attrs["closed_at"] < attrs["opened_at"]:
+            raise serializers.ValidationError("The drawer was closed before it was opened.")
         return attrs
 
 
@@ -44,6 +46,12 @@ class CashMovementSerializer(RecordSerializer):
             "approved_by_id",
             "created_at",
         ]
+
+    def validate(self, attrs: Record) -> Record:
+        # The approver's role is not checked: cash that left the drawer is never dropped.
+        if attrs["kind"] == CashMovementKind.PAID_OUT and attrs["approved_by_id"] is None:
+            raise serializers.ValidationError("A paid out needs a manager to approve it.")
+        return attrs
 
 
 class TimeEntrySerializer(RecordSerializer):

@@ -70,7 +70,10 @@ def _query_changed_keys(
     for record_type in RECORD_TYPES.values():
         rows = record_type.filter_by_store(store_id).filter(revision__range=revision_range)
         if window_start:
-            rows = rows.filter(record_type.get_working_set_filter(window_start))
+            required_rows = rows.filter(
+                id__in=record_type.list_required_ids(store_id, window_start)
+            )
+            rows = rows.filter(record_type.get_working_set_filter(window_start)) | required_rows
         queries.append(rows.values("id", "revision", type_name=Value(record_type.name)))
     return queries[0].union(*queries[1:], all=True)
 

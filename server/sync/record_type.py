@@ -42,6 +42,10 @@ class RecordType:
         """Match the records of a first pull. `window_start` is the start of yesterday."""
         return models.Q()
 
+    def list_required_ids(self, store_id: UUID, window_start: datetime) -> list[UUID]:
+        """Return the ids of older records that another record of a first pull depends on."""
+        return []
+
     def list_references(self, record: Record) -> Iterable[Reference]:
         return ()
 

@@ -28,7 +28,7 @@ def build_cash_movement(**overrides):
         "reason": "Milk",
         "businessDate": BUSINESS_DATE,
         "staffId": generate_id(),
-        "approvedById": None,
+        "approvedById": generate_id(),
         "createdAt": TIMESTAMP,
         **overrides,
     }

@@ -1,0 +1,33 @@
+import {moveOnBoard} from '../../domain/orders/board';
+import {getDayEnd} from '../../domain/production/leftovers';
+import {listClosingOrders} from '../../domain/shifts/closingOrders';
+import {createSelector} from '../createSelector';
+import {selectOrders} from '../orders/selectors';
+import {selectRequiredRecord} from '../records/selectors';
+import {saveRecords} from '../records/thunks';
+import type {AppThunk, RootState} from '../reduxStore';
+import {selectStore} from '../session/selectors';
+
+export const selectClosingOrders = createSelector(
+  [
+    selectOrders,
+    selectStore,
+    (_state: RootState, businessDate: string) => businessDate,
+  ],
+  (orders, store, businessDate) =>
+    listClosingOrders(orders, getDayEnd(businessDate, store)),
+);
+
+/** Skips the ready state, so that closing time does not distort the typical wait. */
+export function handOffOrders(orderIds: string[]): AppThunk {
+  return saveRecords((state, context) =>
+    orderIds.map(id => ({
+      type: 'order',
+      record: moveOnBoard(
+        selectRequiredRecord(state, 'order', id),
+        'completed',
+        context,
+      ),
+    })),
+  );
+}
