@@ -4,7 +4,7 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
-import {Platform, Share} from 'react-native';
+import {Dirs, FileSystem} from 'react-native-file-access';
 import {checkFileSize, FileError} from '../errors';
 import type {Files, OutputTextFile} from '../types';
 
@@ -20,28 +20,22 @@ async function readText(uri: string, maxBytes: number): Promise<string> {
   return text;
 }
 
+/** The save dialog copies an existing file, so the text is first written to the cache. */
 async function saveDocument({
   name,
   text,
   mimeType,
-}: OutputTextFile): Promise<boolean> {
-  // BlobProvider, in AndroidManifest.xml, serves this content URI.
-  const sourceUri = URL.createObjectURL(new Blob([text]));
+}: OutputTextFile): Promise<void> {
+  const path = `${Dirs.CacheDir}/${name.replace(/[/?#]/g, '-')}`;
+  await FileSystem.writeFile(path, text);
   const [{error}] = await saveDocuments({
-    sourceUris: [sourceUri],
+    sourceUris: [encodeURI(`file://${path}`)],
     fileName: name,
     mimeType,
   });
   if (error) {
     throw new Error(error);
   }
-  return true;
-}
-
-/** The iOS save dialog needs a file on disk, which React Native cannot write. Save to Files takes text. */
-async function shareText({name, text}: OutputTextFile): Promise<boolean> {
-  const {action} = await Share.share({message: text}, {subject: name});
-  return action === Share.sharedAction;
 }
 
 function isCancellation(error: unknown): boolean {
@@ -66,9 +60,8 @@ export const files: Files = {
   },
   async saveTextFile(file) {
     try {
-      return await (Platform.OS === 'android'
-        ? saveDocument(file)
-        : shareText(file));
+      await saveDocument(file);
+      return true;
     } catch (error) {
       if (isCancellation(error)) {
         return false;

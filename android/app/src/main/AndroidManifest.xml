@@ -31,12 +31,6 @@
             </intent-filter>
         </activity>
 
-        <!-- Gives a Blob the content URI that the save dialog copies from. -->
-        <provider
-            android:name="com.facebook.react.modules.blob.BlobProvider"
-            android:authorities="@string/blob_provider_authority"
-            android:exported="false" />
-
         <!-- Makes Google Play services install the photo picker before Android 11. -->
         <service
             android:name="com.google.android.gms.metadata.ModuleDependencies"
