@@ -12,14 +12,14 @@ MANAGER_ONLY_MESSAGE = "Only a manager can correct the time clock."
 
 def merge_time_entry(stored: Record | None, change: Change, manager_ids: set[UUID]) -> Record:
     if change.approved_by_id is None:
-        _check_punch(stored, change)
+        _check_punch(stored, change, manager_ids)
         return _merge_punch(stored, change.record)
     _check_correction(change, manager_ids)
     return _merge_correction(stored, {**change.record, "corrected_at": change.timestamp})
 
 
-def _check_punch(stored: Record | None, change: Change) -> None:
-    if change.staff_id != (stored or change.record)["staff_id"]:
+def _check_punch(stored: Record | None, change: Change, manager_ids: set[UUID]) -> None:
+    if change.staff_id not in {(stored or change.record)["staff_id"], *manager_ids}:
         raise PermissionDenied("Staff clock in and out with their own PIN.")
     if stored is None and any(change.record[name] for name in CORRECTION_FIELDS):
         raise PermissionDenied(MANAGER_ONLY_MESSAGE)

@@ -59,6 +59,10 @@ def test_punch_for_another_person_is_rejected(push_punch, manager):
     assert get_rejection(result) == (403, "Staff clock in and out with their own PIN.")
 
 
+def test_manager_may_push_the_punch_of_another_person(device_client, entry):
+    assert get_times(push_record(device_client, "timeEntry", entry)) == (TIMESTAMP, None)
+
+
 def test_punch_cannot_create_a_corrected_entry(push_punch, manager):
     result = push_punch(correctedById=manager.id, correctionReason="Forgot")
 
