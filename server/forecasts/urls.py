@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from forecasts.views import BakeReportView
+
+urlpatterns = [
+    path("bake-report", BakeReportView.as_view()),
+]

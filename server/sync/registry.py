@@ -6,6 +6,7 @@ from catalog.record_types import (
     ModifierGroupRecordType,
     SoldOutFlagRecordType,
 )
+from forecasts.record_types import ForecastRecordType
 from orders.record_types import OrderRecordType
 from production.record_types import (
     BakeBatchRecordType,
@@ -36,5 +37,6 @@ RECORD_TYPES: dict[str, RecordType] = {
         DrawerSessionRecordType(),
         CashMovementRecordType(),
         TimeEntryRecordType(),
+        ForecastRecordType(),
     )
 }

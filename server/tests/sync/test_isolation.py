@@ -59,8 +59,8 @@ def pull_record_ids(client, **query):
     return {entry["record"]["id"] for entry in pull_page(client, **query)["records"]}
 
 
-def test_every_record_type_has_a_sample():
-    assert SAMPLE_BUILDERS.keys() == RECORD_TYPES.keys()
+def test_every_record_type_that_devices_write_has_a_sample():
+    assert SAMPLE_BUILDERS.keys() == RECORD_TYPES.keys() - {"forecast"}
 
 
 @pytest.mark.parametrize("record_type", SAMPLE_BUILDERS)

@@ -45,6 +45,8 @@ export function describeRecord(
       return `${formatMoney(record.amountCents, currency)} in cash for “${record.reason}”`;
     case 'timeEntry':
       return 'Time clock entry';
+    case 'forecast':
+      return 'Forecast';
     case 'order':
       return `Order ${formatOrderNumber(record)} for ${formatMoney(record.totalCents, currency)}`;
   }

@@ -1,0 +1,77 @@
+"""Loads stock movements by the rules of the app's `domain/production/stock.ts`."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import datetime
+from enum import IntEnum, auto
+from uuid import UUID
+
+from django.db.models import F, OuterRef, Q, Subquery
+from django.db.models.functions import Coalesce
+
+from orders.models import KitchenState, Order, OrderEvent, OrderLine, OrderState
+from production.models import BakeBatch, StockCount
+
+
+class MovementKind(IntEnum):
+    """Declared in the order in which movements with equal times apply."""
+
+    COUNT = auto()
+    BAKE = auto()
+    WASTE = auto()
+    SALE = auto()
+    SCHEDULED_SALE = auto()
+
+
+@dataclass(frozen=True, order=True)
+class Movement:
+    at: datetime
+    kind: MovementKind
+    item_id: UUID
+    qty: int
+
+
+def load_movements(store_id: UUID, start: datetime, end: datetime) -> list[Movement]:
+    """Return the movements of all items, baked or not, from `start` until before `end`."""
+    return sorted([*_load_sales(store_id, start, end), *_load_production(store_id, start, end)])
+
+
+def _query_state_time(state: OrderState) -> Subquery:
+    return Subquery(OrderEvent.objects.filter(order=OuterRef("id"), to_state=state).values("at"))
+
+
+def _load_sales(store_id: UUID, start: datetime, end: datetime) -> Iterator[Movement]:
+    orders = (
+        Order.objects.filter(store_id=store_id, updated_at__gte=start)
+        .annotate(kitchen_time=Coalesce("kitchen_at", _query_state_time(OrderState.PAID)))
+        .annotate(refund_time=Coalesce(_query_state_time(OrderState.REFUNDED), "kitchen_time"))
+        .filter(kitchen_time__gte=start, kitchen_time__lt=end)
+        .exclude(
+            Q(state=OrderState.VOIDED, kitchen_state=KitchenState.QUEUED)
+            | Q(state=OrderState.REFUNDED, refund_time__lt=F("kitchen_time"))
+        )
+    )
+    times_and_kinds = {
+        order_id: (at, MovementKind.SCHEDULED_SALE if due_at else MovementKind.SALE)
+        for order_id, at, due_at in orders.values_list("id", "kitchen_time", "due_at")
+    }
+    lines = OrderLine.objects.filter(order__store_id=store_id, order__updated_at__gte=start)
+    for line in lines.values("order_id", "item_id", "qty", "modifiers").iterator():
+        if time_and_kind := times_and_kinds.get(line["order_id"]):
+            yield Movement(*time_and_kind, line["item_id"], line["qty"])
+            for modifier in line["modifiers"]:
+                if stock_item_id := modifier.get("stock_item_id"):
+                    yield Movement(*time_and_kind, UUID(stock_item_id), line["qty"])
+
+
+def _load_production(store_id: UUID, start: datetime, end: datetime) -> Iterator[Movement]:
+    bakes = BakeBatch.objects.filter(store_id=store_id, done_at__gte=start, done_at__lt=end)
+    for at, item_id, qty, lost_qty in bakes.values_list("done_at", "item_id", "qty", "lost_qty"):
+        assert at is not None
+        yield Movement(at, MovementKind.BAKE, item_id, qty)
+        yield Movement(at, MovementKind.WASTE, item_id, lost_qty)
+    for entry in StockCount.objects.filter(store_id=store_id, at__gte=start, at__lt=end):
+        if entry.on_hand is None:
+            yield Movement(entry.at, MovementKind.WASTE, entry.item_id, entry.wasted)
+        else:
+            yield Movement(entry.at, MovementKind.COUNT, entry.item_id, entry.on_hand)
