@@ -21,6 +21,16 @@ export class Random {
     return items[this.pickInteger(0, items.length - 1)];
   }
 
+  /** Picks each item in proportion to its integer weight. */
+  pickWeightedItem<Item>(
+    items: readonly Item[],
+    getWeight: (item: Item) => number,
+  ): Item {
+    return this.pickItem(
+      items.flatMap(item => Array<Item>(getWeight(item)).fill(item)),
+    );
+  }
+
   /** Picks early items more often than late ones, as customers do on a menu. */
   pickSkewedItem<Item>(items: readonly Item[]): Item {
     return items[Math.floor(this.getFraction() ** 2 * items.length)];

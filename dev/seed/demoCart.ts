@@ -10,11 +10,17 @@ import {
   createCart,
   createLine,
 } from '../../src/domain/orders/cart';
-import type {MenuItem, OrderLine, OrderType} from '../../src/domain/types';
+import type {
+  MenuItem,
+  ModifierOption,
+  OrderLine,
+  OrderType,
+} from '../../src/domain/types';
 import {
   selectItemModifierGroups,
   selectSellableCategories,
 } from '../../src/features/menu/selectors';
+import {selectRecord} from '../../src/features/records/selectors';
 import type {RootState} from '../../src/features/reduxStore';
 import type {Random} from './Random';
 
@@ -40,6 +46,23 @@ const ORDER_TYPES: OrderType[] = [
 ];
 const NOTES = ['Wrap separately', 'Extra napkins', 'No bag, please'];
 
+/** Picks baked products in proportion to their pars, and anything else by menu order. */
+function pickChoice<Choice extends MenuItem | ModifierOption>(
+  state: RootState,
+  choices: Choice[],
+  random: Random,
+): Choice {
+  const getParLevel = (choice: MenuItem | ModifierOption) =>
+    selectRecord(
+      state,
+      'menuItem',
+      'stockItemId' in choice ? choice.stockItemId : choice.id,
+    )?.parLevel ?? 0;
+  return choices.some(getParLevel)
+    ? random.pickWeightedItem(choices, getParLevel)
+    : random.pickSkewedItem(choices);
+}
+
 function buildRandomLine(
   state: RootState,
   item: MenuItem,
@@ -48,14 +71,21 @@ function buildRandomLine(
   const groups = selectItemModifierGroups(state, item.id);
   let selection = getDefaultSelection(groups);
   for (const group of groups) {
-    const options = group.allowRepeats
-      ? group.options.slice(0, 4)
-      : group.options;
-    if (random.pickBoolean(0.6)) {
-      selection = addChoice(selection, group, random.pickSkewedItem(options));
+    const {options} = group;
+    const isBagelChoice = options.some(option => option.stockItemId);
+    if (random.pickBoolean(0.6) || isBagelChoice) {
+      selection = addChoice(
+        selection,
+        group,
+        pickChoice(state, options, random),
+      );
     }
     while (countGroupChoices(selection, group) < group.minSelect) {
-      selection = addChoice(selection, group, random.pickSkewedItem(options));
+      selection = addChoice(
+        selection,
+        group,
+        pickChoice(state, options, random),
+      );
     }
   }
   return createLine(item, {
@@ -94,7 +124,7 @@ export function buildRandomCart(
   };
   return chosenCategories
     .map(({items}) =>
-      buildRandomLine(state, random.pickSkewedItem(items), random),
+      buildRandomLine(state, pickChoice(state, items, random), random),
     )
     .reduce(addLine, cart);
 }

@@ -23,13 +23,14 @@ const STEPS: {state: DoughState; minutesAfterMix: number}[] = [
   {state: 'ready', minutesAfterMix: 15 * 60},
 ];
 
+/** No retard timer ends within an hour, so the demo opens without an alarm. */
 export const UNFINISHED_DOUGH_PLANS: DoughPlan[] = (
   [
     ['Classic dough', 14_000, 19, 'ready'],
     ['Whole wheat dough', 2500, 18.5, 'ready'],
     ['Cinnamon raisin dough', 3000, 18, 'ready'],
-    ['Pumpernickel dough', 2000, 30, 'retarding'],
-    ['Classic dough', 12_000, 16, 'retarding'],
+    ['Pumpernickel dough', 2000, 12, 'retarding'],
+    ['Classic dough', 12_000, 5, 'retarding'],
     ['Blueberry dough', 2500, 4, 'retarding'],
     ['Egg dough', 2000, 1.3, 'shaped'],
     ['Classic dough', 10_000, 0.7, 'bulk_proof'],

@@ -136,9 +136,10 @@ class ProductionBuilder {
   /** Adds the item's opening count and waste, and returns the quantity counted. */
   private addStockEntries(item: MenuItem): number {
     const countContext = this.getPastContext(OPENING_COUNT_MINUTES_AGO);
+    const {now} = this.getPastContext(0);
     const soldQty = sumBy(
       selectItemMovements(this.state, item.id).filter(
-        ({kind, at}) => kind === 'sale' && at >= countContext.now,
+        ({kind, at}) => kind === 'sale' && at >= countContext.now && at <= now,
       ),
       sale => sale.qty,
     );

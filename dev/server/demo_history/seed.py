@@ -8,6 +8,7 @@ from catalog.models import MenuItem
 from demo_history.bakes import BakeLog
 from demo_history.order_copies import insert_orders
 from demo_history.sales import Sale, load_templates, plan_sales
+from forecasts.services import refresh_store_forecasts
 from orders.models import Order
 from production.models import BakeBatch, StockCount
 from stores.business_date import get_business_date, get_day_start
@@ -18,7 +19,7 @@ HISTORY_DAY_COUNT = 56
 
 
 def seed_history(email: str) -> None:
-    """Fill each of the last eight weeks' days that has no orders."""
+    """Fill each of the last eight weeks' days that has no orders, then forecast from them."""
     owner = StaffMember.objects.filter(auth_user__email=email).earliest("store__created_at")
     store = owner.store
     bagels = MenuItem.objects.filter(store=store, baked_product=True, deleted_at=None)
@@ -33,6 +34,8 @@ def seed_history(email: str) -> None:
                 record.revision = store_revision.allocate()
             BakeBatch.objects.bulk_create(bake_log.bakes)
             StockCount.objects.bulk_create(bake_log.waste_entries)
+    # Without Redis there is no Celery beat to do this.
+    refresh_store_forecasts(store)
 
 
 def _plan_missing_days(store: Store, bake_log: BakeLog) -> list[Sale]:

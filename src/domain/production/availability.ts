@@ -1,12 +1,8 @@
 /** What the register tells a cashier about a baked item's stock. */
-import {
-  addMilliseconds,
-  getElapsedMs,
-  getWeekdayIndex,
-  MINUTE_MS,
-} from '../time';
+import {addMilliseconds, getElapsedMs, MINUTE_MS} from '../time';
 import type {BakeBatch, MenuItem} from '../types';
 import {getExpectedDoneTime} from './bake';
+import {getPar} from './par';
 import type {StockMovement} from './stock';
 
 const HOT_DURATION_MS = 20 * MINUTE_MS;
@@ -17,9 +13,7 @@ export function isLowStock(
   onHand: number,
   businessDate: string,
 ): boolean {
-  const par =
-    item.weekdayPars?.[getWeekdayIndex(businessDate)] ?? item.parLevel;
-  return onHand <= par * LOW_STOCK_PAR_RATIO;
+  return onHand <= getPar(item, businessDate) * LOW_STOCK_PAR_RATIO;
 }
 
 /** Whether a bake in `sortedMovements` finished in the 20 minutes before `now`. */

@@ -17,6 +17,23 @@ export function isBakeUnfinished({state}: BakeBatch): boolean {
   return state !== 'done' && state !== 'cancelled';
 }
 
+/** Returns a name such as "24 Poppy". */
+export function formatBakeName(qty: number, itemName = 'pieces'): string {
+  return `${qty} ${itemName}`;
+}
+
+/** Returns "Boil 48", or "Bake 48" for a product that has no boil time. */
+export function formatStartAction(item: MenuItem, qty: number): string {
+  return `${item.boilSeconds > 0 ? 'Boil' : 'Bake'} ${qty}`;
+}
+
+export function getBakeDurationMs(item: MenuItem): number {
+  return (
+    item.boilSeconds * SECOND_MS +
+    (item.ovenMinutes ?? DEFAULT_OVEN_MINUTES) * MINUTE_MS
+  );
+}
+
 export function createBakeBatch(
   item: MenuItem,
   fields: BakeFields,

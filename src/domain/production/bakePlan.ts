@@ -1,22 +1,20 @@
 import {sumBy} from '../collections';
-import {getWeekdayIndex} from '../time';
 import type {BakeBatch, MenuItem} from '../types';
 import {isLowStock} from './availability';
 import {getBakeTimer} from './bake';
+import {getPar} from './par';
 
 export interface BakePlanRow {
   item: MenuItem;
   par: number;
   onHand: number;
   plannedQty: number;
+  /** The part of `plannedQty` that is boiling or in the oven. */
+  runningQty: number;
   bakedQty: number;
   toBakeQty: number;
   /** Whether stock is low even with the batches that are boiling or in the oven. */
   isLow: boolean;
-}
-
-function getPar(item: MenuItem, businessDate: string): number {
-  return item.weekdayPars?.[getWeekdayIndex(businessDate)] ?? item.parLevel;
 }
 
 function sumQty(bakes: BakeBatch[]): number {
@@ -43,6 +41,7 @@ export function buildBakePlanRow(
     par,
     onHand,
     plannedQty,
+    runningQty,
     bakedQty: sumQty(bakesOfDate.filter(bake => bake.state === 'done')),
     toBakeQty: Math.max(0, par - onHand - plannedQty),
     isLow: par > 0 && isLowStock(item, onHand + runningQty, businessDate),

@@ -1,6 +1,6 @@
 import {sortBy} from '../../domain/collections';
 import type {Section} from '../../domain/permissions';
-import {getBakeTimer} from '../../domain/production/bake';
+import {formatBakeName, getBakeTimer} from '../../domain/production/bake';
 import {formatDoughName, getRetardWindow} from '../../domain/production/dough';
 import type {BakeBatch, DoughBatch} from '../../domain/types';
 
@@ -33,13 +33,20 @@ function createTimer(
   return {id: `${kind}:${batchId}:${endsAt}`, kind, batchId, batchName, endsAt};
 }
 
-export function listBakeTimers(bake: BakeBatch, itemName: string): Timer[] {
+export function listBakeTimers(bake: BakeBatch, itemName?: string): Timer[] {
   const timer = getBakeTimer(bake);
   if (!timer) {
     return [];
   }
   const kind = bake.state === 'boiling' ? 'boil' : 'oven';
-  return [createTimer(kind, bake.id, `${bake.qty} ${itemName}`, timer.endsAt)];
+  return [
+    createTimer(
+      kind,
+      bake.id,
+      formatBakeName(bake.qty, itemName),
+      timer.endsAt,
+    ),
+  ];
 }
 
 export function listDoughTimers(dough: DoughBatch): Timer[] {

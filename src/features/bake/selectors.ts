@@ -1,5 +1,5 @@
 import {sortBy} from '../../domain/collections';
-import {getBakeTimer} from '../../domain/production/bake';
+import {formatBakeName, getBakeTimer} from '../../domain/production/bake';
 import {listBakeSources} from '../../domain/production/bakeSource';
 import type {BakeBatch} from '../../domain/types';
 import {createSelector} from '../createSelector';
@@ -32,10 +32,9 @@ export const selectPlannedBakes = createSelector(
   bakes => bakes.filter(bake => bake.state === 'planned'),
 );
 
-/** Returns a name such as "24 Poppy". */
 export function selectBakeName(
   state: RootState,
   {qty, itemId}: BakeBatch,
 ): string {
-  return `${qty} ${selectRecord(state, 'menuItem', itemId)?.name ?? 'pieces'}`;
+  return formatBakeName(qty, selectRecord(state, 'menuItem', itemId)?.name);
 }

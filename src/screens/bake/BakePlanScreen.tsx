@@ -18,10 +18,11 @@ import {BakeBatchSheet} from './components/BakeBatchSheet';
 import {BatchList} from './components/BatchList';
 import {CountSheet} from './components/CountSheet';
 import {EmptyBakePlan} from './components/EmptyBakePlan';
+import {ForecastGroup} from './components/ForecastGroup';
 import {LeftoversNotice} from './components/LeftoversNotice';
-import {LowStockNotice} from './components/LowStockNotice';
 import {PlanList} from './components/PlanList';
 import {ReadyDoughList} from './components/ReadyDoughList';
+import {StockAlert} from './components/StockAlert';
 import {TimerScrollView} from './components/TimerScrollView';
 import {WasteSheet} from './components/WasteSheet';
 
@@ -98,24 +99,25 @@ export function BakePlanScreen() {
           <Row fill gap="lg" align="stretch">
             <Column fill gap="md" style={bottomPadding}>
               <LeftoversNotice />
-              {rows[0].isLow && (
-                <LowStockNotice row={rows[0]} onStart={openBatchSheet} />
-              )}
+              <StockAlert onStart={openBatchSheet} />
               {planList}
             </Column>
             <Column style={[styles.sideColumn, bottomPadding]}>
               <TimerScrollView>
                 <BatchList />
                 <ReadyDoughList />
+                <ForecastGroup />
               </TimerScrollView>
             </Column>
           </Row>
         ) : (
           <TimerScrollView>
+            <StockAlert onStart={openBatchSheet} />
             <BatchList />
             <LeftoversNotice />
             {planList}
             <ReadyDoughList />
+            <ForecastGroup />
           </TimerScrollView>
         )}
       </Screen>

@@ -5,6 +5,13 @@ import {Illustration} from '../../components/illustrations/Illustration';
 import {Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {SyncBadge} from '../../components/sync/SyncBadge';
+import {
+  formatPieces,
+  formatQty,
+  formatWeekday,
+} from '../../domain/forecast/labels';
+import type {MixRow, MixSheet} from '../../domain/forecast/mixSheet';
+import {MAX_FLOUR_G} from '../../domain/production/recipe';
 import {formatCount, joinDetails} from '../../domain/text';
 import {
   selectFinishedDough,
@@ -17,9 +24,17 @@ import {
 import {useAppSelector} from '../../hooks/redux';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {useIsWide} from '../../hooks/useIsWide';
+import {useMixSheet} from '../../hooks/useMixSheet';
 import {DoughList} from './components/DoughList';
 import {EmptyRecipes} from './components/EmptyRecipes';
-import {NewBatchForm} from './components/NewBatchForm';
+import {type InitialBatch, NewBatchForm} from './components/NewBatchForm';
+
+function describeNeed({date, neededQty, toMixQty}: MixSheet): string {
+  return joinDetails(
+    `${formatWeekday(date)} needs ${formatPieces(neededQty)}`,
+    `${formatQty(neededQty - toMixQty)} made`,
+  );
+}
 
 export function DoughScreen() {
   const isWide = useIsWide();
@@ -32,15 +47,25 @@ export function DoughScreen() {
     selectFinishedDough(state, businessDate),
   );
   const readyPieceCount = useAppSelector(selectReadyPieceCount);
-  const [isNewBatchOpen, setIsNewBatchOpen] = useState(false);
-  const isEmpty = batchCount + finishedBatches.length === 0;
+  const mixSheet = useMixSheet();
+  const [newBatch, setNewBatch] = useState<InitialBatch | null>(null);
+  const isNewBatchOpen = newBatch !== null;
+  const isEmpty =
+    batchCount + finishedBatches.length + mixSheet.rows.length === 0;
+
+  function openMixRow({recipe, flourG}: MixRow): void {
+    setNewBatch({
+      initialRecipeId: recipe.id,
+      initialFlourG: Math.min(flourG, MAX_FLOUR_G),
+    });
+  }
 
   const newBatchButton = hasRecipes && !isNewBatchOpen && (
     <Button
       size={isWide ? 'regular' : 'large'}
       icon="add"
       label="New batch"
-      onPress={() => setIsNewBatchOpen(true)}
+      onPress={() => setNewBatch({})}
     />
   );
 
@@ -48,10 +73,14 @@ export function DoughScreen() {
     <Row fill gap="none" align="stretch">
       <Screen
         title="Dough prep"
-        subtitle={joinDetails(
-          formatCount(batchCount, 'batch', 'batches'),
-          `${formatCount(readyPieceCount, 'piece')} ready`,
-        )}
+        subtitle={
+          mixSheet.neededQty > 0
+            ? describeNeed(mixSheet)
+            : joinDetails(
+                formatCount(batchCount, 'batch', 'batches'),
+                `${formatCount(readyPieceCount, 'piece')} ready`,
+              )
+        }
         actions={
           <>
             <SyncBadge />
@@ -62,7 +91,9 @@ export function DoughScreen() {
         {!isEmpty && (
           <DoughList
             finishedBatches={finishedBatches}
+            mixSheet={mixSheet}
             isPanelOpen={isNewBatchOpen}
+            onMix={openMixRow}
           />
         )}
         {isEmpty && !hasRecipes && <EmptyRecipes />}
@@ -76,7 +107,11 @@ export function DoughScreen() {
         )}
       </Screen>
       {isNewBatchOpen && hasRecipes && (
-        <NewBatchForm onClose={() => setIsNewBatchOpen(false)} />
+        <NewBatchForm
+          key={newBatch.initialRecipeId}
+          {...newBatch}
+          onClose={() => setNewBatch(null)}
+        />
       )}
     </Row>
   );

@@ -1,9 +1,12 @@
+import {describeRunOut} from '../../domain/forecast/runOut';
 import {canOpenSection} from '../../domain/permissions';
+import {formatStartAction} from '../../domain/production/bake';
 import {describeLowStock} from '../../domain/production/bakePlan';
 import {joinDetails} from '../../domain/text';
+import {selectStore} from '../../features/session/selectors';
 import {selectCurrentStaff} from '../../features/staff/selectors';
 import {useAppSelector} from '../../hooks/redux';
-import {useBakePlan} from '../../hooks/useBakePlan';
+import {useStockAlerts} from '../../hooks/useStockAlerts';
 import {useAppNavigation} from '../../navigation/routes';
 import type {AttentionItem} from './AttentionItem';
 
@@ -14,7 +17,9 @@ const STOCK_SECTIONS = ['Bake', 'Register'] as const;
 export function useStockAttentionItems(): AttentionItem[] {
   const navigation = useAppNavigation();
   const {role} = useAppSelector(selectCurrentStaff);
-  const lowRows = useBakePlan().filter(row => row.isLow);
+  const {timeZone} = useAppSelector(selectStore);
+  const {runOuts, lowRows} = useStockAlerts();
+  const alertRows = [...runOuts.map(runOut => runOut.row), ...lowRows];
   const section = STOCK_SECTIONS.find(name => canOpenSection(role, name));
   if (!section) {
     return [];
@@ -24,17 +29,27 @@ export function useStockAttentionItems(): AttentionItem[] {
     tone: 'warning',
     onPress: () => navigation.navigate(section),
   } as const;
-  if (lowRows.length > MAX_LOW_STOCK_ITEMS) {
+  if (alertRows.length > MAX_LOW_STOCK_ITEMS) {
     return [
       {
         ...sharedFields,
         key: 'lowStock',
-        title: `${lowRows.length} products are low`,
-        detail: `${lowRows[0].item.name} and ${lowRows.length - 1} more`,
+        title: `${alertRows.length} products are low`,
+        detail: `${alertRows[0].item.name} and ${alertRows.length - 1} more`,
       },
     ];
   }
-  return lowRows.map(row => ({
+  const runOutItems = runOuts.map(runOut => ({
+    ...sharedFields,
+    key: runOut.row.item.id,
+    title: describeRunOut(runOut, timeZone),
+    detail: joinDetails(
+      `${runOut.row.onHand || 'None'} left`,
+      section === 'Bake' &&
+        `${formatStartAction(runOut.row.item, runOut.qty)} now`,
+    ),
+  }));
+  const lowStockItems = lowRows.map(row => ({
     ...sharedFields,
     key: row.item.id,
     title: describeLowStock(row),
@@ -44,4 +59,5 @@ export function useStockAttentionItems(): AttentionItem[] {
       section === 'Bake' && row.toBakeQty > 0 && `${row.toBakeQty} to bake`,
     ),
   }));
+  return [...runOutItems, ...lowStockItems];
 }

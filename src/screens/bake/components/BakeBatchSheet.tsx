@@ -5,7 +5,10 @@ import {Row} from '../../../components/layout';
 import {EditSheet} from '../../../components/overlays/EditSheet';
 import {showToast} from '../../../components/overlays/toasts';
 import {useManagerApproval} from '../../../components/staff/useManagerApproval';
-import {DEFAULT_OVEN_MINUTES} from '../../../domain/production/bake';
+import {
+  DEFAULT_OVEN_MINUTES,
+  formatBakeName,
+} from '../../../domain/production/bake';
 import type {BakePlanRow} from '../../../domain/production/bakePlan';
 import {
   describeBakeQtyLimit,
@@ -72,7 +75,10 @@ export function BakeBatchSheet({
           status,
         ),
       );
-      showToast({tone: 'success', title: `${qty} ${item.name} ${status}`});
+      showToast({
+        tone: 'success',
+        title: `${formatBakeName(qty, item.name)} ${status}`,
+      });
       onClose();
     }
   }

@@ -1,5 +1,6 @@
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
+import {formatStartAction} from '../../../domain/production/bake';
 import {describeLowStock} from '../../../domain/production/bakePlan';
 import {
   suggestBakeQty,
@@ -18,7 +19,10 @@ export function LowStockNotice({
   if (row.toBakeQty === 0) {
     return null;
   }
-  const qty = suggestBakeQty(row.toBakeQty, source);
+  const action = formatStartAction(
+    row.item,
+    suggestBakeQty(row.toBakeQty, source),
+  );
   return (
     <Notice
       tone="warning"
@@ -26,14 +30,14 @@ export function LowStockNotice({
       title={describeLowStock(row)}
       message={
         source
-          ? `Boil ${qty} now from ${formatDoughName(source.dough)}.`
+          ? `${action} now from ${formatDoughName(source.dough)}.`
           : 'No dough is ready for it.'
       }
       action={
         source && (
           <Button
             variant="warning"
-            label={`Boil ${qty}`}
+            label={action}
             onPress={() => onStart(row.item)}
           />
         )

@@ -6,6 +6,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {IconTile} from '../../../components/IconTile';
 import {Column, Grid, ScrollColumn} from '../../../components/layout';
 import {SectionLabel} from '../../../components/Text';
+import type {MixRow, MixSheet} from '../../../domain/forecast/mixSheet';
 import {isBeforeRetard} from '../../../domain/production/dough';
 import {DOUGH_STATE_LABELS} from '../../../domain/production/doughLabels';
 import type {DoughBatch, DoughState} from '../../../domain/types';
@@ -16,6 +17,9 @@ import {useGutter, useIsWide} from '../../../hooks/useIsWide';
 import {sizes} from '../../../theme/tokens';
 import {DoughCard} from './DoughCard';
 import {FinishedDoughList} from './FinishedDoughList';
+import {MixSheetNotice, MixSheetView} from './MixSheetView';
+
+type Filter = DoughState | 'all' | 'mixSheet';
 
 const FILTER_STATES: DoughState[] = [
   'mixed',
@@ -35,15 +39,24 @@ function useColumnCount(isPanelOpen: boolean): number {
 
 interface DoughListProps {
   finishedBatches: DoughBatch[];
+  mixSheet: MixSheet;
   isPanelOpen: boolean;
+  onMix(row: MixRow): void;
 }
 
-export function DoughList({finishedBatches, isPanelOpen}: DoughListProps) {
+export function DoughList({
+  finishedBatches,
+  mixSheet,
+  isPanelOpen,
+  onMix,
+}: DoughListProps) {
   const gutter = useGutter();
   const columnCount = useColumnCount(isPanelOpen);
   const unfinishedBatches = useAppSelector(selectUnfinishedDough);
   const retardingBatches = useAppSelector(selectRetardingDough);
-  const [filter, setFilter] = useState<DoughState | 'all'>('all');
+  const [filter, setFilter] = useState<Filter>(
+    unfinishedBatches.length + finishedBatches.length > 0 ? 'all' : 'mixSheet',
+  );
 
   const sections = [
     {title: 'Retarding', batches: retardingBatches},
@@ -63,10 +76,11 @@ export function DoughList({finishedBatches, isPanelOpen}: DoughListProps) {
 
   return (
     <>
-      <ChipRow<DoughState | 'all'>
+      <ChipRow<Filter>
         label="Step"
         choices={[
           {value: 'all', label: `All · ${unfinishedBatches.length}`},
+          {value: 'mixSheet', label: 'Mix sheet'},
           ...FILTER_STATES.map(value => ({
             value,
             label: DOUGH_STATE_LABELS[value],
@@ -76,7 +90,7 @@ export function DoughList({finishedBatches, isPanelOpen}: DoughListProps) {
         onChange={setFilter}
         bleed={gutter}
       />
-      {filter !== 'all' && sections.length === 0 ? (
+      {filter !== 'all' && filter !== 'mixSheet' && sections.length === 0 ? (
         <EmptyState
           picture={<IconTile icon="layers" size={72} />}
           title="No dough at this step">
@@ -90,6 +104,19 @@ export function DoughList({finishedBatches, isPanelOpen}: DoughListProps) {
         <ScrollColumn
           key={filter}
           contentContainerStyle={{paddingBottom: gutter}}>
+          {filter === 'mixSheet' && (
+            <MixSheetView
+              mixSheet={mixSheet}
+              columnCount={columnCount}
+              onMix={onMix}
+            />
+          )}
+          {filter === 'all' && mixSheet.toMixQty > 0 && (
+            <MixSheetNotice
+              mixSheet={mixSheet}
+              onOpen={() => setFilter('mixSheet')}
+            />
+          )}
           {sections.map(({title, batches}) => (
             <Column key={title} gap="md">
               <SectionLabel>{title}</SectionLabel>

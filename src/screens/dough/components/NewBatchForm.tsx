@@ -39,9 +39,12 @@ const UNIT_CHOICES = listChoices<BatchUnit>({
   pieces: 'By pieces',
 });
 
-interface NewBatchFormProps {
+export interface InitialBatch {
   initialRecipeId?: string;
   initialFlourG?: number;
+}
+
+interface NewBatchFormProps extends InitialBatch {
   onClose(): void;
 }
 

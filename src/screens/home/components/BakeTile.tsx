@@ -14,6 +14,7 @@ import {
 import {useAppSelector} from '../../../hooks/redux';
 import {useBakePlan} from '../../../hooks/useBakePlan';
 import {useClockValue} from '../../../hooks/useClockValue';
+import {useStockAlerts} from '../../../hooks/useStockAlerts';
 import {SectionTile} from './SectionTile';
 
 const DETAIL_ROW_COUNT = 2;
@@ -29,7 +30,8 @@ export function BakeTile() {
   const urgentRows = planRows
     .filter(row => row.toBakeQty > 0)
     .slice(0, DETAIL_ROW_COUNT - nextBakes.length);
-  const lowCount = planRows.filter(row => row.isLow).length;
+  const {runOuts, lowRows} = useStockAlerts();
+  const lowCount = runOuts.length + lowRows.length;
   return (
     <SectionTile
       section="Bake"

@@ -1,21 +1,19 @@
 import {ValueRow} from '../../../components/ValueRow';
-import {isBeforeRetard} from '../../../domain/production/dough';
+import {formatQty, formatWeekday} from '../../../domain/forecast/labels';
 import {formatCount} from '../../../domain/text';
 import {
   selectReadyPieceCount,
   selectRetardingDough,
 } from '../../../features/dough/selectors';
-import {selectUnfinishedDough} from '../../../features/production/selectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useMixSheet} from '../../../hooks/useMixSheet';
 import {useOverdueDough} from '../../../hooks/useOverdueDough';
 import {SectionTile} from './SectionTile';
 
 export function DoughTile() {
   const readyPieceCount = useAppSelector(selectReadyPieceCount);
   const retardingBatches = useAppSelector(selectRetardingDough);
-  const benchBatches = useAppSelector(selectUnfinishedDough).filter(
-    isBeforeRetard,
-  );
+  const {date, toMixQty} = useMixSheet();
   const overdueCount = useOverdueDough().length;
   return (
     <SectionTile
@@ -30,8 +28,8 @@ export function DoughTile() {
         value={formatCount(retardingBatches.length, 'batch', 'batches')}
       />
       <ValueRow
-        label="On the bench"
-        value={formatCount(benchBatches.length, 'batch', 'batches')}
+        label={`To mix for ${formatWeekday(date)}`}
+        value={formatQty(toMixQty)}
       />
     </SectionTile>
   );
