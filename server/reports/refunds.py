@@ -67,11 +67,7 @@ def _calculate_running_total(order: Record, refunds: list[Record]) -> _RunningTo
     value = calculate_refunded_value({**order, "refunds": refunds})
     amount_cents = sum_amounts(refunds)
     tax_cents = sum_amounts(refunds, "tax_cents")
-    if len(refunds) > 1:
-        amount_cents = min(amount_cents, value.amount_cents)
-        tax_cents = min(tax_cents, value.tax_cents)
-        if amount_cents == value.amount_cents:
-            # A refund that was netted against a duplicate may record less tax than its lines have.
-            tax_cents = value.tax_cents
+    if len(refunds) > 1 and amount_cents >= value.amount_cents:
+        amount_cents, tax_cents = value.amount_cents, value.tax_cents
     net_cents = amount_cents - tax_cents
     return _RunningTotal(net_cents, min(net_cents, value.taxable_cents), tax_cents)

@@ -10,7 +10,7 @@ import {
   sumTips,
 } from './balances';
 import {isLaterState} from './order';
-import {calculateLineTotalCents} from './totals';
+import {calculateLineTotalCents, isLineTaxable} from './totals';
 
 export type RefundedLines = Refund['lines'];
 type RefundAmounts = Pick<Refund, 'amountCents' | 'taxCents' | 'tipCents'>;
@@ -40,10 +40,10 @@ export function listRefundableLines(order: Order): RefundedLines {
  * Returns the value of the units refunded so far plus `addedLines`. Each line's running
  * total is rounded, not each refund, so its refunds add up to exactly its price and tax.
  */
-function calculateCumulativeValue(
+export function calculateCumulativeValue(
   order: Order,
   addedLines: RefundedLines,
-): Omit<RefundAmounts, 'tipCents'> {
+): Omit<RefundAmounts, 'tipCents'> & {taxableCents: number} {
   const lines = [...listRefundedLines(order), ...addedLines];
   const sumShares = (getLineCents: (line: OrderLine) => number) =>
     sumBy(order.lines, line =>
@@ -52,11 +52,16 @@ function calculateCumulativeValue(
         line.qty,
       ),
     );
-  const netCents = sumShares(
-    line => calculateLineTotalCents(line) - line.discountCents,
-  );
+  const getNetCents = (line: OrderLine) =>
+    calculateLineTotalCents(line) - line.discountCents;
   const taxCents = sumShares(line => line.taxCents);
-  return {amountCents: netCents + taxCents, taxCents};
+  return {
+    amountCents: sumShares(getNetCents) + taxCents,
+    taxCents,
+    taxableCents: sumShares(line =>
+      isLineTaxable(line, order.type) ? getNetCents(line) : 0,
+    ),
+  };
 }
 
 /** Returns the part of the sale refunds that exceeds the value of their lines. */

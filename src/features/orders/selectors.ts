@@ -3,8 +3,12 @@ import {
   calculateTypicalWaitMinutes,
 } from '../../domain/orders/board';
 import {listReviewFlags} from '../../domain/orders/corrections';
-import {summarizeSales} from '../../domain/orders/salesSummary';
 import {sortNewestFirst} from '../../domain/orders/search';
+import {
+  calculateAverageTicketCents,
+  calculateSalesTotals,
+  listSales,
+} from '../../domain/reports/sales';
 import {getDayStart} from '../../domain/time';
 import {createSelector} from '../createSelector';
 import {createListSelector} from '../records/selectors';
@@ -13,7 +17,10 @@ import {selectStore} from '../session/selectors';
 
 export const selectOrders = createListSelector('order');
 
-function selectDateArgument(_state: RootState, businessDate: string): string {
+export function selectDateArgument(
+  _state: RootState,
+  businessDate: string,
+): string {
   return businessDate;
 }
 
@@ -30,13 +37,17 @@ export const selectBoardColumns = createSelector(
 );
 
 export const selectTypicalWaitMinutes = createSelector(
-  [selectOrdersOfDate],
-  calculateTypicalWaitMinutes,
+  [selectOrders, selectDateArgument],
+  (orders, businessDate) =>
+    calculateTypicalWaitMinutes(listSales(orders, businessDate)),
 );
 
 export const selectSalesSummary = createSelector(
-  [selectOrdersOfDate],
-  summarizeSales,
+  [selectOrders, selectDateArgument],
+  (orders, businessDate) => {
+    const totals = calculateSalesTotals(orders, businessDate);
+    return {...totals, averageTicketCents: calculateAverageTicketCents(totals)};
+  },
 );
 
 export const selectFlaggedOrders = createSelector([selectOrders], orders =>
