@@ -75,6 +75,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /bake-report:
+    get:
+      operationId: getBakeReport
+      description: List each baked item's forecast, sales, waste and sell-outs over
+        the last 28 days.
+      tags:
+      - bake-report
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BakeReport'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /devices:
     get:
       operationId: listDevices
@@ -774,6 +796,15 @@ components:
       - revision
       - type
       - updatedAt
+    BakeReport:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyResult'
+      required:
+      - results
     CashMovement:
       type: object
       properties:
@@ -994,6 +1025,7 @@ components:
       - $ref: '#/components/schemas/DrawerSessionChange'
       - $ref: '#/components/schemas/CashMovementChange'
       - $ref: '#/components/schemas/TimeEntryChange'
+      - $ref: '#/components/schemas/ForecastChange'
       discriminator:
         propertyName: type
         mapping:
@@ -1013,6 +1045,7 @@ components:
           drawerSession: '#/components/schemas/DrawerSessionChange'
           cashMovement: '#/components/schemas/CashMovementChange'
           timeEntry: '#/components/schemas/TimeEntryChange'
+          forecast: '#/components/schemas/ForecastChange'
     ChangeResult:
       oneOf:
       - $ref: '#/components/schemas/AppliedResult'
@@ -1040,6 +1073,7 @@ components:
       - $ref: '#/components/schemas/DrawerSessionConfirmedRecord'
       - $ref: '#/components/schemas/CashMovementConfirmedRecord'
       - $ref: '#/components/schemas/TimeEntryConfirmedRecord'
+      - $ref: '#/components/schemas/ForecastConfirmedRecord'
       discriminator:
         propertyName: type
         mapping:
@@ -1059,6 +1093,7 @@ components:
           drawerSession: '#/components/schemas/DrawerSessionConfirmedRecord'
           cashMovement: '#/components/schemas/CashMovementConfirmedRecord'
           timeEntry: '#/components/schemas/TimeEntryConfirmedRecord'
+          forecast: '#/components/schemas/ForecastConfirmedRecord'
     Credentials:
       type: object
       properties:
@@ -1071,6 +1106,60 @@ components:
       required:
       - email
       - password
+    DailyResult:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        expectedQty:
+          type: integer
+          nullable: true
+        soldQty:
+          type: integer
+          description: Excludes scheduled orders.
+        bakedQty:
+          type: integer
+        wastedQty:
+          type: integer
+        isSoldOut:
+          type: boolean
+      required:
+      - bakedQty
+      - date
+      - expectedQty
+      - isSoldOut
+      - itemId
+      - soldQty
+      - wastedQty
+    DayForecast:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        expectedQty:
+          type: number
+          format: double
+          description: Excludes scheduled orders.
+        suggestedQty:
+          type: integer
+          description: Weighs a lost sale against waste.
+        hourlyShares:
+          type: array
+          items:
+            type: number
+            format: double
+          description: The fraction of the day's sales in each hour of the store's
+            clock, 0 to 23.
+      required:
+      - date
+      - expectedQty
+      - hourlyShares
+      - suggestedQty
     DayHours:
       type: object
       properties:
@@ -1615,6 +1704,82 @@ components:
       - displayName
       - id
       - pinHash
+    Forecast:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        historyDayCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayForecast'
+      required:
+      - days
+      - historyDayCount
+      - id
+      - itemId
+    ForecastChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - forecast
+          type: string
+          x-spec-enum-id: 30883b095af66541
+        recordId:
+          type: string
+          format: uuid
+        timestamp:
+          type: string
+          format: date-time
+        staffId:
+          type: string
+          format: uuid
+        approvedById:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
+        record:
+          $ref: '#/components/schemas/Forecast'
+      required:
+      - id
+      - record
+      - recordId
+      - staffId
+      - timestamp
+      - type
+    ForecastConfirmedRecord:
+      type: object
+      properties:
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        record:
+          $ref: '#/components/schemas/Forecast'
+        type:
+          enum:
+          - forecast
+          type: string
+          x-spec-enum-id: 30883b095af66541
+      required:
+      - record
+      - revision
+      - type
+      - updatedAt
     Formula:
       type: object
       description: The part of a recipe that a dough batch keeps a copy of.
