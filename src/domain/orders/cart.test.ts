@@ -64,9 +64,28 @@ test('a cart with only an allergy is not blank', () => {
 test('names the limit that a cart exceeds', () => {
   const lines = Array.from({length: 201}, () => createLine(COFFEE));
 
-  expect(findExceededLimit(buildCart({lines}), 100)).toMatch('up to 200 lines');
-  expect(findExceededLimit(buildCart(), 100_000_000)).toMatch(
-    'total is too large',
-  );
-  expect(findExceededLimit(buildCart(), 99_999_999)).toBeNull();
+  expect(
+    findExceededLimit(buildCart({lines}), {
+      subtotalCents: 100,
+      totalCents: 100,
+    }),
+  ).toMatch('up to 200 lines');
+  expect(
+    findExceededLimit(buildCart(), {
+      subtotalCents: 99_000_000,
+      totalCents: 100_000_000,
+    }),
+  ).toMatch('total is too large');
+  expect(
+    findExceededLimit(buildCart(), {
+      subtotalCents: 99_999_999,
+      totalCents: 99_999_999,
+    }),
+  ).toBeNull();
+});
+
+test('a discount does not hide a subtotal over the limit', () => {
+  expect(
+    findExceededLimit(buildCart(), {subtotalCents: 100_000_000, totalCents: 0}),
+  ).toMatch('total is too large');
 });

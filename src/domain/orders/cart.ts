@@ -111,12 +111,12 @@ export function isCustomerMissing(cart: Cart): boolean {
 /** Returns the message for the server limit that the cart exceeds, or null. */
 export function findExceededLimit(
   cart: Cart,
-  totalCents: number,
+  {subtotalCents, totalCents}: {subtotalCents: number; totalCents: number},
 ): string | null {
   if (cart.lines.length > MAX_LINE_COUNT) {
     return `An order can have up to ${MAX_LINE_COUNT} lines. Ring the rest as a second order.`;
   }
-  if (totalCents > MAX_ORDER_TOTAL_CENTS) {
+  if (Math.max(subtotalCents, totalCents) > MAX_ORDER_TOTAL_CENTS) {
     return 'This total is too large for one order. Check the quantities.';
   }
   return null;

@@ -51,10 +51,7 @@ export function useEditCustomer({
 
 /** Returns whether the cart is within the server's limits, and shows a toast if it is not. */
 function checkCartLimits(state: RootState): boolean {
-  const message = findExceededLimit(
-    selectCart(state),
-    selectCartTotals(state).totalCents,
-  );
+  const message = findExceededLimit(selectCart(state), selectCartTotals(state));
   if (message) {
     showToast({tone: 'danger', title: 'This order is too large', message});
   }
