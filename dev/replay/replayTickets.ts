@@ -6,7 +6,7 @@ import {countUnits} from '../../src/domain/orders/totals';
 import type {MenuItem, Schemas} from '../../src/domain/types';
 import {selectCartTotals} from '../../src/features/cart/selectors';
 import {lineAdded} from '../../src/features/cart/slice';
-import {sellCartForCash} from '../../src/features/checkout/thunks';
+import {sellCartForCash} from './sellCartForCash';
 import {selectOrders} from '../../src/features/orders/selectors';
 import {saveRecords} from '../../src/features/records/thunks';
 import {HeadlessApp} from '../headless/HeadlessApp';

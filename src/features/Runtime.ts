@@ -1,6 +1,7 @@
 import type {Platform} from '../platform/types';
 import {ApiClient} from '../services/ApiClient';
 import {Clock} from '../services/Clock';
+import {KeyedMutex} from '../services/printing/KeyedMutex';
 import {TokenStore} from '../services/TokenStore';
 import type {LocalDatabase} from '../sync/LocalDatabase';
 import type {SyncEngine} from '../sync/SyncEngine';
@@ -17,6 +18,8 @@ export class Runtime {
   readonly clock: Clock;
   readonly tokenStore: TokenStore;
   readonly api: ApiClient;
+  /** Keyed by printer address, since a printer serves one connection at a time, and by storage key. */
+  readonly printMutex = new KeyedMutex();
   connection: StoreConnection | null = null;
 
   constructor(readonly platform: Platform) {

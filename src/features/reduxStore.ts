@@ -10,6 +10,8 @@ import type {KeyValueStorage} from '../platform/types';
 import {cartSlice} from './cart/slice';
 import {createPaidCartListener} from './checkout/paidCartListener';
 import {preferencesSlice} from './preferences/slice';
+import {createPrintListener} from './printing/printListener';
+import {printingSlice} from './printing/slice';
 import {recordsReducer} from './records/reducer';
 import type {Runtime} from './Runtime';
 import {sessionSlice} from './session/slice';
@@ -26,6 +28,7 @@ function createRootReducer(storage: KeyValueStorage) {
     stockLedger: stockLedgerReducer,
     syncStatus: syncStatusSlice.reducer,
     staff: staffSlice.reducer,
+    printing: printingSlice.reducer,
     cart: persistReducer({key: 'cart', ...persistOptions}, cartSlice.reducer),
     preferences: persistReducer(
       {key: 'preferences', ...persistOptions},
@@ -44,7 +47,10 @@ export function createReduxStore(runtime: Runtime) {
         // These development checks walk every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createPaidCartListener()),
+      }).concat(
+        createPaidCartListener(),
+        createPrintListener(() => runtime.clock.getNow()),
+      ),
   });
   const rehydration = new Promise<void>(resolve =>
     persistStore(reduxStore, null, resolve),

@@ -8,6 +8,7 @@ import {
   selectIsLocked,
 } from '../features/staff/selectors';
 import {useAppSelector} from '../hooks/redux';
+import {useDrawerFailureToast} from '../hooks/useDrawerFailureToast';
 import {useSyncToasts} from '../hooks/useSyncToasts';
 import {StaffSwitchScreen} from '../screens/staffSwitch/StaffSwitchScreen';
 import {EndedTimerBanner} from './alarms/EndedTimerBanner';
@@ -18,6 +19,7 @@ export function LockGate() {
   const isLocked = useAppSelector(selectIsLocked);
   const hasCurrentStaff = useAppSelector(selectHasCurrentStaff);
   useSyncToasts();
+  useDrawerFailureToast();
   useEffect(() => {
     if (isLocked) {
       Keyboard.dismiss();

@@ -11,6 +11,7 @@ import {useIsWide} from '../hooks/useIsWide';
 import {ReportActivityContext} from '../hooks/useReportActivity';
 import {EndedTimerBanner} from './alarms/EndedTimerBanner';
 import {SectionSounds} from './alarms/SectionSounds';
+import {PrintProblemBanner} from './PrintProblemBanner';
 import {BottomBar, Rail} from './SectionBars';
 import {buildOpenSectionAction, type RouteName} from './routes';
 import {SCREENS} from './screenRegistry';
@@ -60,10 +61,16 @@ export function NavigationShell({
       onPointerDown={reportTouch}>
       {isWide && <Rail currentSection={section} onSelect={openSection} />}
       <Column fill>
-        <EndedTimerBanner
-          navigation={{currentSection: section, openSection}}
-          lastTouchMs={lastTouchMs}
-        />
+        {/* On Checkout one tap takes a payment, so no banner may move its keys. */}
+        {routeName !== 'Checkout' && (
+          <>
+            <EndedTimerBanner
+              navigation={{currentSection: section, openSection}}
+              lastTouchMs={lastTouchMs}
+            />
+            <PrintProblemBanner lastTouchMs={lastTouchMs} />
+          </>
+        )}
         <SectionSounds section={section} />
         {rejectedCount > 0 && routeName !== 'NeedsReview' && (
           <Banner

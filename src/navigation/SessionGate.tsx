@@ -11,7 +11,7 @@ import {
 } from '../screens/startup/startupErrorScreens';
 import {StoreSetupScreen} from '../screens/storeSetup/StoreSetupScreen';
 import {AlarmScheduler} from './alarms/AlarmScheduler';
-import {LockGate} from './LockGate';
+import {ModeGate} from './ModeGate';
 
 const SCREENS_BY_PHASE: Record<SessionPhase, ComponentType> = {
   starting: StartingScreen,
@@ -20,7 +20,7 @@ const SCREENS_BY_PHASE: Record<SessionPhase, ComponentType> = {
   signedOut: SignInScreen,
   storeSetup: StoreSetupScreen,
   firstSync: FirstSyncScreen,
-  ready: LockGate,
+  ready: ModeGate,
 };
 
 export function SessionGate() {

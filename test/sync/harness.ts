@@ -5,7 +5,7 @@ import {formatOrderNumber} from '../../src/domain/orders/numbers';
 import type {Change, Order} from '../../src/domain/types';
 import {selectCart} from '../../src/features/cart/selectors';
 import {lineAdded} from '../../src/features/cart/slice';
-import {sellCartForCash} from '../../src/features/checkout/thunks';
+import {sellCartForCash} from '../../dev/replay/sellCartForCash';
 import {selectOrders} from '../../src/features/orders/selectors';
 import {
   selectRejectedCount,

@@ -1,7 +1,8 @@
 import {createLine} from '../../src/domain/orders/cart';
 import {selectCart} from '../../src/features/cart/selectors';
 import {lineAdded} from '../../src/features/cart/slice';
-import {sellCartForCash} from '../../src/features/checkout/thunks';
+import {sellCartForCash} from '../../dev/replay/sellCartForCash';
+import {dismissJobs} from '../../src/features/printing/queueThunks';
 import {buildPaidOrder, COFFEE} from '../builders';
 import {
   countChanges,
@@ -96,6 +97,10 @@ test.each([0, 1, 2, 3, 4])(
     serverStore.findRejectionReason = ({recordId}) =>
       recordId === invalidId ? 'It does not add up.' : null;
     serverStore.addRecords([{type: 'order', record: buildPaidOrder()}]);
+    // The sales' kitchen warnings would add a write of their own when they clear.
+    await app.dispatch(
+      dismissJobs(app.getState().printing.jobs.map(({id}) => id)),
+    );
     const {storage} = app.platform;
     let remainingWriteCount = writeCount;
     function limitWrites<Input>(write: (input: Input) => Promise<void>) {

@@ -4,8 +4,10 @@ import {buildReceipt, type ReceiptRow} from '../../domain/orders/receipt';
 import type {Order} from '../../domain/types';
 import {selectStore} from '../../features/session/selectors';
 import {useAppSelector} from '../../hooks/redux';
+import {useRuntime} from '../../hooks/useRuntime';
 import {spacing} from '../../theme/tokens';
 import {Column, Divider, Row} from '../layout';
+import {QrCode} from '../QrCode';
 import {Text} from '../Text';
 import {ValueRow} from '../ValueRow';
 
@@ -52,9 +54,10 @@ interface ReceiptViewProps {
 }
 
 export function ReceiptView({order, hidesHeader}: ReceiptViewProps) {
-  const {title, headerLines, sections} = buildReceipt(
+  const {title, headerLines, sections, tracking} = buildReceipt(
     order,
     useAppSelector(selectStore),
+    useRuntime().api.serverUrl,
   );
   return (
     <Column gap="lg">
@@ -76,6 +79,19 @@ export function ReceiptView({order, hidesHeader}: ReceiptViewProps) {
           <ReceiptRows rows={rows} />
         </Fragment>
       ))}
+      {tracking && (
+        <Column gap="xs" align="center">
+          <QrCode
+            label="Order tracking QR code"
+            value={tracking.url}
+            size={132}
+            quietZone="lg"
+          />
+          <Text variant="caption" color="textMuted">
+            {tracking.caption}
+          </Text>
+        </Column>
+      )}
     </Column>
   );
 }

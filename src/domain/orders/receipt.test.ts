@@ -5,12 +5,14 @@ import {
   buildPaidOrder,
   COFFEE,
 } from '../../../test/builders';
+import {buildSale} from '../../../test/orderBuilders';
 import type {Discount, Order, Refund} from '../types';
 import {createLine} from './cart';
 import {createOrder} from './order';
 import {addPayment} from './payments';
 import {buildReceipt} from './receipt';
 
+const SERVER_URL = 'https://pos.example.test';
 const STORE = {
   name: 'Court Street',
   currency: 'USD',
@@ -25,7 +27,7 @@ const SENIOR: Discount = {
 };
 
 function listSectionTexts(order: Order): string[][] {
-  return buildReceipt(order, STORE).sections.map(rows =>
+  return buildReceipt(order, STORE, SERVER_URL).sections.map(rows =>
     rows.map(row =>
       row.kind === 'detail' ? row.label : `${row.label} ${row.value}`,
     ),
@@ -39,7 +41,7 @@ test('names the store, the order and the local time of payment', () => {
     provisionalNumber: 3,
   };
 
-  expect(buildReceipt(order, STORE)).toMatchObject({
+  expect(buildReceipt(order, STORE, SERVER_URL)).toMatchObject({
     title: 'Court Street',
     headerLines: ['Order #146 · was L3', 'Takeout · Priya', 'Jan 16, 9:00 AM'],
   });
@@ -134,4 +136,18 @@ test('lists a refund with its items and reason, but no failed refund', () => {
     '1 × Coffee',
     'Spilled',
   ]);
+});
+
+test('the tracking address holds a digest of the order’s id', () => {
+  const order = {...buildSale({}), id: '3f2b8c1e-5a47-4d09-9b6e-7c1d2e8f4a60'};
+
+  expect(buildReceipt(order, STORE, SERVER_URL).tracking?.url).toBe(
+    'https://pos.example.test/track/48dcb06912673fa083fe48ffab85d4ba',
+  );
+});
+
+test('a completed order has no tracking address', () => {
+  const order: Order = {...buildSale({}), state: 'completed'};
+
+  expect(buildReceipt(order, STORE, SERVER_URL).tracking).toBeNull();
 });

@@ -19,9 +19,10 @@ import {
   PAYMENT_METHOD_LABELS,
 } from './labels';
 import {describeProvisionalNumber, formatOrderNumber} from './numbers';
-import {getStateTime} from './order';
+import {getStateTime, isUnfinished} from './order';
 import {calculateChangeCents, calculateChargeCents} from './payments';
 import {calculateDiscountedLineCents, calculateLineTotalCents} from './totals';
+import {buildTrackingUrl} from './tracking';
 
 /** An amount with its label, or a detail of the row above it. */
 export type ReceiptRow =
@@ -33,6 +34,8 @@ export interface Receipt {
   headerLines: string[];
   /** Lines, totals, tenders and refunds. An empty section is omitted. */
   sections: ReceiptRow[][];
+  /** The content of the QR code, or null once there is nothing left to follow. */
+  tracking: {url: string; caption: string} | null;
 }
 
 /** Returns no row for an amount of zero. */
@@ -163,6 +166,7 @@ function buildHeaderLines(order: Order, timeZone: string): string[] {
 export function buildReceipt(
   order: Order,
   {name, currency, timeZone}: Pick<Store, 'name' | 'currency' | 'timeZone'>,
+  serverUrl: string,
 ): Receipt {
   return {
     title: name,
@@ -173,5 +177,11 @@ export function buildReceipt(
       buildTenderRows(order, currency),
       buildRefundRows(order, currency),
     ].filter(rows => rows.length > 0),
+    tracking: isUnfinished(order)
+      ? {
+          url: buildTrackingUrl(serverUrl, order.id),
+          caption: 'Scan to follow your order',
+        }
+      : null,
   };
 }

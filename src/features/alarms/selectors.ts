@@ -47,6 +47,7 @@ const selectTimers = createSelector(
 /** Returns the running and ended timers for which this device raises alarms, in deadline order. */
 export function selectAlarmTimers(state: RootState): Timer[] {
   return state.session.phase === 'ready' &&
+    !state.preferences.isPickupScreenOn &&
     selectIsChannelEnabled(state, 'timers')
     ? selectTimers(state)
     : NO_TIMERS;

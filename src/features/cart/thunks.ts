@@ -7,12 +7,8 @@ import {
   isOrderEditable,
   mergeCarts,
 } from '../../domain/orders/resumedCart';
-import {
-  numberIfOffline,
-  scheduleProvisionalNumber,
-} from '../orders/provisionalNumbers';
+import {saveOrder} from '../orders/saveOrder';
 import {selectRequiredRecord} from '../records/selectors';
-import {saveRecords} from '../records/thunks';
 import type {AppThunk} from '../reduxStore';
 import {selectStore} from '../session/selectors';
 import {buildCartOrder} from './cartOrder';
@@ -83,21 +79,11 @@ export function saveCartUnpaid({
       return;
     }
     await dispatch(
-      saveRecords((state, context) => {
-        const openOrder = buildCartOrder(state, cart, context);
-        if (!openOrder) {
-          return [];
-        }
-        const order = sendsToKitchen
-          ? sendToKitchen(
-              openOrder,
-              selectStore(state).scheduledLeadMin,
-              context,
-            )
-          : openOrder;
-        return order === selectSavedCartOrder(state)
-          ? []
-          : [{type: 'order', record: numberIfOffline(state, order)}];
+      saveOrder(cart.orderId, (state, context) => {
+        const order = buildCartOrder(state, cart, context);
+        return order && sendsToKitchen
+          ? sendToKitchen(order, selectStore(state).scheduledLeadMin, context)
+          : order;
       }),
     );
     const latestCart = selectCart(getState());
@@ -110,7 +96,6 @@ export function saveCartUnpaid({
         }),
       );
     }
-    dispatch(scheduleProvisionalNumber(cart.orderId));
   };
 }
 

@@ -1,20 +1,12 @@
 import {moveOrder} from '../../domain/orders/order';
-import {
-  addPayment,
-  isPaid,
-  payWithCash,
-  type Tender,
-} from '../../domain/orders/payments';
+import {addPayment, isPaid, type Tender} from '../../domain/orders/payments';
 import {needsPreparation} from '../../domain/orders/preparation';
 import type {ActionContext, Order} from '../../domain/types';
 import {buildCartOrder} from '../cart/cartOrder';
 import {selectCart} from '../cart/selectors';
-import {
-  numberIfOffline,
-  scheduleProvisionalNumber,
-} from '../orders/provisionalNumbers';
+import {saveOrder} from '../orders/saveOrder';
 import {selectRecord, selectTable} from '../records/selectors';
-import {saveRecords, updateRecord} from '../records/thunks';
+import {updateRecord} from '../records/thunks';
 import type {AppThunk, RootState} from '../reduxStore';
 import {selectStore} from '../session/selectors';
 import {
@@ -59,26 +51,13 @@ export function saveOpenOrder(
   target: CheckoutTarget,
   update: (order: Order, context: ActionContext) => Order = order => order,
 ): AppThunk {
-  return async dispatch => {
-    await dispatch(
-      saveRecords((state, context) => {
-        const openOrder = buildOpenOrder(state, target, context);
-        if (!openOrder) {
-          return [];
-        }
-        const order = completeIfFinished(
-          state,
-          target,
-          update(openOrder, context),
-          context,
-        );
-        return order === selectRecord(state, 'order', order.id)
-          ? []
-          : [{type: 'order', record: numberIfOffline(state, order)}];
-      }),
+  return saveOrder(target.orderId, (state, context) => {
+    const order = buildOpenOrder(state, target, context);
+    return (
+      order &&
+      completeIfFinished(state, target, update(order, context), context)
     );
-    dispatch(scheduleProvisionalNumber(target.orderId));
-  };
+  });
 }
 
 /** Records a cash or card payment. Idempotent by `tender.id`. */
@@ -86,17 +65,6 @@ export function takePayment(target: CheckoutTarget, tender: Tender): AppThunk {
   return saveOpenOrder(target, (order, context) =>
     addPayment(order, tender, context),
   );
-}
-
-/** Pays everything that the cart owes in cash. A repeated call saves nothing. */
-export function sellCartForCash(tenderedCents: number): AppThunk {
-  return (dispatch, getState) =>
-    dispatch(
-      saveOpenOrder(
-        {orderId: selectCart(getState()).orderId, source: 'cart'},
-        (order, context) => payWithCash(order, tenderedCents, context),
-      ),
-    );
 }
 
 /** Applies the completion rules to an order that the server marked paid for this device's QR code. */

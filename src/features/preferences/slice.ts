@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {PrinterSettings} from '../../domain/printing/printers';
 import type {NotificationChannel} from '../../platform/types';
 import {sessionEnded, sessionStarted} from '../session/slice';
 
@@ -12,6 +13,8 @@ interface PreferencesState {
   /** Android reports a permission that was never requested as denied. */
   hasRequestedNotifications: boolean;
   acknowledgedTimerIds: string[];
+  printers: PrinterSettings[];
+  isPickupScreenOn: boolean;
   lastServerUrl: string | null;
   lastEmail: string | null;
   lastStoreId: string | null;
@@ -23,6 +26,8 @@ const initialState: PreferencesState = {
   enabledChannels: {timers: true, orders: true},
   hasRequestedNotifications: false,
   acknowledgedTimerIds: [],
+  printers: [],
+  isPickupScreenOn: false,
   lastServerUrl: null,
   lastEmail: null,
   lastStoreId: null,
@@ -52,6 +57,16 @@ export const preferencesSlice = createSlice({
     acknowledgedTimersChanged(state, action: PayloadAction<string[]>) {
       state.acknowledgedTimerIds = action.payload;
     },
+    printerSaved(state, {payload: printer}: PayloadAction<PrinterSettings>) {
+      const index = state.printers.findIndex(({id}) => id === printer.id);
+      state.printers[index < 0 ? state.printers.length : index] = printer;
+    },
+    printerRemoved(state, action: PayloadAction<string>) {
+      state.printers = state.printers.filter(({id}) => id !== action.payload);
+    },
+    pickupScreenToggled(state, action: PayloadAction<boolean>) {
+      state.isPickupScreenOn = action.payload;
+    },
     storeOpened(state, action: PayloadAction<string>) {
       state.lastStoreId = action.payload;
     },
@@ -64,6 +79,7 @@ export const preferencesSlice = createSlice({
       })
       .addCase(sessionEnded, state => {
         state.biometricsManagerId = null;
+        state.isPickupScreenOn = false;
       }),
 });
 
@@ -73,5 +89,8 @@ export const {
   channelToggled,
   notificationsRequested,
   acknowledgedTimersChanged,
+  printerSaved,
+  printerRemoved,
+  pickupScreenToggled,
   storeOpened,
 } = preferencesSlice.actions;

@@ -6,6 +6,7 @@ import {
   toggleDeviceSwitch,
 } from '../../../test/alarms';
 import {buildContext} from '../../../test/builders';
+import {launchCheckout} from '../../../test/checkoutActions';
 import {launchSignedInApp, restartApp} from '../../../test/renderApp';
 import {advanceTime, openSection, pressButton} from '../../../test/userActions';
 import {moveToOven} from '../../domain/production/bake';
@@ -150,4 +151,14 @@ describe('at the register', () => {
 
     expect(screen.getByLabelText(BOIL_LABEL)).toBeOnTheScreen();
   });
+});
+
+test('does not appear on Checkout, where it would move the tender keys', async () => {
+  await launchCheckout({records: [buildBoilingBake()]});
+
+  await advanceTime(30_000);
+  expect(screen.queryByLabelText(BOIL_LABEL)).toBeNull();
+
+  await pressButton('Back');
+  expect(screen.getByLabelText(BOIL_LABEL)).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Column, ScrollColumn} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/ProgressBar';
+import {QrCode} from '../../../components/QrCode';
 import {Text} from '../../../components/Text';
 import {formatMoney} from '../../../domain/money';
 import {
@@ -20,25 +20,16 @@ import {useAppSelector} from '../../../hooks/redux';
 import {useClockValue} from '../../../hooks/useClockValue';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useRuntime} from '../../../hooks/useRuntime';
-import {lightColors, radii, spacing} from '../../../theme/tokens';
 import {useIsShort} from '../useIsShort';
 
-/** Dark on light inside a quiet zone in both themes, because many scanners read no inverted code. */
 function PaymentQrCode({payload}: {payload: string}) {
-  const isShort = useIsShort();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label="Payment QR code"
-      style={styles.quietZone}>
-      <QRCode
-        value={payload}
-        size={isShort ? 160 : 232}
-        color={lightColors.text}
-        backgroundColor={lightColors.surface}
-      />
-    </View>
+    <QrCode
+      label="Payment QR code"
+      value={payload}
+      size={useIsShort() ? 160 : 232}
+      quietZone="xxl"
+    />
   );
 }
 
@@ -105,10 +96,5 @@ export function PendingPayment({
 
 const styles = StyleSheet.create({
   content: {alignItems: 'center', justifyContent: 'center'},
-  quietZone: {
-    padding: spacing.xxl,
-    borderRadius: radii.card,
-    backgroundColor: lightColors.surface,
-  },
   countdown: {width: '100%', maxWidth: 300},
 });

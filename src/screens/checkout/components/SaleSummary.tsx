@@ -3,8 +3,10 @@ import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Column, Grid} from '../../../components/layout';
+import {Column, Grid, Row} from '../../../components/layout';
 import {ReceiptView} from '../../../components/orders/ReceiptView';
+import {PrintProblemNotices} from '../../../components/printing/PrintProblemNotices';
+import {PrintReceiptButton} from '../../../components/printing/PrintReceiptButton';
 import {Screen} from '../../../components/Screen';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
 import {SectionLabel, Text} from '../../../components/Text';
@@ -18,9 +20,11 @@ import {calculateChangeCents} from '../../../domain/orders/payments';
 import {joinDetails} from '../../../domain/text';
 import {formatDateTime} from '../../../domain/time';
 import type {Order, Payment} from '../../../domain/types';
+import {selectReceiptPrinter} from '../../../features/printing/selectors';
 import {selectStore} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useIsWide} from '../../../hooks/useIsWide';
+import {useOrderPrintProblems} from '../../../hooks/usePrintJobs';
 import {PaymentResult} from './PaymentResult';
 
 // Long enough to read the order number to the customer.
@@ -43,8 +47,13 @@ export function SaleSummary({
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const {name, timeZone} = useAppSelector(selectStore);
-  const returnsAutomatically =
-    isFocused && calculateChangeCents(finalPayment) === 0 && hasNumber(order);
+  const printer = useAppSelector(selectReceiptPrinter);
+  const problems = useOrderPrintProblems(order.id);
+  const needsCashier =
+    calculateChangeCents(finalPayment) > 0 ||
+    printer?.receipts === 'onRequest' ||
+    problems.length > 0;
+  const returnsAutomatically = isFocused && !needsCashier && hasNumber(order);
 
   useEffect(() => {
     if (returnsAutomatically) {
@@ -62,32 +71,42 @@ export function SaleSummary({
         formatDateTime(finalPayment.createdAt, timeZone),
       )}
       actions={<SyncBadge />}
-      footer={<Button size="large" label={doneLabel} onPress={onDone} />}>
+      footer={
+        <Row>
+          {printer && (
+            <PrintReceiptButton orderId={order.id} printerId={printer.id} />
+          )}
+          <Button fill size="large" label={doneLabel} onPress={onDone} />
+        </Row>
+      }>
       <Grid
         columnCount={isWide ? 2 : 1}
         gap={isWide ? 'lg' : 'md'}
         grow={isWide}>
-        <Card
-          padding="xl"
-          gap="lg"
-          align="center"
-          justify="center"
-          style={styles.card}>
-          <PaymentResult payment={finalPayment} />
-          <Column gap="xxs">
-            <Text variant="statValue" align="center">
-              Order {formatOrderNumber(order)}
-            </Text>
-            <Text color="textMuted" align="center">
-              {joinDetails(
-                describeProvisionalNumber(order),
-                ORDER_TYPE_LABELS[order.type],
-                order.customerName,
-              )}
-            </Text>
-          </Column>
-        </Card>
-        <Card padding={isWide ? 'xl' : 'lg'} style={styles.card}>
+        <Column gap="md" style={styles.grow}>
+          <Card
+            padding="xl"
+            gap="lg"
+            align="center"
+            justify="center"
+            style={styles.grow}>
+            <PaymentResult payment={finalPayment} />
+            <Column gap="xxs">
+              <Text variant="statValue" align="center">
+                Order {formatOrderNumber(order)}
+              </Text>
+              <Text color="textMuted" align="center">
+                {joinDetails(
+                  describeProvisionalNumber(order),
+                  ORDER_TYPE_LABELS[order.type],
+                  order.customerName,
+                )}
+              </Text>
+            </Column>
+          </Card>
+          <PrintProblemNotices problems={problems} />
+        </Column>
+        <Card padding={isWide ? 'xl' : 'lg'} style={styles.grow}>
           <SectionLabel>Receipt</SectionLabel>
           <ReceiptView hidesHeader order={order} />
         </Card>
@@ -96,4 +115,4 @@ export function SaleSummary({
   );
 }
 
-const styles = StyleSheet.create({card: {flexGrow: 1}});
+const styles = StyleSheet.create({grow: {flexGrow: 1}});

@@ -1,0 +1,52 @@
+import {sortBy} from './collections';
+import {
+  describeProvisionalNumber,
+  formatOrderNumber,
+  hasNumber,
+} from './orders/numbers';
+import {getStateTime} from './orders/order';
+import {getFirstName, joinDetails} from './text';
+import {getElapsedMs, MINUTE_MS} from './time';
+import type {BakeBatch, Order} from './types';
+
+export const HOT_DURATION_MIN = 20;
+
+/** All that customers see of an order. */
+export interface PickupEntry {
+  id: string;
+  number: string;
+  detail: string;
+}
+
+/** Returns null for a phone number or an e-mail address that was typed as the name. */
+function getPublicName(customerName: string | null): string | null {
+  const firstName = getFirstName((customerName ?? '').replace(/[,;/(]/g, ' '));
+  return /[\d@]/.test(firstName) ? null : firstName;
+}
+
+export function listPickupEntries(orders: Order[]): PickupEntry[] {
+  return orders.filter(hasNumber).map(order => ({
+    id: order.id,
+    number: formatOrderNumber(order),
+    // A receipt from an outage has only the provisional number.
+    detail: joinDetails(
+      order.number !== null && describeProvisionalNumber(order),
+      getPublicName(order.customerName),
+    ),
+  }));
+}
+
+export function sortLatestReadyFirst(orders: Order[]): Order[] {
+  return sortBy(
+    orders,
+    order => order.kitchenReadyAt ?? getStateTime(order, 'ready') ?? '',
+  ).reverse();
+}
+
+export function isBakeHot({state, doneAt}: BakeBatch, now: string): boolean {
+  return (
+    state === 'done' &&
+    doneAt !== null &&
+    getElapsedMs(doneAt, now) < HOT_DURATION_MIN * MINUTE_MS
+  );
+}

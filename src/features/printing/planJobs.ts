@@ -1,0 +1,142 @@
+/** Decides what a change of records prints. Only the device that caused a change prints for it. */
+import {createId} from '../../domain/ids';
+import {listReceivedPayments} from '../../domain/orders/balances';
+import {getBoardState} from '../../domain/orders/board';
+import {isPaid} from '../../domain/orders/payments';
+import {needsPreparation} from '../../domain/orders/preparation';
+import {isInKitchen, type PrintJob} from '../../domain/printing/jobs';
+import {hasKitchenChanges} from '../../domain/printing/kitchenTicket';
+import {getElapsedMs, SECOND_MS} from '../../domain/time';
+import type {Order, TypedRecord} from '../../domain/types';
+import {selectRecord, selectTable} from '../records/selectors';
+import type {RootState} from '../reduxStore';
+import {selectPrinters} from './selectors';
+
+/** An older drawer record is a rejected change that a manager has queued again. */
+const MAX_DRAWER_RECORD_AGE_MS = 5 * SECOND_MS;
+
+interface StateTransition {
+  previousState: RootState;
+  state: RootState;
+  now: string;
+}
+
+export function createJob(
+  fields: Pick<PrintJob, 'kind' | 'orderId' | 'printerId'> & Partial<PrintJob>,
+): PrintJob {
+  return {
+    id: createId(),
+    sentContent: null,
+    status: 'waiting',
+    mayHavePrinted: false,
+    ...fields,
+  };
+}
+
+function isSavedLocally(state: RootState, recordId: string): boolean {
+  return state.syncStatus.queue.waitingRecordIds.includes(recordId);
+}
+
+/** The server, not the device, records the payment of a QR code. */
+function isPaidByOwnQrCode(state: RootState, order: Order): boolean {
+  const payment = listReceivedPayments(order).at(-1);
+  return (
+    payment?.method === 'online' &&
+    payment.deviceId === state.session.current?.deviceId
+  );
+}
+
+function planTickets(
+  {state, now}: StateTransition,
+  order: Order,
+  previous: Order | undefined,
+): PrintJob[] {
+  const sentContent =
+    previous && isInKitchen(previous, now)
+      ? {lines: previous.lines, allergies: previous.allergies}
+      : null;
+  const wasOnBoard = previous !== undefined && getBoardState(previous) !== null;
+  const needsTicket = sentContent
+    ? hasKitchenChanges(order, sentContent)
+    : !wasOnBoard && getBoardState(order) !== null;
+  if (
+    !needsTicket ||
+    !needsPreparation(order, selectTable(state, 'menuItem'))
+  ) {
+    return [];
+  }
+  const printerIds = selectPrinters(state)
+    .filter(({kitchenTickets}) => kitchenTickets !== 'never')
+    .map(({id}) => id);
+  return (printerIds.length > 0 ? printerIds : [null]).map(printerId =>
+    createJob({
+      kind: 'kitchenTicket',
+      orderId: order.id,
+      printerId,
+      sentContent,
+    }),
+  );
+}
+
+function planReceipts(state: RootState, orderId: string): PrintJob[] {
+  return selectPrinters(state)
+    .filter(({receipts}) => receipts === 'always')
+    .map(({id}) => createJob({kind: 'receipt', orderId, printerId: id}));
+}
+
+export function planOrderJobs(
+  transition: StateTransition,
+  order: Order,
+): PrintJob[] {
+  const {previousState, state} = transition;
+  const previous = selectRecord(previousState, 'order', order.id);
+  const becamePaid = isPaid(order) && !(previous && isPaid(previous));
+  const isOwnChange =
+    isSavedLocally(state, order.id) ||
+    (previous !== undefined && becamePaid && isPaidByOwnQrCode(state, order));
+  if (!isOwnChange) {
+    return [];
+  }
+  return [
+    ...(becamePaid ? planReceipts(state, order.id) : []),
+    ...planTickets(transition, order, previous),
+  ];
+}
+
+function countCashTransfers(order: Order | undefined): number {
+  return [...(order?.payments ?? []), ...(order?.refunds ?? [])].filter(
+    ({method, amountCents, tipCents}) =>
+      method === 'cash' && amountCents + tipCents > 0,
+  ).length;
+}
+
+export function needsDrawerKick(
+  {previousState, state, now}: StateTransition,
+  {type, record}: TypedRecord,
+): boolean {
+  if (!isSavedLocally(state, record.id)) {
+    return false;
+  }
+  const isRecent = (timestamp: string) =>
+    getElapsedMs(timestamp, now) < MAX_DRAWER_RECORD_AGE_MS;
+  switch (type) {
+    case 'order':
+      return (
+        countCashTransfers(record) >
+        countCashTransfers(selectRecord(previousState, type, record.id))
+      );
+    case 'drawerSession':
+      return (
+        record.deviceId === state.session.current?.deviceId &&
+        record.state !== selectRecord(previousState, type, record.id)?.state &&
+        isRecent(record.closedAt ?? record.openedAt)
+      );
+    case 'cashMovement':
+      return (
+        !selectRecord(previousState, type, record.id) &&
+        isRecent(record.createdAt)
+      );
+    default:
+      return false;
+  }
+}
