@@ -70,6 +70,7 @@ class MenuItem(StoreRecord):
     active = models.BooleanField()
     baked_product = models.BooleanField()
     illustration = models.CharField(max_length=32, choices=[(name, name) for name in ILLUSTRATIONS])
+    photo_key = models.UUIDField(null=True, default=None, db_index=True)
     tax_class = models.CharField(
         max_length=24, choices=TaxClass.choices, default=TaxClass.TAXABLE.value
     )

@@ -17,6 +17,7 @@ from catalog.serializers import (
     SoldOutFlagSerializer,
 )
 from orders.models import OrderLine
+from photos.selectors import filter_attachable_keys
 from production.models import Recipe
 from sync.changes import PushContext, Record
 from sync.record_type import ChildTable, RecordType
@@ -39,13 +40,28 @@ class MenuItemRecordType(RecordType):
         yield Reference(Recipe, record["recipe_id"], must_exist=True)
 
     def finalize(self, records: list[Record], context: PushContext) -> None:
-        """Turn the deletion of an item that has past orders into a deactivation."""
-        deleted_items = {item["id"]: item for item in records if item["deleted_at"]}
-        sold_lines = OrderLine.objects.filter(
-            item_id__in=deleted_items, order__store_id=context.store_id
-        )
-        for item_id in sold_lines.values_list("item_id", flat=True).distinct():
-            deleted_items[item_id].update(deleted_at=None, active=False)
+        _deactivate_sold_items(records, context.store_id)
+        _detach_foreign_photos(records, context.store_id)
+
+
+def _deactivate_sold_items(items: list[Record], store_id: UUID) -> None:
+    """Turn the deletion of an item that has past orders into a deactivation."""
+    deleted_items = {item["id"]: item for item in items if item["deleted_at"]}
+    sold_lines = OrderLine.objects.filter(item_id__in=deleted_items, order__store_id=store_id)
+    for item_id in sold_lines.values_list("item_id", flat=True).distinct():
+        deleted_items[item_id].update(deleted_at=None, active=False)
+
+
+def _detach_foreign_photos(items: list[Record], store_id: UUID) -> None:
+    """Clear each photo_key that the store may not attach.
+
+    A rejection would also lose the other fields of a stale edit whose photo has been deleted.
+    """
+    keys = {item["photo_key"] for item in items if item["photo_key"]}
+    attachable_keys = filter_attachable_keys(store_id=store_id, keys=keys)
+    for item in items:
+        if item["photo_key"] not in attachable_keys:
+            item["photo_key"] = None
 
 
 class ModifierGroupRecordType(RecordType):

@@ -44,6 +44,7 @@ class MenuItemSerializer(RecordSerializer):
             "active",
             "baked_product",
             "illustration",
+            "photo_key",
             "tax_class",
             "allergens",
             "made_to_order",

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from photos.views import PhotosView, PhotoView
+
+urlpatterns = [
+    path("photos", PhotosView.as_view()),
+    path("photos/<uuid:key>.jpg", PhotoView.as_view()),
+]

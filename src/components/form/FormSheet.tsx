@@ -17,6 +17,8 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
 > {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel?: string;
+  /** Blocks submission while a field's value is pending, as during an upload. */
+  isBusy?: boolean;
   /** Returns the question to confirm before `values` are submitted, or null if there is none. */
   getConfirmation?(values: Output): Confirmation | null;
   /** The sheet closes when this resolves. If it rejects, a toast says why and the edits stay. */
@@ -27,6 +29,7 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel = 'Save',
+  isBusy,
   getConfirmation,
   onSubmit,
   onClose,
@@ -59,7 +62,7 @@ export function FormSheet<Values extends FieldValues, Output>({
           <Button
             size="large"
             label={submitLabel}
-            busy={isRunning}
+            busy={isRunning || isBusy}
             onPress={() => runAction(submitForm)}
           />
         </>

@@ -29,6 +29,8 @@ export function getItemFormValues(
     categoryId: item.categoryId,
     newCategoryName: '',
     illustration: item.illustration,
+    // An item that an earlier release stored has no photoKey.
+    photoKey: item.photoKey ?? null,
     active: item.active,
     taxClass: item.taxClass,
     allergens: item.allergens,
@@ -131,6 +133,7 @@ export function buildItemSchema({
       categoryId: z.string(),
       newCategoryName: buildUniqueNameSchema(80, categories).nullable(),
       illustration: z.custom<IllustrationName>(),
+      photoKey: z.string().nullable(),
       active: z.boolean(),
       taxClass: z.custom<TaxClass>(),
       allergens: z.custom<Allergen[]>(),

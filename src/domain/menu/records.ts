@@ -26,6 +26,7 @@ export function createMenuItem(
     active: true,
     bakedProduct: false,
     illustration: 'bagel-plain',
+    photoKey: null,
     taxClass: 'taxable',
     allergens: [],
     madeToOrder: true,

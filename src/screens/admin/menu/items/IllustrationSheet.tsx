@@ -6,34 +6,10 @@ import {Grid} from '../../../../components/layout';
 import {Sheet} from '../../../../components/overlays/Sheet';
 import {Text} from '../../../../components/Text';
 import {Touchable} from '../../../../components/Touchable';
+import {ILLUSTRATION_LABELS} from '../../../../domain/menu/illustrations';
 import type {IllustrationName} from '../../../../domain/types';
 import {useIsWide} from '../../../../hooks/useIsWide';
 import {spacing} from '../../../../theme/tokens';
-
-export const ILLUSTRATION_LABELS: Record<IllustrationName, string> = {
-  'bagel-plain': 'Plain bagel',
-  'bagel-everything': 'Everything',
-  'bagel-sesame': 'Sesame',
-  'bagel-poppy': 'Poppy',
-  'bagel-cinnamon-raisin': 'Cinnamon raisin',
-  'bagel-onion': 'Onion',
-  'bagel-salt': 'Salt',
-  'bagel-whole-wheat': 'Whole wheat',
-  'bagel-cheese': 'Cheese',
-  'bagel-blueberry': 'Blueberry',
-  'bagel-egg': 'Egg bagel',
-  'bagel-pumpernickel': 'Dark rye',
-  dozen: 'Bag of bagels',
-  'sandwich-egg': 'Egg sandwich',
-  'sandwich-lox': 'Lox sandwich',
-  'sandwich-deli': 'Deli sandwich',
-  spread: 'Spread',
-  coffee: 'Coffee',
-  'iced-coffee': 'Iced coffee',
-  tea: 'Tea',
-  juice: 'Juice',
-  cookie: 'Cookie',
-};
 
 interface IllustrationSheetProps {
   selectedName: IllustrationName;

@@ -22,6 +22,7 @@ import {DetailsSection} from './sections/DetailsSection';
 import {ModifiersSection} from './sections/ModifiersSection';
 import {PictureSection} from './sections/PictureSection';
 import {SellingSection} from './sections/SellingSection';
+import {usePhotoUpload} from './usePhotoUpload';
 
 interface ItemSheetProps {
   /** Undefined to add a new item. */
@@ -48,14 +49,18 @@ export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
     buildItemSchema({item, items, categories, currency}),
     initialValues,
   );
+  const upload = usePhotoUpload(photoKey =>
+    form.setValue('photoKey', photoKey, {shouldDirty: true}),
+  );
   return (
     <FormSheet
       title={item?.name ?? 'New item'}
       form={form}
+      isBusy={upload.activeSource !== null}
       onSubmit={edit => dispatch(saveItem(item, initialValues.groupIds, edit))}
       onClose={onClose}>
       <DetailsSection control={form.control} />
-      <PictureSection control={form.control} />
+      <PictureSection control={form.control} upload={upload} />
       <SellingSection control={form.control} />
       <ModifiersSection control={form.control} />
       <BakingSection control={form.control} />
