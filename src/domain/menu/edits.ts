@@ -3,7 +3,7 @@
  * it submitted, and `latest` includes what other devices saved in the meantime.
  */
 
-function isEqual(a: unknown, b: unknown): boolean {
+export function isEqual(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
 

@@ -8,6 +8,10 @@ import type {Currency} from '../types';
 import {buildParsedTextSchema, buildRequiredTextSchema} from '../validation';
 import {findByName} from './records';
 
+export const MAX_ITEM_NAME_LENGTH = 120;
+/** For categories, modifier groups and options. */
+export const MAX_NAME_LENGTH = 80;
+
 /** A name that none of `records` has. `currentName`, the edited record's own, stays valid. */
 export function buildUniqueNameSchema(
   maxLength: number,

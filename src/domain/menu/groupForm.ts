@@ -4,12 +4,16 @@ import {formatCount} from '../text';
 import type {Allergen, Currency, ModifierGroup, ModifierOption} from '../types';
 import {buildIntegerSchema, buildRequiredTextSchema} from '../validation';
 import {mergeEntries, mergeFields, mergeIds} from './edits';
-import {buildPriceDeltaSchema, buildUniqueNameSchema} from './fieldSchemas';
+import {
+  buildPriceDeltaSchema,
+  buildUniqueNameSchema,
+  MAX_NAME_LENGTH,
+} from './fieldSchemas';
 import {findByName} from './records';
 
 export const MAX_OPTION_COUNT = 100;
-const MAX_SELECTION_COUNT = 99;
-const MAX_ITEM_COUNT = 5000;
+export const MAX_SELECTION_COUNT = 99;
+export const MAX_ITEM_COUNT = 5000;
 
 export type GroupEdit = Omit<ModifierGroup, 'id' | 'sortOrder' | 'deletedAt'>;
 
@@ -45,7 +49,7 @@ interface RuleViolation {
 }
 
 /** Returns why the register could not satisfy the group's rule, or null if it can. */
-function findRuleViolation({
+export function findRuleViolation({
   minSelect,
   maxSelect,
   allowRepeats,
@@ -98,7 +102,7 @@ export function explainSelectionLimits(
 function buildOptionsSchema(currency: Currency) {
   const optionSchema = z.object({
     id: z.string(),
-    name: buildRequiredTextSchema(80, 'Enter a name.'),
+    name: buildRequiredTextSchema(MAX_NAME_LENGTH, 'Enter a name.'),
     priceDeltaCents: buildPriceDeltaSchema(currency),
     isDefault: z.boolean(),
     isPreparation: z.boolean(),
@@ -138,7 +142,7 @@ export function buildGroupSchema(
   const latest = groups.find(({id}) => id === group.id) ?? group;
   return selectionLimitsSchema
     .extend({
-      name: buildUniqueNameSchema(80, groups, group.name),
+      name: buildUniqueNameSchema(MAX_NAME_LENGTH, groups, group.name),
       allowRepeats: z.boolean(),
       options: buildOptionsSchema(currency),
       itemIds: z

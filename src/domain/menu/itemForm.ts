@@ -12,7 +12,12 @@ import type {
 } from '../types';
 import {buildIntegerSchema, buildRequiredTextSchema} from '../validation';
 import {listIds} from './edits';
-import {buildPriceSchema, buildUniqueNameSchema} from './fieldSchemas';
+import {
+  buildPriceSchema,
+  buildUniqueNameSchema,
+  MAX_ITEM_NAME_LENGTH,
+  MAX_NAME_LENGTH,
+} from './fieldSchemas';
 import {createMenuItem, findByName} from './records';
 
 /** The `categoryId` of a form that creates its category from `newCategoryName`. */
@@ -69,7 +74,9 @@ function buildOptionalIntegerSchema(min: number, max: number) {
     .pipe(buildIntegerSchema(min, max).nullable());
 }
 
-const MAX_PAR_LEVEL = 9999;
+export const MAX_PAR_LEVEL = 9999;
+export const MAX_BOIL_SECONDS = 3600;
+export const MAX_OVEN_MINUTES = 240;
 
 const bakingSchema = z
   .object({
@@ -77,8 +84,8 @@ const bakingSchema = z
     weekdayPars: z
       .array(buildOptionalIntegerSchema(0, MAX_PAR_LEVEL))
       .nullable(),
-    boilSeconds: buildIntegerSchema(0, 3600),
-    ovenMinutes: buildOptionalIntegerSchema(1, 240),
+    boilSeconds: buildIntegerSchema(0, MAX_BOIL_SECONDS),
+    ovenMinutes: buildOptionalIntegerSchema(1, MAX_OVEN_MINUTES),
     recipeId: z.string().transform(id => id || null),
   })
   .transform(baking => ({
@@ -128,10 +135,13 @@ export function buildItemSchema({
 
   const visibleFieldsSchema = z
     .object({
-      name: buildRequiredTextSchema(120, 'Enter a name.'),
+      name: buildRequiredTextSchema(MAX_ITEM_NAME_LENGTH, 'Enter a name.'),
       priceCents: buildPriceSchema(currency),
       categoryId: z.string(),
-      newCategoryName: buildUniqueNameSchema(80, categories).nullable(),
+      newCategoryName: buildUniqueNameSchema(
+        MAX_NAME_LENGTH,
+        categories,
+      ).nullable(),
       illustration: z.custom<IllustrationName>(),
       photoKey: z.string().nullable(),
       active: z.boolean(),

@@ -10,6 +10,8 @@ import type {
   TypedRecord,
 } from '../types';
 
+export const DEFAULT_TAX_CLASS = 'taxable';
+
 type Fields<Record, Required extends keyof Record> = Pick<Record, Required> &
   Partial<Record>;
 
@@ -27,7 +29,7 @@ export function createMenuItem(
     bakedProduct: false,
     illustration: 'bagel-plain',
     photoKey: null,
-    taxClass: 'taxable',
+    taxClass: DEFAULT_TAX_CLASS,
     allergens: [],
     madeToOrder: true,
     parLevel: 0,

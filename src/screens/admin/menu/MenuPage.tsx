@@ -9,6 +9,7 @@ import type {AdminPageProps} from '../AdminPageProps';
 import {CategoriesTab} from './categories/CategoriesTab';
 import {GroupsTab} from './groups/GroupsTab';
 import {ItemsTab} from './items/ItemsTab';
+import {TransferButton} from './transfer/TransferButton';
 
 const TAB_LABELS = {
   items: 'Items',
@@ -23,6 +24,7 @@ export function MenuPage({onBack}: AdminPageProps) {
     <Screen
       title="Menu editor"
       subtitle={formatCount(itemCount, 'item')}
+      actions={<TransferButton />}
       onBack={onBack}>
       <SegmentedControl
         label="Part of the menu"
