@@ -404,6 +404,63 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /photos:
+    post:
+      operationId: uploadPhoto
+      description: Check, re-encode and store an item photo.
+      tags:
+      - photos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoUpload'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedPhoto'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /photos/{key}.jpg:
+    get:
+      operationId: getPhoto
+      description: Return a photo. It needs no token, so that image loaders and proxies
+        can cache it.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /reports/period:
     get:
       operationId: getPeriodReport
@@ -1951,6 +2008,11 @@ components:
           - cookie
           type: string
           x-spec-enum-id: fde45a05e803f709
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+          default: null
         taxClass:
           enum:
           - taxable
@@ -2745,6 +2807,14 @@ components:
       - totals
       - typicalWaitMinutes
       - waste
+    PhotoUpload:
+      type: object
+      properties:
+        content:
+          type: string
+          description: A JPEG, PNG or WebP file in Base64.
+      required:
+      - content
     ProductWaste:
       type: object
       properties:
@@ -3717,6 +3787,15 @@ components:
       required:
       - refreshToken
       - token
+    UploadedPhoto:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+          description: The value for a menu item's photoKey.
+      required:
+      - key
   securitySchemes:
     deviceToken:
       type: http

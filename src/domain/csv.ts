@@ -133,9 +133,13 @@ function locateHeader(
   const namedHeader = findBestCandidate(
     samples.flatMap(sample => scoreByNames(sample, knownColumnNames)),
   );
+  // Reversed so that the comma loses a tie: decimal commas split rows evenly too.
+  const shapeHeader = findBestCandidate(
+    [...samples].reverse().flatMap(scoreByShape),
+  );
   const header =
     allowsUnknownHeader && (namedHeader?.score ?? 0) < 2
-      ? findBestCandidate(samples.flatMap(scoreByShape))
+      ? shapeHeader
       : namedHeader;
   if (!header) {
     const cause = allowsUnknownHeader

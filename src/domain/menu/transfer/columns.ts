@@ -66,7 +66,11 @@ function defineIntegerColumn(
     header,
     hint: `a whole number from ${min} to ${max}`,
     parseCell(text) {
-      const value = parseDecimal(text.replace(/[.,]00?$/, ''), 0);
+      // A spreadsheet may add zero decimals and a thousands separator.
+      const value = parseDecimal(
+        text.replace(/[.,]00?$/, '').replace(/^([1-9])[.,\s](\d{3})$/, '$1$2'),
+        0,
+      );
       return value !== null && value >= min && value <= max ? value : null;
     },
     formatCell: String,

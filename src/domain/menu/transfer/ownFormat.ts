@@ -31,6 +31,7 @@ import {
 import type {ColumnIndexes, MenuRow, RowReader} from './types';
 
 const TAX_HEADERS = [ITEM_COLUMNS.taxClass.header, 'Taxable', 'Tax'];
+const TOTAL_ROW_PATTERN = /^(grand |sub)?total:?$/i;
 const recipeSchema = buildRecipeSchema([]);
 
 function mapHeadersToIndexes(
@@ -53,6 +54,11 @@ function mapHeadersToIndexes(
 }
 
 function readItem(cells: Cells, currency: Currency) {
+  if (TOTAL_ROW_PATTERN.test(cells[HEADERS.name]) && !cells[HEADERS.category]) {
+    throw new RowError(
+      'It looks like a total. If it’s an item, give it a category.',
+    );
+  }
   return {
     fields: {
       priceCents: readPrice(cells[HEADERS.price], currency),

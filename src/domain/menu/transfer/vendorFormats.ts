@@ -1,7 +1,7 @@
 /** Reads Square's and Loyverse's item exports. Both have one row per variation. */
 import {groupBy} from '../../collections';
 import {type CsvRow, type CsvTable, normalizeName} from '../../csv';
-import {formatCount} from '../../text';
+import {formatCount, normalizeText} from '../../text';
 import type {Currency, MenuItem} from '../../types';
 import {MAX_ITEM_NAME_LENGTH, MAX_NAME_LENGTH} from '../fieldSchemas';
 import {parseFlag, readName, readPrice, readText, RowError} from './cells';
@@ -141,9 +141,10 @@ export function createVendorRowReader(
   currency: Currency,
 ): RowReader {
   const vendorColumns = indexVendorColumns(header);
-  const getItemKey = ({cells, rowNumber}: CsvRow) =>
-    listFilledCells(cells, [...vendorColumns.handle, columns.name])[0] ??
-    rowNumber;
+  const getItemKey = ({cells}: CsvRow) =>
+    normalizeText(
+      listFilledCells(cells, [...vendorColumns.handle, columns.name])[0] ?? '',
+    );
   const rowsByItemKey = groupBy(rows, getItemKey);
   const inheritedIndexes = [
     columns.name,
