@@ -13,6 +13,7 @@ import {DATABASE_URL, runPythonModule} from '../scripts/serverCommands';
 import {buildDemoDiscounts} from './demoDiscounts';
 import {buildDemoOrders} from './demoOrders';
 import {buildDemoProduction} from './demoProduction';
+import {buildDemoShifts} from './demoShifts';
 import {buildDemoStaff, buildStoreSetup} from './storeSetup';
 
 const MID_MORNING_HOUR = 9;
@@ -56,6 +57,7 @@ export async function seedDemoMorning(
     if (selectOrdersOfDate(app.getState(), today).length === 0) {
       await app.dispatch(saveRecords(buildDemoOrders));
       await app.dispatch(saveRecords(buildDemoProduction));
+      await app.dispatch(saveRecords(buildDemoShifts));
     }
     await app.syncOrThrow();
   } finally {
