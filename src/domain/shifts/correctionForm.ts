@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import {z} from 'zod';
-import {addDays, convertToLocalTime, formatTime} from '../time';
+import {addDays, formatTime, getBusinessDate} from '../time';
 import type {TimeEntry} from '../types';
 import {buildParsedTextSchema, buildRequiredTextSchema} from '../validation';
 import {calculateShiftMinutes} from './hours';
@@ -111,13 +111,17 @@ export function buildCorrectionSchema(rules: CorrectionRules) {
   });
 }
 
+export function getCalendarDate(timestamp: string, timeZone: string): string {
+  return getBusinessDate(timestamp, {timeZone, dayStartHour: 0});
+}
+
 export function buildCorrectionValues(
   {staffId, clockInAt, clockOutAt}: TimeEntry,
   timeZone: string,
 ): CorrectionValues {
   return {
     staffId,
-    date: convertToLocalTime(clockInAt, timeZone).format('YYYY-MM-DD'),
+    date: getCalendarDate(clockInAt, timeZone),
     clockIn: formatTime(clockInAt, timeZone),
     clockOut: clockOutAt ? formatTime(clockOutAt, timeZone) : '',
     reason: '',

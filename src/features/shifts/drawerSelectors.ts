@@ -5,12 +5,13 @@ import {
   listCashActivity,
   summarizeCash,
 } from '../../domain/shifts/drawer';
+import {getDayStart} from '../../domain/time';
 import type {CashMovement, DrawerSession} from '../../domain/types';
 import {createSelector} from '../createSelector';
 import {selectOrders} from '../orders/selectors';
 import {createListSelector, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
-import {selectDevice} from '../session/selectors';
+import {selectDevice, selectStore} from '../session/selectors';
 
 export interface Drawer {
   session: DrawerSession;
@@ -22,7 +23,8 @@ export interface Drawer {
   varianceCents: number | null;
 }
 
-const selectSessionsNewestFirst = createSelector(
+/** Newest first. */
+export const selectDrawerSessions = createSelector(
   [createListSelector('drawerSession')],
   sessions => sortBy(sessions, session => session.openedAt).reverse(),
 );
@@ -30,7 +32,7 @@ const selectSessionsNewestFirst = createSelector(
 /** This device's open session, or else the one that it closed last. */
 export function selectOwnSession(state: RootState): DrawerSession | undefined {
   const deviceId = selectDevice(state).id;
-  return selectSessionsNewestFirst(state).find(
+  return selectDrawerSessions(state).find(
     session => session.deviceId === deviceId,
   );
 }
@@ -38,7 +40,7 @@ export function selectOwnSession(state: RootState): DrawerSession | undefined {
 /** The open and recently closed drawers of all devices, newest first. */
 export const selectDrawers = createSelector(
   [
-    selectSessionsNewestFirst,
+    selectDrawerSessions,
     selectOrders,
     createListSelector('cashMovement'),
     (state: RootState) => selectTable(state, 'device'),
@@ -60,4 +62,17 @@ export const selectDrawers = createSelector(
             : session.countedCents - summary.expectedCents,
       };
     }),
+);
+
+/** The drawers that are open, or were closed since `businessDate` began. */
+export const selectClosingDrawers = createSelector(
+  [
+    selectDrawers,
+    (state: RootState, businessDate: string) =>
+      getDayStart(businessDate, selectStore(state)),
+  ],
+  (drawers, dayStart) =>
+    drawers.filter(
+      ({session}) => session.closedAt === null || session.closedAt >= dayStart,
+    ),
 );

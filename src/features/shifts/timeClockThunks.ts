@@ -44,19 +44,18 @@ export function clockOut(staffId: string): AppThunk {
 }
 
 /** The change's `approvedById` is what makes the server treat it as a correction. */
-function saveCorrection(
-  buildEntry: (state: RootState, context: ActionContext) => TimeEntry,
+function saveCorrections(
+  buildEntries: (state: RootState, context: ActionContext) => TimeEntry[],
 ): AppThunk {
   return (dispatch, getState) => {
     const managerId = selectCurrentStaff(getState()).id;
     return dispatch(
       saveRecords(
-        (state, context) => [
-          {
+        (state, context) =>
+          buildEntries(state, context).map(entry => ({
             type: 'timeEntry',
-            record: {...buildEntry(state, context), correctedById: managerId},
-          },
-        ],
+            record: {...entry, correctedById: managerId},
+          })),
         {approvedById: managerId},
       ),
     );
@@ -68,20 +67,29 @@ export function correctTimeEntry(
   entry: TimeEntry | undefined,
   correction: Correction,
 ): AppThunk {
-  return saveCorrection((state, context) => ({
-    ...(entry ?? createTimeEntry(context)),
-    ...correction,
-    businessDate: getBusinessDate(correction.clockInAt, selectStore(state)),
-  }));
+  return saveCorrections((state, context) => [
+    {
+      ...(entry ?? createTimeEntry(context)),
+      ...correction,
+      businessDate: getBusinessDate(correction.clockInAt, selectStore(state)),
+    },
+  ]);
 }
 
 export function deleteTimeEntry(
   entry: TimeEntry,
   correctionReason: string,
 ): AppThunk {
-  return saveCorrection((_state, {now}) => ({
-    ...entry,
-    correctionReason,
-    deletedAt: now,
-  }));
+  return saveCorrections((_state, {now}) => [
+    {...entry, correctionReason, deletedAt: now},
+  ]);
+}
+
+export function clockOutEveryone(correctionReason: string): AppThunk {
+  return saveCorrections((state, {now}) =>
+    splitOpenEntries(selectTimeEntries(state), now).running.map(entry => ({
+      ...endTimeEntry(entry, now),
+      correctionReason,
+    })),
+  );
 }

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
 import {Column, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
@@ -14,11 +14,14 @@ import {appLocked} from '../../features/staff/slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
 import {useClockValue} from '../../hooks/useClockValue';
 import {useIsWide} from '../../hooks/useIsWide';
-import {AttentionCard} from './components/AttentionCard';
 import {FirstStepsCard} from './components/FirstStepsCard';
+import {QuickActions} from './components/QuickActions';
 import {SectionTiles} from './components/SectionTiles';
+import {SideCard} from './components/SideCard';
 import {TodayStats} from './components/TodayStats';
 import {SIDE_COLUMN_WIDTH, useTileLayout} from './useTileLayout';
+
+const HEADER_ACTIONS_MIN_WINDOW_WIDTH = 1180;
 
 function getGreeting(hour: number): string {
   if (hour < 12) {
@@ -43,6 +46,8 @@ function HomeContent() {
   );
   const openingStatus = useClockValue(now => describeOpeningStatus(store, now));
   const hasSeveralTileRows = useTileLayout().rows.length > 1;
+  const hasHeaderActions =
+    useWindowDimensions().width >= HEADER_ACTIONS_MIN_WINDOW_WIDTH;
   const SwitchButton = isWide ? Button : IconButton;
 
   return (
@@ -53,6 +58,7 @@ function HomeContent() {
       actions={
         <>
           {isWide && <SyncBadge />}
+          {hasHeaderActions && <QuickActions isInHeader />}
           <SwitchButton
             variant="secondary"
             icon="swap-horizontal"
@@ -66,24 +72,23 @@ function HomeContent() {
       ) : (
         staff.role === 'manager' && <FirstStepsCard />
       )}
+      {!hasHeaderActions && <QuickActions />}
       {isWide ? (
-        <Row
-          gap="lg"
-          align="stretch"
-          style={hasSeveralTileRows && styles.wideBody}>
-          <Column fill gap="lg">
+        <Row gap="lg" align="stretch" style={styles.wideBody}>
+          <Column
+            fill
+            gap="lg"
+            style={!hasSeveralTileRows && styles.singleTileRow}>
             <SectionTiles />
           </Column>
           <Column style={styles.sideColumn}>
-            <AttentionCard />
+            <SideCard />
           </Column>
         </Row>
       ) : (
         <>
           <SectionTiles />
-          <Column>
-            <AttentionCard />
-          </Column>
+          <SideCard />
         </>
       )}
     </Screen>
@@ -92,5 +97,6 @@ function HomeContent() {
 
 const styles = StyleSheet.create({
   wideBody: {flexGrow: 1},
+  singleTileRow: {alignSelf: 'flex-start'},
   sideColumn: {width: SIDE_COLUMN_WIDTH},
 });

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Badge} from '../../components/Badge';
 import {useCardStyles} from '../../components/Card';
 import {Column, Grid} from '../../components/layout';
-import {Sheet} from '../../components/overlays/Sheet';
-import {PinEntry} from '../../components/staff/PinEntry';
 import {StaffAvatar} from '../../components/staff/StaffAvatar';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -11,19 +10,20 @@ import {WelcomeScreen} from '../../components/WelcomeScreen';
 import {ROLE_LABELS} from '../../domain/staff';
 import {selectDevice, selectStore} from '../../features/session/selectors';
 import {selectActiveStaff} from '../../features/staff/selectors';
-import {staffUnlocked} from '../../features/staff/slice';
-import {useAppDispatch, useAppSelector} from '../../hooks/redux';
+import {useAppSelector} from '../../hooks/redux';
+import {useOpenTimeEntries} from '../../hooks/useOpenTimeEntries';
 import {spacing} from '../../theme/tokens';
+import {PinSheet} from './PinSheet';
 
 const TILE_WIDTH = 200;
 const MAX_COLUMN_COUNT = 4;
 
 export function StaffSwitchScreen() {
-  const dispatch = useAppDispatch();
   const cardStyles = useCardStyles();
   const store = useAppSelector(selectStore);
   const device = useAppSelector(selectDevice);
   const staff = useAppSelector(selectActiveStaff);
+  const {running} = useOpenTimeEntries();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMember = staff.find(member => member.id === selectedId);
   const fittingCount = Math.max(
@@ -57,21 +57,14 @@ export function StaffSwitchScreen() {
                 {ROLE_LABELS[member.role]}
               </Text>
             </Column>
+            {running.some(entry => entry.staffId === member.id) && (
+              <Badge tone="success" label="On the clock" />
+            )}
           </Touchable>
         ))}
       </Grid>
       {selectedMember && (
-        <Sheet
-          title={selectedMember.displayName}
-          subtitle={ROLE_LABELS[selectedMember.role]}
-          leading={<StaffAvatar member={selectedMember} />}
-          width="narrow"
-          onClose={() => setSelectedId(null)}>
-          <PinEntry
-            staffId={selectedMember.id}
-            onVerified={() => dispatch(staffUnlocked(selectedMember.id))}
-          />
-        </Sheet>
+        <PinSheet member={selectedMember} onClose={() => setSelectedId(null)} />
       )}
     </WelcomeScreen>
   );

@@ -1,21 +1,19 @@
-import {StyleSheet} from 'react-native';
-import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
-import {SectionLabel} from '../../../components/Text';
 import {useDoughAttentionItems} from '../useDoughAttentionItems';
 import {useOrderAttentionItems} from '../useOrderAttentionItems';
+import {useShiftAttentionItems} from '../useShiftAttentionItems';
 import {useStockAttentionItems} from '../useStockAttentionItems';
 
-export function AttentionCard() {
+export function AttentionList() {
   const items = [
     ...useStockAttentionItems(),
     ...useOrderAttentionItems(),
     ...useDoughAttentionItems(),
+    ...useShiftAttentionItems(),
   ];
   return (
-    <Card gap="xs" style={styles.card}>
-      <SectionLabel>Needs attention</SectionLabel>
+    <>
       {items.map(({key, icon, tone, ...rowProps}) => (
         <ListRow
           key={key}
@@ -31,8 +29,6 @@ export function AttentionCard() {
           detail="Nothing is waiting on you"
         />
       )}
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({card: {flexGrow: 1}});

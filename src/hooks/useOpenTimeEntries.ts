@@ -1,0 +1,21 @@
+import moment from 'moment-timezone';
+import {groupBy} from '../domain/collections';
+import {type OpenEntries, splitOpenEntries} from '../domain/shifts/timeClock';
+import {selectTimeEntries} from '../features/shifts/timeClockSelectors';
+import {useAppSelector} from './redux';
+import {useClockValue} from './useClockValue';
+
+/** Returns each person's first running entry, and every entry with a missed clock-out. */
+export function useOpenTimeEntries(): OpenEntries {
+  const entries = useAppSelector(selectTimeEntries);
+  // Rounded up, so no entry is listed as running that `clockOut` already treats as missed.
+  const minuteEnd = useClockValue(now =>
+    moment.utc(now).endOf('minute').toISOString(),
+  );
+  const {running, missed} = splitOpenEntries(entries, minuteEnd);
+  const entriesByStaffId = groupBy(running, entry => entry.staffId);
+  return {
+    running: [...entriesByStaffId.values()].map(([first]) => first),
+    missed,
+  };
+}

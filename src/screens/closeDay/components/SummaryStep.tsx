@@ -1,0 +1,62 @@
+import {useWindowDimensions} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Grid} from '../../../components/layout';
+import {Notice} from '../../../components/Notice';
+import {selectDayReport} from '../../../features/reports/selectors';
+import {selectIsOffline} from '../../../features/syncStatus/selectors';
+import {useAppSelector} from '../../../hooks/redux';
+import {SalesCard, TendersCard} from '../../reports/components/moneyCards';
+import type {StepProps} from '../useClosingSteps';
+import {SummaryStats} from './SummaryStats';
+
+const TWO_COLUMN_MIN_WINDOW_WIDTH = 700;
+
+export function SummaryStep({
+  businessDate,
+  blockingSteps,
+  onSelectStep,
+}: StepProps) {
+  const {width} = useWindowDimensions();
+  const report = useAppSelector(state => selectDayReport(state, businessDate));
+  const isOffline = useAppSelector(selectIsOffline);
+  return (
+    <>
+      {blockingSteps.length === 0 && (
+        <Notice
+          tone="success"
+          title="Everything is wrapped up"
+          message="No order, drawer or shift is still open."
+        />
+      )}
+      {blockingSteps.map(({name, icon, status}) => (
+        <Notice
+          key={name}
+          tone="warning"
+          icon={icon}
+          title={`${name}: ${status}`}
+          action={
+            <Button
+              variant="warning"
+              label="Review"
+              accessibilityLabel={`Review ${name.toLowerCase()}`}
+              onPress={() => onSelectStep(name)}
+            />
+          }
+        />
+      ))}
+      {isOffline && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          title="These figures may still change"
+          message="Sales on other devices are added when the connection is back."
+        />
+      )}
+      <SummaryStats businessDate={businessDate} />
+      <Grid columnCount={width >= TWO_COLUMN_MIN_WINDOW_WIDTH ? 2 : 1}>
+        <SalesCard report={report} />
+        <TendersCard report={report} />
+      </Grid>
+    </>
+  );
+}

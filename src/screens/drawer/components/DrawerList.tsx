@@ -1,0 +1,68 @@
+import {Badge} from '../../../components/Badge';
+import {Card} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {SectionLabel, Text} from '../../../components/Text';
+import {describeVariance} from '../../../domain/shifts/cashCount';
+import {getFirstName, joinDetails} from '../../../domain/text';
+import type {Drawer} from '../../../features/shifts/drawerSelectors';
+import {useCurrency} from '../../../hooks/useCurrency';
+import {useStaffName} from '../../../hooks/useStaffName';
+import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
+import {getVarianceTone} from './DrawerResult';
+
+interface DrawerListProps {
+  title: string;
+  drawers: Drawer[];
+  emptyMessage?: string;
+  onSelect(sessionId: string): void;
+}
+
+export function DrawerList({
+  title,
+  drawers,
+  emptyMessage,
+  onSelect,
+}: DrawerListProps) {
+  return (
+    <Card gap="sm">
+      <SectionLabel>{title}</SectionLabel>
+      {drawers.length === 0 && <Text color="textMuted">{emptyMessage}</Text>}
+      {drawers.map(drawer => (
+        <DrawerRow
+          key={drawer.session.id}
+          drawer={drawer}
+          onPress={() => onSelect(drawer.session.id)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function DrawerRow({drawer, onPress}: {drawer: Drawer; onPress(): void}) {
+  const {session, deviceName, varianceCents} = drawer;
+  const currency = useCurrency();
+  const formatTimestamp = useFormatTimestamp();
+  const staffName = useStaffName(session.closedById ?? session.openedById);
+  return (
+    <ListRow
+      title={deviceName}
+      detail={joinDetails(
+        session.closedAt
+          ? `Closed ${formatTimestamp(session.closedAt)}`
+          : `Opened ${formatTimestamp(session.openedAt)}`,
+        getFirstName(staffName),
+      )}
+      trailing={
+        varianceCents === null ? (
+          <Badge tone="primary" label="To count" />
+        ) : (
+          <Badge
+            tone={getVarianceTone(varianceCents)}
+            label={describeVariance(varianceCents, currency)}
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
