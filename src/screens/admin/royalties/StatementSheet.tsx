@@ -37,7 +37,7 @@ export function StatementSheet({statement, onClose}: StatementSheetProps) {
           <ChargeRows charge={charge} currency={currency} />
         </Card>
         <Text variant="caption" color="textMuted">
-          Net sales are after discounts and refunds, without tax or tips.
+          Net sales exclude discounts, refunds, tax and tips.
         </Text>
       </Column>
       {adjustments.length > 0 && (
