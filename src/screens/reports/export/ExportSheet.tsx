@@ -4,7 +4,6 @@ import {Field} from '../../../components/form/Field';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import type {Schemas} from '../../../domain/types';
-import {useBusinessDate} from '../../../hooks/useBusinessDate';
 import {DateRangeFields} from './DateRangeFields';
 import {type DateRange, isRangeTooLong} from './dateRanges';
 import {ExportFooter} from './ExportFooter';
@@ -30,13 +29,10 @@ interface ExportSheetProps extends DateRange {
   onClose(): void;
 }
 
+/** `startDate` and `endDate` are the initial range, which must not extend past today. */
 export function ExportSheet({startDate, endDate, onClose}: ExportSheetProps) {
-  const today = useBusinessDate();
   const [kind, setKind] = useState<ExportKind>('orders');
-  const [range, setRange] = useState({
-    startDate,
-    endDate: endDate < today ? endDate : today,
-  });
+  const [range, setRange] = useState({startDate, endDate});
   const controls = useExport({kind, ...range});
   return (
     <Sheet
