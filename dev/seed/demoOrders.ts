@@ -161,13 +161,14 @@ function buildOrder(seed: OrderSeed): Order {
   return applyOutcome(order, seed);
 }
 
-/** Builds the last three hours' orders, with some in each column of the board. */
+/** Builds one order per plan. The default plans cover three hours and each column of the board. */
 export function buildDemoOrders(
   state: RootState,
   context: ActionContext,
+  plans: OrderPlan[] = ORDER_PLANS,
 ): TypedRecord[] {
   const random = new Random('orders');
-  return sortBy(ORDER_PLANS, plan => -plan.minutesAgo).map(plan => ({
+  return sortBy(plans, plan => -plan.minutesAgo).map(plan => ({
     type: 'order',
     record: buildOrder({
       state,
