@@ -4,12 +4,14 @@ import {countUnits} from '../../../domain/orders/totals';
 import {formatCount} from '../../../domain/text';
 import {selectCart} from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useIsWide} from '../../../hooks/useIsWide';
 import {SectionTile} from './SectionTile';
 
 export function RegisterTile() {
   const unitCount = useAppSelector(state =>
     countUnits(selectCart(state).lines),
   );
+  const pictureSize = useIsWide() ? 72 : 64;
   return (
     <SectionTile
       isPrimary
@@ -21,9 +23,9 @@ export function RegisterTile() {
           : 'Take an order'
       }>
       <Row gap="xs" wrap>
-        <Illustration name="bagel-everything" size={72} />
-        <Illustration name="sandwich-lox" size={72} />
-        <Illustration name="coffee" size={72} />
+        <Illustration name="bagel-everything" size={pictureSize} />
+        <Illustration name="sandwich-lox" size={pictureSize} />
+        <Illustration name="coffee" size={pictureSize} />
       </Row>
     </SectionTile>
   );
