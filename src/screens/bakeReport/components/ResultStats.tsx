@@ -18,9 +18,11 @@ export function ResultStats({summary}: {summary: ResultSummary}) {
       <StatCard
         label="Forecast"
         icon="analytics-outline"
-        value={errorPct === null ? '–' : `${errorPct}% off`}
+        value={errorPct === null ? '–' : `±${errorPct}%`}
         detail={
-          errorPct === null ? 'Nothing to compare yet' : 'Per product and day'
+          errorPct === null
+            ? 'Nothing to compare yet'
+            : 'Typical miss for a product’s day'
         }
       />
       <StatCard

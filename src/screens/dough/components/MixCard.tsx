@@ -47,7 +47,7 @@ export function MixCard({row, onMix}: MixCardProps) {
         subject={recipe.name}
         figures={{
           [row.hasForecast ? 'Forecast' : 'Par']: formatQty(row.walkInQty),
-          'Ordered ahead': formatQty(row.scheduledQty),
+          Ordered: formatQty(row.scheduledQty),
           'Spare dough': formatQty(row.spareQty),
         }}
       />
