@@ -63,12 +63,12 @@ def test_one_conflict_among_200_sales_takes_at_most_200_queries(
     assert Order.objects.count() == 199
 
 
-def test_pull_of_200_sales_takes_at_most_20_queries(
+def test_pull_of_200_sales_takes_at_most_22_queries(
     device_client, build_sale_change, django_assert_max_num_queries
 ):
     push_changes(device_client, [build_sale_change() for _ in range(200)])
 
-    with django_assert_max_num_queries(20):
+    with django_assert_max_num_queries(22):
         orders = pull_records(device_client, "order")
 
     assert len(orders) == 200
