@@ -11,7 +11,7 @@ from accounts.authentication import get_store_scope
 from accounts.models import Device
 from accounts.selectors import filter_active_devices
 from accounts.serializers import SignedInDeviceSerializer
-from accounts.services import revoke_device
+from accounts.services import revoke_lost_device
 from core.serializers import ErrorSerializer
 
 
@@ -31,10 +31,10 @@ class DeviceRevocationView(APIView):
         operation_id="revokeDevice", request=None, responses={204: None, "4XX": ErrorSerializer}
     )
     def post(self, request: Request, device_id: UUID) -> Response:
-        """Sign out one of the store's devices."""
+        """Sign out one of the store's devices, and withdraw the invitations sent from it."""
         store_id = get_store_scope(request).store_id
         device = Device.objects.filter(store_id=store_id, id=device_id).first()
         if device is None:
             raise NotFound("This store has no such device.")
-        revoke_device(device=device)
+        revoke_lost_device(device=device)
         return Response(status=status.HTTP_204_NO_CONTENT)

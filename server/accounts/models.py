@@ -32,6 +32,8 @@ class User(AbstractBaseUser, PermissionsMixin):
     email = models.EmailField(unique=True)
     is_active = models.BooleanField(default=True)
     is_staff = models.BooleanField(default=False)
+    # Lets an account whose access to its earlier stores has ended set up a store of its own.
+    is_invited_to_set_up = models.BooleanField(default=False, editable=False)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     objects: ClassVar[UserManager] = UserManager()
@@ -62,3 +64,54 @@ class Device(SyncedModel):
 
     def __str__(self) -> str:
         return self.name
+
+
+class MailedCode(models.Model):
+    """A row that a mailed code redeems. Redeeming it deletes it."""
+
+    MAX_FAILED_ATTEMPTS = 5
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    # Empty until the mail task has generated the code.
+    code_hash = models.CharField(max_length=64, editable=False)
+    expires_at = models.DateTimeField(editable=False)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0, editable=False)
+
+    class Meta:
+        abstract = True
+
+    @property
+    def is_redeemable(self) -> bool:
+        has_attempts = self.failed_attempt_count < self.MAX_FAILED_ATTEMPTS
+        return has_attempts and timezone.now() < self.expires_at
+
+
+class PasswordReset(MailedCode):
+    user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="+")
+
+
+class Invitation(MailedCode):
+    """A store's invitation of a manager or, without a store, the chain's of a franchisee."""
+
+    # In lower case.
+    email = models.EmailField("e-mail", db_index=True)
+    sent_at = models.DateTimeField(editable=False)
+    store = models.ForeignKey("stores.Store", on_delete=models.CASCADE, null=True, related_name="+")
+    invited_by = models.ForeignKey(
+        "stores.StaffMember", on_delete=models.CASCADE, null=True, related_name="+"
+    )
+    # The device that it was sent from.
+    device = models.ForeignKey(Device, on_delete=models.CASCADE, null=True, related_name="+")
+    display_name = models.CharField(max_length=60)
+    # The existing manager who gets the account. If null, accepting creates a staff member.
+    staff_member = models.OneToOneField(
+        "stores.StaffMember", on_delete=models.CASCADE, null=True, related_name="+"
+    )
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["store", "email"], name="one_invitation_per_address")
+        ]
+
+    def __str__(self) -> str:
+        return self.email

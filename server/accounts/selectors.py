@@ -1,7 +1,8 @@
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
-from accounts.models import Device
+from accounts.models import Device, Invitation
 from stores.models import StaffMember
+from stores.selectors import filter_active_managers
 
 
 def filter_active_devices() -> QuerySet[Device]:
@@ -11,4 +12,13 @@ def filter_active_devices() -> QuerySet[Device]:
     )
     return Device.objects.filter(
         Q(store=None) | Exists(active_membership), revoked_at=None, user__is_active=True
+    )
+
+
+def filter_open_invitations() -> QuerySet[Invitation]:
+    """Omit each invitation whose sender or invited staff member is no longer an active manager."""
+    managers = filter_active_managers()
+    return Invitation.objects.filter(
+        Q(store=None) | Exists(managers.filter(id=OuterRef("invited_by"))),
+        Q(staff_member=None) | Exists(managers.filter(id=OuterRef("staff_member"), auth_user=None)),
     )

@@ -3,11 +3,36 @@ from rest_framework import serializers
 from accounts.models import Device
 from core.fields import TimestampField
 from core.serializers import CamelCaseSerializer, RecordSerializer
+from stores.models import Store
 
 
-class CredentialsSerializer(CamelCaseSerializer):
-    email = serializers.CharField(max_length=254)
+class PasswordSerializer(CamelCaseSerializer):
     password = serializers.CharField(max_length=256, trim_whitespace=False)
+
+
+class CredentialsSerializer(PasswordSerializer):
+    email = serializers.CharField(max_length=254)
+    store_id = serializers.UUIDField(
+        required=False, help_text="By default, the oldest of the account's stores."
+    )
+    offers_stores = serializers.BooleanField(
+        required=False,
+        help_text="If several stores match, list them instead of signing in to the oldest.",
+    )
+
+
+class GrantSerializer(CamelCaseSerializer):
+    grant = serializers.CharField(max_length=256)
+
+
+class StoreSummarySerializer(RecordSerializer):
+    class Meta:
+        model = Store
+        fields = ["id", "name", "currency"]
+
+
+class StoreChoicesSerializer(CamelCaseSerializer):
+    stores = StoreSummarySerializer(many=True)
 
 
 class RefreshRequestSerializer(CamelCaseSerializer):

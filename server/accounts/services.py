@@ -1,38 +1,49 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.contrib.auth import authenticate
 from django.db import transaction
 from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
 
-from accounts.models import Device, User
-from stores.models import StaffMember
+from accounts.models import Device, Invitation, User
+from accounts.passwords import authenticate_account
+from stores.models import Store
 from sync.revisions import lock_store
 
 SYNC_TIME_RESOLUTION = timedelta(seconds=30)
 
 
-@transaction.atomic
-def sign_in(*, email: str, password: str) -> Device:
-    """Register a new device for the account, in the account's store if it has one."""
-    user = authenticate(username=email, password=password)
+def verify_credentials(*, email: str, password: str) -> User:
+    user = authenticate_account(email=email, password=password)
     if user is None:
         raise AuthenticationFailed("That e-mail or password is not right.")
-
-    membership = find_membership(user)
-    device = Device.objects.create(user=user)
-    if membership:
-        add_device_to_store(device=device, store_id=membership.store_id)
-    return device
+    return user
 
 
-def find_membership(user: User) -> StaffMember | None:
-    """Return the account's staff member, if any. Raise AuthenticationFailed if it is inactive."""
-    membership = StaffMember.objects.filter(auth_user=user).order_by("-active").first()
-    if membership and not membership.active:
+def list_accessible_stores(*, user: User, store_id: UUID | None = None) -> list[Store]:
+    """Return the stores that `user` may sign in to, oldest first, or only `store_id`.
+
+    An empty list means that the account may set up a store. If its access has ended instead,
+    raise AuthenticationFailed.
+    """
+    memberships = user.memberships.select_related("store").order_by("store__created_at")
+    stores = [
+        membership.store
+        for membership in memberships
+        if membership.active and store_id in (None, membership.store_id)
+    ]
+    may_set_up = store_id is None and (user.is_invited_to_set_up or not memberships)
+    if not stores and not may_set_up:
         raise AuthenticationFailed("Your access to this store has ended. Ask its manager.")
-    return membership
+    return stores
+
+
+@transaction.atomic
+def register_device(*, user: User, store: Store | None) -> Device:
+    device = Device.objects.create(user=user)
+    if store:
+        add_device_to_store(device=device, store_id=store.id)
+    return device
 
 
 def add_device_to_store(*, device: Device, store_id: UUID) -> None:
@@ -46,6 +57,18 @@ def add_device_to_store(*, device: Device, store_id: UUID) -> None:
 def revoke_device(*, device: Device) -> None:
     device.revoked_at = timezone.now()
     device.save(update_fields=["revoked_at"])
+
+
+@transaction.atomic
+def revoke_lost_device(*, device: Device) -> None:
+    """Also withdraw the invitations sent from `device`, with which its finder could return."""
+    revoke_device(device=device)
+    Invitation.objects.filter(device=device).delete()
+
+
+def revoke_devices_in_setup(*, user: User) -> None:
+    """Revoke the devices without a store, whose token alone could join one through store setup."""
+    user.devices.filter(store=None, revoked_at=None).update(revoked_at=timezone.now())
 
 
 def record_sync_time(*, device: Device) -> None:

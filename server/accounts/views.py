@@ -1,11 +1,7 @@
-from typing import NoReturn
-
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema
 from rest_framework import status
-from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 from rest_framework_simplejwt.tokens import RefreshToken
 
@@ -14,36 +10,43 @@ from accounts.serializers import (
     CredentialsSerializer,
     RefreshRequestSerializer,
     SignInResultSerializer,
+    StoreChoicesSerializer,
     TokenPairSerializer,
 )
-from accounts.services import revoke_device, sign_in
+from accounts.services import (
+    list_accessible_stores,
+    register_device,
+    revoke_device,
+    verify_credentials,
+)
+from accounts.throttling import ThrottledPublicView
 from accounts.tokens import authenticate_token, issue_tokens
 from core.serializers import ErrorSerializer
 from core.views import PublicView, validate_input
 
+SIGN_IN_RESPONSE = PolymorphicProxySerializer(
+    component_name="SignInResponse",
+    serializers=[SignInResultSerializer, StoreChoicesSerializer],
+    resource_type_field_name=None,
+)
 
-class SignInThrottledError(Throttled):
-    default_detail = "Too many sign-in attempts."
-    extra_detail_singular = extra_detail_plural = "Wait a minute and try again."
 
-
-class SignInView(PublicView):
-    throttle_classes = (ScopedRateThrottle,)
-    throttle_scope = "sign_in"
-
+class SignInView(ThrottledPublicView):
     @extend_schema(
         operation_id="signIn",
         request=CredentialsSerializer,
-        responses={200: SignInResultSerializer, "4XX": ErrorSerializer},
+        responses={200: SIGN_IN_RESPONSE, "4XX": ErrorSerializer},
     )
     def post(self, request: Request) -> Response:
         """Register a device and return its tokens and the account's store id, or null."""
-        device = sign_in(**validate_input(CredentialsSerializer, request.data))
+        body = validate_input(CredentialsSerializer, request.data)
+        user = verify_credentials(email=body["email"], password=body["password"])
+        stores = list_accessible_stores(user=user, store_id=body.get("store_id"))
+        if body.get("offers_stores") and len(stores) > 1:
+            return Response(StoreChoicesSerializer({"stores": stores}).data)
+        device = register_device(user=user, store=stores[0] if stores else None)
         result = {**issue_tokens(device), "device_id": device.id, "store_id": device.store_id}
         return Response(SignInResultSerializer(result).data)
-
-    def throttled(self, request: Request, wait: float) -> NoReturn:
-        raise SignInThrottledError(wait)
 
 
 class RefreshView(PublicView):

@@ -8,6 +8,8 @@ from django.utils import timezone
 from core.models import StoreRecord, SyncedModel
 
 CURRENCY_CODES = ["USD", "CAD", "MXN", "GBP", "EUR", "CHF", "ILS", "AUD", "NZD", "JPY"]
+# Algorithm, iteration count, hex salt and hex digest.
+PIN_HASH_PATTERN = r"^pbkdf2_sha256\$[1-9]\d{0,4}\$[0-9a-f]{32}\$[0-9a-f]{64}$"
 
 
 class Store(SyncedModel):
@@ -48,11 +50,7 @@ class StaffMember(StoreRecord):
     )
     display_name = models.CharField(max_length=60)
     role = models.CharField(max_length=16, choices=Role.choices)
-    # Algorithm, iteration count, hex salt and hex digest.
-    pin_hash = models.CharField(
-        max_length=128,
-        validators=[RegexValidator(r"^pbkdf2_sha256\$[1-9]\d{0,4}\$[0-9a-f]{32}\$[0-9a-f]{64}$")],
-    )
+    pin_hash = models.CharField(max_length=128, validators=[RegexValidator(PIN_HASH_PATTERN)])
     active = models.BooleanField()
     active_updated_at = models.DateTimeField()
 

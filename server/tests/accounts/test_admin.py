@@ -7,11 +7,6 @@ from tests.factories import PASSWORD, UserFactory
 ACCOUNTS_PATH = "/admin/accounts/user/"
 
 
-@pytest.fixture
-def admin_user(db):
-    return UserFactory(is_staff=True, is_superuser=True)
-
-
 def submit_account(admin_client, email):
     form = {"email": email, "password1": PASSWORD, "password2": PASSWORD}
     return admin_client.post(f"{ACCOUNTS_PATH}add/", form)
