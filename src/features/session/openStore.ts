@@ -13,6 +13,7 @@ import {
 import {selectOrders} from '../orders/selectors';
 import {storeOpened} from '../preferences/slice';
 import {databaseUpdated} from '../records/reducer';
+import {selectRecord} from '../records/selectors';
 import type {AppThunk} from '../reduxStore';
 import {pullProgressed, syncFailed, syncSucceeded} from '../syncStatus/slice';
 import {selectStore} from './selectors';
@@ -42,13 +43,12 @@ export function openStore(
     );
     runtime.closeConnection();
     runtime.connection = {database, engine, abortController};
-    dispatch(
-      phaseChanged(
-        database.getPullPosition().hasCompletedFirstPull
-          ? 'ready'
-          : 'firstSync',
-      ),
-    );
+    // Each sign-in registers a new device, whose record the earlier session's data lacks.
+    const deviceId = getState().session.current?.deviceId;
+    const isReady =
+      database.getPullPosition().hasCompletedFirstPull &&
+      selectRecord(getState(), 'device', deviceId) !== undefined;
+    dispatch(phaseChanged(isReady ? 'ready' : 'firstSync'));
 
     const requestSync = () => engine.requestSync();
     signal.addEventListener('abort', platform.network.subscribe(requestSync));

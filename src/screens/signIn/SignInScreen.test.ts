@@ -9,6 +9,7 @@ import {
 } from '../../../test/renderApp';
 import {queryLockScreen, submitSignIn} from '../../../test/sessionActions';
 import {
+  advanceTime,
   fillField,
   getButton,
   pressButton,
@@ -104,4 +105,21 @@ test('a revoked device returns to sign-in with the reason', async () => {
     screen.getByText('This device has been signed out. Sign in again.'),
   ).toBeOnTheScreen();
   expect(getButton('Sign in')).toBeEnabled();
+});
+
+test('signing in again waits for the new device’s record', async () => {
+  const {server, platform} = await launchSignedInApp({role: null});
+  server.revokeDevices();
+  await restartApp(platform);
+  server.routes['GET /sync'] = jest
+    .fn(server.routes['GET /sync'])
+    .mockReturnValueOnce(
+      new Promise(resolve => setTimeout(() => resolve([503]), 1000)),
+    );
+
+  await submitSignIn();
+  expect(queryLockScreen()).toBeNull();
+
+  await advanceTime(30_000);
+  expect(screen.getByText('Court Street · Device 2')).toBeOnTheScreen();
 });
