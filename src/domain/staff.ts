@@ -21,6 +21,9 @@ export const optionalPinSchema = z
   .string()
   .refine(pin => pin === '' || isValidPin(pin), INVALID_PIN_MESSAGE);
 
+export const NAME_TAKEN_MESSAGE =
+  'Someone already has this name. Add a last name or an initial.';
+
 /** Whether an active member of `staff` has `displayName`, ignoring case, accents and spacing. */
 export function isNameTaken(
   displayName: string,

@@ -7,3 +7,10 @@ export function fetchDevices(
 ): Promise<Schemas['SignedInDevice'][]> {
   return api.sendRequest({url: '/devices'});
 }
+
+export function postDeviceRevocation(
+  api: ApiClient,
+  deviceId: string,
+): Promise<void> {
+  return api.sendRequest({method: 'POST', url: `/devices/${deviceId}/revoke`});
+}

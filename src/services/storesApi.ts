@@ -7,3 +7,18 @@ export function postStore(
 ): Promise<Schemas['StoreSetupResult']> {
   return api.sendRequest({method: 'POST', url: '/stores', data: setup});
 }
+
+/** Idempotent by `data.store.id`. */
+export function postAdditionalStore(
+  api: ApiClient,
+  data: Schemas['AdditionalStore'],
+): Promise<Schemas['StoreSetupResult']> {
+  return api.sendRequest({method: 'POST', url: '/account/stores', data});
+}
+
+export function fetchStoreSales(
+  api: ApiClient,
+  data: Schemas['ComparisonRequest'],
+): Promise<Schemas['StoreSales'][]> {
+  return api.sendRequest({method: 'POST', url: '/account/comparison', data});
+}

@@ -35,6 +35,24 @@ function isVisible(entry: QueueEntry): boolean {
   return isWaiting(entry) || entry.change.type === 'order';
 }
 
+function getStorePrefix(storeId: string): string {
+  return `store/${storeId}`;
+}
+
+function createQueue(storage: KeyValueStorage, storeId: string): ChangeQueue {
+  return new ChangeQueue(storage, `${getStorePrefix(storeId)}/change/`);
+}
+
+/** Reads the waiting and rejected changes of a store that is not open. */
+export async function readQueuedChanges(
+  storage: KeyValueStorage,
+  storeId: string,
+): Promise<Change[]> {
+  const queue = createQueue(storage, storeId);
+  await queue.loadEntries(await storage.getAllKeys());
+  return queue.listEntries().map(entry => entry.change);
+}
+
 /**
  * One store's records on this device. Screens see a record's newest queued version,
  * or else its confirmed one. Writes run one after another, and each is on disk
@@ -50,13 +68,13 @@ export class LocalDatabase {
     storeId: string,
     private readonly onUpdate: (update: DatabaseUpdate) => void,
   ) {
-    const prefix = `store/${storeId}`;
+    const prefix = getStorePrefix(storeId);
     this.cache = new RecordCache(
       storage,
       `${prefix}/record/`,
       `${prefix}/position`,
     );
-    this.queue = new ChangeQueue(storage, `${prefix}/change/`);
+    this.queue = createQueue(storage, storeId);
   }
 
   loadRecords(): Promise<void> {

@@ -4,6 +4,7 @@ import {createId} from '../../src/domain/ids';
 import type {Schemas} from '../../src/domain/types';
 import {MAX_PULL_SIZE, MAX_PUSH_SIZE} from '../../src/services/syncApi';
 import {FakeStore} from './FakeStore';
+import {FakeInvitations} from './invitationRoutes';
 import {FakePayments} from './paymentRoutes';
 
 export const CREDENTIALS = {
@@ -22,7 +23,7 @@ export type RouteHandler = (
   request: FakeRequest,
 ) => FakeResponse | Promise<FakeResponse>;
 
-const PUBLIC_PATHS = ['/auth/sign-in', '/auth/refresh'];
+const PUBLIC_PATH_PATTERN = /^\/auth\/(?!sign-out$)/;
 
 export function buildRefusal(
   status: number,
@@ -48,6 +49,7 @@ const NO_STORE = buildRefusal(
 export class FakeServer implements Transport {
   store: FakeStore | null = null;
   pullPageSize = MAX_PULL_SIZE;
+  readonly invitations = new FakeInvitations();
   readonly payments = new FakePayments(() => this.store!);
   /** Keyed by method and path, with each UUID as ":id". A test may wrap or replace a handler. */
   readonly routes: Record<string, RouteHandler> = {
@@ -68,6 +70,11 @@ export class FakeServer implements Transport {
       return this.pullPage(params.since, params.limit);
     },
     'GET /devices': () => [200, this.listDevices()],
+    'POST /devices/:id/revoke': ({path}) => {
+      this.activeDeviceIds.delete(path.split('/')[2]);
+      return [204];
+    },
+    ...this.invitations.routes,
     ...this.payments.routes,
   };
 
@@ -113,7 +120,7 @@ export class FakeServer implements Transport {
         `${config.method!.toUpperCase()} ${path.replace(/[0-9a-f-]{36}/g, ':id')}`
       ] ?? (() => NOT_FOUND);
     const [status, body = ''] =
-      PUBLIC_PATHS.includes(path) || this.activeDeviceIds.has(deviceId)
+      PUBLIC_PATH_PATTERN.test(path) || this.activeDeviceIds.has(deviceId)
         ? await handleRoute({
             path,
             body: JSON.parse(config.data ?? 'null') as never,

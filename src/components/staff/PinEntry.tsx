@@ -17,6 +17,7 @@ import {radii} from '../../theme/tokens';
 import {Keypad} from '../Keypad';
 import {Column, Row} from '../layout';
 import {Text} from '../Text';
+import {ForgotPinButton} from './ForgotPinButton';
 
 interface PinEntryProps {
   staffId: string;
@@ -98,6 +99,7 @@ export function PinEntry({
           enterKey={{disabled: pin.length < MIN_PIN_LENGTH, onPress: submitPin}}
         />
       </View>
+      <ForgotPinButton staffId={staffId} onPress={() => setPin('')} />
     </Column>
   );
 }

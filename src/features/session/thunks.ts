@@ -13,6 +13,7 @@ import {
   sessionEnded,
   sessionStarted,
 } from './slice';
+import {buildStoreChoices, type StoreChoice} from './storeChoices';
 
 const SESSION_KEY = 'session';
 
@@ -45,19 +46,25 @@ export function startApp(): AppThunk {
   };
 }
 
+/** Resolves with the stores to choose from if `credentials.offersStores` left it signed out. */
 export function signIn(
   serverUrl: string,
   credentials: Schemas['Credentials'],
-): AppThunk {
+): AppThunk<Promise<StoreChoice[] | null>> {
   return async (dispatch, _getState, {platform, api, tokenStore}) => {
     api.serverUrl = serverUrl;
-    const {deviceId, storeId, ...tokens} = await postSignIn(api, credentials);
+    const response = await postSignIn(api, credentials);
+    if ('stores' in response) {
+      return buildStoreChoices(platform.storage, response.stores);
+    }
+    const {deviceId, storeId, ...tokens} = response;
     const session = {serverUrl, email: credentials.email, deviceId, storeId};
     // A crash between the writes below must not pair these tokens with another store's queue.
     await platform.storage.removeItem(SESSION_KEY);
     await tokenStore.saveTokens(tokens);
     await writeJson(platform.storage, SESSION_KEY, session);
     await dispatch(enterSession(session));
+    return null;
   };
 }
 

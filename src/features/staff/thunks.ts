@@ -1,11 +1,15 @@
 import {
   addPinFailure,
   getRemainingLockoutMs,
+  hashPin,
   NO_PIN_FAILURES,
+  type PinFailures,
   verifyPin,
 } from '../../domain/pin';
+import {postManagerPassword} from '../../services/authApi';
 import {readJson, writeJson} from '../../services/storage';
 import {selectRequiredRecord} from '../records/selectors';
+import {updateRecord} from '../records/thunks';
 import type {AppThunk} from '../reduxStore';
 import {selectPinFailures} from './selectors';
 import {type PinFailuresByStaffId, pinFailuresChanged} from './slice';
@@ -27,26 +31,50 @@ export function checkPin(
   staffId: string,
   pin: string,
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, {platform, clock}) => {
+  return async (dispatch, getState, {clock}) => {
     const failures = selectPinFailures(getState(), staffId);
     if (getRemainingLockoutMs(failures, clock.getNow()) > 0) {
       return false;
     }
     const {pinHash} = selectRequiredRecord(getState(), 'staffMember', staffId);
     const isCorrect = verifyPin(pin, pinHash);
-    dispatch(
-      pinFailuresChanged({
-        [staffId]: isCorrect
-          ? NO_PIN_FAILURES
-          : addPinFailure(failures, clock.getNow()),
-      }),
+    await dispatch(
+      savePinFailures(
+        staffId,
+        isCorrect ? NO_PIN_FAILURES : addPinFailure(failures, clock.getNow()),
+      ),
     );
+    return isCorrect;
+  };
+}
+
+/** Sets a manager's PIN and ends their lockout, once the server has confirmed their password. */
+export function resetPin(
+  staffId: string,
+  {password, pin}: {password: string; pin: string},
+): AppThunk {
+  return async (dispatch, _getState, {api}) => {
+    await postManagerPassword(api, staffId, {password});
+    await dispatch(
+      updateRecord(
+        'staffMember',
+        staffId,
+        member => ({...member, pinHash: hashPin(pin)}),
+        {staffId},
+      ),
+    );
+    await dispatch(savePinFailures(staffId, NO_PIN_FAILURES));
+  };
+}
+
+function savePinFailures(staffId: string, failures: PinFailures): AppThunk {
+  return async (dispatch, getState, {platform}) => {
+    dispatch(pinFailuresChanged({[staffId]: failures}));
     // A full disk must not lock staff out. The count in memory still applies.
     await writeJson(
       platform.storage,
       PIN_FAILURES_KEY,
       getState().staff.pinFailures,
     ).catch(() => {});
-    return isCorrect;
   };
 }

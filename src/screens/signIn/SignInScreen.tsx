@@ -1,26 +1,27 @@
 import {useState} from 'react';
 import {z} from 'zod';
-import {Button, IconButton} from '../../components/Button';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {
+  FormEmailField,
+  FormPasswordField,
+} from '../../components/form/credentialFields';
 import {FormTextField} from '../../components/form/formFields';
 import {useZodForm} from '../../components/form/useZodForm';
+import {Column} from '../../components/layout';
 import {Notice} from '../../components/Notice';
 import {WelcomeScreen} from '../../components/WelcomeScreen';
+import {buildEmailSchema, passwordSchema} from '../../domain/credentials';
 import {parseServerUrl} from '../../domain/serverUrl';
 import {buildParsedTextSchema} from '../../domain/validation';
-import {signIn} from '../../features/session/thunks';
-import {useAppDispatch, useAppSelector} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useAppSelector} from '../../hooks/redux';
 import {useRuntime} from '../../hooks/useRuntime';
-import {RefusalError} from '../../services/errors';
+import {type CodeFlow, useCodeFlows} from './useCodeFlows';
+import {useSignIn} from './useSignIn';
 
 const signInSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .min(1, 'Enter your e-mail address.')
-    .pipe(z.email('Enter the whole address, such as name@example.com.')),
-  password: z.string().min(1, 'Enter your password.'),
+  email: buildEmailSchema(),
+  password: passwordSchema,
   serverUrl: buildParsedTextSchema(
     parseServerUrl,
     'Enter the address that your chain gave you, such as pos.example.com.',
@@ -28,34 +29,42 @@ const signInSchema = z.object({
 });
 
 export function SignInScreen() {
-  const dispatch = useAppDispatch();
-  const {defaultServerUrl} = useRuntime().platform;
+  const {api, platform} = useRuntime();
   const {lastEmail, lastServerUrl} = useAppSelector(state => state.preferences);
-  const endReason = useAppSelector(state => state.session.endReason);
-  const initialServerUrl = lastServerUrl ?? defaultServerUrl;
+  const initialServerUrl = lastServerUrl ?? platform.defaultServerUrl;
   const form = useZodForm(signInSchema, {
     email: lastEmail ?? '',
     password: '',
     serverUrl: initialServerUrl,
   });
-  const [refusal, setRefusal] = useState(endReason);
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [isEditingServer, setIsEditingServer] = useState(
     parseServerUrl(initialServerUrl) === null,
   );
-  const {isRunning, runAction} = useAsyncAction('Could not sign in');
+  const {isRunning, refusal, startSignIn} = useSignIn();
+  const {acceptInvitation, resetPassword} = useCodeFlows();
 
-  const submitForm = form.handleSubmit(async ({serverUrl, ...credentials}) => {
-    setRefusal(null);
-    try {
-      await dispatch(signIn(serverUrl, credentials));
-    } catch (error) {
-      if (!(error instanceof RefusalError)) {
-        throw error;
-      }
-      setRefusal(error.message);
+  const submitForm = form.handleSubmit(({serverUrl, ...credentials}) =>
+    startSignIn(serverUrl, credentials),
+  );
+
+  async function signInAfter(runFlow: CodeFlow): Promise<void> {
+    const serverUrl = parseServerUrl(form.getValues('serverUrl'));
+    await form.trigger('serverUrl', {shouldFocus: true});
+    if (serverUrl === null) {
+      return;
     }
-  });
+    api.serverUrl = serverUrl;
+    const credentials = await runFlow(form.getValues('email'));
+    if (credentials) {
+      // The code is now redeemed, so a failed sign-in is retried from the form.
+      form.reset({
+        email: credentials.email,
+        password: credentials.password,
+        serverUrl,
+      });
+      await startSignIn(serverUrl, credentials);
+    }
+  }
 
   return (
     <WelcomeScreen
@@ -63,36 +72,19 @@ export function SignInScreen() {
       subtitle="Sign in once to connect this device.">
       <Card padding="xl" gap="lg">
         {refusal ? <Notice tone="danger" title={refusal} /> : null}
-        <FormTextField
+        <FormEmailField
           control={form.control}
           name="email"
-          label="E-mail"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormTextField
+        <FormPasswordField
           control={form.control}
           name="password"
           label="Password"
-          secureTextEntry={!isPasswordVisible}
-          autoComplete="current-password"
-          autoCapitalize="none"
-          autoCorrect={false}
           returnKeyType="go"
-          onSubmitEditing={() => runAction(submitForm)}
-          trailing={
-            <IconButton
-              variant="plain"
-              icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-              label={isPasswordVisible ? 'Hide password' : 'Show password'}
-              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-            />
-          }
+          onSubmitEditing={() => submitForm()}
         />
         {isEditingServer && (
           <FormTextField
@@ -102,27 +94,44 @@ export function SignInScreen() {
             placeholder="pos.example.com"
             inputMode="url"
             returnKeyType="go"
-            onSubmitEditing={() => runAction(submitForm)}
+            onSubmitEditing={() => submitForm()}
             autoCapitalize="none"
             autoCorrect={false}
           />
         )}
-        <Button
-          size="large"
-          label="Sign in"
-          busy={isRunning}
-          onPress={() => runAction(submitForm)}
-        />
+        <Column gap="xs">
+          <Button
+            size="large"
+            label="Sign in"
+            busy={isRunning}
+            onPress={submitForm}
+          />
+          <Button
+            variant="plain"
+            label="Forgot your password?"
+            disabled={isRunning}
+            onPress={() => signInAfter(resetPassword)}
+          />
+        </Column>
       </Card>
-      {!isEditingServer && (
+      <Column gap="xs">
         <Button
-          variant="plain"
-          icon="server-outline"
-          label={initialServerUrl}
-          accessibilityLabel="Change server address"
-          onPress={() => setIsEditingServer(true)}
+          variant="tinted"
+          icon="mail-open-outline"
+          label="I have an invitation"
+          disabled={isRunning}
+          onPress={() => signInAfter(acceptInvitation)}
         />
-      )}
+        {!isEditingServer && (
+          <Button
+            variant="plain"
+            icon="server-outline"
+            label={initialServerUrl}
+            accessibilityLabel="Change server address"
+            onPress={() => setIsEditingServer(true)}
+          />
+        )}
+      </Column>
     </WelcomeScreen>
   );
 }

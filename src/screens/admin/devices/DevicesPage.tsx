@@ -1,6 +1,59 @@
+import {useEffect} from 'react';
+import {ListGroup} from '../../../components/ListRow';
+import {Notice} from '../../../components/Notice';
+import {useDialog} from '../../../components/overlays/dialogs';
 import {Screen} from '../../../components/Screen';
+import {ServerDataView} from '../../../components/ServerDataView';
+import type {Schemas} from '../../../domain/types';
+import {useServerData} from '../../../hooks/useServerData';
+import {fetchDevices} from '../../../services/devicesApi';
 import type {AdminPageProps} from '../AdminPageProps';
+import {DeviceRow} from './DeviceRow';
+import {DeviceSheet} from './DeviceSheet';
+
+const RELOAD_INTERVAL_MS = 30_000;
 
 export function DevicesPage({onBack}: AdminPageProps) {
-  return <Screen title="Devices" onBack={onBack} />;
+  const showDialog = useDialog();
+  const devicesState = useServerData(fetchDevices);
+  const {data, reload} = devicesState;
+  // Without it, a device that keeps syncing would appear to fall behind.
+  useEffect(() => {
+    const interval = setInterval(reload, RELOAD_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [reload]);
+
+  async function openDevice(device: Schemas['SignedInDevice']): Promise<void> {
+    await showDialog(close => <DeviceSheet device={device} onClose={close} />);
+    reload();
+  }
+
+  return (
+    <Screen
+      scroll={!!data}
+      title="Devices"
+      subtitle={data && `${data.length} signed in`}
+      onBack={onBack}>
+      <ServerDataView state={devicesState} subject="your devices">
+        {devices => (
+          <>
+            <ListGroup>
+              {devices.map(device => (
+                <DeviceRow
+                  key={device.id}
+                  device={device}
+                  onPress={() => openDevice(device)}
+                />
+              ))}
+            </ListGroup>
+            <Notice
+              tone="primary"
+              title="Add a device"
+              message="Install Poppyseed on it and sign in with a manager’s e-mail and password."
+            />
+          </>
+        )}
+      </ServerDataView>
+    </Screen>
+  );
 }

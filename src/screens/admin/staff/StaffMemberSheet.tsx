@@ -19,6 +19,7 @@ import {
   createStaffMember,
   editStaffMember,
   isNameTaken,
+  NAME_TAKEN_MESSAGE,
   optionalPinSchema,
   pinSchema,
   ROLE_LABELS,
@@ -55,8 +56,7 @@ function buildStaffSchema(isNewMember: boolean, otherStaff: StaffMember[]) {
         !active || !isNameTaken(displayName, otherStaff),
       {
         path: ['displayName'],
-        message:
-          'Someone already has this name. Add a last name or an initial.',
+        message: NAME_TAKEN_MESSAGE,
       },
     );
 }
@@ -89,6 +89,9 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
   const otherStaff = useAppSelector(selectAllStaff).filter(
     ({id}) => id !== member?.id,
   );
+  const hasOnlyAccount =
+    !!member?.authUserId &&
+    !otherStaff.some(({active, authUserId}) => active && authUserId);
   const form = useZodForm(buildStaffSchema(!member, otherStaff), {
     displayName: member?.displayName ?? '',
     role: member?.role ?? 'cashier',
@@ -161,7 +164,14 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
           message="Add another manager before you change this role or deactivate this person."
         />
       )}
-      {member && !isOnlyManager && (
+      {!isOnlyManager && hasOnlyAccount && (
+        <Notice
+          tone="neutral"
+          title="The store’s only account"
+          message="Nobody else can sign devices in. Invite another manager by e-mail before you deactivate this person."
+        />
+      )}
+      {member && !isOnlyManager && !hasOnlyAccount && (
         <FormSwitchRow
           control={form.control}
           name="active"

@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../test/userActions';
+import {createId} from '../../../domain/ids';
 
 async function openStaffEditor(buttonName: string) {
   const app = await launchSignedInApp({section: 'Admin'});
@@ -98,4 +99,18 @@ test('the only manager can be neither demoted nor deactivated', async () => {
   expect(screen.getByText('The store’s only manager')).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).toBeNull();
   expect(screen.queryByRole('button', {name: /^Role/})).toBeNull();
+});
+
+test('the only account holder stays active until someone else has an account', async () => {
+  const {serverStore} = await openStaffEditor('Dana Rosen');
+
+  await editStaffRemotely(serverStore, 'Sam Okafor', {role: 'manager'});
+  expect(screen.getByText('The store’s only account')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch')).toBeNull();
+
+  await editStaffRemotely(serverStore, 'Sam Okafor', {
+    id: createId(),
+    authUserId: createId(),
+  });
+  expect(screen.getByRole('switch', {name: 'Active'})).toBeOnTheScreen();
 });

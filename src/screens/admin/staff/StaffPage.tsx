@@ -13,6 +13,7 @@ import {
 } from '../../../features/staff/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import type {AdminPageProps} from '../AdminPageProps';
+import {InvitationsGroup} from './InvitationsGroup';
 import {StaffMemberSheet} from './StaffMemberSheet';
 
 export function StaffPage({onBack}: AdminPageProps) {
@@ -61,6 +62,7 @@ export function StaffPage({onBack}: AdminPageProps) {
           message="Each person gets their own PIN, and sees only the screens that their role needs."
         />
       )}
+      <InvitationsGroup />
       {inactiveStaff.length > 0 && (
         <ListGroup title="No longer active">
           {inactiveStaff.map(renderMember)}
