@@ -3,6 +3,189 @@ info:
   title: Poppyseed API
   version: '1'
 paths:
+  /account/comparison:
+    post:
+      operationId: compareStores
+      description: Return the sales of each store that the account manages.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComparisonRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StoreSales'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /account/grant:
+    post:
+      operationId: issueGrant
+      description: Exchange the account's password for a 15-minute grant to add and
+        compare its stores.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Password'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Grant'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /account/stores:
+    post:
+      operationId: addStore
+      description: Add a store to the account. Idempotent by the store's id.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdditionalStore'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreSetupResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/invitation/accept:
+    post:
+      operationId: acceptInvitation
+      description: Redeem a code with a new account's password, or an existing account's
+        current one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationAcceptance'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/invitation/preview:
+    post:
+      operationId: previewInvitation
+      description: Check a code without redeeming it, and return what accepting it
+        requires.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailedCode'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationPreview'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password/code:
+    post:
+      operationId: requestResetCode
+      description: Mail a code if the address has an account. The response is the
+        same if it has none.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Address'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password/reset:
+    post:
+      operationId: resetPassword
+      description: Redeem a mailed code for a new password.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordReset'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/refresh:
     post:
       operationId: refreshTokens
@@ -50,7 +233,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SignInResult'
+                $ref: '#/components/schemas/SignInResponse'
           description: ''
         4XX:
           content:
@@ -123,7 +306,8 @@ paths:
   /devices/{device_id}/revoke:
     post:
       operationId: revokeDevice
-      description: Sign out one of the store's devices.
+      description: Sign out one of the store's devices, and withdraw the invitations
+        sent from it.
       parameters:
       - in: path
         name: device_id
@@ -212,6 +396,80 @@ paths:
       responses:
         '204':
           description: No response body
+  /invitations:
+    get:
+      operationId: listInvitations
+      description: Return the store's invitations that have not been accepted.
+      tags:
+      - invitations
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Invitation'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: inviteManager
+      description: Mail an invitation. Repeat the request to resend it with a new
+        code.
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invitations/{invitation_id}:
+    delete:
+      operationId: withdrawInvitation
+      description: Withdraw one of the store's invitations.
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /orders:
     get:
       operationId: searchOrders
@@ -560,6 +818,37 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /staff/{staff_id}/confirm-password:
+    post:
+      operationId: confirmManagerPassword
+      description: Check the password of one of the store's managers, before the device
+        resets their PIN.
+      parameters:
+      - in: path
+        name: staff_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Password'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /stores:
     post:
       operationId: createStore
@@ -688,6 +977,31 @@ paths:
           description: ''
 components:
   schemas:
+    AdditionalStore:
+      type: object
+      properties:
+        grant:
+          type: string
+          maxLength: 256
+        store:
+          $ref: '#/components/schemas/Store'
+        copiesMenu:
+          type: boolean
+          description: Copies the menu, modifier groups, discounts and recipes of
+            the device's store.
+      required:
+      - copiesMenu
+      - grant
+      - store
+    Address:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
     AppliedResult:
       type: object
       properties:
@@ -1112,6 +1426,23 @@ components:
         mapping:
           applied: '#/components/schemas/AppliedResult'
           rejected: '#/components/schemas/RejectedResult'
+    ComparisonRequest:
+      type: object
+      properties:
+        grant:
+          type: string
+          maxLength: 256
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+      required:
+      - endDate
+      - grant
+      - startDate
     ConfirmedRecord:
       oneOf:
       - $ref: '#/components/schemas/StoreConfirmedRecord'
@@ -1154,12 +1485,20 @@ components:
     Credentials:
       type: object
       properties:
-        email:
-          type: string
-          maxLength: 254
         password:
           type: string
           maxLength: 256
+        email:
+          type: string
+          maxLength: 254
+        storeId:
+          type: string
+          format: uuid
+          description: By default, the oldest of the account's stores.
+        offersStores:
+          type: boolean
+          description: If several stores match, list them instead of signing in to
+            the oldest.
       required:
       - email
       - password
@@ -1889,6 +2228,14 @@ components:
       - amountCents
       - providerRef
       - status
+    Grant:
+      type: object
+      properties:
+        grant:
+          type: string
+          maxLength: 256
+      required:
+      - grant
     HourSales:
       type: object
       properties:
@@ -1916,6 +2263,104 @@ components:
       required:
       - bakersPct
       - name
+    Invitation:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        displayName:
+          type: string
+          maxLength: 60
+        staffMemberId:
+          type: string
+          format: uuid
+          nullable: true
+          description: An existing manager, or null for someone new.
+        id:
+          type: string
+          format: uuid
+        sentAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+        isRedeemable:
+          type: boolean
+          description: False once it has expired or has had too many wrong codes.
+      required:
+      - displayName
+      - email
+      - expiresAt
+      - id
+      - isRedeemable
+      - sentAt
+      - staffMemberId
+    InvitationAcceptance:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+          maxLength: 64
+        password:
+          type: string
+          maxLength: 256
+        pinHash:
+          type: string
+          pattern: ^pbkdf2_sha256\$[1-9]\d{0,4}\$[0-9a-f]{32}\$[0-9a-f]{64}$
+      required:
+      - code
+      - email
+      - password
+    InvitationPreview:
+      type: object
+      properties:
+        storeId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a new franchisee.
+        storeName:
+          type: string
+          nullable: true
+        hasAccount:
+          type: boolean
+        needsPin:
+          type: boolean
+      required:
+      - hasAccount
+      - needsPin
+      - storeId
+      - storeName
+    InvitationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        displayName:
+          type: string
+          maxLength: 60
+        staffMemberId:
+          type: string
+          format: uuid
+          nullable: true
+          description: An existing manager, or null for someone new.
+        invitedById:
+          type: string
+          format: uuid
+      required:
+      - displayName
+      - email
+      - invitedById
+      - staffMemberId
     ItemSales:
       type: object
       properties:
@@ -1958,6 +2403,19 @@ components:
       - name
       - optionId
       - priceDeltaCents
+    MailedCode:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+          maxLength: 64
+      required:
+      - code
+      - email
     MenuItem:
       type: object
       properties:
@@ -2655,6 +3113,34 @@ components:
       required:
       - hasMore
       - records
+    Password:
+      type: object
+      properties:
+        password:
+          type: string
+          maxLength: 256
+      required:
+      - password
+    PasswordReset:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+          maxLength: 64
+        password:
+          type: string
+          maxLength: 256
+        signsOutDevices:
+          type: boolean
+          default: false
+      required:
+      - code
+      - email
+      - password
     Payment:
       type: object
       properties:
@@ -3222,6 +3708,10 @@ components:
       - days
       - hours
       - totals
+    SignInResponse:
+      oneOf:
+      - $ref: '#/components/schemas/SignInResult'
+      - $ref: '#/components/schemas/StoreChoices'
     SignInResult:
       type: object
       properties:
@@ -3626,6 +4116,15 @@ components:
       - staffId
       - timestamp
       - type
+    StoreChoices:
+      type: object
+      properties:
+        stores:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoreSummary'
+      required:
+      - stores
     StoreConfirmedRecord:
       type: object
       properties:
@@ -3646,6 +4145,19 @@ components:
       - revision
       - type
       - updatedAt
+    StoreSales:
+      type: object
+      properties:
+        store:
+          $ref: '#/components/schemas/StoreSummary'
+        totals:
+          $ref: '#/components/schemas/SalesTotals'
+        averageTicketCents:
+          type: integer
+      required:
+      - averageTicketCents
+      - store
+      - totals
     StoreSetup:
       type: object
       properties:
@@ -3664,6 +4176,33 @@ components:
           format: uuid
       required:
       - storeId
+    StoreSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        currency:
+          enum:
+          - USD
+          - CAD
+          - MXN
+          - GBP
+          - EUR
+          - CHF
+          - ILS
+          - AUD
+          - NZD
+          - JPY
+          type: string
+          x-spec-enum-id: 61940be8accdf57c
+      required:
+      - currency
+      - id
+      - name
     TenderTotal:
       type: object
       properties:

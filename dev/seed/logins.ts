@@ -3,6 +3,7 @@ import type {Role} from '../../src/domain/types';
 export const DEV_PASSWORD = 'everything-bagel';
 export const DEMO_EMAIL = 'demo@poppyseed.test';
 export const NEW_ACCOUNT_EMAIL = 'new@poppyseed.test';
+export const SEVERAL_STORES_EMAIL = 'stores@poppyseed.test';
 
 /** The demo store's fictional staff. The first one owns the account. */
 export const DEMO_STAFF: {displayName: string; role: Role; pin: string}[] = [
