@@ -7,8 +7,10 @@ import {
   DEMO_STAFF,
   DEV_PASSWORD,
   NEW_ACCOUNT_EMAIL,
+  SEVERAL_STORES_EMAIL,
 } from '../seed/logins';
 import {seedDemoStore} from '../seed/seedDemoStore';
+import {seedSeveralStores} from '../seed/seedSeveralStores';
 import {buildGatewayCommand, buildGatewayEnvironment} from './fakeGateway';
 import {verifyPortIsFree} from './ports';
 import {ROOT_DIRECTORY} from './runCommand';
@@ -87,8 +89,9 @@ Poppyseed is running. Ctrl-C stops it.
   Metro            http://${LOOPBACK_HOST}:${METRO_PORT}
 
   Logins, with the password "${DEV_PASSWORD}":
-    ${DEMO_EMAIL}  a store in mid-morning
-    ${NEW_ACCOUNT_EMAIL}   no store yet
+    ${DEMO_EMAIL}    a store in mid-morning
+    ${NEW_ACCOUNT_EMAIL}     no store yet
+    ${SEVERAL_STORES_EMAIL}  two stores
 
   PINs:
 ${pins.join('\n')}
@@ -107,6 +110,7 @@ runScript(async () => {
     DEV_PASSWORD,
     DEMO_EMAIL,
     NEW_ACCOUNT_EMAIL,
+    SEVERAL_STORES_EMAIL,
   );
 
   const {commands, result} = startServices();
@@ -116,6 +120,7 @@ runScript(async () => {
   );
   try {
     await waitUntilResponding(`${API_URL}/health`);
+    await seedSeveralStores(API_URL);
     await seedDemoStore(API_URL, {email: DEMO_EMAIL, password: DEV_PASSWORD});
     await waitUntilResponding(GATEWAY_URL);
     await waitUntilResponding(PREVIEW_URL);
