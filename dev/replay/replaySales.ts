@@ -3,6 +3,7 @@ import moment from 'moment';
 import {readFile} from 'node:fs/promises';
 import {parseArgs} from 'node:util';
 import {MemoryPlatform} from '../headless/MemoryPlatform';
+import {runInterruptibly} from '../scripts/runInterruptibly';
 import {runScript} from '../scripts/runScript';
 import {createAccount, startScratchServer} from '../scripts/scratchServer';
 import {type ReplayResult, replayTickets} from './replayTickets';
@@ -24,18 +25,16 @@ function readArguments(): {filePath: string; date: string} {
   return {filePath: positionals[0], date: values.date};
 }
 
-async function replayOnScratchServer(tickets: Ticket[]): Promise<ReplayResult> {
-  // Without a handler, a signal would end the process before the database is dropped.
-  const abortController = new AbortController();
-  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signalName, () => abortController.abort());
-  }
+async function replayOnScratchServer(
+  tickets: Ticket[],
+  signal: AbortSignal,
+): Promise<ReplayResult> {
   const server = await startScratchServer();
   try {
     return await replayTickets(tickets, {
       credentials: createAccount(server.databaseUrl),
       createPlatform: () => new MemoryPlatform(server.url),
-      signal: abortController.signal,
+      signal,
     });
   } finally {
     await server.stop();
@@ -51,7 +50,9 @@ runScript(async () => {
   const unitCount = tickets.flat().length;
   console.log(`${date}: tickets ${tickets.length}, units ${unitCount}`);
 
-  const result = await replayOnScratchServer(tickets);
+  const result = await runInterruptibly(signal =>
+    replayOnScratchServer(tickets, signal),
+  );
   console.log(JSON.stringify(result));
   if (
     result.serverOrderCount !== tickets.length ||

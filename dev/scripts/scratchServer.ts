@@ -7,10 +7,12 @@ import {DEV_PASSWORD} from '../seed/logins';
 import {replaceDatabaseName} from './databaseUrl';
 import {buildGatewayCommand, buildGatewayEnvironment} from './fakeGateway';
 import {ROOT_DIRECTORY} from './runCommand';
+import {runInterruptibly} from './runInterruptibly';
 import {
   buildServerEnvironment,
+  createDatabaseIfMissing,
   DATABASE_URL,
-  prepareDatabase,
+  migrateDatabase,
   runPythonModule,
   waitUntilResponding,
 } from './serverCommands';
@@ -19,16 +21,29 @@ const HOST = '127.0.0.1';
 
 export interface ScratchServer {
   url: string;
+  gatewayUrl: string;
   databaseUrl: string;
+  /** Starts a new API process on the same port and database. */
+  restartApi(): Promise<void>;
   /** Stops the server and drops its database. */
   stop(): Promise<void>;
 }
 
+type StopService = () => Promise<void>;
+
+function buildApiCommand(port: number): string[] {
+  return [
+    'uvicorn',
+    'config.asgi:application',
+    `--port=${port}`,
+    '--log-level=warning',
+    // createAccount blocks the event loop, so Node would reuse a connection closed meanwhile.
+    '--timeout-keep-alive=600',
+  ];
+}
+
 /** Runs `command` in the server's virtual environment. Returns a function that stops it. */
-function startService(
-  command: string[],
-  env: NodeJS.ProcessEnv,
-): () => Promise<void> {
+function startService(command: string[], env: NodeJS.ProcessEnv): StopService {
   const child = spawn('poetry', ['-C', 'server', 'run', ...command], {
     cwd: ROOT_DIRECTORY,
     env,
@@ -41,47 +56,54 @@ function startService(
   };
 }
 
-/** Starts the real server and the fake gateway on free ports, with a new database beside the one at DATABASE_URL. */
-export async function startScratchServer(): Promise<ScratchServer> {
+/**
+ * Starts the real server and the fake gateway on free ports, with a new database beside the one
+ * at DATABASE_URL. If that fails or is interrupted, the database is dropped.
+ */
+export async function startScratchServer(
+  envOverrides: NodeJS.ProcessEnv = {},
+): Promise<ScratchServer> {
   const port = await getPort({host: HOST});
+  const url = `http://${HOST}:${port}`;
+  const gatewayUrl = `http://${HOST}:${await getPort({host: HOST})}`;
   const databaseUrl = replaceDatabaseName(
     DATABASE_URL,
     `poppyseed_scratch_${process.pid}_${port}`,
   );
-  prepareDatabase(databaseUrl);
-
-  const url = `http://${HOST}:${port}`;
-  const gatewayUrl = `http://${HOST}:${await getPort({host: HOST})}`;
   const env = {
     ...buildServerEnvironment(databaseUrl),
     ...buildGatewayEnvironment(gatewayUrl),
+    ...envOverrides,
   };
-  const stopApi = startService(
-    [
-      'uvicorn',
-      'config.asgi:application',
-      `--port=${port}`,
-      '--log-level=warning',
-      // createAccount blocks the event loop, so Node would reuse a connection closed meanwhile.
-      '--timeout-keep-alive=600',
-    ],
-    env,
-  );
-  const stopGateway = startService(buildGatewayCommand(url), env);
+  let stopApi: StopService | undefined;
+  let stopGateway: StopService | undefined;
+
+  async function restartApi(): Promise<void> {
+    await stopApi?.();
+    stopApi = startService(buildApiCommand(port), env);
+    await waitUntilResponding(`${url}/health`);
+  }
 
   async function stop(): Promise<void> {
-    await Promise.all([stopApi(), stopGateway()]);
+    await Promise.all([stopApi?.(), stopGateway?.()]);
     runPythonModule(databaseUrl, 'manage_database', 'drop');
   }
 
-  try {
-    await waitUntilResponding(`${url}/health`);
-    await waitUntilResponding(gatewayUrl);
-  } catch (error) {
-    await stop();
-    throw error;
-  }
-  return {url, databaseUrl, stop};
+  await runInterruptibly(async signal => {
+    createDatabaseIfMissing(databaseUrl);
+    try {
+      migrateDatabase(databaseUrl);
+      stopGateway = startService(buildGatewayCommand(url), env);
+      stopApi = startService(buildApiCommand(port), env);
+      await waitUntilResponding(`${url}/health`, signal);
+      await waitUntilResponding(gatewayUrl, signal);
+      signal.throwIfAborted();
+    } catch (error) {
+      await stop();
+      throw error;
+    }
+  });
+  return {url, gatewayUrl, databaseUrl, restartApi, stop};
 }
 
 /** Creates an account with a unique address and no store. */

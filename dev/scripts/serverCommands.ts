@@ -39,13 +39,20 @@ export function createDatabaseIfMissing(databaseUrl: string): void {
   runPythonModule(databaseUrl, 'manage_database', 'create');
 }
 
-/** Creates the database if it is missing, and migrates it. */
-export function prepareDatabase(databaseUrl: string): void {
-  createDatabaseIfMissing(databaseUrl);
+export function migrateDatabase(databaseUrl: string): void {
   runPythonModule(databaseUrl, 'django', 'migrate', '--verbosity=0');
 }
 
-export async function waitUntilResponding(url: string): Promise<void> {
+/** Creates the database if it is missing, and migrates it. */
+export function prepareDatabase(databaseUrl: string): void {
+  createDatabaseIfMissing(databaseUrl);
+  migrateDatabase(databaseUrl);
+}
+
+export async function waitUntilResponding(
+  url: string,
+  signal?: AbortSignal,
+): Promise<void> {
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
   while (
     !(await fetch(url).then(
@@ -53,6 +60,7 @@ export async function waitUntilResponding(url: string): Promise<void> {
       () => false,
     ))
   ) {
+    signal?.throwIfAborted();
     if (Date.now() > deadlineMs) {
       throw new Error(`${url} did not respond within ${STARTUP_TIMEOUT_MS} ms`);
     }
