@@ -45,7 +45,8 @@ export class MemoryPlatform implements Platform {
   isScreenKeptAwake = false;
   biometricSensor: 'absent' | 'accepts' | 'refuses' = 'absent';
 
-  private isOnline = true;
+  /** Changed through `setOnline`. */
+  isOnline = true;
   private readonly networkListeners = new Set<() => void>();
   private socket: Socket | null = null;
 

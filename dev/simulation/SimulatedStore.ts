@@ -1,0 +1,166 @@
+import {createStaffMember} from '../../src/domain/staff';
+import type {Schemas, Store} from '../../src/domain/types';
+import {loadStarterMenu} from '../../src/features/menu/thunks';
+import {saveRecords} from '../../src/features/records/thunks';
+import {createAccount} from '../scripts/scratchServer';
+import {buildDemoDiscounts} from '../seed/demoDiscounts';
+import {buildDemoStaff, buildStoreSetup} from '../seed/storeSetup';
+import {ServerReplica} from './checks/ServerReplica';
+import {SimulatedDevice} from './devices/SimulatedDevice';
+import type {Environment} from './Environment';
+import {DAILY_EVENT_RATES} from './events';
+import {Ledger} from './Ledger';
+import {
+  BACK_OFFICE_OPERATIONS,
+  RELIEF_CASHIER_NAME,
+} from './operations/backOffice';
+import type {QrCode, WeightedOperation} from './operations/Operation';
+import {PRODUCTION_OPERATIONS} from './operations/production';
+import {REFUND_OPERATIONS} from './operations/refunds';
+import {SELLING_OPERATIONS} from './operations/selling';
+import {DAY_MS} from './RunState';
+import {StoreCalendar} from './StoreCalendar';
+
+const DEVICE_COUNT = 4;
+const GROUP_CHANGE_PROBABILITY = 0.1;
+
+/** A device stays in one group for several operations, as a user stays on one screen. */
+const OPERATION_GROUPS = [
+  {operations: [...SELLING_OPERATIONS, ...REFUND_OPERATIONS], weight: 8},
+  {operations: PRODUCTION_OPERATIONS, weight: 1},
+  {operations: BACK_OFFICE_OPERATIONS, weight: 1},
+];
+
+export class SimulatedStore {
+  readonly ledger = new Ledger();
+  readonly setup: Schemas['StoreSetup'];
+  readonly calendar: StoreCalendar;
+  readonly devices: SimulatedDevice[];
+  readonly replica: ServerReplica;
+  private readonly unpaidQrCodes: QrCode[] = [];
+  private readonly operationsByDevice = new Map<
+    SimulatedDevice,
+    WeightedOperation[]
+  >();
+
+  constructor(
+    fields: Partial<Store>,
+    readonly environment: Environment,
+  ) {
+    const credentials = createAccount(
+      environment.server.scratchServer.databaseUrl,
+    );
+    this.setup = buildStoreSetup(fields);
+    this.calendar = new StoreCalendar(this.setup.store);
+    this.replica = new ServerReplica(environment.server, credentials);
+    this.devices = Array.from(
+      {length: DEVICE_COUNT},
+      (_, index) =>
+        new SimulatedDevice(
+          `${fields.name} device ${index + 1}`,
+          credentials,
+          environment,
+        ),
+    );
+  }
+
+  /** Creates the store with its staff and menu, and signs in its devices. */
+  async setUp(): Promise<void> {
+    for (const [index, device] of this.devices.entries()) {
+      await device.launchApp();
+      await device.runThunk(() =>
+        device.app.signIn(device.credentials, this.setup),
+      );
+      if (index === 0) {
+        await saveInitialRecords(device);
+      }
+      device.network.hasFaults = true;
+    }
+    await this.replica.signIn();
+    await this.replica.pullRecords();
+  }
+
+  /** Runs the events of the last `elapsedMs`. */
+  async runEvents(elapsedMs: number): Promise<void> {
+    const {environment, devices, calendar} = this;
+    const {random, run} = environment;
+    const previousMs = run.nowMs - elapsedMs;
+    if (
+      calendar.getBusinessDate(previousMs) !==
+      calendar.getBusinessDate(run.nowMs)
+    ) {
+      run.countFault('dateChange');
+    }
+    if (
+      calendar.getUtcOffsetHours(previousMs) !==
+      calendar.getUtcOffsetHours(run.nowMs)
+    ) {
+      run.countFault('daylightSavingChange');
+    }
+    for (const [runEvent, dailyRate] of DAILY_EVENT_RATES) {
+      if (random.pickBoolean((dailyRate * elapsedMs) / DAY_MS)) {
+        await runEvent({
+          ...environment,
+          devices,
+          device: random.pickItem(devices),
+        });
+      }
+    }
+  }
+
+  /** Runs one operation on one device. */
+  async runOperation(): Promise<void> {
+    const {random, run} = this.environment;
+    const device = random.pickItem(this.devices);
+    await device.runDueTimers();
+    const [operation, role] = this.pickOperation(device);
+    const appTimeMs = Date.parse(device.getAppTime());
+    const clockErrorMs = appTimeMs - run.nowMs;
+    this.ledger.currentOperation = {
+      label: `#${run.getTotals().operationCount + 1} ${run.getNow()} ${device.name} (clock error ${clockErrorMs} ms) ${operation.name}`,
+      isClockSkewed: clockErrorMs !== 0,
+    };
+    device.unlockAs(role);
+    const result = await operation({
+      ...this.environment,
+      device,
+      ledger: this.ledger,
+      managerId: this.setup.manager.id,
+      businessDate: this.calendar.getBusinessDate(appTimeMs),
+      unpaidQrCodes: this.unpaidQrCodes,
+    });
+    return result === 'skipped'
+      ? this.runOperation()
+      : run.countOperation(operation.name);
+  }
+
+  private pickOperation(device: SimulatedDevice): WeightedOperation {
+    const {random} = this.environment;
+    let operations = this.operationsByDevice.get(device);
+    if (!operations || random.pickBoolean(GROUP_CHANGE_PROBABILITY)) {
+      ({operations} = random.pickWeightedItem(
+        OPERATION_GROUPS,
+        group => group.weight,
+      ));
+      this.operationsByDevice.set(device, operations);
+    }
+    return random.pickWeightedItem(operations, ([, , weight]) => weight);
+  }
+}
+
+async function saveInitialRecords(device: SimulatedDevice): Promise<void> {
+  const reliefCashier = {
+    displayName: RELIEF_CASHIER_NAME,
+    role: 'cashier',
+    pin: '5555',
+  } as const;
+  await device.runThunk(loadStarterMenu());
+  await device.runThunk(
+    saveRecords((_state, {now}) => [
+      ...buildDemoStaff(now),
+      {type: 'staffMember', record: createStaffMember(reliefCashier, now)},
+      ...buildDemoDiscounts(),
+    ]),
+  );
+  await device.runSyncCycle();
+}

@@ -1,0 +1,54 @@
+import {sortBy} from '../../../src/domain/collections';
+import type {Order, Payment, Role} from '../../../src/domain/types';
+import type {Random} from '../../seed/Random';
+import type {SimulatedDevice} from '../devices/SimulatedDevice';
+import type {Environment} from '../Environment';
+import type {Ledger} from '../Ledger';
+
+const RECENT_ORDER_COUNT = 12;
+
+export interface QrCode {
+  orderId: string;
+  payment: Payment;
+}
+
+export interface OperationContext extends Environment {
+  device: SimulatedDevice;
+  ledger: Ledger;
+  managerId: string;
+  /** The business date by the app's clock when the operation began. */
+  businessDate: string;
+  /** The codes that customers have scanned and not paid. */
+  unpaidQrCodes: QrCode[];
+}
+
+/** One thing that a user does. Resolves with 'skipped' if the device has no record to do it to. */
+export type Operation = (
+  context: OperationContext,
+) => Promise<'skipped' | void>;
+
+export type WeightedOperation = [
+  operation: Operation,
+  role: Role,
+  weight: number,
+];
+
+/** Picks independently of the order of `records`, which concurrent pushes can change. */
+export function pickRecord<Item extends {id: string}>(
+  random: Random,
+  records: Item[],
+): Item | undefined {
+  return random.pickItem(sortBy(records, record => record.id));
+}
+
+/** Picks among the newest matching orders, so that devices often change the same one. */
+export function pickRecentOrder(
+  {device, random}: OperationContext,
+  isMatch: (order: Order) => boolean,
+): Order | undefined {
+  const orders = sortBy(
+    device.listRecords('order').filter(isMatch),
+    order => order.createdAt,
+  );
+  return pickRecord(random, orders.slice(-RECENT_ORDER_COUNT));
+}
