@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import which from 'which';
+import {findChromium} from './dev/preview/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,7 +12,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath: findChromium(),
     },
   },
 });
