@@ -14,6 +14,7 @@ import {RuntimeContext} from './hooks/useRuntime';
 import {AppFrame} from './navigation/AppFrame';
 import {SessionGate} from './navigation/SessionGate';
 import type {Platform} from './platform/types';
+import {RootBoundary} from './screens/recovery/RootBoundary';
 import {ThemeProvider} from './theme/ThemeProvider';
 
 export function App({platform}: {platform: Platform}) {
@@ -41,7 +42,9 @@ export function App({platform}: {platform: Platform}) {
           <ReduxProvider store={reduxStore}>
             <ThemeProvider>
               <AppFrame>
-                <SessionGate />
+                <RootBoundary>
+                  <SessionGate />
+                </RootBoundary>
               </AppFrame>
             </ThemeProvider>
           </ReduxProvider>

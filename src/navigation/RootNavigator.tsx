@@ -4,6 +4,7 @@ import {type ComponentProps, type ComponentType, useRef} from 'react';
 import {canOpenSection, type Section} from '../domain/permissions';
 import {selectCurrentStaff, selectIsLocked} from '../features/staff/selectors';
 import {useAppSelector, useGetState} from '../hooks/redux';
+import {ScreenBoundary} from '../screens/recovery/ScreenBoundary';
 import {useTheme} from '../theme/ThemeProvider';
 import {NavigationShell} from './NavigationShell';
 import type {RouteName, RouteParams} from './routes';
@@ -16,6 +17,10 @@ const SCREEN_OPTIONS = {headerShown: false, animation: 'none'} as const;
 
 function renderShell(props: ComponentProps<typeof NavigationShell>) {
   return <NavigationShell {...props} />;
+}
+
+function renderScreenBoundary(props: ComponentProps<typeof ScreenBoundary>) {
+  return <ScreenBoundary {...props} />;
 }
 
 /** Registers only the screens of the current role, so no other can be reached or stay open. */
@@ -48,6 +53,7 @@ export function RootNavigator() {
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
         layout={renderShell}
+        screenLayout={renderScreenBoundary}
         screenListeners={{
           // Android's back button reaches this navigator while the lock screen hides it.
           beforeRemove: event => {

@@ -17,7 +17,9 @@ import {useIsWide} from '../../hooks/useIsWide';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {MOTION_DURATION_MS, radii, spacing} from '../../theme/tokens';
 import {IconButton} from '../Button';
+import {ErrorBoundary} from '../ErrorBoundary';
 import {Column, ScrollColumn} from '../layout';
+import {RecoveryView} from '../RecoveryView';
 import {Header, type HeaderProps} from '../Screen';
 import {DialogOutlet} from './dialogs';
 import {ToastHost} from './toasts';
@@ -121,20 +123,22 @@ function SheetPanel({
           actions={<IconButton icon="close" label="Close" onPress={onClose} />}
         />
       </Column>
-      {holdsList ? (
-        <Column fill gap="md" style={sidePadding}>
-          {children}
-        </Column>
-      ) : (
-        <ScrollColumn contentContainerStyle={sidePadding}>
-          {children}
-        </ScrollColumn>
-      )}
-      {footer ? (
-        <Column gap="sm" style={sidePadding}>
-          {footer}
-        </Column>
-      ) : null}
+      <ErrorBoundary renderFallback={props => <RecoveryView {...props} />}>
+        {holdsList ? (
+          <Column fill gap="md" style={sidePadding}>
+            {children}
+          </Column>
+        ) : (
+          <ScrollColumn contentContainerStyle={sidePadding}>
+            {children}
+          </ScrollColumn>
+        )}
+        {footer ? (
+          <Column gap="sm" style={sidePadding}>
+            {footer}
+          </Column>
+        ) : null}
+      </ErrorBoundary>
     </Animated.View>
   );
 }

@@ -8,6 +8,8 @@ import {
   useState,
 } from 'react';
 import {createId} from '../../domain/ids';
+import {ErrorBoundary} from '../ErrorBoundary';
+import {showToast} from './toasts';
 
 /** Renders a dialog that calls `close` with its result, or with nothing if it is cancelled. */
 type DialogRenderer<Result> = (close: (result?: Result) => void) => ReactNode;
@@ -49,6 +51,15 @@ function UnmountObserver({
   return children;
 }
 
+function closeCrashedDialog(setDialog: Outlet): void {
+  setDialog(null);
+  showToast({
+    tone: 'danger',
+    title: 'Something went wrong there',
+    message: 'Everything you saved is safe. Try again.',
+  });
+}
+
 /**
  * Returns a function that shows a dialog above everything else and resolves with its result
  * once it has unmounted. A dialog that unmounts without `close`, as on lock, counts as cancelled.
@@ -64,10 +75,12 @@ export function useDialog() {
           <UnmountObserver
             key={createId()}
             onUnmount={() => resolve(dialogResult)}>
-            {renderDialog(result => {
-              dialogResult = result;
-              setDialog(null);
-            })}
+            <ErrorBoundary onError={() => closeCrashedDialog(setDialog)}>
+              {renderDialog(result => {
+                dialogResult = result;
+                setDialog(null);
+              })}
+            </ErrorBoundary>
           </UnmountObserver>,
         );
       }),

@@ -58,8 +58,15 @@ export function discardStaleCart(storeId: string): AppThunk<void> {
   return (dispatch, getState) => {
     if (getState().preferences.lastStoreId !== storeId) {
       dispatch(cartReplaced(createCart()));
-    } else if (selectSavedCartOrder(getState())?.state !== 'open') {
-      dispatch(reconcileCart());
+      return;
+    }
+    try {
+      if (selectSavedCartOrder(getState())?.state !== 'open') {
+        dispatch(reconcileCart());
+      }
+    } catch {
+      // A cart that is too damaged to read would otherwise stop every launch.
+      dispatch(cartReplaced(createCart()));
     }
   };
 }

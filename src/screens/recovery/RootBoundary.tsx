@@ -1,0 +1,55 @@
+import type {PropsWithChildren} from 'react';
+import {Button} from '../../components/Button';
+import {
+  ErrorBoundary,
+  type FallbackProps,
+} from '../../components/ErrorBoundary';
+import {DialogProvider} from '../../components/overlays/dialogs';
+import {RecoveryView} from '../../components/RecoveryView';
+import {pickupScreenToggled} from '../../features/preferences/slice';
+import {appLocked} from '../../features/staff/slice';
+import {useAppDispatch, useAppSelector} from '../../hooks/redux';
+import {ClearCartButton} from './components/ClearCartButton';
+
+/** Offers to reset the persisted state that a restart would bring back. */
+function ResetButton({onRetry}: FallbackProps) {
+  const dispatch = useAppDispatch();
+  const isPickupScreenOn = useAppSelector(
+    state => state.preferences.isPickupScreenOn,
+  );
+
+  function leavePickupScreen(): void {
+    dispatch(pickupScreenToggled(false));
+    onRetry();
+  }
+
+  return isPickupScreenOn ? (
+    <Button
+      size="large"
+      variant="secondary"
+      label="Leave the pickup screen"
+      onPress={leavePickupScreen}
+    />
+  ) : (
+    <ClearCartButton onCleared={onRetry} />
+  );
+}
+
+/** Catches a crash outside the navigator's screens. The store and the sync engine live above it. */
+export function RootBoundary({children}: PropsWithChildren) {
+  const dispatch = useAppDispatch();
+  return (
+    <ErrorBoundary
+      // The idle timer has unmounted, so a manager would otherwise stay unlocked.
+      onError={() => dispatch(appLocked())}
+      renderFallback={props => (
+        <DialogProvider>
+          <RecoveryView {...props}>
+            {props.hasRetried && <ResetButton {...props} />}
+          </RecoveryView>
+        </DialogProvider>
+      )}>
+      {children}
+    </ErrorBoundary>
+  );
+}
