@@ -914,6 +914,48 @@ paths:
     post:
       operationId: pushChanges
       description: Apply a queue of changes in order, and return one result per change.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: The device's cursor. One from before a restore is refused.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushResponse'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sync/restore:
+    post:
+      operationId: restoreRecords
+      description: |-
+        Merge records that the server confirmed before its database was restored.
+
+        An order gets no result while the gateway has not answered for it. Send it again later.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: The device's cursor. One from before a restore is refused.
       tags:
       - sync
       requestBody:

@@ -17,7 +17,7 @@ def issue_tokens(device: Device) -> dict[str, str]:
 
 def get_active_device(device_id: str) -> Device:
     """Return the device, or raise AuthenticationFailed if it or its account has lost access."""
-    device = filter_active_devices().select_related("user").filter(id=device_id).first()
+    device = filter_active_devices().select_related("user", "store").filter(id=device_id).first()
     if device is None:
         raise AuthenticationFailed("This device has been signed out. Sign in again.")
     return device

@@ -40,6 +40,7 @@ INSTALLED_APPS = [
     "tracking",
     "photos",
     "sync",
+    "recovery",
 ]
 
 MIDDLEWARE = [

@@ -14,6 +14,7 @@ urlpatterns = [
     path("", include("orders.urls")),
     path("", include("payments.urls")),
     path("", include("photos.urls")),
+    path("", include("recovery.urls")),
     path("", include("reports.urls")),
     path("", include("royalties.urls")),
     path("", include("stores.urls")),

@@ -15,6 +15,10 @@ def assign_order_numbers(*, store_id: UUID, orders: list[Record]) -> None:
         .values_list("business_date")
         .annotate(Max("number"))
     )
+    # A restored order has a number before it is saved.
+    for order in orders:
+        date = order["business_date"]
+        last_numbers[date] = max(last_numbers.get(date, 0), order["number"] or 0)
     for order in new_orders:
         order["number"] = last_numbers.get(order["business_date"], 0) + 1
         last_numbers[order["business_date"]] = order["number"]

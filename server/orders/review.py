@@ -50,7 +50,7 @@ def review_merge(
     is_known_excess = stored and not new_refunds and is_over_refunded(stored)
     if is_over_refunded(merged) and not is_known_excess:
         merged = add_review_flag(merged, ReviewFlag.OVER_REFUNDED)
-    if stored and any(_has_discarded_lines(version, merged) for version in (stored, incoming)):
+    if stored and any(has_discarded_lines(version, merged) for version in (stored, incoming)):
         merged = add_review_flag(merged, ReviewFlag.DISCARDED_LINES)
     return merged
 
@@ -77,7 +77,7 @@ def _list_discount_approvers(stored: Record | None, merged: Record) -> set[UUID 
     }
 
 
-def _has_discarded_lines(version: Record, merged: Record) -> bool:
+def has_discarded_lines(version: Record, merged: Record) -> bool:
     """Return whether `version` holds an edit that lost the merge and had more of some line."""
     if set(version["edit_ids"]) <= set(merged["edit_ids"]):
         return False

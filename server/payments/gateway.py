@@ -36,6 +36,10 @@ class GatewayError(APIException):
     default_detail = "The payment service is not answering."
 
 
+class GatewayNotFoundError(GatewayError):
+    """The gateway answered 404."""
+
+
 class GatewayPaymentSerializer(CamelCaseSerializer):
     provider_ref = serializers.CharField(max_length=200)
     status = serializers.ChoiceField(
@@ -52,6 +56,10 @@ class CreatedGatewayPaymentSerializer(GatewayPaymentSerializer):
 
 class GatewayRefundSerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(RefundStatus.choices)
+
+
+class RecordedGatewayRefundSerializer(GatewayRefundSerializer):
+    amount_cents = serializers.IntegerField()
 
 
 def check_is_configured() -> None:
@@ -96,6 +104,12 @@ def refund_payment(provider_ref: str, *, refund_id: UUID, amount_cents: int) -> 
     )
 
 
+def read_refund(provider_ref: str, *, refund_id: UUID) -> Record:
+    """Return a refund. Unlike `refund_payment`, this cannot create one."""
+    path = f"{_get_payment_path(provider_ref)}/refunds/{refund_id}"
+    return _send_request("GET", path, RecordedGatewayRefundSerializer)
+
+
 def _get_payment_path(provider_ref: str) -> str:
     return f"payments/{quote(provider_ref, safe='')}"
 
@@ -122,4 +136,8 @@ def _send_request(
         return validate_input(response_serializer, response.raise_for_status().json())
     except (httpx.HTTPError, ValueError, serializers.ValidationError) as error:
         logger.warning("Gateway request %s %s failed: %r", method, path, error)
-        raise GatewayError from error
+        is_not_found = (
+            isinstance(error, httpx.HTTPStatusError)
+            and error.response.status_code == status.HTTP_404_NOT_FOUND
+        )
+        raise (GatewayNotFoundError if is_not_found else GatewayError) from error

@@ -31,6 +31,8 @@ class Store(SyncedModel):
     )
     # Whether a paid order with nothing to prepare skips the board.
     auto_complete_orders = models.BooleanField(default=False)
+    # Part of each sync cursor. The start_sync_epoch command changes it after a restore.
+    sync_epoch = models.BigIntegerField(default=0, editable=False)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     def __str__(self) -> str:

@@ -9,6 +9,7 @@ from core.serializers import ErrorSerializer
 from core.views import validate_input
 from sync.changes import Change
 from sync.cursor import decode_cursor
+from sync.epochs import SINCE_PARAMETER, add_epoch, check_epoch, remove_epoch
 from sync.pull import pull_records
 from sync.push import push_changes
 from sync.schema import PULL_PAGE, PUSH_REQUEST, PUSH_RESPONSE
@@ -30,20 +31,25 @@ class SyncView(APIView):
         """Return one page of the records that changed after the cursor."""
         scope = get_store_scope(request)
         query = validate_input(PullQuerySerializer, request.query_params)
-        cursor = decode_cursor(query["since"]) if query.get("since") else None
+        since = query.get("since")
+        cursor = decode_cursor(remove_epoch(request, since)) if since else None
         page = pull_records(store_id=scope.store_id, cursor=cursor, limit=query["limit"])
         # A cycle pulls only after it has pushed its queue, so a pull marks the device as synced.
         record_sync_time(device=get_device(request))
-        return Response(serialize_page(page), headers={"Cache-Control": "no-store"})
+        body = serialize_page(page)
+        body["cursor"] = add_epoch(request, body["cursor"])
+        return Response(body, headers={"Cache-Control": "no-store"})
 
     @extend_schema(
         operation_id="pushChanges",
+        parameters=[SINCE_PARAMETER],
         request=PUSH_REQUEST,
         responses={200: PUSH_RESPONSE, "4XX": ErrorSerializer},
     )
     def post(self, request: Request) -> Response:
         """Apply a queue of changes in order, and return one result per change."""
         scope = get_store_scope(request)
+        check_epoch(request)
         body = validate_input(PushEnvelopeSerializer, request.data)
         changes = [Change(**change) for change in body["changes"]]
         outcomes = push_changes(scope=scope, changes=changes)

@@ -1,17 +1,34 @@
 import type {Change, Schemas} from '../domain/types';
 import type {ApiClient} from './ApiClient';
+import {isRefusal} from './errors';
 
 export const MAX_PUSH_SIZE = 200;
 export const MAX_PULL_SIZE = 500;
 
+const PUSH_URLS = {edit: '/sync', restore: '/sync/restore'};
+
+export type ChangeKind = keyof typeof PUSH_URLS;
+
+export interface PushOptions {
+  kind?: ChangeKind;
+  /** Lets a server that was restored from a backup refuse the request. */
+  cursor?: string | null;
+  signal?: AbortSignal;
+}
+
+export function isInvalidCursor(error: unknown): boolean {
+  return isRefusal(error, 400) && error.code === 'invalid_cursor';
+}
+
 export function postChanges(
   api: ApiClient,
   changes: Change[],
-  signal?: AbortSignal,
+  {kind = 'edit', cursor, signal}: PushOptions = {},
 ): Promise<Schemas['PushResponse']> {
   return api.sendRequest({
     method: 'POST',
-    url: '/sync',
+    url: PUSH_URLS[kind],
+    params: {since: cursor},
     data: {changes} satisfies Schemas['PushRequest'],
     signal,
   });

@@ -2,6 +2,7 @@ import {groupBy, sortBy} from '../domain/collections';
 import type {Change} from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
 import {readManyJson, removeKeys, writeManyJson} from '../services/storage';
+import type {ChangeKind} from '../services/syncApi';
 import {getRecordKey} from './recordKey';
 
 export interface QueueEntry {
@@ -9,6 +10,8 @@ export interface QueueEntry {
   change: Change;
   /** The server's reason, or null while the change is waiting to be pushed. */
   rejectionReason: string | null;
+  /** Marks a confirmed record that is sent again because the server was restored from a backup. */
+  isRestore?: true;
 }
 
 export function isWaiting(entry: QueueEntry): boolean {
@@ -49,6 +52,21 @@ export class ChangeQueue {
     return [...(this.entriesByRecordKey.get(recordKey)?.values() ?? [])];
   }
 
+  /** Returns the waiting changes of `kind`. An edit waits until its record has been restored. */
+  listSendableChanges(kind: ChangeKind): Change[] {
+    const entries = this.listEntries().filter(isWaiting);
+    const restoreChanges = entries
+      .filter(entry => entry.isRestore)
+      .map(entry => entry.change);
+    if (kind === 'restore') {
+      return restoreChanges;
+    }
+    const blockedKeys = new Set(restoreChanges.map(getRecordKey));
+    return entries
+      .map(entry => entry.change)
+      .filter(change => !blockedKeys.has(getRecordKey(change)));
+  }
+
   /** Groups the rejected entries for review: all versions of an order, or one other change. */
   listRejectedGroups(): QueueEntry[][] {
     const groups = groupBy(
@@ -66,6 +84,22 @@ export class ChangeQueue {
         rejectionReason: null,
       })),
     );
+  }
+
+  /** Inserts `changes` before all other entries, which are later versions of the records. */
+  async prependRestoreChanges(changes: Change[]): Promise<void> {
+    const laterEntries = this.listEntries();
+    const endSequence = laterEntries[0]?.sequence ?? this.lastSequence + 1;
+    const entries = changes.map((change, index): QueueEntry => ({
+      sequence: endSequence - changes.length + index,
+      change,
+      rejectionReason: null,
+      isRestore: true,
+    }));
+    await this.writeEntries(entries);
+    this.entries.clear();
+    this.entriesByRecordKey.clear();
+    [...entries, ...laterEntries].forEach(entry => this.indexEntry(entry));
   }
 
   async writeEntries(entries: QueueEntry[]): Promise<void> {

@@ -8,9 +8,11 @@ import type {
   TypedRecord,
 } from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
+import type {ChangeKind} from '../services/syncApi';
 import {ChangeQueue, isWaiting, type QueueEntry} from './ChangeQueue';
 import {type PullPosition, RecordCache} from './RecordCache';
 import {getRecordKey} from './recordKey';
+import {buildRestoreChanges} from './restore';
 
 export interface ChangeAuthor {
   staffId: string;
@@ -95,11 +97,8 @@ export class LocalDatabase {
     return this.cache.position;
   }
 
-  listWaitingChanges(): Change[] {
-    return this.queue
-      .listEntries()
-      .filter(isWaiting)
-      .map(entry => entry.change);
+  listSendableChanges(kind: ChangeKind): Change[] {
+    return this.queue.listSendableChanges(kind);
   }
 
   /** Queues the result of `buildRecords`, which runs after all earlier writes are reported. */
@@ -166,13 +165,11 @@ export class LocalDatabase {
   /** Queues a rejected change again. It gets a new id, because the server logged the old one. */
   retryChange(changeId: string, approvedById: string): Promise<void> {
     return this.runWrite(async () => {
-      const entries = this.findRejectedEntries(changeId).map(
-        ({sequence, change}) => ({
-          sequence,
-          change: {...change, id: createId(), approvedById},
-          rejectionReason: null,
-        }),
-      );
+      const entries = this.findRejectedEntries(changeId).map(entry => ({
+        ...entry,
+        change: {...entry.change, id: createId(), approvedById},
+        rejectionReason: null,
+      }));
       await this.queue.writeEntries(entries);
       return entries.map(entry => entry.change);
     });
@@ -197,21 +194,11 @@ export class LocalDatabase {
     });
   }
 
-  /** Queues the confirmed orders again, since the server may have lost them, and restarts the pull. */
-  prepareFullResync(): Promise<void> {
+  /** Queues every confirmed record again, since the server may have lost it, and forgets its revision. */
+  queueConfirmedRecords(): Promise<void> {
     return this.runWrite(async () => {
-      const changes = this.cache
-        .listRecords()
-        .filter(confirmed => confirmed.type === 'order')
-        .filter(confirmed => this.getVisibleVersion(confirmed) === confirmed)
-        .map(({type, record, updatedAt}) =>
-          this.buildChange(
-            {type, record},
-            {staffId: record.createdBy, approvedById: null},
-            updatedAt,
-          ),
-        );
-      await this.queue.appendChanges(changes);
+      const changes = buildRestoreChanges(this.cache.listRecords());
+      await this.queue.prependRestoreChanges(changes);
       await this.cache.resetRevisions();
       return changes;
     });
@@ -252,9 +239,10 @@ export class LocalDatabase {
   }
 
   private summarizeQueue(): QueueSummary {
+    const waitingEntries = this.queue.listEntries().filter(isWaiting);
     return {
       waitingRecordIds: [
-        ...new Set(this.listWaitingChanges().map(change => change.recordId)),
+        ...new Set(waitingEntries.map(entry => entry.change.recordId)),
       ],
       rejectedEntries: this.queue
         .listRejectedGroups()

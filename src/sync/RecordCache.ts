@@ -59,13 +59,13 @@ export class RecordCache {
     return newerRecords;
   }
 
-  /** Clears the cursor and sets each revision to 0, so that any pulled version replaces it. */
+  /** Sets each revision to 0, so that any pulled version replaces it. */
   async resetRevisions(): Promise<void> {
     const records = this.listRecords().map(record => ({
       ...record,
       revision: 0,
     }));
-    await this.storeRecords(records, {...this.position, cursor: null});
+    await this.storeRecords(records, this.position);
   }
 
   async removeRecords(records: ConfirmedRecord[]): Promise<void> {

@@ -1,6 +1,11 @@
 import type {ApiClient} from '../services/ApiClient';
-import {RefusalError, TimeoutError} from '../services/errors';
-import {MAX_PULL_SIZE, MAX_PUSH_SIZE} from '../services/syncApi';
+import {TimeoutError} from '../services/errors';
+import {
+  fetchPullPage,
+  isInvalidCursor,
+  MAX_PULL_SIZE,
+  MAX_PUSH_SIZE,
+} from '../services/syncApi';
 import {calculateBackoffMs} from './backoff';
 import type {LocalDatabase} from './LocalDatabase';
 import {type PullProgress, pullRecords} from './pull';
@@ -84,10 +89,13 @@ export class SyncEngine {
 
   private async exchangeRecords(): Promise<void> {
     const {api, database, listener, signal, sizeDivisor} = this;
-    await pushWaitingChanges(api, database, {
-      batchSize: Math.ceil(MAX_PUSH_SIZE / sizeDivisor),
-      signal,
-    });
+    for (const kind of ['restore', 'edit'] as const) {
+      await pushWaitingChanges(api, database, {
+        kind,
+        batchSize: Math.ceil(MAX_PUSH_SIZE / sizeDivisor),
+        signal,
+      });
+    }
     await pullRecords(api, database, {
       pageSize: Math.ceil(MAX_PULL_SIZE / sizeDivisor),
       signal,
@@ -95,12 +103,16 @@ export class SyncEngine {
     });
   }
 
-  /** A server restored from a backup refuses a cursor that is ahead of it. Rethrows other errors. */
+  /** A server that was restored from a backup refuses the cursor. Rethrows other errors. */
   private async recoverFromInvalidCursor(error: unknown): Promise<void> {
-    if (!(error instanceof RefusalError && error.code === 'invalid_cursor')) {
+    if (!isInvalidCursor(error)) {
       throw error;
     }
-    await this.database.prepareFullResync();
+    // The old cursor is replaced last, so an interruption repeats these steps. It is
+    // never cleared, so a second restore is noticed too.
+    const firstPage = await fetchPullPage(this.api, null, 1, this.signal);
+    await this.database.queueConfirmedRecords();
+    await this.database.applyPullPage(firstPage);
     await this.exchangeRecords();
   }
 }

@@ -2,22 +2,35 @@ import {splitIntoChunks} from '../domain/collections';
 import type {Change, ChangeResult} from '../domain/types';
 import type {ApiClient} from '../services/ApiClient';
 import {isRefusal} from '../services/errors';
-import {postChanges} from '../services/syncApi';
+import {
+  type ChangeKind,
+  isInvalidCursor,
+  postChanges,
+  type PushOptions,
+} from '../services/syncApi';
 import type {LocalDatabase} from './LocalDatabase';
 
 /**
- * Pushes the changes that are waiting now, in order. If the server refuses a whole
+ * Pushes the changes of `kind` that are waiting now, in order. If the server refuses a whole
  * request, the batch is halved until the one change at fault is found and marked rejected.
  */
 export async function pushWaitingChanges(
   api: ApiClient,
   database: LocalDatabase,
-  {batchSize, signal}: {batchSize: number; signal: AbortSignal},
+  {
+    kind,
+    batchSize,
+    signal,
+  }: {kind: ChangeKind; batchSize: number; signal: AbortSignal},
 ): Promise<void> {
-  const batches = splitIntoChunks(database.listWaitingChanges(), batchSize);
+  const {cursor} = database.getPullPosition();
+  const batches = splitIntoChunks(
+    database.listSendableChanges(kind),
+    batchSize,
+  );
   const storageErrors: unknown[] = [];
   for (let batch = batches.shift(); batch; batch = batches.shift()) {
-    const results = await pushBatch(api, batch, signal);
+    const results = await pushBatch(api, batch, {kind, cursor, signal});
     if (results === null) {
       batches.unshift(...splitIntoChunks(batch, Math.ceil(batch.length / 2)));
     } else {
@@ -36,12 +49,12 @@ export async function pushWaitingChanges(
 async function pushBatch(
   api: ApiClient,
   changes: Change[],
-  signal: AbortSignal,
+  options: PushOptions,
 ): Promise<ChangeResult[] | null> {
   try {
-    return (await postChanges(api, changes, signal)).results;
+    return (await postChanges(api, changes, options)).results;
   } catch (error) {
-    if (!isRefusal(error, 400, 413)) {
+    if (!isRefusal(error, 400, 413) || isInvalidCursor(error)) {
       throw error;
     }
     const {status, message: reason} = error;

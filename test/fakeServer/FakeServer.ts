@@ -39,6 +39,11 @@ const SIGNED_OUT = buildRefusal(
   'authentication_failed',
 );
 const NOT_FOUND = buildRefusal(404, 'Not found.', 'not_found');
+const INVALID_CURSOR = buildRefusal(
+  400,
+  'The cursor is not valid.',
+  'invalid_cursor',
+);
 const NO_STORE = buildRefusal(
   403,
   'Set up your store first.',
@@ -64,7 +69,8 @@ export class FakeServer implements Transport {
       this.addDeviceToStore(deviceId);
       return [201, {storeId: store.id}];
     },
-    'POST /sync': ({body}) => this.pushChanges(body),
+    'POST /sync': request => this.handlePush(request, 'pushChanges'),
+    'POST /sync/restore': request => this.handlePush(request, 'restoreChanges'),
     'GET /sync': ({params, deviceId}) => {
       this.syncTimesByDeviceId.set(deviceId, new Date().toISOString());
       return this.pullPage(params.since, params.limit);
@@ -165,13 +171,20 @@ export class FakeServer implements Transport {
     };
   };
 
-  private pushChanges({changes}: Schemas['PushRequest']): FakeResponse {
+  private handlePush(
+    {body, params}: FakeRequest,
+    method: 'pushChanges' | 'restoreChanges',
+  ): FakeResponse {
+    const {changes}: Schemas['PushRequest'] = body;
     if (!this.store) {
       return NO_STORE;
     }
+    if (!this.store.isCurrentEpoch(params.since)) {
+      return INVALID_CURSOR;
+    }
     return changes.length > MAX_PUSH_SIZE
       ? buildRefusal(400, 'There are too many changes.', 'invalid')
-      : [200, {results: this.store.pushChanges(changes)}];
+      : [200, {results: this.store[method](changes)}];
   }
 
   private pullPage(since: string | null, limit: number): FakeResponse {
@@ -179,9 +192,7 @@ export class FakeServer implements Transport {
       return NO_STORE;
     }
     const page = this.store.pullPage(since, Math.min(limit, this.pullPageSize));
-    return page
-      ? [200, page]
-      : buildRefusal(400, 'The cursor is not valid.', 'invalid_cursor');
+    return page ? [200, page] : INVALID_CURSOR;
   }
 
   private listDevices(): Schemas['SignedInDevice'][] {

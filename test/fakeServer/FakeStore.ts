@@ -1,4 +1,5 @@
 import {sortBy} from '../../src/domain/collections';
+import {createId} from '../../src/domain/ids';
 import {addDays, getBusinessDate, getDayStart} from '../../src/domain/time';
 import type {
   Change,
@@ -34,6 +35,7 @@ export class FakeStore {
   findRejectionReason: (change: Change) => string | null = () => null;
   readonly changeListeners = new Set<() => void>();
 
+  private readonly epoch = createId();
   private revision = 0;
   private readonly records = new Map<string, ConfirmedRecord>();
   private readonly rejectionsByChangeId = new Map<string, Rejection | null>();
@@ -69,7 +71,7 @@ export class FakeStore {
     return confirmed;
   }
 
-  /** Returns a copy of the records as they are now. Assign it to `FakeServer.store` to restore it. */
+  /** Returns a copy of the records as they are now, in a new epoch. Assign it to `FakeServer.store` to restore it. */
   createBackup(): FakeStore {
     const backup = new FakeStore(this.id);
     backup.revision = this.revision;
@@ -95,12 +97,24 @@ export class FakeStore {
       const rejection = this.rejectionsByChangeId.get(change.id);
       return rejection
         ? {changeId: change.id, outcome: 'rejected', ...rejection}
-        : {
-            changeId: change.id,
-            outcome: 'applied',
-            confirmed: this.getConfirmedRecord(change),
-          };
+        : this.buildAppliedResult(change);
     });
+  }
+
+  /** Unlike the real server, this numbers a lost order afresh. */
+  restoreChanges(changes: Change[]): ChangeResult[] {
+    return changes.map(change => {
+      const reason = this.findRejectionReason(change);
+      if (reason !== null) {
+        return {changeId: change.id, outcome: 'rejected', status: 400, reason};
+      }
+      this.addRecords([change], change.timestamp);
+      return this.buildAppliedResult(change);
+    });
+  }
+
+  isCurrentEpoch(cursor: string | null | undefined): boolean {
+    return !cursor || cursor.endsWith(this.epoch);
   }
 
   /** Returns null if `since` is not a cursor of this store. */
@@ -110,7 +124,7 @@ export class FakeStore {
       0,
       this.revision,
     ];
-    if (!(Math.max(sinceRevision, snapshotRevision) <= this.revision)) {
+    if (!this.isCurrentEpoch(since)) {
       return null;
     }
     const newer = [...this.records.values()].filter(
@@ -130,10 +144,15 @@ export class FakeStore {
     const hasMore = changed.length > limit;
     return {
       records,
-      cursor: `${hasMore ? records[limit - 1].revision : this.revision}.${snapshotRevision}`,
+      cursor: `${hasMore ? records[limit - 1].revision : this.revision}.${snapshotRevision}.${this.epoch}`,
       hasMore,
       remainingCount: changed.length - records.length,
     };
+  }
+
+  private buildAppliedResult(change: Change): ChangeResult {
+    const confirmed = this.getConfirmedRecord(change);
+    return {changeId: change.id, outcome: 'applied', confirmed};
   }
 
   private getWindowStart(): string {

@@ -72,6 +72,12 @@ class Ledger:
             payment.refunded_cents_by_key = refunds
             return "completed"
 
+    def get_refunded_cents(self, provider_ref: str, idempotency_key: str) -> int:
+        refunds = self.get_payment(provider_ref).refunded_cents_by_key
+        if idempotency_key not in refunds:
+            raise RequestError(HTTPStatus.NOT_FOUND, f"No refund has key {idempotency_key}.")
+        return refunds[idempotency_key]
+
     def _find_payment(self, provider_ref: str) -> Payment:
         payment = self.payments.get(provider_ref)
         if payment is None:

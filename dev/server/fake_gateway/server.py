@@ -118,6 +118,9 @@ class GatewayHandler(BaseHTTPRequestHandler):
                     amount_cents=self._parse_body({"amountCents": int})["amountCents"],
                 )
                 return {"status": status}
+            case ["GET", "payments", provider_ref, "refunds", idempotency_key]:
+                amount_cents = ledger.get_refunded_cents(provider_ref, idempotency_key)
+                return {"status": "completed", "amountCents": amount_cents}
         raise RequestError(HTTPStatus.NOT_FOUND, f"No route matches {self.command} {self.path}.")
 
     def _parse_payment(self) -> Payment:

@@ -151,7 +151,7 @@ def test_later_pull_includes_an_old_order_that_synced_late(device_client, set_se
     "cursor", [TIMESTAMP, "1", "-1.0.0", "999.0.0", "0.999.0", f"{'9' * 30}.0.0", f"0.1.{'9' * 12}"]
 )
 def test_cursor_that_the_server_did_not_issue_is_refused(device_client, cursor):
-    response = device_client.get("/sync", {"since": cursor})
+    response = device_client.get("/sync", {"since": f"0-{cursor}"})
 
     assert (response.status_code, response.json()["code"]) == (400, "invalid_cursor")
 

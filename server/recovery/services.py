@@ -1,0 +1,46 @@
+"""Merges the records that devices send after a restore. Repeating a request changes nothing."""
+
+from contextlib import suppress
+from dataclasses import replace
+from uuid import UUID
+
+from rest_framework.exceptions import APIException, ValidationError
+
+from payments.gateway import GatewayError, GatewayNotConfiguredError
+from recovery.online_payments import OnlinePaymentVerifier
+from recovery.record_types import RESTORED_RECORD_TYPES
+from sync.changes import Change, Record
+from sync.revisions import lock_store
+from sync.runs import apply_run, split_into_runs
+
+Outcome = Record | APIException
+
+
+def restore_changes(*, store_id: UUID, changes: list[Change]) -> list[tuple[Change, Outcome]]:
+    """Pair each change with its merged record or its error. Omit those awaiting the gateway."""
+    unique_changes = {change.id: change for change in changes}.values()
+    outcomes: dict[UUID, Outcome] = {}
+    verifier = OnlinePaymentVerifier(store_id)
+    valid_changes = []
+    for change in unique_changes:
+        try:
+            with suppress(GatewayError, GatewayNotConfiguredError):
+                valid_changes.append(replace(change, record=_validate_record(change, verifier)))
+        except ValidationError as error:
+            outcomes[change.id] = error
+
+    with lock_store(store_id) as store_revision:
+        for record_type, run in split_into_runs(valid_changes):
+            result = apply_run(RESTORED_RECORD_TYPES[record_type.name], run, store_revision)
+            for change in run:
+                rejection = result.errors_by_change_id.get(change.id)
+                outcomes[change.id] = rejection or result.saved_records[change.record_id]
+    return [(change, outcomes[change.id]) for change in unique_changes if change.id in outcomes]
+
+
+def _validate_record(change: Change, verifier: OnlinePaymentVerifier) -> Record:
+    record_type = RESTORED_RECORD_TYPES.get(change.type)
+    if record_type is None or change.record.get("id") != str(change.record_id):
+        raise ValidationError("This server did not save this record.")
+    record: Record = record_type.serializer.run_validation(change.record)
+    return verifier.verify_order(record) if change.type == "order" else record

@@ -1,0 +1,28 @@
+from io import StringIO
+from uuid import UUID
+
+from django.core.management import call_command
+
+from tests.builders import build_change
+from tests.clients import post_json
+
+
+def start_epoch():
+    call_command("start_sync_epoch", stdout=StringIO())
+
+
+def send_restore(client, record_type, records, /, **change_overrides):
+    changes = [
+        build_change(record_type, record, staffId=UUID(int=0)) | change_overrides
+        for record in records
+    ]
+    response = post_json(client, "/sync/restore", {"changes": changes})
+    assert response.status_code == 200, response.content
+    return response.json()["results"]
+
+
+def restore_record(client, record_type, record, /, **change_overrides):
+    """Restore a record that must be accepted, and return the merged record."""
+    [result] = send_restore(client, record_type, [record], **change_overrides)
+    assert result["outcome"] == "applied", result
+    return result["confirmed"]["record"]
