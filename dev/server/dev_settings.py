@@ -20,6 +20,8 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production.MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 CORS_EXPOSE_HEADERS = ["Server-Time"]
 
+SECURE_SSL_REDIRECT = False
+SECURE_HSTS_SECONDS = 0
 SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False
 STATIC_ROOT = None
@@ -31,6 +33,8 @@ PASSWORD_HASHERS = [
     "django.contrib.auth.hashers.PBKDF2PasswordHasher",
 ]
 production.REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["sign_in"] = "1000/minute"
+# The simulator and the benchmarks send days of requests in a minute.
+production.REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"].update(device=None, public=None)
 
 # One file per message, from which the browser tests read mailed codes.
 if EMAIL_FILE_PATH := os.environ.get("EMAIL_FILE_PATH"):

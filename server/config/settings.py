@@ -81,12 +81,16 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 2, "max_si
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 CACHES: dict[str, Any] = {
-    "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL},
+    "default": {
+        "BACKEND": "core.redis_backends.FailoverCache",
+        "LOCATION": REDIS_URL,
+        "OPTIONS": {"socket_timeout": 1, "socket_connect_timeout": 1},
+    },
 }
 
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "BACKEND": "core.redis_backends.TimeLimitedChannelLayer",
         # socket_timeout must exceed the layer's 5 s blocking read, or idle consumers crash.
         "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
     },
@@ -156,6 +160,12 @@ TIME_ZONE = "UTC"
 USE_I18N = False
 
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+# A load balancer checks each process directly, without TLS.
+SECURE_REDIRECT_EXEMPT = ["^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
 SESSION_COOKIE_SECURE = True
 CSRF_COOKIE_SECURE = True
 DATA_UPLOAD_MAX_MEMORY_SIZE = 5 * 1024 * 1024
@@ -166,7 +176,12 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
-    "DEFAULT_THROTTLE_RATES": {"sign_in": "10/minute"},
+    "DEFAULT_THROTTLE_CLASSES": ["core.throttling.DeviceRateLimit"],
+    "DEFAULT_THROTTLE_RATES": {
+        "device": "1200/minute",
+        "public": "1200/minute",
+        "sign_in": "10/minute",
+    },
     "EXCEPTION_HANDLER": "core.errors.handle_exception",
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
 }

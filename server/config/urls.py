@@ -1,11 +1,13 @@
 from django.contrib import admin
 from django.urls import include, path
 
+from core.throttling import SignInRateLimit, limit_rate
 from core.views import HealthView
 
 admin.site.site_header = "Poppyseed"
 
 urlpatterns = [
+    path("admin/login/", limit_rate(admin.site.login, SignInRateLimit)),
     path("admin/", admin.site.urls),
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),

@@ -4,6 +4,7 @@ from typing import Any
 
 from django.core.exceptions import RequestDataTooBig
 from inflection import humanize, underscore
+from kombu.exceptions import OperationalError as BrokerError
 from rest_framework import exceptions, status
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
@@ -23,6 +24,13 @@ class PayloadTooLargeError(exceptions.APIException):
     default_detail = "This is too large to send. The limit is 5 MB."
 
 
+class TaskQueueError(exceptions.APIException):
+    # Not a 5xx, which would tell the device that the whole server is unreachable.
+    status_code = status.HTTP_424_FAILED_DEPENDENCY
+    default_code = "task_queue_unavailable"
+    default_detail = "The server can’t do this right now. Try again in a few minutes."
+
+
 def format_error_detail(detail: Any, field_name: str | None = None) -> str:
     """Return the first message in `detail`, prefixed with the label of its innermost field."""
     if isinstance(detail, dict):
@@ -40,6 +48,8 @@ def format_error_detail(detail: Any, field_name: str | None = None) -> str:
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, RequestDataTooBig):
         exception = PayloadTooLargeError()
+    if isinstance(exception, BrokerError):
+        exception = TaskQueueError()
     # A deeply nested body overflows the stack in the parser or in any later step that prints it.
     if isinstance(exception, RecursionError):
         exception = exceptions.ParseError("The request body is nested too deeply.")

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Any
 
 from django.db import connection
@@ -7,7 +8,10 @@ from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import Serializer
+from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
+
+from core.throttling import AddressRateLimit
 
 
 def validate_input(serializer_class: type[Serializer[Any]], data: Any) -> dict[str, Any]:
@@ -22,6 +26,7 @@ class PublicView(APIView):
 
     authentication_classes = ()
     permission_classes = (AllowAny,)
+    throttle_classes: Sequence[type[BaseThrottle]] = (AddressRateLimit,)
 
     def get_authenticate_header(self, request: Request) -> str:
         """Without a WWW-Authenticate value, DRF would turn each 401 into a 403."""

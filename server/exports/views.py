@@ -14,6 +14,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_store_scope
 from core.serializers import ErrorSerializer
+from core.throttling import limit_rate
 from core.views import validate_input
 from exports.downloads import build_download_path, build_file_response, find_export_by_token
 from exports.models import Export
@@ -56,6 +57,7 @@ class ExportView(APIView):
 
 @require_safe
 @never_cache
+@limit_rate
 def download_export(request: HttpRequest) -> HttpResponseBase:
     """Serve a browser, whose only credential is the link's signature."""
     export = find_export_by_token(request.GET.get("token", ""))

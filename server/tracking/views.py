@@ -7,6 +7,7 @@ from django.utils import timezone
 from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 
+from core.throttling import limit_rate
 from orders.models import Order
 from tracking.selectors import filter_orders_by_token
 from tracking.statuses import (
@@ -54,6 +55,7 @@ def _render_page(request: HttpRequest, status: Status, order: Order | None = Non
 
 @require_safe
 @never_cache
+@limit_rate
 def show_order_status(request: HttpRequest, token: str) -> HttpResponse:
     try:
         order = filter_orders_by_token(token).select_related("store").get()

@@ -1,21 +1,17 @@
 """An export through Redis and a worker process that runs with the production settings."""
 
-import os
 import subprocess
 import sys
 import time
-from urllib.parse import urlsplit
 
 import pytest
 from django.conf import settings as django_settings
-from django.db import connection
 from redis import Redis
 
 from exports.tasks import write_export
 from tests.builders import build_paid_order, generate_id
 from tests.exports.actions import download_rows, get_export, request_export
-
-TIMEOUT_SECONDS = 120
+from tests.processes import TIMEOUT_SECONDS, build_production_environment
 
 pytestmark = pytest.mark.skipif(not django_settings.REDIS_URL, reason="REDIS_URL is not set")
 
@@ -27,13 +23,7 @@ def worker(transactional_db, settings, monkeypatch):
     monkeypatch.setattr(
         write_export, "delay", lambda *args: write_export.apply_async(args, queue=queue_name)
     )
-    url = urlsplit(os.environ["DATABASE_URL"])
-    database_name = connection.settings_dict["NAME"]
-    environment = os.environ | {
-        "DJANGO_SETTINGS_MODULE": "config.settings",
-        "DATABASE_URL": f"{url.scheme}://{url.netloc}/{database_name}?{url.query}",
-        "MEDIA_ROOT": settings.MEDIA_ROOT,
-    }
+    environment = build_production_environment()
     arguments = (
         f"-m celery --app config worker --concurrency 1 --queues {queue_name} "
         f"--hostname {queue_name} --without-mingle --without-gossip"
