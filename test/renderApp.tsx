@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import type {MemoryPlatform} from '../dev/headless/MemoryPlatform';
 import {App} from '../src/App';
@@ -17,12 +17,22 @@ const WINDOW_SIZES = {
 };
 type Layout = keyof typeof WINDOW_SIZES;
 
+function setWindowSize(layout: Layout) {
+  Dimensions.set({window: {...WINDOW_SIZES[layout], scale: 2, fontScale: 1}});
+}
+
+/** Changes the layout of the running app, as rotating a tablet does. */
+export async function switchLayout(layout: Layout) {
+  act(() => setWindowSize(layout));
+  await advanceTime(0);
+}
+
 /** Launches the app on whatever `platform` has stored. */
 export async function launchApp(
   platform: MemoryPlatform,
   layout: Layout = 'tablet',
 ) {
-  Dimensions.set({window: {...WINDOW_SIZES[layout], scale: 2, fontScale: 1}});
+  setWindowSize(layout);
   render(<App platform={platform} />);
   await advanceTime(0);
 }

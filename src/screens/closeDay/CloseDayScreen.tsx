@@ -1,6 +1,6 @@
 import {type ComponentType, useState} from 'react';
 import {Button} from '../../components/Button';
-import {Column, Row, ScrollColumn} from '../../components/layout';
+import {Column, ScrollColumn} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {formatShiftDate} from '../../domain/shifts/hours';
 import {joinDetails} from '../../domain/text';
@@ -29,7 +29,7 @@ const STEP_COMPONENTS: Record<StepName, ComponentType<StepProps>> = {
 
 export function CloseDayScreen({navigation}: ScreenProps<'CloseDay'>) {
   const gutter = useGutter();
-  const Body = useIsWide() ? Row : Column;
+  const flexDirection = useIsWide() ? 'row' : 'column';
   // Fixed at mount, so that a close that runs past midnight stays on its date.
   const [businessDate] = useState(useBusinessDate());
   const {steps, blockingSteps} = useClosingSteps(businessDate);
@@ -51,7 +51,7 @@ export function CloseDayScreen({navigation}: ScreenProps<'CloseDay'>) {
         `step ${stepIndex + 1} of ${steps.length}`,
       )}
       onBack={navigation.goBack}>
-      <Body fill gap="lg" align="stretch" style={{paddingBottom: gutter}}>
+      <Column fill gap="lg" style={{flexDirection, paddingBottom: gutter}}>
         <StepPicker steps={steps} value={stepName} onChange={setStepName} />
         <Column fill gap="md">
           <ScrollColumn key={stepName} gap="md">
@@ -81,7 +81,7 @@ export function CloseDayScreen({navigation}: ScreenProps<'CloseDay'>) {
             />
           )}
         </Column>
-      </Body>
+      </Column>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import {useState} from 'react';
 import {ListGroup} from '../../../components/ListRow';
+import {useDialog} from '../../../components/overlays/dialogs';
+import type {BakeBatch} from '../../../domain/types';
 import {
   selectPlannedBakes,
   selectRunningBakes,
@@ -13,10 +14,11 @@ import {RunningBatchCard} from './RunningBatchCard';
 export function BatchList() {
   const runningBakes = useAppSelector(selectRunningBakes);
   const plannedBakes = useAppSelector(selectPlannedBakes);
-  const [finishingId, setFinishingId] = useState<string | null>(null);
-  const finishingBake = runningBakes.find(
-    ({bake}) => bake.id === finishingId,
-  )?.bake;
+  const showDialog = useDialog();
+
+  function openFinishSheet(bake: BakeBatch): void {
+    showDialog(close => <FinishBatchSheet bake={bake} onClose={close} />);
+  }
   return (
     <>
       {runningBakes.length > 0 && (
@@ -26,7 +28,7 @@ export function BatchList() {
               key={bake.id}
               bake={bake}
               timer={timer}
-              onFinish={() => setFinishingId(bake.id)}
+              onFinish={() => openFinishSheet(bake)}
             />
           ))}
         </CardSection>
@@ -37,12 +39,6 @@ export function BatchList() {
             <PlannedBatchRow key={bake.id} bake={bake} />
           ))}
         </ListGroup>
-      )}
-      {finishingBake && (
-        <FinishBatchSheet
-          bake={finishingBake}
-          onClose={() => setFinishingId(null)}
-        />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Button} from '../../../components/Button';
 import {IntegerKeypad} from '../../../components/Keypad';
 import {EditSheet} from '../../../components/overlays/EditSheet';
@@ -7,6 +7,7 @@ import {formatCount} from '../../../domain/text';
 import type {BakeBatch} from '../../../domain/types';
 import {selectBakeName} from '../../../features/bake/selectors';
 import {finishBakeBatch} from '../../../features/bake/thunks';
+import {selectRecord} from '../../../features/records/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {QuantityField} from './QuantityField';
@@ -22,11 +23,16 @@ export function FinishBatchSheet({bake, onClose}: FinishBatchSheetProps) {
   const {isRunning, runAction} = useAsyncAction('Batch not saved');
   const [lostQty, setLostQty] = useState(0);
   const isValid = lostQty <= bake.qty;
+  const isInOven = useAppSelector(
+    state => selectRecord(state, 'bakeBatch', bake.id)?.state === 'baking',
+  );
 
-  async function finishBatch(): Promise<void> {
-    await dispatch(finishBakeBatch(bake.id, lostQty));
-    onClose();
-  }
+  // The batch leaves the oven when it is saved here, or finished or cancelled on another device.
+  useEffect(() => {
+    if (!isInOven) {
+      onClose();
+    }
+  }, [isInOven, onClose]);
 
   return (
     <EditSheet
@@ -44,7 +50,9 @@ export function FinishBatchSheet({bake, onClose}: FinishBatchSheetProps) {
           }
           disabled={!isValid}
           busy={isRunning}
-          onPress={() => runAction(finishBatch)}
+          onPress={() =>
+            runAction(() => dispatch(finishBakeBatch(bake.id, lostQty)))
+          }
         />
       }>
       <QuantityField

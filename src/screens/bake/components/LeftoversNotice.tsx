@@ -1,6 +1,6 @@
-import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
+import {useDialog} from '../../../components/overlays/dialogs';
 import {LeftoversSheet} from '../../../components/stock/LeftoversSheet';
 import {sumBy} from '../../../domain/collections';
 import {addDays} from '../../../domain/time';
@@ -13,31 +13,33 @@ export function LeftoversNotice() {
   const leftoverQty = useAppSelector(state =>
     sumBy(selectLeftovers(state, yesterday), leftover => leftover.qty),
   );
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const showDialog = useDialog();
+
+  function openSheet(): void {
+    showDialog(close => (
+      <LeftoversSheet
+        title="Yesterday’s leftovers"
+        businessDate={yesterday}
+        onClose={close}
+      />
+    ));
+  }
+
   return (
-    <>
-      {leftoverQty > 0 && (
-        <Notice
-          tone="primary"
-          icon="moon-outline"
-          title={`${leftoverQty} left from yesterday`}
-          message="Carry them over or log them as waste."
-          action={
-            <Button
-              label="Review"
-              accessibilityLabel="Review leftovers"
-              onPress={() => setIsSheetOpen(true)}
-            />
-          }
-        />
-      )}
-      {isSheetOpen && (
-        <LeftoversSheet
-          title="Yesterday’s leftovers"
-          businessDate={yesterday}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    leftoverQty > 0 && (
+      <Notice
+        tone="primary"
+        icon="moon-outline"
+        title={`${leftoverQty} left from yesterday`}
+        message="Carry them over or log them as waste."
+        action={
+          <Button
+            label="Review"
+            accessibilityLabel="Review leftovers"
+            onPress={openSheet}
+          />
+        }
+      />
+    )
   );
 }

@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Card} from '../../../components/Card';
+import {useCardStyles} from '../../../components/Card';
 import {Column, Row} from '../../../components/layout';
 import {Screen} from '../../../components/Screen';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
@@ -11,6 +11,7 @@ import {formatOrderNumber} from '../../../domain/orders/numbers';
 import {joinDetails} from '../../../domain/text';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useGutter, useIsWide} from '../../../hooks/useIsWide';
+import {spacing} from '../../../theme/tokens';
 import {BillButton} from './BillButton';
 import {BillCard, type BillProps} from './BillCard';
 
@@ -37,7 +38,9 @@ export function TenderLayout({
   const currency = useCurrency();
   const bottomPadding = {paddingBottom: useGutter()};
   const {content, savedOrder} = bill;
-  const billCard = <BillCard bill={bill} adjustments={adjustments} />;
+  const cardStyles = useCardStyles();
+  const showsBill = isWide || isStacked;
+  const gap = isWide ? 'lg' : 'md';
   return (
     <Screen
       title="Checkout"
@@ -56,29 +59,31 @@ export function TenderLayout({
           </Text>
         )
       }>
-      {isWide ? (
-        <Row fill gap="lg" align="stretch" style={bottomPadding}>
-          <Column style={styles.sideBill}>{billCard}</Column>
-          <Card fill padding="xl" gap="lg">
-            {methodControl}
-            {children}
-          </Card>
-        </Row>
-      ) : (
-        <Column fill gap="md" style={bottomPadding}>
-          {isStacked && <Column style={styles.stackedBill}>{billCard}</Column>}
+      {/* All layouts share one tree, so that a rotation keeps the tender's state. */}
+      <Column fill gap={gap} style={[bottomPadding, isWide && styles.wideBody]}>
+        {showsBill && (
+          <Column style={isWide ? styles.sideBill : styles.stackedBill}>
+            <BillCard bill={bill} adjustments={adjustments} />
+          </Column>
+        )}
+        <Column
+          fill
+          gap={gap}
+          style={isWide && [cardStyles.card, styles.tenderCard]}>
           <Row gap="sm">
             <Column fill>{methodControl}</Column>
-            {!isStacked && <BillButton bill={bill} adjustments={adjustments} />}
+            {!showsBill && <BillButton bill={bill} adjustments={adjustments} />}
           </Row>
           {children}
         </Column>
-      )}
+      </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  wideBody: {flexDirection: 'row'},
+  tenderCard: {padding: spacing.xl},
   sideBill: {width: '35%'},
   stackedBill: {height: '42%'},
 });
