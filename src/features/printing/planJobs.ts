@@ -2,18 +2,20 @@
 import {createId} from '../../domain/ids';
 import {listReceivedPayments} from '../../domain/orders/balances';
 import {getBoardState} from '../../domain/orders/board';
-import {isPaid} from '../../domain/orders/payments';
+import {isCorrectionReversal} from '../../domain/orders/corrections';
+import {calculateChargeCents, isPaid} from '../../domain/orders/payments';
 import {needsPreparation} from '../../domain/orders/preparation';
 import {isInKitchen, type PrintJob} from '../../domain/printing/jobs';
 import {hasKitchenChanges} from '../../domain/printing/kitchenTicket';
+import {isCash} from '../../domain/shifts/drawer';
 import {getElapsedMs, SECOND_MS} from '../../domain/time';
 import type {Order, TypedRecord} from '../../domain/types';
 import {selectRecord, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 import {selectPrinters} from './selectors';
 
-/** An older drawer record is a rejected change that a manager has queued again. */
-const MAX_DRAWER_RECORD_AGE_MS = 5 * SECOND_MS;
+/** An older cash movement is a rejected change that a manager has queued again. */
+const MAX_MOVEMENT_AGE_MS = 5 * SECOND_MS;
 
 interface StateTransition {
   previousState: RootState;
@@ -104,10 +106,12 @@ export function planOrderJobs(
 }
 
 function countCashTransfers(order: Order | undefined): number {
-  return [...(order?.payments ?? []), ...(order?.refunds ?? [])].filter(
-    ({method, amountCents, tipCents}) =>
-      method === 'cash' && amountCents + tipCents > 0,
-  ).length;
+  const {payments = [], refunds = []} = order ?? {};
+  const cashRows = [...payments, ...refunds].filter(
+    row => isCash(row) && calculateChargeCents(row) > 0,
+  );
+  // A tender correction adds one cash row, but moves no money.
+  return cashRows.length - refunds.filter(isCorrectionReversal).length;
 }
 
 export function needsDrawerKick(
@@ -117,24 +121,17 @@ export function needsDrawerKick(
   if (!isSavedLocally(state, record.id)) {
     return false;
   }
-  const isRecent = (timestamp: string) =>
-    getElapsedMs(timestamp, now) < MAX_DRAWER_RECORD_AGE_MS;
+
   switch (type) {
     case 'order':
       return (
         countCashTransfers(record) >
         countCashTransfers(selectRecord(previousState, type, record.id))
       );
-    case 'drawerSession':
-      return (
-        record.deviceId === state.session.current?.deviceId &&
-        record.state !== selectRecord(previousState, type, record.id)?.state &&
-        isRecent(record.closedAt ?? record.openedAt)
-      );
     case 'cashMovement':
       return (
         !selectRecord(previousState, type, record.id) &&
-        isRecent(record.createdAt)
+        getElapsedMs(record.createdAt, now) < MAX_MOVEMENT_AGE_MS
       );
     default:
       return false;

@@ -2,13 +2,13 @@ import {BAGEL, buildPaidOrder, COFFEE} from '../../../test/builders';
 import {buildPrinter, DRAWER_KICK, listPrintouts} from '../../../test/printing';
 import {
   flushTasks,
+  listOrders,
   restartOffline,
   sellItem,
   sellOffline,
   setOnlineAndSync,
   startSyncedDevice,
 } from '../../../test/sync/harness';
-import {createId} from '../../domain/ids';
 import {createLine} from '../../domain/orders/cart';
 import {moveOrder} from '../../domain/orders/order';
 import type {PrinterSettings} from '../../domain/printing/printers';
@@ -16,8 +16,10 @@ import {refundLines} from '../../../test/orderBuilders';
 import {selectCart} from '../cart/selectors';
 import {lineAdded} from '../cart/slice';
 import {resumeOrder, saveCartUnpaid} from '../cart/thunks';
+import {correctOrderTender} from '../orders/moneyThunks';
 import {printerSaved} from '../preferences/slice';
-import {saveRecords, updateRecord} from '../records/thunks';
+import {updateRecord} from '../records/thunks';
+import {recordCashMovement} from '../shifts/drawerThunks';
 import {retryJob} from './queueThunks';
 
 const COFFEE_TICKET = '#1|Takeout|Jan 16, 9:00 AM|---|1 × Coffee';
@@ -210,44 +212,29 @@ test('a cash refund opens the drawer', async () => {
   expect(listPrintouts(app.platform)).toEqual([DRAWER_KICK, DRAWER_KICK]);
 });
 
-test('a drawer session and a cash movement each open the drawer', async () => {
+test('a tender correction does not open the drawer', async () => {
+  const {app} = await startWithPrinter({hasDrawer: true});
+  await sellItem(app);
+  const [{id, payments, createdBy}] = listOrders(app);
+
+  await app.dispatch(correctOrderTender(id, payments[0], createdBy));
+  await flushTasks();
+
+  expect(listPrintouts(app.platform)).toEqual([DRAWER_KICK]);
+});
+
+test('a cash movement opens the drawer', async () => {
   const {app} = await startWithPrinter({hasDrawer: true});
 
   await app.dispatch(
-    saveRecords((_state, {now, staffId, ...context}) => [
-      {
-        type: 'drawerSession',
-        record: {
-          ...context,
-          id: createId(),
-          state: 'open',
-          floatCents: 10_000,
-          openedAt: now,
-          openedById: staffId,
-          countedCents: null,
-          closedAt: null,
-          closedById: null,
-        },
-      },
-    ]),
-  );
-  await app.dispatch(
-    saveRecords((_state, {now, ...context}) => [
-      {
-        type: 'cashMovement',
-        record: {
-          ...context,
-          id: createId(),
-          kind: 'paid_in',
-          amountCents: 500,
-          reason: 'Change',
-          approvedById: null,
-          createdAt: now,
-        },
-      },
-    ]),
+    recordCashMovement({
+      kind: 'paid_in',
+      amountCents: 500,
+      reason: 'Change',
+      approvedById: null,
+    }),
   );
   await flushTasks();
 
-  expect(listPrintouts(app.platform)).toEqual([DRAWER_KICK, DRAWER_KICK]);
+  expect(listPrintouts(app.platform)).toEqual([DRAWER_KICK]);
 });

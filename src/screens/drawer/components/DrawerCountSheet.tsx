@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Button} from '../../../components/Button';
 import {listChoices} from '../../../components/choices';
 import {Column} from '../../../components/layout';
@@ -11,9 +11,11 @@ import {
   sumPieceCounts,
 } from '../../../domain/shifts/cashCount';
 import {joinDetails} from '../../../domain/text';
+import {kickDrawer} from '../../../features/printing/directThunks';
+import {selectDevice} from '../../../features/session/selectors';
 import type {Drawer} from '../../../features/shifts/drawerSelectors';
 import {closeDrawer} from '../../../features/shifts/drawerThunks';
-import {useAppDispatch} from '../../../hooks/redux';
+import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
@@ -47,6 +49,13 @@ export function DrawerCountSheet({drawer, onClose}: DrawerCountSheetProps) {
   const countedCents = mode === 'total' ? totalCents : pieceCents;
   const countedAmount = formatMoney(countedCents, useCurrency());
   const isOpen = varianceCents === null;
+  const isOwnDrawer = useAppSelector(selectDevice).id === session.deviceId;
+
+  useEffect(() => {
+    if (isOpen && isOwnDrawer) {
+      dispatch(kickDrawer());
+    }
+  }, [dispatch, isOpen, isOwnDrawer]);
 
   async function saveCount(): Promise<void> {
     const isConfirmed = await confirm({

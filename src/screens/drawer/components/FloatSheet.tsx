@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Button} from '../../../components/Button';
 import {EditSheet} from '../../../components/overlays/EditSheet';
 import {formatMoney} from '../../../domain/money';
+import {kickDrawer} from '../../../features/printing/directThunks';
 import {selectOwnSession} from '../../../features/shifts/drawerSelectors';
 import {openDrawer} from '../../../features/shifts/drawerThunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
@@ -15,6 +16,8 @@ export function FloatSheet({onClose}: {onClose(): void}) {
   const previousSession = useAppSelector(selectOwnSession);
   const [floatCents, setFloatCents] = useState(0);
   const {isRunning, runAction} = useAsyncAction('The drawer was not opened');
+
+  useEffect(() => dispatch(kickDrawer()), [dispatch]);
   return (
     <EditSheet
       title="Open drawer"

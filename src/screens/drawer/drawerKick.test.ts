@@ -1,0 +1,56 @@
+import {DRAWER_KICK, listPrintouts} from '../../../test/printing';
+import {launchSignedInApp} from '../../../test/renderApp';
+import {saveTotalCount} from '../../../test/shiftActions';
+import {buildDrawerSession} from '../../../test/shiftBuilders';
+import {
+  fillField,
+  openSection,
+  pressButton,
+  pressControl,
+} from '../../../test/userActions';
+import type {TypedRecord} from '../../domain/types';
+
+async function launchWithDrawerPrinter(records: TypedRecord[] = []) {
+  const app = await launchSignedInApp({section: 'Admin', records});
+  await pressButton('Printers');
+  await pressButton('Add printer');
+  await fillField('Name', 'Counter');
+  await fillField('Address', 'printer.test');
+  await pressControl('switch', 'Cash drawer');
+  await pressButton('Save');
+  await openSection('Home');
+  await pressButton('Cash drawer');
+  return app;
+}
+
+test('the drawer opens once for the float, before it is counted', async () => {
+  const {platform} = await launchWithDrawerPrinter();
+
+  await pressButton('Open drawer');
+  expect(listPrintouts(platform)).toEqual([DRAWER_KICK]);
+
+  await pressButton('Open with $0.00');
+  expect(listPrintouts(platform)).toEqual([DRAWER_KICK]);
+});
+
+test('the drawer opens once for the closing count, before it is counted', async () => {
+  const {platform} = await launchWithDrawerPrinter();
+  await pressButton('Open drawer');
+  await pressButton('Open with $0.00');
+
+  await pressButton('Count and close');
+  expect(listPrintouts(platform)).toEqual([DRAWER_KICK, DRAWER_KICK]);
+
+  await saveTotalCount('1');
+  expect(listPrintouts(platform)).toEqual([DRAWER_KICK, DRAWER_KICK]);
+});
+
+test('counting the drawer of another device leaves this one shut', async () => {
+  const {platform} = await launchWithDrawerPrinter([
+    {type: 'drawerSession', record: buildDrawerSession()},
+  ]);
+
+  await pressButton('Removed device');
+
+  expect(listPrintouts(platform)).toEqual([]);
+});
