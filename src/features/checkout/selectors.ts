@@ -1,10 +1,13 @@
+import {sortBy} from '../../domain/collections';
 import {calculatePaidCents} from '../../domain/orders/balances';
-import {getLatestPayment} from '../../domain/orders/payments';
+import {getStateTime} from '../../domain/orders/order';
+import {getLatestPayment, isPaid} from '../../domain/orders/payments';
 import {isOrderEditable} from '../../domain/orders/resumedCart';
 import type {OrderTotals} from '../../domain/orders/totals';
 import type {Order, Payment} from '../../domain/types';
 import {selectCart, selectCartTotals} from '../cart/selectors';
 import {createSelector} from '../createSelector';
+import {selectOrders} from '../orders/selectors';
 import {selectRecord} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 import {selectDevice} from '../session/selectors';
@@ -73,3 +76,16 @@ export function selectOwnLatestPayment(
     ? payment
     : undefined;
 }
+
+/** Returns the order that was most recently paid on this device. */
+export const selectLastSale = createSelector(
+  [selectOrders, selectDevice],
+  (orders, device) =>
+    sortBy(
+      orders.filter(
+        order =>
+          isPaid(order) && getLatestPayment(order)?.deviceId === device.id,
+      ),
+      order => getStateTime(order, 'paid') ?? order.createdAt,
+    ).at(-1),
+);

@@ -1,21 +1,10 @@
 import {screen} from '@testing-library/react-native';
+import {expectText} from '../../../../test/bakeActions';
 import {showQrCode} from '../../../../test/checkoutActions';
 import {listPrintouts} from '../../../../test/printing';
-import {
-  chooseOrderOption,
-  launchRegister,
-} from '../../../../test/registerFixtures';
-import {launchSignedInApp, restartApp} from '../../../../test/renderApp';
-import {
-  advanceTime,
-  fillField,
-  getButton,
-  openSection,
-  pressButton,
-  pressControl,
-  setOnline,
-  unlockAs,
-} from '../../../../test/userActions';
+import {chooseOrderOption, launchRegister} from '../../../../test/registerFixtures';
+import {launchSignedInApp, restartApp, switchLayout} from '../../../../test/renderApp';
+import {advanceTime, fillField, getButton, openSection, pressButton, pressControl, setOnline, unlockAs} from '../../../../test/userActions';
 
 async function launchPrinterForm(address = 'printer.test') {
   const app = await launchSignedInApp({section: 'Admin'});
@@ -92,13 +81,45 @@ test('a QR sale prints its ticket on capture, and its receipt on request', async
   expect(listPrintouts(platform)).toEqual([]);
 
   server.payments.settlePayment('captured');
-  await advanceTime(3000);
+  await advanceTime(1000);
   await pressButton('Print receipt');
 
   expect(listPrintouts(platform)).toEqual([
     '#1|Takeout|Jan 16, 9:00 AM|---|1 × Coffee',
     expect.stringContaining('Online / QR'),
   ]);
+});
+
+describe('with receipts on request, an exact sale returns to Register by itself', () => {
+  async function sellForExactCash() {
+    await pressButton(/^Charge/);
+    await pressButton('Exact');
+    await advanceTime(2000);
+  }
+
+  test('where the cart’s menu prints its receipt', async () => {
+    const {platform} = await launchRegisterWithPrinter();
+    await sellForExactCash();
+
+    await chooseOrderOption('Print last receipt');
+
+    expect(listPrintouts(platform).slice(1)).toEqual([
+      expect.stringContaining('|Order #1|'),
+    ]);
+  });
+
+  test('where a phone’s last-sale bar prints its receipt', async () => {
+    const {platform} = await launchRegisterWithPrinter();
+    await switchLayout('phone');
+    await sellForExactCash();
+    expectText('Last sale · #1');
+
+    await pressButton('Print receipt');
+
+    expect(listPrintouts(platform).slice(1)).toEqual([
+      expect.stringContaining('|Order #1|'),
+    ]);
+  });
 });
 
 test('a scheduled order prints when it reaches the kitchen', async () => {

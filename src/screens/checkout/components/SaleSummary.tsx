@@ -50,9 +50,7 @@ export function SaleSummary({
   const printer = useAppSelector(selectReceiptPrinter);
   const problems = useOrderPrintProblems(order.id);
   const needsCashier =
-    calculateChangeCents(finalPayment) > 0 ||
-    printer?.receipts === 'onRequest' ||
-    problems.length > 0;
+    calculateChangeCents(finalPayment) > 0 || problems.length > 0;
   const returnsAutomatically = isFocused && !needsCashier && hasNumber(order);
 
   useEffect(() => {

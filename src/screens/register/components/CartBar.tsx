@@ -4,8 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {useCardStyles} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
-import {Column, Row} from '../../../components/layout';
-import {Sheet} from '../../../components/overlays/Sheet';
+import {Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatMoney} from '../../../domain/money';
@@ -19,14 +18,12 @@ import {
 } from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
+import {useIsWide} from '../../../hooks/useIsWide';
 import {FLOATING_SHADOW, radii, spacing} from '../../../theme/tokens';
 import {useStartCheckout} from '../cartActions';
 import {useStockWarning} from '../useStockWarning';
-import {CartOptions, CustomerButton} from './cartControls';
-import {CartFooter, CartTotals} from './CartFooter';
-import {CartLines} from './CartLines';
-import {CartMenuButton} from './CartMenuButton';
-import {StockNotice} from './StockNotice';
+import {CartSheet} from './CartSheet';
+import {LastSaleBar} from './LastSaleBar';
 
 /** The padding that lets a list scroll clear of the bar. */
 export const CART_BAR_CLEARANCE = 112;
@@ -36,10 +33,33 @@ export function CartBar() {
   const isCartInUse = useAppSelector(selectIsCartInUse);
   // Unmounting also closes the sheet, which would otherwise cover Checkout.
   const isFocused = useIsFocused();
-  return isFocused && isCartInUse ? <FilledCartBar /> : null;
+  const isWide = useIsWide();
+  const cardStyles = useCardStyles();
+
+  if (!isFocused) {
+    return null;
+  }
+  return isCartInUse ? (
+    <FilledCartBar />
+  ) : (
+    !isWide && <LastSaleBar style={[cardStyles.card, styles.bar]} />
+  );
 }
 
+/** An open sheet outlasts a rotation to the tablet layout, because its dialogs may hold edits. */
 function FilledCartBar() {
+  const isWide = useIsWide();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      {!isWide && <CartSummary onPress={() => setIsSheetOpen(true)} />}
+      {isSheetOpen && <CartSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function CartSummary({onPress}: {onPress(): void}) {
   const unitCount = useAppSelector(selectCartUnitCount);
   const title = useAppSelector(selectCartTitle);
   const savedOrder = useAppSelector(selectSavedCartOrder);
@@ -50,14 +70,13 @@ function FilledCartBar() {
   );
   const stockWarning = useStockWarning();
   const startCheckout = useStartCheckout();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const itemCount = formatCount(unitCount, 'item');
   return (
     <Row style={[cardStyles.card, styles.bar]}>
       <Touchable
         label="View order"
         accessibilityHint={joinDetails(itemCount, stockWarning)}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={onPress}
         style={styles.summary}>
         <Row gap="xs">
           {stockWarning ? (
@@ -82,26 +101,6 @@ function FilledCartBar() {
           onPress={startCheckout}
         />
       </Row>
-      {isSheetOpen && (
-        <Sheet
-          title={title}
-          subtitle={itemCount}
-          onClose={() => setIsSheetOpen(false)}
-          footer={<CartFooter />}>
-          <Column gap="sm">
-            <Row gap="sm">
-              <Column fill>
-                <CustomerButton />
-              </Column>
-              <CartMenuButton />
-            </Row>
-            <CartOptions />
-          </Column>
-          <CartLines />
-          <StockNotice />
-          <CartTotals />
-        </Sheet>
-      )}
     </Row>
   );
 }

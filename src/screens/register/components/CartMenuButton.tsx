@@ -5,12 +5,16 @@ import {useEditCartDiscount} from '../../../components/orders/useEditCartDiscoun
 import {useDialog} from '../../../components/overlays/dialogs';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {SoldOutSheet} from '../../../components/soldOut/SoldOutSheet';
+import {formatOrderTitle} from '../../../domain/orders/numbers';
 import {
   selectCart,
   selectIsCartInUse,
   selectSavedCartOrder,
 } from '../../../features/cart/selectors';
-import {useGetState} from '../../../hooks/redux';
+import {selectLastSale} from '../../../features/checkout/selectors';
+import {printReceipt} from '../../../features/printing/queueThunks';
+import {selectReceiptPrinter} from '../../../features/printing/selectors';
+import {useAppDispatch, useGetState} from '../../../hooks/redux';
 import {useDiscardCart, useEditCustomer, useSaveUnpaid} from '../cartActions';
 import {PickupTimeSheet} from './PickupTimeSheet';
 
@@ -24,6 +28,7 @@ interface MenuAction {
 }
 
 function useListMenuActions(): () => MenuAction[] {
+  const dispatch = useAppDispatch();
   const getState = useGetState();
   const showDialog = useDialog();
   const editDiscount = useEditCartDiscount();
@@ -41,6 +46,8 @@ function useListMenuActions(): () => MenuAction[] {
     // The cart's footer saves these orders, which cannot go back on hold.
     const isForKitchen = Boolean(dueAt ?? savedOrder?.kitchenAt);
     const isEmpty = lines.length === 0;
+    const printer = selectReceiptPrinter(getState());
+    const lastSale = printer && selectLastSale(getState());
     return [
       {
         title: 'Hold order',
@@ -72,6 +79,14 @@ function useListMenuActions(): () => MenuAction[] {
       },
       {title: 'Allergies', icon: 'medkit-outline', onPress: editAllergies},
       {title: 'Sold out today', icon: 'ban-outline', onPress: editSoldOutFlags},
+      {
+        title: 'Print last receipt',
+        detail: lastSale && `Order ${formatOrderTitle(lastSale)}`,
+        icon: 'print-outline',
+        isHidden: !lastSale,
+        onPress: () =>
+          lastSale && dispatch(printReceipt(lastSale.id, printer.id)),
+      },
       {
         title: savedOrder ? 'Close without saving' : 'Clear order',
         icon: savedOrder ? 'close-circle-outline' : 'trash-outline',
