@@ -1,8 +1,9 @@
 import {z} from 'zod';
 import {parseDecimal} from '../decimal';
+import {mergeFields} from '../menu/edits';
 import {HUNDRED_PERCENT_MILLI_PCT} from '../tax';
 import {normalizeText} from '../text';
-import type {Ingredient} from '../types';
+import type {Formula, Ingredient, Recipe} from '../types';
 import {
   buildIntegerSchema,
   buildParsedTextSchema,
@@ -101,3 +102,16 @@ export function buildRecipeSchema(otherRecipes: {name: string}[]) {
 }
 
 export type RecipeInput = z.input<ReturnType<typeof buildRecipeSchema>>;
+
+/** The retard hours limit each other, so the two merge as one field. */
+export function mergeRecipeEdit(
+  latest: Recipe,
+  original: Recipe,
+  edit: Formula,
+): Recipe {
+  const isRetardUnchanged =
+    edit.minRetardH === original.minRetardH &&
+    edit.maxRetardH === original.maxRetardH;
+  const {minRetardH, maxRetardH} = isRetardUnchanged ? latest : edit;
+  return {...mergeFields(latest, original, edit), minRetardH, maxRetardH};
+}

@@ -4,7 +4,7 @@ import {addDays, formatTime, getBusinessDate} from '../time';
 import type {TimeEntry} from '../types';
 import {buildParsedTextSchema, buildRequiredTextSchema} from '../validation';
 import {calculateShiftMinutes} from './hours';
-import {MAX_SHIFT_MINUTES} from './timeClock';
+import {endTimeEntry, MAX_SHIFT_MINUTES} from './timeClock';
 
 const TIME_PATTERN = /^(\d{1,2})(?:[:.]?([0-5]\d))?(?:([ap])\.?m?\.?)?$/;
 const TIME_MESSAGE = 'Enter a time with AM or PM, like 6:30 AM.';
@@ -126,4 +126,23 @@ export function buildCorrectionValues(
     clockOut: clockOutAt ? formatTime(clockOutAt, timeZone) : '',
     reason: '',
   };
+}
+
+/** The form has no seconds, so a time counts as edited only if its minute differs. */
+function isSameMinute(first: string | null, second: string | null): boolean {
+  return first === second || moment.utc(first).isSame(second, 'minute');
+}
+
+/** Applies `correction` to `latest`, except the times that the form left as they are in `original`. */
+export function mergeCorrection(
+  latest: TimeEntry,
+  original: TimeEntry,
+  correction: Correction,
+): TimeEntry {
+  const getSource = (field: keyof ShiftTimes) =>
+    isSameMinute(correction[field], original[field]) ? latest : correction;
+  const {clockInAt} = getSource('clockInAt');
+  const {clockOutAt} = getSource('clockOutAt');
+  const entry = {...latest, ...correction, clockInAt};
+  return clockOutAt ? endTimeEntry(entry, clockOutAt) : entry;
 }

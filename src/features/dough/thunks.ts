@@ -1,5 +1,6 @@
 import {createId} from '../../domain/ids';
 import {createDoughBatch, moveDough} from '../../domain/production/dough';
+import {mergeRecipeEdit} from '../../domain/production/recipeSchema';
 import type {DoughState, Formula, Recipe} from '../../domain/types';
 import {selectDoughBatches} from '../production/selectors';
 import {saveRecords, updateRecord} from '../records/thunks';
@@ -36,8 +37,10 @@ export function addRecipe(formula: Formula): AppThunk {
   ]);
 }
 
-export function editRecipe(recipeId: string, formula: Formula): AppThunk {
-  return updateRecord('recipe', recipeId, recipe => ({...recipe, ...formula}));
+export function editRecipe(original: Recipe, formula: Formula): AppThunk {
+  return updateRecord('recipe', original.id, latest =>
+    mergeRecipeEdit(latest, original, formula),
+  );
 }
 
 export function deleteRecipe(recipeId: string): AppThunk {

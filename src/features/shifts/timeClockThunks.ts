@@ -1,4 +1,7 @@
-import type {Correction} from '../../domain/shifts/correctionForm';
+import {
+  type Correction,
+  mergeCorrection,
+} from '../../domain/shifts/correctionForm';
 import {
   createTimeEntry,
   endTimeEntry,
@@ -6,6 +9,7 @@ import {
 } from '../../domain/shifts/timeClock';
 import {getBusinessDate} from '../../domain/time';
 import type {ActionContext, TimeEntry} from '../../domain/types';
+import {selectRecord} from '../records/selectors';
 import {saveRecords} from '../records/thunks';
 import type {AppThunk, RootState} from '../reduxStore';
 import {selectStore} from '../session/selectors';
@@ -67,13 +71,20 @@ export function correctTimeEntry(
   entry: TimeEntry | undefined,
   correction: Correction,
 ): AppThunk {
-  return saveCorrections((state, context) => [
-    {
-      ...(entry ?? createTimeEntry(context)),
-      ...correction,
-      businessDate: getBusinessDate(correction.clockInAt, selectStore(state)),
-    },
-  ]);
+  return saveCorrections((state, context) => {
+    const original = entry ?? createTimeEntry(context);
+    const corrected = mergeCorrection(
+      selectRecord(state, 'timeEntry', original.id) ?? original,
+      original,
+      correction,
+    );
+    return [
+      {
+        ...corrected,
+        businessDate: getBusinessDate(corrected.clockInAt, selectStore(state)),
+      },
+    ];
+  });
 }
 
 export function deleteTimeEntry(

@@ -56,7 +56,7 @@ export function RecipeSheet({recipe, onClose}: RecipeSheetProps) {
       subtitle={recipe && 'Changes apply to new batches only'}
       form={form}
       onSubmit={formula =>
-        dispatch(recipe ? editRecipe(recipe.id, formula) : addRecipe(formula))
+        dispatch(recipe ? editRecipe(recipe, formula) : addRecipe(formula))
       }
       onClose={onClose}>
       <FormTextField

@@ -6,6 +6,7 @@ import {
   CLASSIC_RECIPE,
 } from '../../../../test/doughBuilders';
 import {launchSignedInApp} from '../../../../test/renderApp';
+import {addRecordsRemotely} from '../../../../test/shiftActions';
 import {fillField, pressButton} from '../../../../test/userActions';
 import {createMenuItem} from '../../../domain/menu/records';
 
@@ -64,6 +65,20 @@ test('removing an ingredient keeps the other rows', async () => {
   expect(serverStore.listRecords('recipe')[0].ingredients).toEqual([
     {name: 'Water', bakersPct: '60'},
     {name: 'Yeast', bakersPct: '1'},
+  ]);
+});
+
+test('an edit keeps what another device changed while the sheet was open', async () => {
+  const {serverStore} = await openRecipeEditor();
+  await addRecordsRemotely(serverStore, [
+    {type: 'recipe', record: {...CLASSIC_RECIPE, pieceWeightG: 120}},
+  ]);
+
+  await fillField('Name', 'House');
+  await pressButton('Save');
+
+  expect(serverStore.listRecords('recipe')).toMatchObject([
+    {name: 'House', pieceWeightG: 120},
   ]);
 });
 

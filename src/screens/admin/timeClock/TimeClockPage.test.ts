@@ -2,7 +2,11 @@ import {screen} from '@testing-library/react-native';
 import {attachShiftRoutes} from '../../../../test/fakeServer/shiftRoutes';
 import {launchSignedInApp} from '../../../../test/renderApp';
 import {getStaffMember} from '../../../../test/sessionActions';
-import {addCashierShifts, type Shift} from '../../../../test/shiftActions';
+import {
+  addCashierShifts,
+  addRecordsRemotely,
+  type Shift,
+} from '../../../../test/shiftActions';
 import {buildTimeEntry} from '../../../../test/shiftBuilders';
 import {
   fillField,
@@ -74,6 +78,24 @@ test.each(['Save', 'Delete entry'])('"%s" requires a reason', async label => {
   expect(
     screen.getByText('Give a reason for the correction.'),
   ).toBeOnTheScreen();
+});
+
+test('a correction keeps a clock-out that arrived while its sheet was open', async () => {
+  const {serverStore} = await launchTimeClock(['16T06:00', null]);
+  await openEntry('Fri, Jan 16');
+  const [entry] = serverStore.listRecords('timeEntry');
+  await addRecordsRemotely(serverStore, [
+    {
+      type: 'timeEntry',
+      record: {...entry, clockOutAt: '2026-01-16T14:00:00.000Z'},
+    },
+  ]);
+
+  await fillField('Clock in', '5:30 am');
+  await fillField('Reason', 'Came early');
+  await pressButton('Save');
+
+  expect(queryTotal('3 h 30 min')).toBeOnTheScreen();
 });
 
 test('a manager adds a missed entry', async () => {
