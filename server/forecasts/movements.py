@@ -7,7 +7,7 @@ from enum import IntEnum, auto
 from uuid import UUID
 
 from django.db.models import F, OuterRef, Q, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models.functions import Coalesce, Least
 
 from orders.models import KitchenState, Order, OrderEvent, OrderLine, OrderState
 from production.models import BakeBatch, StockCount
@@ -41,9 +41,11 @@ def _query_state_time(state: OrderState) -> Subquery:
 
 
 def _load_sales(store_id: UUID, start: datetime, end: datetime) -> Iterator[Movement]:
+    queue_time = Coalesce("kitchen_at", _query_state_time(OrderState.PAID))
+    start_time = Coalesce("kitchen_ready_at", _query_state_time(OrderState.IN_PROGRESS))
     orders = (
         Order.objects.filter(store_id=store_id, updated_at__gte=start)
-        .annotate(kitchen_time=Coalesce("kitchen_at", _query_state_time(OrderState.PAID)))
+        .annotate(kitchen_time=Least(queue_time, start_time))
         .annotate(refund_time=Coalesce(_query_state_time(OrderState.REFUNDED), "kitchen_time"))
         .filter(kitchen_time__gte=start, kitchen_time__lt=end)
         .exclude(

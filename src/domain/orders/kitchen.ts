@@ -25,10 +25,12 @@ export function sendToKitchen(
 
 /**
  * Returns when the order reaches the kitchen and uses stock. That is in the future
- * for a scheduled order, and null for a held one.
+ * for a scheduled order that was not started early, and null for a held one.
  */
 export function getKitchenTime(order: Order): string | null {
-  return order.kitchenAt ?? getStateTime(order, 'paid');
+  const queuedAt = order.kitchenAt ?? getStateTime(order, 'paid');
+  const startedAt = order.kitchenReadyAt ?? getStateTime(order, 'in_progress');
+  return queuedAt && startedAt && startedAt < queuedAt ? startedAt : queuedAt;
 }
 
 /** Moves an unpaid order through the kitchen. Returns `order` itself if that is not forward. */

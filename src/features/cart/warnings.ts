@@ -1,5 +1,6 @@
 /** What a cashier should know about the cart before charging. No warning blocks a sale. */
 import {formatAllergens, listLineAllergens} from '../../domain/menu/allergens';
+import {getKitchenTime} from '../../domain/orders/kitchen';
 import {countStockUse} from '../../domain/production/stock';
 import {addMilliseconds, getDayStart, MINUTE_MS} from '../../domain/time';
 import type {ActionContext, Allergen, OrderLine} from '../../domain/types';
@@ -64,11 +65,10 @@ function selectShortageWarnings(
   {now, businessDate}: StoreTime,
 ): string[] {
   const savedOrder = selectSavedCartOrder(state);
+  const kitchenTime = savedOrder && getKitchenTime(savedOrder);
   // On-hand already excludes the saved lines of an order that is in the kitchen.
   const deductedQtys = countStockUse(
-    savedOrder?.kitchenAt && savedOrder.kitchenAt <= now
-      ? savedOrder.lines
-      : [],
+    kitchenTime && kitchenTime <= now ? savedOrder.lines : [],
   );
   return [...countStockUse(selectCart(state).lines)].flatMap(
     ([itemId, qty]) => {

@@ -6,6 +6,7 @@ import {
   selectChoice,
 } from '../../../test/bakeActions';
 import {
+  buildContextAt,
   buildCountRecord,
   buildDoneBakeRecord,
   buildScheduledRecord,
@@ -24,6 +25,7 @@ import {
   pressControl,
   pressDigits,
 } from '../../../test/userActions';
+import {moveOnBoard} from '../../domain/orders/board';
 
 describe('without baked products', () => {
   test('a manager gets a link to the Menu editor', async () => {
@@ -158,6 +160,20 @@ describe('scheduled orders', () => {
 
     expectText('Ordered ahead: 24 today · 12 tomorrow');
     expectLabel('Plain: To bake 20');
+  });
+
+  test('take their stock at once if the kitchen starts them early', async () => {
+    const {record} = buildScheduledRecord(24, getTimestamp('07:00', TOMORROW));
+
+    await launchBakePlan([
+      buildCountRecord(40, '07:00'),
+      {
+        type: 'order',
+        record: moveOnBoard(record, 'in_progress', buildContextAt('08:30')),
+      },
+    ]);
+
+    expectLabel('Plain: On hand 16');
   });
 
   test('move from the demand to on-hand when they reach the kitchen', async () => {
