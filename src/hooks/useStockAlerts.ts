@@ -10,7 +10,7 @@ import {
 import type {BakeBatch} from '../domain/types';
 import {
   selectBakeSources,
-  selectPlannedBakes,
+  selectStartableBakes,
 } from '../features/bake/selectors';
 import {useAppSelector} from './redux';
 import {useBusinessDate} from './useBusinessDate';
@@ -34,7 +34,7 @@ export function useStockAlerts(): StockAlerts {
   const {today, outlooks} = useOutlook();
   const businessDate = useBusinessDate();
   const sources = useAppSelector(selectBakeSources);
-  const plannedBakes = useAppSelector(selectPlannedBakes);
+  const plannedBakes = useAppSelector(selectStartableBakes);
   const runOuts = useMemo(
     () =>
       sortBy(

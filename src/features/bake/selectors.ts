@@ -8,7 +8,7 @@ import {
   selectUnfinishedBakes,
   selectUnfinishedDough,
 } from '../production/selectors';
-import {selectRecord} from '../records/selectors';
+import {selectRecord, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 
 /** Oldest first. */
@@ -30,6 +30,16 @@ export const selectRunningBakes = createSelector(
 export const selectPlannedBakes = createSelector(
   [selectUnfinishedBakes],
   bakes => bakes.filter(bake => bake.state === 'planned'),
+);
+
+/** The planned batches whose dough has not been discarded. */
+export const selectStartableBakes = createSelector(
+  [selectPlannedBakes, (state: RootState) => selectTable(state, 'doughBatch')],
+  (bakes, doughById) =>
+    bakes.filter(
+      ({doughBatchId}) =>
+        !doughBatchId || doughById.get(doughBatchId)?.state !== 'discarded',
+    ),
 );
 
 export function selectBakeName(

@@ -85,6 +85,19 @@ test('the alert starts a planned batch instead of adding one', async () => {
   expectLabel('Plain: Planned 36');
 });
 
+test('the alert does not offer a planned batch whose dough was discarded', async () => {
+  const dough = buildDoughRecord({state: 'discarded'});
+  const record = createBakeBatch(
+    PLAIN,
+    {qty: 36, doughBatchId: dough.record.id},
+    buildContextAt('08:00'),
+  );
+
+  await launchBakePlan([...buildMorning(), dough, {type: 'bakeBatch', record}]);
+
+  expectText('108 more would sell today, but no dough is ready.');
+});
+
 test('a sale on another device raises the alert at once', async () => {
   const {serverStore} = await launchBakePlan(buildMorning(40));
   expect(screen.queryByText(/runs out/)).toBeNull();
