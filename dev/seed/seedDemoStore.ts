@@ -65,11 +65,12 @@ export async function seedDemoMorning(
   }
 }
 
-/** Seeds the morning, then writes the eight weeks before it straight to `DATABASE_URL`. */
+/** Seeds the morning, then writes the eight weeks before it and their royalties straight to `DATABASE_URL`. */
 export async function seedDemoStore(
   serverUrl: string,
   credentials: Schemas['Credentials'],
 ): Promise<void> {
   await seedDemoMorning(serverUrl, credentials);
   runPythonModule(DATABASE_URL, 'demo_history', credentials.email);
+  runPythonModule(DATABASE_URL, 'demo_royalties', credentials.email);
 }
