@@ -40,6 +40,12 @@ test('resolves with the date from a system dialog', async () => {
   expect(datePicker.openedDialogs).toEqual([{...DATES, colorScheme: 'light'}]);
 });
 
+test('resolves with null if the system dialog fails to open', async () => {
+  const openDialog = () => Promise.reject(new Error('No activity is attached'));
+
+  expect(await openPicker({openDialog})).toHaveBeenCalledWith(null);
+});
+
 test.each([
   ['Done', '2026-01-05'],
   ['Close', null],

@@ -5,6 +5,7 @@ import {useTheme} from '../../theme/ThemeProvider';
 import {Button} from '../Button';
 import {useDialog} from './dialogs';
 import {Sheet} from './Sheet';
+import {showToast} from './toasts';
 
 interface DateRequest extends Omit<DatePickerOptions, 'colorScheme'> {
   /** Android's system dialog shows no title. */
@@ -21,7 +22,12 @@ export function usePickDate(): (
   return useCallback(
     async ({title, ...dates}) => {
       if ('openDialog' in datePicker) {
-        return datePicker.openDialog({...dates, colorScheme: scheme});
+        return datePicker
+          .openDialog({...dates, colorScheme: scheme})
+          .catch(() => {
+            showToast({tone: 'danger', title: 'Could not open the calendar'});
+            return null;
+          });
       }
       const date = await showDialog<string>(close => (
         <CalendarSheet

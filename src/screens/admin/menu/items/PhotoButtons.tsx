@@ -5,6 +5,7 @@ import {Field} from '../../../../components/form/Field';
 import {Row} from '../../../../components/layout';
 import {selectIsOffline} from '../../../../features/syncStatus/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
+import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import type {PhotoSource} from '../../../../platform/types';
 import type {PhotoUpload} from './usePhotoUpload';
 
@@ -20,6 +21,7 @@ export function PhotoButtons({
   uploadPhoto,
 }: PhotoUpload) {
   const isOffline = useAppSelector(selectIsOffline);
+  const {runAction} = useAsyncAction('Could not open the settings');
   return (
     <>
       <Field
@@ -46,7 +48,7 @@ export function PhotoButtons({
         <Button
           variant="tinted"
           label="Open settings"
-          onPress={() => Linking.openSettings()}
+          onPress={() => runAction(() => Linking.openSettings())}
         />
       )}
     </>
