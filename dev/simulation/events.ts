@@ -91,7 +91,7 @@ async function expireAccessToken({device, run}: EventContext): Promise<void> {
   await expireStoredToken(device, 'token');
 }
 
-/** The app signs out with changes queued, and the manager signs in again. */
+/** The app signs out with changes queued. Work resumes as soon as it is ready after a sign-in. */
 async function expireSession({device, run}: EventContext): Promise<void> {
   run.countFault('expiredRefreshToken');
   await expireStoredToken(device, 'token');
@@ -101,7 +101,9 @@ async function expireSession({device, run}: EventContext): Promise<void> {
   await device.runThunk(
     signIn(device.platform.defaultServerUrl, device.credentials),
   );
-  await device.runSyncCycle();
+  if (device.getState().session.phase !== 'ready') {
+    await device.runSyncCycle();
+  }
   device.network.hasFaults = true;
 }
 
