@@ -23,13 +23,16 @@ interface Movement {
 function listSaleMovements({
   events,
   kitchenAt,
+  kitchenReadyAt,
   kitchenState,
   lines,
   state,
 }: Order): Movement[] {
   const findEventTime = (toState: string) =>
     events.find(event => event.toState === toState)?.at;
-  const at = kitchenAt ?? findEventTime('paid');
+  const queuedAt = kitchenAt ?? findEventTime('paid');
+  const startedAt = kitchenReadyAt ?? findEventTime('in_progress');
+  const at = queuedAt && [queuedAt, startedAt ?? queuedAt].sort()[0];
   if (
     !at ||
     (state === 'voided' && kitchenState === 'queued') ||
