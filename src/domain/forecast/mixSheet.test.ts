@@ -61,6 +61,27 @@ test('subtracts only the dough that today will not use', () => {
   ]);
 });
 
+test.each<[string, Partial<DoughBatch>, number]>([
+  ['on the bench', {state: 'mixed'}, 148],
+  [
+    'ready after closing',
+    {state: 'retarding', retardStartAt: getTimestamp('04:00')},
+    148,
+  ],
+  [
+    'ready before closing',
+    {state: 'retarding', retardStartAt: getTimestamp('00:30')},
+    128,
+  ],
+])(
+  'today uses dough only if it is ready in time: %s',
+  (_, fields, spareQty) => {
+    expect(buildSheet(buildDoughInHand(148, fields)).rows).toMatchObject([
+      {spareQty},
+    ]);
+  },
+);
+
 test('after closing, all dough in hand counts', () => {
   const evening = buildPlainOutlook(MORNING_RECORDS, {time: '16:00'});
 

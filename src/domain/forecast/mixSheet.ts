@@ -1,5 +1,6 @@
 import {sumBy} from '../collections';
 import type {BakeSource} from '../production/bakeSource';
+import {getRetardWindow} from '../production/dough';
 import {calculateFlourG, MIN_FLOUR_G} from '../production/recipe';
 import {addMilliseconds, getElapsedMinutes, MINUTE_MS} from '../time';
 import type {DoughBatch, MenuItem, Recipe} from '../types';
@@ -72,18 +73,37 @@ function isOverdueAt(
   );
 }
 
-/** Today's bakes take the dough that would be overdue by `bakeAt` first. */
+/** Dough on the bench is assumed to enter the cooler now. */
+function isReadyBeforeClosing(
+  dough: DoughBatch,
+  {now, closesAt}: TradingDay,
+): boolean {
+  const readyAt =
+    getRetardWindow(dough)?.readyAt ??
+    addMilliseconds(now, dough.recipeSnapshot.minRetardH * 60 * MINUTE_MS);
+  return dough.state === 'ready' || readyAt < closesAt;
+}
+
+/** Today's bakes take only dough that is ready in time, and first what would be overdue by `bakeAt`. */
 function countSparePieces(
   sources: BakeSource[],
+  today: TradingDay,
   todayQty: number,
   bakeAt: string,
 ): number {
+  const countPieces = (isIncluded: (dough: DoughBatch) => boolean) =>
+    sumBy(sources, ({dough, remainingPieces}) =>
+      isIncluded(dough) ? remainingPieces : 0,
+    );
   const totalQty = sumBy(sources, source => source.remainingPieces);
-  const usableQty = sumBy(
-    sources.filter(({dough}) => !isOverdueAt(dough, bakeAt)),
-    source => source.remainingPieces,
+  const usedTodayQty = Math.min(
+    todayQty,
+    countPieces(dough => isReadyBeforeClosing(dough, today)),
   );
-  return Math.max(0, Math.min(usableQty, totalQty - todayQty));
+  return Math.min(
+    countPieces(dough => !isOverdueAt(dough, bakeAt)),
+    totalQty - usedTodayQty,
+  );
 }
 
 function calculateMixFlourG(recipe: Recipe, pieceCount: number): number {
@@ -114,6 +134,7 @@ function buildMixRow(recipe: Recipe, sources: MixSheetSources): MixRow {
   );
   const spareQty = countSparePieces(
     sources.bakeSources.filter(({dough}) => dough.recipeId === recipe.id),
+    today,
     sumBy(outlooks, outlook => countPiecesToBakeToday(outlook, today)),
     bakeAt,
   );

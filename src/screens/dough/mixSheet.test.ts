@@ -60,6 +60,15 @@ test('a new store’s mix sheet uses par and says so', async () => {
   expectLabel('Classic dough: Par 84');
 });
 
+test('the suggested batch covers tomorrow even while today is short of dough', async () => {
+  await launchBakePlan([], {section: 'Dough'});
+
+  await pressButton('Mix Classic dough');
+  await pressButton('Start batch');
+
+  expectText('Saturday needs 84 pieces · 84 made');
+});
+
 test('names the products that have no recipe', async () => {
   await launchBakePlan(
     [{type: 'menuItem', record: {...POPPY, recipeId: null}}],
