@@ -1,28 +1,14 @@
 import {sumBy} from '../../domain/collections';
 import {formatMoney} from '../../domain/money';
 import {describeDiscount} from '../../domain/orders/discounts';
+import {formatTaxLabel} from '../../domain/orders/labels';
 import {
   calculateDiscountedLineCents,
-  calculateTaxableCents,
   type OrderTotals,
 } from '../../domain/orders/totals';
-import {formatTaxRate} from '../../domain/tax';
-import type {Currency} from '../../domain/types';
 import {useCurrency} from '../../hooks/useCurrency';
 import {Column} from '../layout';
 import {ValueRow} from '../ValueRow';
-
-/** Names the taxed amount whenever the rate does not apply to the whole order. */
-function getTaxLabel(totals: OrderTotals, currency: Currency): string {
-  const rateLabel = `Tax ${formatTaxRate(totals.taxRatePct)}`;
-  const taxableCents = calculateTaxableCents(totals);
-  if (taxableCents === totals.subtotalCents - totals.discountCents) {
-    return rateLabel;
-  }
-  return taxableCents === 0
-    ? 'Tax (nothing taxable)'
-    : `${rateLabel} on ${formatMoney(taxableCents, currency)}`;
-}
 
 export function TotalsSummary({totals}: {totals: OrderTotals}) {
   const currency = useCurrency();
@@ -52,7 +38,7 @@ export function TotalsSummary({totals}: {totals: OrderTotals}) {
       )}
       <ValueRow
         emphasis="muted"
-        label={getTaxLabel(totals, currency)}
+        label={formatTaxLabel(totals, currency)}
         value={formatMoney(totals.taxCents, currency)}
       />
       <ValueRow

@@ -1,6 +1,15 @@
 import moment from 'moment-timezone';
 import {ALLERGEN_LABELS} from '../menu/allergens';
-import type {Allergen, OrderState, OrderType, Payment} from '../types';
+import {formatMoney} from '../money';
+import {formatTaxRate} from '../tax';
+import type {
+  Allergen,
+  Currency,
+  OrderState,
+  OrderType,
+  Payment,
+} from '../types';
+import {calculateTaxableCents, type OrderTotals} from './totals';
 
 export const ORDER_TYPE_LABELS: Record<OrderType, string> = {
   dine_in: 'Dine-in',
@@ -26,6 +35,21 @@ export const PAYMENT_METHOD_LABELS: Record<Payment['method'], string> = {
 
 export function formatAllergy(allergen: Allergen): string {
   return `${ALLERGEN_LABELS[allergen]} allergy`;
+}
+
+/** Names the taxed amount whenever the rate does not apply to the whole order. */
+export function formatTaxLabel(
+  totals: OrderTotals,
+  currency: Currency,
+): string {
+  const rateLabel = `Tax ${formatTaxRate(totals.taxRatePct)}`;
+  const taxableCents = calculateTaxableCents(totals);
+  if (taxableCents === totals.subtotalCents - totals.discountCents) {
+    return rateLabel;
+  }
+  return taxableCents === 0
+    ? 'Tax (nothing taxable)'
+    : `${rateLabel} on ${formatMoney(taxableCents, currency)}`;
 }
 
 /** Formats a business date as "Today", "Tomorrow", "Yesterday" or "Fri, Jan 16, 2026". */

@@ -8,6 +8,7 @@ import {
 import {buildSale} from '../../../test/orderBuilders';
 import type {Discount, Order, Refund} from '../types';
 import {createLine} from './cart';
+import {correctTender} from './corrections';
 import {createOrder} from './order';
 import {addPayment} from './payments';
 import {buildReceipt} from './receipt';
@@ -110,6 +111,27 @@ test('lists the tip, tenders, change and balance, but no failed payment', () => 
     'Change $2.50',
     'Still due $1.27',
   ]);
+});
+
+test('names the taxed amount when part of the order is exempt', () => {
+  const order = buildPaidOrder({
+    lines: [
+      createLine({...BAGEL, priceCents: 2400, taxClass: 'exempt'}),
+      createLine({...COFFEE, priceCents: 400}),
+    ],
+  });
+
+  expect(listSectionTexts(order)[1]).toContain('Tax 8.875% on $4.00 $0.36');
+});
+
+test('lists only the new tender after a correction', () => {
+  const order = buildSale({tipCents: 100, tenderedCents: 2000});
+
+  const sections = listSectionTexts(
+    correctTender(order, order.payments[0], 'manager', buildContext()),
+  );
+
+  expect(sections.slice(2)).toEqual([['Tip $1.00', 'Card $9.71']]);
 });
 
 test('lists a refund with its items and reason, but no failed refund', () => {

@@ -2,7 +2,6 @@
 import {sumBy} from '../collections';
 import {listModifierNames} from '../menu/modifiers';
 import {formatMoney} from '../money';
-import {formatTaxRate} from '../tax';
 import {joinDetails} from '../text';
 import {formatDateTime} from '../time';
 import type {Currency, Order, OrderLine, Refund, Store} from '../types';
@@ -12,8 +11,10 @@ import {
   listRefunds,
   sumTips,
 } from './balances';
+import {isCorrectionReversal} from './corrections';
 import {describeDiscount} from './discounts';
 import {
+  formatTaxLabel,
   ORDER_STATE_LABELS,
   ORDER_TYPE_LABELS,
   PAYMENT_METHOD_LABELS,
@@ -91,7 +92,7 @@ function buildTotalRows(order: Order, currency: Currency): ReceiptRow[] {
       : []),
     {
       kind: 'amount',
-      label: `Tax ${formatTaxRate(order.taxRatePct)}`,
+      label: formatTaxLabel(order, currency),
       value: formatMoney(order.taxCents, currency),
     },
     {
@@ -163,19 +164,32 @@ function buildHeaderLines(order: Order, timeZone: string): string[] {
   ];
 }
 
+/** A wrong tender and its reversal moved no money, and would read as a second payment. */
+function omitCorrectedTenders(order: Order): Order {
+  const reversals = order.refunds.filter(isCorrectionReversal);
+  return {
+    ...order,
+    payments: order.payments.filter(
+      ({id}) => !reversals.some(({paymentId}) => paymentId === id),
+    ),
+    refunds: order.refunds.filter(refund => !reversals.includes(refund)),
+  };
+}
+
 export function buildReceipt(
   order: Order,
   {name, currency, timeZone}: Pick<Store, 'name' | 'currency' | 'timeZone'>,
   serverUrl: string,
 ): Receipt {
+  const correctedOrder = omitCorrectedTenders(order);
   return {
     title: name,
     headerLines: buildHeaderLines(order, timeZone),
     sections: [
       order.lines.flatMap(line => buildLineRows(line, currency)),
       buildTotalRows(order, currency),
-      buildTenderRows(order, currency),
-      buildRefundRows(order, currency),
+      buildTenderRows(correctedOrder, currency),
+      buildRefundRows(correctedOrder, currency),
     ].filter(rows => rows.length > 0),
     tracking: isUnfinished(order)
       ? {

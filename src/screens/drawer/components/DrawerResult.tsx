@@ -37,7 +37,7 @@ export function DrawerResult({
   const changeCentsByLabel = {
     'Cash sales': summary.salesCents,
     'Cash tips': summary.tipCents,
-    'Cash refunds': -summary.refundCents,
+    'Refunds and corrections': -summary.refundCents,
     'Paid in': summary.paidInCents,
     'Paid out': -summary.paidOutCents,
   };

@@ -90,7 +90,7 @@ export function CashCard({cash}: Pick<PeriodReport, 'cash'>) {
       <MoneyRow label="Opening float" cents={cash.floatCents} />
       <MoneyRow label="Cash sales" cents={cash.salesCents} />
       <MoneyRow label="Cash tips" cents={cash.tipCents} />
-      <MoneyRow label="Cash refunds" cents={-cash.refundCents} />
+      <MoneyRow label="Refunds and corrections" cents={-cash.refundCents} />
       <MoneyRow label="Paid in" cents={cash.paidInCents} />
       <MoneyRow label="Paid out" cents={-cash.paidOutCents} />
       <MoneyRow isSum label="Cash expected" cents={cash.expectedCents} />
