@@ -1,5 +1,6 @@
 import {groupBy, sortBy, sumBy} from '../collections';
 import type {MenuItem, Order, OrderLine} from '../types';
+import {listUnrefundedLines} from './refundAmounts';
 
 export interface ItemTotal {
   itemId: string;
@@ -30,7 +31,7 @@ export function listItemTotals(
   itemsById: ReadonlyMap<string, MenuItem>,
 ): ItemTotal[] {
   const usesByItemId = groupBy(
-    orders.flatMap(order => order.lines).flatMap(listItemUses),
+    orders.flatMap(listUnrefundedLines).flatMap(listItemUses),
     use => use.itemId,
   );
   const totals = [...usesByItemId].map(([itemId, uses]) => ({

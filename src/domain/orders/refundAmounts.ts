@@ -30,10 +30,15 @@ export function getRefundableQty(order: Order, line: OrderLine): number {
   );
 }
 
-export function listRefundableLines(order: Order): RefundedLines {
+/** Returns what the customer is still to get. Only `qty` is reduced, not the lines' amounts. */
+export function listUnrefundedLines(order: Order): OrderLine[] {
   return order.lines
-    .map(line => ({lineId: line.id, qty: getRefundableQty(order, line)}))
+    .map(line => ({...line, qty: getRefundableQty(order, line)}))
     .filter(({qty}) => qty > 0);
+}
+
+export function listRefundableLines(order: Order): RefundedLines {
+  return listUnrefundedLines(order).map(({id, qty}) => ({lineId: id, qty}));
 }
 
 /**

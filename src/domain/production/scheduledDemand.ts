@@ -1,4 +1,5 @@
 import {getKitchenTime} from '../orders/kitchen';
+import {listUnrefundedLines} from '../orders/refundAmounts';
 import {getBusinessDate, type StoreCalendar} from '../time';
 import type {Order} from '../types';
 import {countStockUse} from './stock';
@@ -26,6 +27,6 @@ export function countScheduledDemand(
           isAwaitingKitchen(order, now) &&
           getBusinessDate(order.dueAt, calendar) === dueDate,
       )
-      .flatMap(order => order.lines),
+      .flatMap(listUnrefundedLines),
   );
 }

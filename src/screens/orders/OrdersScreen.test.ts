@@ -10,6 +10,8 @@ import {
   buildKitchenOrder,
   buildOpenOrder,
   buildOrderRecords,
+  buildSale,
+  refundLines,
 } from '../../../test/orderBuilders';
 import {launchSignedInApp} from '../../../test/renderApp';
 import {
@@ -157,6 +159,21 @@ test('To make adds up orders that are not ready, with the bagels inside dozens',
   expect(screen.getByLabelText('26 Bagel')).toBeOnTheScreen();
   expect(screen.getByText('24 inside other items')).toBeOnTheScreen();
   expect(screen.getByLabelText('2 Dozen')).toBeOnTheScreen();
+});
+
+describe('with one of two bagels refunded', () => {
+  beforeEach(async () => {
+    const order = buildSale({});
+    await launchPhoneBoard(
+      refundLines(order, [{lineId: order.lines[0].id, qty: 1}]),
+    );
+  });
+
+  test('To make counts one', async () => {
+    await pressButton('To make');
+
+    expect(screen.getByLabelText('1 Bagel')).toBeOnTheScreen();
+  });
 });
 
 describe('an unpaid order', () => {
