@@ -4,6 +4,7 @@ import {listModifierNames} from '../menu/modifiers';
 import {getWaitStart} from '../orders/board';
 import {formatAllergy, ORDER_TYPE_LABELS} from '../orders/labels';
 import {describeProvisionalNumber, formatOrderNumber} from '../orders/numbers';
+import {listUnrefundedLines} from '../orders/refundAmounts';
 import {joinDetails} from '../text';
 import {formatDateTime} from '../time';
 import type {Order, OrderLine} from '../types';
@@ -23,6 +24,10 @@ export interface KitchenTicket {
   detail: string;
   allergies: string[];
   sections: {heading: string | null; lines: TicketLine[]}[];
+}
+
+export function getKitchenContent(order: Order): KitchenContent {
+  return {lines: listUnrefundedLines(order), allergies: order.allergies};
 }
 
 export function isCancelled({state}: Order): boolean {
@@ -61,11 +66,12 @@ export function hasKitchenChanges(
   if (!sentContent) {
     return !isCancelled(order);
   }
+  const {lines, allergies} = getKitchenContent(order);
   return (
     isCancelled(order) ||
-    subtractLines(order.lines, sentContent.lines).length > 0 ||
-    subtractLines(sentContent.lines, order.lines).length > 0 ||
-    order.allergies.some(allergen => !sentContent.allergies.includes(allergen))
+    subtractLines(lines, sentContent.lines).length > 0 ||
+    subtractLines(sentContent.lines, lines).length > 0 ||
+    allergies.some(allergen => !sentContent.allergies.includes(allergen))
   );
 }
 
@@ -87,16 +93,17 @@ function buildSections(
   order: Order,
   sentContent: KitchenContent | null,
 ): KitchenTicket['sections'] {
+  const {lines} = getKitchenContent(order);
   if (!sentContent) {
-    return [buildSection(null, order.lines)];
+    return [buildSection(null, lines)];
   }
   if (isCancelled(order)) {
     return [buildSection('DO NOT MAKE', sentContent.lines)];
   }
   return [
-    buildSection('ADD', subtractLines(order.lines, sentContent.lines)),
-    buildSection('REMOVE', subtractLines(sentContent.lines, order.lines)),
-  ].filter(({lines}) => lines.length > 0);
+    buildSection('ADD', subtractLines(lines, sentContent.lines)),
+    buildSection('REMOVE', subtractLines(sentContent.lines, lines)),
+  ].filter(section => section.lines.length > 0);
 }
 
 /** Lists the whole order, or only what differs from `sentContent`. */

@@ -6,7 +6,10 @@ import {isCorrectionReversal} from '../../domain/orders/corrections';
 import {calculateChargeCents, isPaid} from '../../domain/orders/payments';
 import {needsPreparation} from '../../domain/orders/preparation';
 import {isInKitchen, type PrintJob} from '../../domain/printing/jobs';
-import {hasKitchenChanges} from '../../domain/printing/kitchenTicket';
+import {
+  getKitchenContent,
+  hasKitchenChanges,
+} from '../../domain/printing/kitchenTicket';
 import {isCash} from '../../domain/shifts/drawer';
 import {getElapsedMs, SECOND_MS} from '../../domain/time';
 import type {Order, TypedRecord} from '../../domain/types';
@@ -54,9 +57,7 @@ function planTickets(
   previous: Order | undefined,
 ): PrintJob[] {
   const sentContent =
-    previous && isInKitchen(previous, now)
-      ? {lines: previous.lines, allergies: previous.allergies}
-      : null;
+    previous && isInKitchen(previous, now) ? getKitchenContent(previous) : null;
   const wasOnBoard = previous !== undefined && getBoardState(previous) !== null;
   const needsTicket = sentContent
     ? hasKitchenChanges(order, sentContent)

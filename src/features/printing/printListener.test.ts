@@ -17,6 +17,7 @@ import {selectCart} from '../cart/selectors';
 import {lineAdded} from '../cart/slice';
 import {resumeOrder, saveCartUnpaid} from '../cart/thunks';
 import {correctOrderTender} from '../orders/moneyThunks';
+import {advanceOrder} from '../orders/thunks';
 import {printerSaved} from '../preferences/slice';
 import {updateRecord} from '../records/thunks';
 import {recordCashMovement} from '../shifts/drawerThunks';
@@ -133,6 +134,26 @@ test('voiding a sent order tells the kitchen', async () => {
   expect(listPrintouts(app.platform)[1]).toBe(
     '#1|CANCELLED|Takeout|Jan 16, 9:00 AM|---|DO NOT MAKE|1 × Coffee',
   );
+});
+
+test('a refund by line removes its items from the ticket, once', async () => {
+  const {app} = await startWithPrinter();
+  app.dispatch(lineAdded(createLine({...BAGEL, priceCents: 50}, {qty: 2})));
+  const orderId = await sellItem(app);
+  await flushTasks();
+
+  await app.dispatch(
+    updateRecord('order', orderId, order =>
+      refundLines(order, [{lineId: order.lines[0].id, qty: 1}]),
+    ),
+  );
+  await flushTasks();
+  await app.dispatch(advanceOrder(orderId, 'in_progress'));
+  await flushTasks();
+
+  expect(listPrintouts(app.platform).slice(1)).toEqual([
+    '#1|CHANGED|Takeout|Jan 16, 9:00 AM|---|REMOVE|1 × Bagel',
+  ]);
 });
 
 test('an interrupted ticket waits for a retry, and is marked as a reprint', async () => {
