@@ -1,3 +1,4 @@
+import {buildStoreSetup} from '../../dev/seed/storeSetup';
 import {buildSale} from '../../test/orderBuilders';
 import {
   buildCashMovement,
@@ -86,5 +87,24 @@ test.each([
     });
 
     expect(listExpiredTypes([entry], windowStart)).toEqual(expected);
+  },
+);
+
+test.each([
+  ['2026-01-22', []],
+  ['2026-01-21', ['order', 'cashMovement']],
+])(
+  'with business date %s and an update time before the window, expires %j',
+  (businessDate, expected) => {
+    const records = [
+      confirmRecord({type: 'store', record: buildStoreSetup().store}),
+      confirmSale({businessDate}),
+      confirmRecord({
+        type: 'cashMovement',
+        record: buildCashMovement({businessDate}),
+      }),
+    ];
+
+    expect(listExpiredTypes(records)).toEqual(expected);
   },
 );

@@ -2,7 +2,7 @@ import {isUnfinished} from '../domain/orders/order';
 import {isBakeUnfinished} from '../domain/production/bake';
 import {isDoughUnfinished} from '../domain/production/dough';
 import {isCash, isInSession} from '../domain/shifts/drawer';
-import {addMilliseconds, MINUTE_MS} from '../domain/time';
+import {addMilliseconds, getBusinessDate, MINUTE_MS} from '../domain/time';
 import type {ConfirmedRecord, DrawerSession} from '../domain/types';
 
 /** Time entries stay longer than other records, so this week's hours work offline. */
@@ -16,18 +16,36 @@ interface Retention {
 }
 
 /**
- * Returns the records that a first pull would no longer bring. `windowStart` is
- * the start of yesterday. Mirrors the server's `get_working_set_filter` methods.
+ * Returns the records that the device no longer needs. `windowStart` is the start of
+ * yesterday. Keeps all that the server's `get_working_set_filter` methods match.
  */
 export function listExpiredRecords(
   records: ConfirmedRecord[],
   windowStart: string,
 ): ConfirmedRecord[] {
   const retention = buildRetention(records, windowStart);
+  const store = records.find(record => record.type === 'store')?.record;
+  const yesterday = store && getBusinessDate(windowStart, store);
+  const isRecent = (record: ConfirmedRecord) =>
+    record.updatedAt >= windowStart ||
+    listBusinessDates(record).some(date => yesterday && date >= yesterday);
   return records.filter(
-    record =>
-      record.updatedAt < windowStart && !isStillNeeded(record, retention),
+    record => !isRecent(record) && !isStillNeeded(record, retention),
   );
+}
+
+/** Returns the dates whose reports count the record. A fast clock can put them after `updatedAt`. */
+function listBusinessDates({type, record}: ConfirmedRecord): string[] {
+  switch (type) {
+    case 'order':
+      return [record, ...record.payments, ...record.refunds].map(
+        row => row.businessDate,
+      );
+    case 'stockCount':
+      return [record.date];
+    default:
+      return 'businessDate' in record ? [record.businessDate] : [];
+  }
 }
 
 function buildRetention(

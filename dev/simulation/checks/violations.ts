@@ -2,6 +2,8 @@ import {isDeepStrictEqual} from 'node:util';
 import type {CheckName} from '../RunState';
 import type {SimulatedStore} from '../SimulatedStore';
 
+const MAX_PRINTED_PROBLEMS = 12;
+
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
@@ -40,8 +42,8 @@ export function reportProblems(
   }
   const confirmed = replica.records.get(subject);
   const lines = [
-    `${setup.store.name}, ${subject}`,
-    ...problems,
+    `${setup.store.name}, ${subject}, problemCount ${problems.length}`,
+    ...problems.slice(0, MAX_PRINTED_PROBLEMS),
     ...(ledger.entries.get(subject)?.history ?? []),
     ...(confirmed ? [`Server: ${JSON.stringify(confirmed)}`] : []),
   ];
