@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import moment from 'moment-timezone';
 import {
   addDays,
@@ -7,6 +8,7 @@ import {
   getBusinessDate,
   getDayStart,
   getElapsedMinutes,
+  getLocalHour,
   getTimestampAfter,
   getWeekdayIndex,
 } from './time';
@@ -53,6 +55,30 @@ describe('with the store in New York and the device in Tokyo', () => {
       'Jan 15, 8:30 PM',
     );
   });
+});
+
+test('the local date and hour agree with moment-timezone', () => {
+  const times = fc.date({
+    min: new Date('2020-01-01'),
+    max: new Date('2050-01-01'),
+    noInvalidDate: true,
+  });
+
+  fc.assert(
+    fc.property(
+      times,
+      fc.constantFrom(...moment.tz.names()),
+      (time, timeZone) => {
+        const timestamp = time.toISOString();
+        const date = getBusinessDate(timestamp, {timeZone, dayStartHour: 0});
+
+        expect(`${date} ${getLocalHour(timestamp, timeZone)}`).toBe(
+          moment.tz(time, timeZone).format('YYYY-MM-DD H'),
+        );
+      },
+    ),
+    {seed: 20260116, numRuns: 500},
+  );
 });
 
 test('subtracts days across a year boundary', () => {

@@ -4,7 +4,7 @@ import type {Store} from './types';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
-const DATE_FORMAT = 'YYYY-MM-DD';
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export type StoreCalendar = Pick<Store, 'timeZone' | 'dayStartHour'>;
 
@@ -36,14 +36,33 @@ export function convertToLocalTime(
   return moment.tz(Date.parse(timestamp), timeZone);
 }
 
+/**
+ * Returns a Date whose UTC fields are the wall-clock time in `timeZone`. Its callers run
+ * per order and per clock tick, where constructing a moment is too slow.
+ */
+function shiftToTimeZone(timestamp: string, timeZone: string): Date {
+  const epochMs = Date.parse(timestamp);
+  // Like `moment.tz`, this treats an unknown zone as UTC.
+  const offsetMinutes = moment.tz.zone(timeZone)?.utcOffset(epochMs) ?? 0;
+  return new Date(epochMs - offsetMinutes * MINUTE_MS);
+}
+
+function formatUtcDate(time: Date): string {
+  return time.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function getLocalHour(timestamp: string, timeZone: string): number {
+  return shiftToTimeZone(timestamp, timeZone).getUTCHours();
+}
+
 /** Returns the date of `timestamp` in the store's time zone; days begin at `dayStartHour`. */
 export function getBusinessDate(
   timestamp: string,
   {timeZone, dayStartHour}: StoreCalendar,
 ): string {
-  const localTime = convertToLocalTime(timestamp, timeZone);
-  const date = localTime.format(DATE_FORMAT);
-  return localTime.hour() < dayStartHour ? addDays(date, -1) : date;
+  const localTime = shiftToTimeZone(timestamp, timeZone);
+  const date = formatUtcDate(localTime);
+  return localTime.getUTCHours() < dayStartHour ? addDays(date, -1) : date;
 }
 
 export function getDayStart(
@@ -54,12 +73,12 @@ export function getDayStart(
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return formatUtcDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }
 
 /** Returns 0 for Monday to 6 for Sunday. */
 export function getWeekdayIndex(date: string): number {
-  return moment.utc(date).isoWeekday() - 1;
+  return (new Date(date).getUTCDay() + 6) % 7;
 }
 
 export function formatTime(timestamp: string, timeZone: string): string {

@@ -2,7 +2,7 @@ import {groupBy, sortBy, sumBy} from '../collections';
 import {divideRoundingHalfUp} from '../decimal';
 import {getStateTime} from '../orders/order';
 import {calculateLineTotalCents, countUnits} from '../orders/totals';
-import {convertToLocalTime} from '../time';
+import {getLocalHour} from '../time';
 import type {MenuItem, Order} from '../types';
 import {listSalesReductions} from './salesReductions';
 import type {HourSales, ItemSales, SalesTotals} from './types';
@@ -42,10 +42,7 @@ export function calculateAverageTicketCents({
 /** Returns the hours of the store's clock that have a sale, from 0 to 23. */
 export function listHourSales(sales: Order[], timeZone: string): HourSales[] {
   const salesByHour = groupBy(sales, order =>
-    convertToLocalTime(
-      getStateTime(order, 'paid') ?? order.createdAt,
-      timeZone,
-    ).hour(),
+    getLocalHour(getStateTime(order, 'paid') ?? order.createdAt, timeZone),
   );
   const rows = [...salesByHour].map(([hour, orders]) => ({
     hour,
