@@ -5,6 +5,15 @@ export function sumBy<Item>(
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+export function mapValues<Key extends string, Value, Result>(
+  record: Record<Key, Value>,
+  mapValue: (value: Value) => Result,
+): Record<Key, Result> {
+  return Object.fromEntries(
+    Object.entries<Value>(record).map(([key, value]) => [key, mapValue(value)]),
+  ) as Record<Key, Result>;
+}
+
 /** Groups `items` by key. Keys and items keep their order of first appearance. */
 export function groupBy<Item, Key>(
   items: readonly Item[],
@@ -23,6 +32,10 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export function compareKeys(a: number | string, b: number | string): number {
+  return Number(a > b) - Number(a < b);
+}
+
 /** Returns a copy of `items` in ascending key order. The sort is stable. */
 export function sortBy<Item>(
   items: readonly Item[],
@@ -30,7 +43,7 @@ export function sortBy<Item>(
 ): Item[] {
   return items
     .map(item => ({item, key: getKey(item)}))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .sort((a, b) => compareKeys(a.key, b.key))
     .map(({item}) => item);
 }
 
@@ -49,7 +62,7 @@ export function calculateMedian(values: readonly number[]): number | null {
   if (values.length === 0) {
     return null;
   }
-  const sorted = sortBy(values, value => value);
+  const sorted = [...values].sort((a, b) => a - b);
   const middleIndex = (sorted.length - 1) / 2;
   return (sorted[Math.floor(middleIndex)] + sorted[Math.ceil(middleIndex)]) / 2;
 }

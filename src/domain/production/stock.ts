@@ -1,5 +1,5 @@
 /** On-hand is never stored. It is derived from a day's movements, in time order. */
-import {sortBy} from '../collections';
+import {compareKeys} from '../collections';
 import {getKitchenTime} from '../orders/kitchen';
 import {getStateTime} from '../orders/order';
 import type {Order, OrderLine, TypedRecord} from '../types';
@@ -83,9 +83,11 @@ export function listStockMovements({
 
 /** Sorts by time, then kind, then id, so that every device gets the same order. */
 export function sortMovements(movements: StockMovement[]): StockMovement[] {
-  return sortBy(
-    movements,
-    ({at, kind, recordId}) => `${at}${MOVEMENT_KINDS.indexOf(kind)}${recordId}`,
+  return [...movements].sort(
+    (a, b) =>
+      compareKeys(a.at, b.at) ||
+      MOVEMENT_KINDS.indexOf(a.kind) - MOVEMENT_KINDS.indexOf(b.kind) ||
+      compareKeys(a.recordId, b.recordId),
   );
 }
 

@@ -22,6 +22,10 @@ const EMPTY_LEDGER: StockLedger = {
   sortedByItemId: new Map(),
 };
 
+function areMovementsEqual(a: StockMovement[], b: StockMovement[]): boolean {
+  return a.length === b.length && JSON.stringify(a) === JSON.stringify(b);
+}
+
 /** Skips the records whose movements are unchanged, as an order's are after a board tap. */
 function findChangedRecords(
   ledger: StockLedger,
@@ -40,8 +44,7 @@ function findChangedRecords(
   return new Map(
     entries.filter(
       ([recordId, movements]) =>
-        JSON.stringify(movements) !==
-        JSON.stringify(ledger.byRecordId.get(recordId) ?? []),
+        !areMovementsEqual(movements, ledger.byRecordId.get(recordId) ?? []),
     ),
   );
 }
@@ -72,9 +75,13 @@ function applyUpdate(ledger: StockLedger, update: DatabaseUpdate): StockLedger {
     );
   }
   const byRecordId = new Map(ledger.byRecordId);
-  changedRecords.forEach((movements, recordId) =>
-    byRecordId.set(recordId, movements),
-  );
+  for (const [recordId, movements] of changedRecords) {
+    if (movements.length > 0) {
+      byRecordId.set(recordId, movements);
+    } else {
+      byRecordId.delete(recordId);
+    }
+  }
   return {byRecordId, sortedByItemId};
 }
 
