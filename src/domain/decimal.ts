@@ -33,3 +33,8 @@ export function divideRoundingHalfUp(
 ): number {
   return Math.floor((2 * dividend + divisor) / (2 * divisor));
 }
+
+/** Formats "6868.50" as "6,868.50". `decimalText` has at most three fraction digits. */
+export function groupThousands(decimalText: string): string {
+  return decimalText.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+}

@@ -1,6 +1,6 @@
 /** Amounts are integers in the currency's minor unit, called cents throughout. */
 import {CURRENCIES} from './currencies';
-import {formatDecimal, parseDecimal} from './decimal';
+import {formatDecimal, groupThousands, parseDecimal} from './decimal';
 import type {Currency} from './types';
 
 export const MAX_PRICE_CENTS = 9_999_999;
@@ -11,10 +11,7 @@ export function formatMoneyInput(cents: number, currency: Currency): string {
 }
 
 export function formatMoney(cents: number, currency: Currency): string {
-  const amount = formatMoneyInput(Math.abs(cents), currency).replace(
-    /\B(?=(\d{3})+(?!\d))/g,
-    ',',
-  );
+  const amount = groupThousands(formatMoneyInput(Math.abs(cents), currency));
   return `${cents < 0 ? '−' : ''}${CURRENCIES[currency].symbol}${amount}`;
 }
 

@@ -1,4 +1,6 @@
-/** Groups thousands as `formatMoney` does: "6,868". */
+import {groupThousands} from '../../domain/decimal';
+
+/** Avoids `toLocaleString`, which is too slow to call for each of hundreds of items. */
 export function formatQuantity(qty: number): string {
-  return qty.toLocaleString('en-US');
+  return groupThousands(String(qty));
 }
