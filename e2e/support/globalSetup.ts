@@ -1,10 +1,7 @@
-import getPort from 'get-port';
 import {rmSync} from 'node:fs';
-import {build, preview} from 'vite';
+import {startPreviewServer} from '../../dev/preview/previewServer';
 import {startScratchServer} from '../../dev/scripts/scratchServer';
 import {MAIL_DIRECTORY} from './mail';
-
-const configFile = 'dev/preview/vite.config.mts';
 
 /** Starts the real server and the preview's production build. Returns the teardown. */
 export default async function startServices() {
@@ -14,13 +11,10 @@ export default async function startServices() {
   try {
     process.env.VITE_SERVER_URL = server.url;
     process.env.E2E_DATABASE_URL = server.databaseUrl;
-    await build({configFile, logLevel: 'error'});
-    const host = '127.0.0.1';
-    const port = await getPort({host});
-    const previewServer = await preview({configFile, preview: {host, port}});
-    process.env.E2E_PREVIEW_URL = `http://${host}:${port}`;
+    const previewServer = await startPreviewServer(server.url, 'preview');
+    process.env.E2E_PREVIEW_URL = previewServer.url;
     return async () => {
-      await previewServer.close();
+      await previewServer.stop();
       await server.stop();
     };
   } catch (error) {
