@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../theme/ThemeProvider';
 import {radii, spacing, type Tone, tones} from '../theme/tokens';
@@ -11,7 +12,7 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({label, tone = 'neutral', icon}: BadgeProps) {
+export const Badge = memo(({label, tone = 'neutral', icon}: BadgeProps) => {
   const {colors} = useTheme();
   const {text, tint} = tones[tone];
   return (
@@ -22,7 +23,7 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

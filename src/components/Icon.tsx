@@ -2,6 +2,7 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
+import {memo} from 'react';
 import {useTheme} from '../theme/ThemeProvider';
 import type {ColorName} from '../theme/tokens';
 
@@ -13,7 +14,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({name, size = 20, color = 'text'}: IconProps) {
+export const Icon = memo(({name, size = 20, color = 'text'}: IconProps) => {
   const {colors} = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

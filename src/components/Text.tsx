@@ -1,9 +1,11 @@
+import {memo} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   StyleSheet,
 } from 'react-native';
-import {useTheme} from '../theme/ThemeProvider';
+import {mapValues} from '../domain/collections';
+import {createThemedStyles} from '../theme/createThemedStyles';
 import {type ColorName, type TextVariant, typography} from '../theme/tokens';
 
 export const MAX_FONT_SCALE = 1.5;
@@ -18,31 +20,34 @@ interface TextProps extends NativeTextProps {
   fill?: boolean;
 }
 
-export function Text({
-  variant = 'body',
-  color = 'text',
-  align,
-  tabular,
-  fill,
-  style,
-  ...props
-}: TextProps) {
-  const {colors} = useTheme();
-  return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        styles[variant],
-        {color: colors[color]},
-        align && styles[align],
-        tabular && styles.tabular,
-        fill && styles.fill,
-        style,
-      ]}
-      {...props}
-    />
-  );
-}
+/** Memoized, as are the other leaves, because most of their props are primitives that rarely change. */
+export const Text = memo(
+  ({
+    variant = 'body',
+    color = 'text',
+    align,
+    tabular,
+    fill,
+    style,
+    ...props
+  }: TextProps) => {
+    const colorStyles = useColorStyles();
+    return (
+      <NativeText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[
+          styles[variant],
+          colorStyles[color],
+          align && styles[align],
+          tabular && styles.tabular,
+          fill && styles.fill,
+          style,
+        ]}
+        {...props}
+      />
+    );
+  },
+);
 
 export function SectionLabel({children}: {children: string}) {
   return (
@@ -51,6 +56,10 @@ export function SectionLabel({children}: {children: string}) {
     </Text>
   );
 }
+
+const useColorStyles = createThemedStyles(colors =>
+  mapValues(colors, color => ({color})),
+);
 
 const styles = StyleSheet.create({
   ...typography,

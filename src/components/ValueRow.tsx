@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row} from './layout';
 import {Text} from './Text';
@@ -16,21 +17,23 @@ const TEXT_PROPS = {
 } as const;
 
 /** A label and its figure, which a screen reader announces together. */
-export function ValueRow({label, value, emphasis = 'strong'}: ValueRowProps) {
-  return (
-    <Row accessible role="group" aria-label={`${label} ${value}`}>
-      <Text fill {...TEXT_PROPS[emphasis].label}>
-        {label}
-      </Text>
-      <Text
-        tabular
-        align="right"
-        style={styles.value}
-        {...TEXT_PROPS[emphasis].value}>
-        {value}
-      </Text>
-    </Row>
-  );
-}
+export const ValueRow = memo(
+  ({label, value, emphasis = 'strong'}: ValueRowProps) => {
+    return (
+      <Row accessible role="group" aria-label={`${label} ${value}`}>
+        <Text fill {...TEXT_PROPS[emphasis].label}>
+          {label}
+        </Text>
+        <Text
+          tabular
+          align="right"
+          style={styles.value}
+          {...TEXT_PROPS[emphasis].value}>
+          {value}
+        </Text>
+      </Row>
+    );
+  },
+);
 
 const styles = StyleSheet.create({value: {maxWidth: '66%'}});

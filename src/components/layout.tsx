@@ -5,16 +5,15 @@ import {
   StyleSheet,
   View,
   type ViewProps,
-  type ViewStyle,
 } from 'react-native';
-import {splitIntoChunks} from '../domain/collections';
+import {mapValues, splitIntoChunks} from '../domain/collections';
 import {useTheme} from '../theme/ThemeProvider';
 import {spacing, type SpacingName} from '../theme/tokens';
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space in its parent. */
   fill?: boolean;
 }
@@ -30,7 +29,9 @@ export function Column({
   return (
     <View
       style={[
-        {gap: spacing[gap], alignItems: align, justifyContent: justify},
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
         fill && styles.fill,
         style,
       ]}
@@ -98,7 +99,7 @@ export function ScrollColumn({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.grow,
-        {gap: spacing[gap]},
+        gapStyles[gap],
         contentContainerStyle,
       ]}
       {...props}
@@ -114,6 +115,22 @@ export function Divider() {
 export function Spacer() {
   return <View style={styles.grow} />;
 }
+
+const gapStyles = StyleSheet.create(mapValues(spacing, gap => ({gap})));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': {alignItems: 'flex-start'},
+  center: {alignItems: 'center'},
+  'flex-end': {alignItems: 'flex-end'},
+  stretch: {alignItems: 'stretch'},
+});
+
+const justifyStyles = StyleSheet.create({
+  center: {justifyContent: 'center'},
+  'flex-end': {justifyContent: 'flex-end'},
+  'space-around': {justifyContent: 'space-around'},
+  'space-between': {justifyContent: 'space-between'},
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

@@ -10,6 +10,14 @@ interface AsyncAction {
 /** Runs a user's action, and reports its failure in a toast titled `failureTitle`. */
 export function useAsyncAction(failureTitle: string): AsyncAction {
   const [isRunning, setIsRunning] = useState(false);
+  return {isRunning, runAction: useRunAction(failureTitle, setIsRunning)};
+}
+
+/** `useAsyncAction` for a caller that shows no busy state, and so need not re-render. */
+export function useRunAction(
+  failureTitle: string,
+  onRunningChange?: (isRunning: boolean) => void,
+): AsyncAction['runAction'] {
   const isRunningRef = useRef(false);
 
   async function runAction(action: () => Promise<unknown>): Promise<void> {
@@ -17,16 +25,16 @@ export function useAsyncAction(failureTitle: string): AsyncAction {
       return;
     }
     isRunningRef.current = true;
-    setIsRunning(true);
+    onRunningChange?.(true);
     try {
       await action();
     } catch (error) {
       showErrorToast(failureTitle, error);
     } finally {
       isRunningRef.current = false;
-      setIsRunning(false);
+      onRunningChange?.(false);
     }
   }
 
-  return {isRunning, runAction};
+  return runAction;
 }

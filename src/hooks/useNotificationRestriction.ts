@@ -3,7 +3,7 @@ import {selectHasRequestedNotifications} from '../features/alarms/selectors';
 import {requestNotificationPermission} from '../features/alarms/thunks';
 import type {NotificationAccess, NotificationChannel} from '../platform/types';
 import {useAppDispatch, useAppSelector} from './redux';
-import {useAsyncAction} from './useAsyncAction';
+import {useRunAction} from './useAsyncAction';
 import {useForegroundCount} from './useForegroundCount';
 import {useRuntime} from './useRuntime';
 
@@ -36,7 +36,7 @@ export function useNotificationRestriction(
 ): NotificationRestriction | null {
   const dispatch = useAppDispatch();
   const {notifications} = useRuntime().platform;
-  const {runAction} = useAsyncAction('Could not open the settings');
+  const runAction = useRunAction('Could not open the settings');
   const access = useAccessState(channel);
   if (access === 'granted') {
     return null;

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {MenuItem} from '../../domain/types';
 import {selectRecord} from '../../features/records/selectors';
 import {useAppSelector} from '../../hooks/redux';
@@ -23,7 +24,12 @@ export function Picture({
   );
 }
 
-export function ItemPicture({itemId, size}: {itemId: string; size: number}) {
+interface ItemPictureProps {
+  itemId: string;
+  size: number;
+}
+
+export const ItemPicture = memo(({itemId, size}: ItemPictureProps) => {
   const item = useAppSelector(state => selectRecord(state, 'menuItem', itemId));
   return (
     <Picture
@@ -32,4 +38,4 @@ export function ItemPicture({itemId, size}: {itemId: string; size: number}) {
       size={size}
     />
   );
-}
+});

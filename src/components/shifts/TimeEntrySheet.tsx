@@ -12,7 +12,7 @@ import {
 } from '../../features/shifts/timeClockThunks';
 import {selectAllStaff} from '../../features/staff/selectors';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRunAction} from '../../hooks/useAsyncAction';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useStaffName} from '../../hooks/useStaffName';
 import {Button} from '../Button';
@@ -45,7 +45,7 @@ export function TimeEntrySheet({
   const {timeZone} = useAppSelector(selectStore);
   const staff = useAppSelector(selectAllStaff);
   const staffName = useStaffName(entry?.staffId ?? null);
-  const {runAction} = useAsyncAction('Not deleted');
+  const runAction = useRunAction('Not deleted');
   const isClockOutRequired = Boolean(entry?.clockOutAt);
   const form = useZodForm(
     buildCorrectionSchema({

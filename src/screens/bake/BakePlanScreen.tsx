@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {useCallback, useState} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
 import {Column, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
@@ -21,10 +21,13 @@ import {EmptyBakePlan} from './components/EmptyBakePlan';
 import {ForecastGroup} from './components/ForecastGroup';
 import {LeftoversNotice} from './components/LeftoversNotice';
 import {PlanList} from './components/PlanList';
+import {PlanTable} from './components/PlanTable';
 import {ReadyDoughList} from './components/ReadyDoughList';
 import {StockAlert} from './components/StockAlert';
 import {TimerScrollView} from './components/TimerScrollView';
 import {WasteSheet} from './components/WasteSheet';
+
+const TABLE_MIN_WINDOW_WIDTH = 1020;
 
 type OpenSheet =
   | {name: 'batch'; item: MenuItem}
@@ -33,12 +36,21 @@ type OpenSheet =
 
 export function BakePlanScreen() {
   const isWide = useIsWide();
+  const isTable = useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
   const bottomPadding = {paddingBottom: useGutter()};
   const store = useAppSelector(selectStore);
   const items = useAppSelector(selectBakedItems);
   const rows = useBakePlan();
   const dayStart = getDayStart(useBusinessDate(), store);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const openBatchSheet = useCallback(
+    (item: MenuItem) => setSheet({name: 'batch', item}),
+    [],
+  );
+  const openCountSheet = useCallback(
+    (item: MenuItem) => setSheet({name: 'count', items: [item]}),
+    [],
+  );
   useFocusEffect(useRuntime().platform.keepScreenAwake);
 
   if (rows.length === 0) {
@@ -51,7 +63,6 @@ export function BakePlanScreen() {
   }
 
   const closeSheet = () => setSheet(null);
-  const openBatchSheet = (item: MenuItem) => setSheet({name: 'batch', item});
   const ActionButton = isWide ? Button : IconButton;
   const startButton = (
     <Button
@@ -61,13 +72,8 @@ export function BakePlanScreen() {
       onPress={() => openBatchSheet(rows[0].item)}
     />
   );
-  const planList = (
-    <PlanList
-      rows={rows}
-      onStart={openBatchSheet}
-      onCount={item => setSheet({name: 'count', items: [item]})}
-    />
-  );
+  const planProps = {rows, onStart: openBatchSheet, onCount: openCountSheet};
+  const WidePlan = isTable ? PlanTable : PlanList;
 
   return (
     <>
@@ -100,7 +106,7 @@ export function BakePlanScreen() {
             <Column fill gap="md" style={bottomPadding}>
               <LeftoversNotice />
               <StockAlert onStart={openBatchSheet} />
-              {planList}
+              <WidePlan {...planProps} />
             </Column>
             <Column style={[styles.sideColumn, bottomPadding]}>
               <TimerScrollView>
@@ -111,14 +117,22 @@ export function BakePlanScreen() {
             </Column>
           </Row>
         ) : (
-          <TimerScrollView>
-            <StockAlert onStart={openBatchSheet} />
-            <BatchList />
-            <LeftoversNotice />
-            {planList}
-            <ReadyDoughList />
-            <ForecastGroup />
-          </TimerScrollView>
+          <PlanList
+            {...planProps}
+            timers={
+              <>
+                <StockAlert onStart={openBatchSheet} />
+                <BatchList />
+                <LeftoversNotice />
+              </>
+            }
+            footer={
+              <>
+                <ReadyDoughList />
+                <ForecastGroup />
+              </>
+            }
+          />
         )}
       </Screen>
       {sheet?.name === 'batch' && (

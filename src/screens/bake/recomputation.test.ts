@@ -48,7 +48,9 @@ test.each([
 ] as const)(
   'with 1,500 orders, a tick on %s renders only the timer',
   async (section, expectedTexts) => {
-    const renderText = jest.spyOn(textModule, 'Text');
+    // Without its memo, Text renders whenever its parent does.
+    const renderText = jest.fn(textModule.Text.type);
+    jest.replaceProperty(textModule, 'Text', renderText as never);
     await launchWith1500Orders(section);
     const calculateOnHand = jest.spyOn(stockModule, 'calculateOnHand');
     renderText.mockClear();

@@ -9,7 +9,7 @@ import {selectBakeName} from '../../features/bake/selectors';
 import {selectRecord} from '../../features/records/selectors';
 import {updateRecord} from '../../features/records/thunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRunAction} from '../../hooks/useAsyncAction';
 
 type BakeUpdate = (bake: BakeBatch, context: ActionContext) => BakeBatch;
 
@@ -23,7 +23,7 @@ interface BakeBatchControls {
 export function useBakeBatch(bake: BakeBatch): BakeBatchControls {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const {runAction} = useAsyncAction('Batch not saved');
+  const runAction = useRunAction('Batch not saved');
   const name = useAppSelector(state => selectBakeName(state, bake));
   const dough = useAppSelector(state =>
     selectRecord(state, 'doughBatch', bake.doughBatchId),

@@ -4,7 +4,7 @@ import type {Tender} from '../../domain/orders/payments';
 import type {CheckoutTarget} from '../../features/checkout/selectors';
 import {takePayment} from '../../features/checkout/thunks';
 import {useAppDispatch} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRunAction} from '../../hooks/useAsyncAction';
 
 /** Returns a function that records a payment: at most one while the component stays mounted. */
 export function useTakePayment(
@@ -12,7 +12,7 @@ export function useTakePayment(
 ): (tender: Omit<Tender, 'id'>) => Promise<void> {
   const dispatch = useAppDispatch();
   const [id] = useState(createId);
-  const {runAction} = useAsyncAction('This sale was not saved');
+  const runAction = useRunAction('This sale was not saved');
   return tender =>
     runAction(() => dispatch(takePayment(target, {...tender, id})));
 }

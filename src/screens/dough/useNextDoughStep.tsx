@@ -8,7 +8,7 @@ import {selectRemainingPieces} from '../../features/dough/selectors';
 import {advanceDough} from '../../features/dough/thunks';
 import {selectIsManagerUnlocked} from '../../features/staff/selectors';
 import {useAppDispatch, useGetState} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRunAction} from '../../hooks/useAsyncAction';
 import {useRuntime} from '../../hooks/useRuntime';
 import {ShapeSheet} from './components/ShapeSheet';
 
@@ -25,7 +25,7 @@ export function useNextDoughStep(dough: DoughBatch): NextDoughStep | null {
   const confirm = useConfirm();
   const showDialog = useDialog();
   const requestApproval = useManagerApproval();
-  const {runAction} = useAsyncAction('Not saved');
+  const runAction = useRunAction('Not saved');
   const name = formatDoughName(dough);
 
   async function requestEarlyApproval(): Promise<string | undefined> {

@@ -19,6 +19,12 @@ import {UnpaidOrdersButton} from './components/UnpaidOrdersButton';
 import {useAddItem} from './useAddItem';
 import {useCartReconciliation} from './useCartReconciliation';
 
+/** Its own component, so that a change of focus does not re-render the menu and the cart. */
+function CartReconciler(): null {
+  useCartReconciliation();
+  return null;
+}
+
 export function RegisterScreen() {
   const isWide = useIsWide();
   const gutter = useGutter();
@@ -30,7 +36,6 @@ export function RegisterScreen() {
   const [query, setQuery] = useState<string | null>(null);
   const businessDate = useBusinessDate();
   const addItem = useAddItem(businessDate);
-  useCartReconciliation();
 
   const category =
     categories.find(({id}) => id === categoryId) ?? categories.at(0);
@@ -99,6 +104,7 @@ export function RegisterScreen() {
         {!isWide && <CartBar />}
       </Column>
       {isWide && <CartPanel />}
+      <CartReconciler />
     </Row>
   );
 }

@@ -21,7 +21,7 @@ import {
 import {selectRequiredRecord} from '../../features/records/selectors';
 import type {RootState} from '../../features/reduxStore';
 import {useAppDispatch, useGetState} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRunAction} from '../../hooks/useAsyncAction';
 import {useAppNavigation} from '../../navigation/routes';
 import {CustomerSheet} from './components/CustomerSheet';
 
@@ -96,7 +96,7 @@ export function useSaveUnpaid(): (options: {
   const dispatch = useAppDispatch();
   const getState = useGetState();
   const validateCart = useValidateCart();
-  const {runAction} = useAsyncAction('Order not saved');
+  const runAction = useRunAction('Order not saved');
   return options =>
     runAction(async () => {
       if (await validateCart()) {
@@ -139,7 +139,7 @@ export function useOpenUnpaidOrder(): (order: Order) => Promise<void> {
   const getState = useGetState();
   const navigation = useAppNavigation();
   const discardCart = useDiscardCart();
-  const {runAction} = useAsyncAction('Order not opened');
+  const runAction = useRunAction('Order not opened');
 
   async function replaceCart(orderId: string): Promise<void> {
     // A cart without lines cannot be saved as an order.

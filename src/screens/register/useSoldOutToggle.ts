@@ -3,7 +3,7 @@ import {selectRecord} from '../../features/records/selectors';
 import {selectIsSoldOut, type Sellable} from '../../features/soldOut/selectors';
 import {setSoldOut} from '../../features/soldOut/thunks';
 import {useAppDispatch, useAppSelector, useGetState} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRunAction} from '../../hooks/useAsyncAction';
 
 interface SoldOutToggle {
   isSoldOut: boolean;
@@ -18,7 +18,7 @@ export function useSoldOutToggle(
   const dispatch = useAppDispatch();
   const getState = useGetState();
   const confirm = useConfirm();
-  const {runAction} = useAsyncAction('Not saved');
+  const runAction = useRunAction('Not saved');
   const isSoldOut = useAppSelector(state =>
     selectIsSoldOut(state, sellable, businessDate),
   );

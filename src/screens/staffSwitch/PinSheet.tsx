@@ -18,7 +18,7 @@ import {selectStore} from '../../features/session/selectors';
 import {clockIn, clockOut} from '../../features/shifts/timeClockThunks';
 import {staffUnlocked} from '../../features/staff/slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRunAction} from '../../hooks/useAsyncAction';
 import {useOpenTimeEntries} from '../../hooks/useOpenTimeEntries';
 import {useRuntime} from '../../hooks/useRuntime';
 
@@ -50,7 +50,7 @@ export function PinSheet({member, onClose}: PinSheetProps) {
   const dispatch = useAppDispatch();
   const {clock} = useRuntime();
   const {timeZone} = useAppSelector(selectStore);
-  const {runAction} = useAsyncAction('Your time was not saved');
+  const runAction = useRunAction('Your time was not saved');
   const [action, setAction] = useState<PinAction>('unlock');
   const {running, missed} = useOpenTimeEntries();
   const runningEntry = running.find(entry => entry.staffId === member.id);

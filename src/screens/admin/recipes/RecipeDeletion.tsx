@@ -5,7 +5,7 @@ import type {Recipe} from '../../../domain/types';
 import {selectRecipeUsage} from '../../../features/dough/selectors';
 import {deleteRecipe} from '../../../features/dough/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../hooks/useAsyncAction';
 
 interface RecipeDeletionProps {
   recipe: Recipe;
@@ -16,7 +16,7 @@ interface RecipeDeletionProps {
 export function RecipeDeletion({recipe, onDeleted}: RecipeDeletionProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const {runAction} = useAsyncAction('Not deleted');
+  const runAction = useRunAction('Not deleted');
   const {itemNames, batchNames} = useAppSelector(state =>
     selectRecipeUsage(state, recipe.id),
   );

@@ -6,20 +6,22 @@ import {useIsWide} from '../../../hooks/useIsWide';
 
 const TWO_COLUMN_MIN_WINDOW_WIDTH = 700;
 
-/** Titled cards: in two columns on an upright tablet, otherwise in one. */
+/** Returns 2 on an upright tablet, otherwise 1. */
+export function useCardColumnCount(): number {
+  const isWide = useIsWide();
+  const {width} = useWindowDimensions();
+  return !isWide && width >= TWO_COLUMN_MIN_WINDOW_WIDTH ? 2 : 1;
+}
+
 export function CardSection({
   title,
   children,
 }: PropsWithChildren<{title: string}>) {
-  const isWide = useIsWide();
-  const {width} = useWindowDimensions();
+  const columnCount = useCardColumnCount();
   return (
     <Column gap="sm">
       <SectionLabel>{title}</SectionLabel>
-      <Grid
-        columnCount={!isWide && width >= TWO_COLUMN_MIN_WINDOW_WIDTH ? 2 : 1}>
-        {children}
-      </Grid>
+      <Grid columnCount={columnCount}>{children}</Grid>
     </Column>
   );
 }

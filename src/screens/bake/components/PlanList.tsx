@@ -1,35 +1,73 @@
-import {useWindowDimensions} from 'react-native';
-import {ScrollColumn} from '../../../components/layout';
+import {type ReactNode, useRef} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {Column, Grid} from '../../../components/layout';
+import {SectionLabel} from '../../../components/Text';
+import {splitIntoChunks} from '../../../domain/collections';
 import type {BakePlanRow} from '../../../domain/production/bakePlan';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {spacing} from '../../../theme/tokens';
+import {useOnBatchStart} from '../useOnBatchStart';
 import {useScheduledDemand} from '../useScheduledDemand';
-import {CardSection} from './CardSection';
+import {useCardColumnCount} from './CardSection';
 import {PlanCard} from './PlanCard';
-import type {PlanActions} from './planRowParts';
-import {PlanTable, PlanTableRow} from './PlanTable';
+import {PLAN_WINDOW_PROPS, type PlanProps} from './planRowParts';
 
-const TABLE_MIN_WINDOW_WIDTH = 1020;
-
-/** In the tablet layout the list scrolls by itself, beside the timers. */
-export function PlanList({
-  rows,
-  ...actions
-}: PlanActions & {rows: BakePlanRow[]}) {
-  const isWide = useIsWide();
-  const isTable = useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
-  const describeDemand = useScheduledDemand();
-  const PlanRow = isTable ? PlanTableRow : PlanCard;
-  const children = rows.map(row => (
-    <PlanRow
-      key={row.item.id}
-      row={row}
-      scheduledDemand={describeDemand(row.item.id)}
-      {...actions}
-    />
-  ));
-  if (isTable) {
-    return <PlanTable>{children}</PlanTable>;
-  }
-  const cards = <CardSection title="Products">{children}</CardSection>;
-  return isWide ? <ScrollColumn>{cards}</ScrollColumn> : cards;
+interface PlanListProps extends PlanProps {
+  /** Shown above the products. The list scrolls to it when a batch starts. */
+  timers?: ReactNode;
+  footer?: ReactNode;
 }
+
+export function PlanList({rows, timers, footer, ...actions}: PlanListProps) {
+  const columnCount = useCardColumnCount();
+  const describeDemand = useScheduledDemand();
+  const list = useRef<FlatList>(null);
+  useOnBatchStart(() => {
+    if (timers) {
+      list.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  });
+  return (
+    <FlatList<BakePlanRow[]>
+      ref={list}
+      data={splitIntoChunks(rows, columnCount)}
+      keyExtractor={chunk => chunk[0].item.id}
+      renderItem={({item: chunk}) => (
+        <Grid columnCount={columnCount}>
+          {chunk.map(row => (
+            <PlanCard
+              key={row.item.id}
+              row={row}
+              scheduledDemand={describeDemand(row.item.id)}
+              {...actions}
+            />
+          ))}
+        </Grid>
+      )}
+      ItemSeparatorComponent={CardSeparator}
+      ListHeaderComponent={
+        <Column gap="lg" style={styles.header}>
+          {timers}
+          <SectionLabel>Products</SectionLabel>
+        </Column>
+      }
+      ListFooterComponent={
+        footer ? (
+          <Column gap="lg" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null
+      }
+      {...PLAN_WINDOW_PROPS}
+    />
+  );
+}
+
+function CardSeparator() {
+  return <Column style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: spacing.sm},
+  separator: {height: spacing.md},
+  footer: {paddingTop: spacing.lg},
+});

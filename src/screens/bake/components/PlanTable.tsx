@@ -1,16 +1,19 @@
-import type {PropsWithChildren} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {memo} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
-import {Column, Divider, Row, ScrollColumn} from '../../../components/layout';
+import {Column, Divider, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {sizes, spacing} from '../../../theme/tokens';
+import {useScheduledDemand} from '../useScheduledDemand';
 import {
   FIGURE_LABELS,
   FIGURE_NAMES,
+  PLAN_WINDOW_PROPS,
   PlanFigure,
+  type PlanProps,
   type PlanRowProps,
   ProductLevel,
   ScheduledDemandBadge,
@@ -19,7 +22,8 @@ import {
 
 const PICTURE_MIN_WINDOW_WIDTH = 1150;
 
-export function PlanTable({children}: PropsWithChildren) {
+export function PlanTable({rows, ...actions}: PlanProps) {
+  const describeDemand = useScheduledDemand();
   return (
     <Card fill gap="none" padding="none">
       <Row gap="xs" style={styles.header}>
@@ -38,55 +42,62 @@ export function PlanTable({children}: PropsWithChildren) {
         ))}
         <Column style={styles.action} />
       </Row>
-      <ScrollColumn gap="none" contentContainerStyle={styles.body}>
-        {children}
-      </ScrollColumn>
+      <FlatList
+        data={rows}
+        keyExtractor={row => row.item.id}
+        renderItem={({item: row}) => (
+          <PlanTableRow
+            row={row}
+            scheduledDemand={describeDemand(row.item.id)}
+            {...actions}
+          />
+        )}
+        contentContainerStyle={styles.body}
+        {...PLAN_WINDOW_PROPS}
+      />
     </Card>
   );
 }
 
-export function PlanTableRow({
-  row,
-  scheduledDemand,
-  onStart,
-  onCount,
-}: PlanRowProps) {
-  const hasPicture = useWindowDimensions().width >= PICTURE_MIN_WINDOW_WIDTH;
-  return (
-    <>
-      <Divider />
-      <Column gap="xs" style={styles.row}>
-        <Row gap="xs">
-          <Row fill>
-            {hasPicture && <ItemPicture itemId={row.item.id} size={44} />}
-            <ProductLevel row={row} />
+const PlanTableRow = memo(
+  ({row, scheduledDemand, onStart, onCount}: PlanRowProps) => {
+    const hasPicture = useWindowDimensions().width >= PICTURE_MIN_WINDOW_WIDTH;
+    return (
+      <>
+        <Divider />
+        <Column gap="xs" style={styles.row}>
+          <Row gap="xs">
+            <Row fill>
+              {hasPicture && <ItemPicture itemId={row.item.id} size={44} />}
+              <ProductLevel row={row} />
+            </Row>
+            {FIGURE_NAMES.map(name =>
+              name === 'onHand' ? (
+                <Touchable
+                  key={name}
+                  label={`Count ${row.item.name}`}
+                  accessibilityHint={`${row.onHand} on hand`}
+                  onPress={() => onCount(row.item)}
+                  style={[styles.cell, columnStyles[name]]}>
+                  <Icon name="create-outline" size={16} color="textMuted" />
+                  <PlanFigure row={row} name={name} />
+                </Touchable>
+              ) : (
+                <Row key={name} style={[styles.cell, columnStyles[name]]}>
+                  <PlanFigure row={row} name={name} />
+                </Row>
+              ),
+            )}
+            <Column align="flex-end" style={styles.action}>
+              <StartControl row={row} onStart={onStart} />
+            </Column>
           </Row>
-          {FIGURE_NAMES.map(name =>
-            name === 'onHand' ? (
-              <Touchable
-                key={name}
-                label={`Count ${row.item.name}`}
-                accessibilityHint={`${row.onHand} on hand`}
-                onPress={() => onCount(row.item)}
-                style={[styles.cell, columnStyles[name]]}>
-                <Icon name="create-outline" size={16} color="textMuted" />
-                <PlanFigure row={row} name={name} />
-              </Touchable>
-            ) : (
-              <Row key={name} style={[styles.cell, columnStyles[name]]}>
-                <PlanFigure row={row} name={name} />
-              </Row>
-            ),
-          )}
-          <Column align="flex-end" style={styles.action}>
-            <StartControl row={row} onStart={onStart} />
-          </Column>
-        </Row>
-        <ScheduledDemandBadge scheduledDemand={scheduledDemand} />
-      </Column>
-    </>
-  );
-}
+          <ScheduledDemandBadge scheduledDemand={scheduledDemand} />
+        </Column>
+      </>
+    );
+  },
+);
 
 const columnStyles = StyleSheet.create({
   par: {width: '7%'},

@@ -14,6 +14,12 @@ export interface PlanActions {
   onCount(item: MenuItem): void;
 }
 
+export interface PlanProps extends PlanActions {
+  rows: BakePlanRow[];
+}
+
+export const PLAN_WINDOW_PROPS = {initialNumToRender: 12, windowSize: 5};
+
 export interface PlanRowProps extends PlanActions {
   row: BakePlanRow;
   /** What scheduled orders need, or '' if they need nothing. */

@@ -15,7 +15,7 @@ import {
   retryRejectedChange,
 } from '../../../features/syncStatus/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../hooks/useAsyncAction';
 import type {QueueEntry} from '../../../sync/ChangeQueue';
 import {describeRecord} from '../describeRecord';
 
@@ -27,7 +27,7 @@ export function RejectedChangeCard({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const requestApproval = useManagerApproval();
-  const {runAction} = useAsyncAction('Nothing was changed');
+  const runAction = useRunAction('Nothing was changed');
   const {currency, timeZone} = useAppSelector(selectStore);
   const author = useAppSelector(state =>
     selectRecord(state, 'staffMember', change.staffId),

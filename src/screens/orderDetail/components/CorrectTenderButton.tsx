@@ -5,7 +5,7 @@ import {getOtherMethod} from '../../../domain/orders/corrections';
 import type {Payment} from '../../../domain/types';
 import {correctOrderTender} from '../../../features/orders/moneyThunks';
 import {useAppDispatch} from '../../../hooks/redux';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {formatAmountWithTips} from '../describeRefunds';
 
@@ -21,7 +21,7 @@ export function CorrectTenderButton({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const requestApproval = useManagerApproval();
-  const {runAction} = useAsyncAction('The payment was not changed');
+  const runAction = useRunAction('The payment was not changed');
   const amount = formatAmountWithTips([payment], useCurrency());
   const otherMethod = getOtherMethod(payment);
   const description = `Change ${amount} from ${payment.method} to ${otherMethod}`;

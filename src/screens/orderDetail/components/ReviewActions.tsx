@@ -17,7 +17,7 @@ import {
 import type {Order} from '../../../domain/types';
 import {reviewOrder} from '../../../features/orders/moneyThunks';
 import {useAppDispatch} from '../../../hooks/redux';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {formatAmountWithTips} from '../describeRefunds';
 import {ReturnMoneyActions} from './ReturnMoneyActions';
@@ -113,7 +113,7 @@ function useRequestReview(
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const requestApproval = useManagerApproval();
-  const {runAction} = useAsyncAction('Nothing was changed');
+  const runAction = useRunAction('Nothing was changed');
   return (confirmation, collectionMethod) =>
     runAction(async () => {
       const isConfirmed = !confirmation || (await confirm(confirmation));

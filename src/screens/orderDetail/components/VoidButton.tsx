@@ -13,7 +13,7 @@ import {voidOrder} from '../../../features/orders/moneyThunks';
 import {selectCurrentStaff} from '../../../features/staff/selectors';
 import {selectIsOffline} from '../../../features/syncStatus/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {describeRefunds} from '../describeRefunds';
 import {NETWORK_REQUIRED_TITLE, useIssueRefunds} from '../useIssueRefunds';
@@ -27,7 +27,7 @@ export function VoidButton({order}: {order: Order}) {
   const issueRefunds = useIssueRefunds(order);
   const {role} = useAppSelector(selectCurrentStaff);
   const isOffline = useAppSelector(selectIsOffline);
-  const {runAction} = useAsyncAction('The order was not voided');
+  const runAction = useRunAction('The order was not voided');
   const reversals = draftExcessReversals({...order, state: 'voided'});
   const hasPayments = reversals.length > 0;
   const description = `Void order ${formatOrderTitle(order)}`;

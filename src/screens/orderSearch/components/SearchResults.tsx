@@ -14,7 +14,7 @@ import {selectTable} from '../../../features/records/selectors';
 import {cacheConfirmedRecords} from '../../../features/records/thunks';
 import {selectStore} from '../../../features/session/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../hooks/useAsyncAction';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
 import {useAppNavigation} from '../../../navigation/routes';
 import {spacing} from '../../../theme/tokens';
@@ -30,7 +30,7 @@ export function SearchResults({query}: {query: string}) {
   const {currency, timeZone} = useAppSelector(selectStore);
   const localOrdersById = useAppSelector(state => selectTable(state, 'order'));
   const olderOrders = useOlderOrders(query);
-  const {runAction} = useAsyncAction('The order could not be opened');
+  const runAction = useRunAction('The order could not be opened');
 
   const remoteRecords = olderOrders.records.filter(
     ({record}) => !localOrdersById.has(record.id),

@@ -35,6 +35,7 @@ export function BoardColumn({
           <OrderCard order={order} onAdvance={advanceOrder} />
         )
       }
+      initialNumToRender={state === 'completed' ? 10 : 5}
       windowSize={3}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.list}

@@ -1,4 +1,4 @@
-import {type ComponentRef, useRef} from 'react';
+import {type ComponentRef, memo, useRef} from 'react';
 import {ScrollView} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconTile} from '../../../components/IconTile';
@@ -20,7 +20,7 @@ import {CartMenuButton} from './CartMenuButton';
 import {StockNotice} from './StockNotice';
 
 /** The cart, docked beside the menu. Each part subscribes to only what it shows. */
-export function CartPanel() {
+export const CartPanel = memo(() => {
   const styles = useStyles();
   return (
     <Column gap="md" style={styles.panel}>
@@ -40,7 +40,7 @@ export function CartPanel() {
       <CartFooter />
     </Column>
   );
-}
+});
 
 function CartHeader() {
   return (

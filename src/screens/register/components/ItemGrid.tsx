@@ -13,6 +13,7 @@ import {CART_BAR_CLEARANCE} from './CartBar';
 import {ItemTile} from './ItemTile';
 
 const MIN_COLUMN_WIDTH = 180;
+const APPROXIMATE_ROW_HEIGHT = 200;
 
 interface ItemGridProps {
   items: MenuItem[];
@@ -24,9 +25,8 @@ export function ItemGrid({items, businessDate, onPressItem}: ItemGridProps) {
   const isWide = useIsWide();
   const gutter = useGutter();
   const showDialog = useDialog();
-  const gridWidth =
-    useWindowDimensions().width -
-    (isWide ? sizes.railWidth + sizes.cartWidth : 0);
+  const {width, height} = useWindowDimensions();
+  const gridWidth = width - (isWide ? sizes.railWidth + sizes.cartWidth : 0);
   const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
 
   function openSoldOutSheet(): void {
@@ -67,7 +67,7 @@ export function ItemGrid({items, businessDate, onPressItem}: ItemGridProps) {
           onPress={openSoldOutSheet}
         />
       }
-      initialNumToRender={6}
+      initialNumToRender={Math.ceil(height / APPROXIMATE_ROW_HEIGHT)}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

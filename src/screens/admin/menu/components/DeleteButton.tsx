@@ -5,7 +5,7 @@ import {
   type MenuRecordType,
 } from '../../../../features/menu/thunks';
 import {useAppDispatch} from '../../../../hooks/redux';
-import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../../hooks/useAsyncAction';
 import type {NamedRecord} from './ReorderButton';
 
 interface DeleteButtonProps {
@@ -28,7 +28,7 @@ export function DeleteButton({
 }: DeleteButtonProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const {runAction} = useAsyncAction('Not deleted');
+  const runAction = useRunAction('Not deleted');
 
   async function deleteRecord(): Promise<void> {
     const isConfirmed = await confirm({

@@ -7,7 +7,7 @@ import {showToast} from '../../../../components/overlays/toasts';
 import {formatMenuCsv} from '../../../../domain/menu/transfer/exportMenu';
 import {selectMenu} from '../../../../features/menu/transfer';
 import {useAppSelector} from '../../../../hooks/redux';
-import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../../hooks/useAsyncAction';
 import {useBusinessDate} from '../../../../hooks/useBusinessDate';
 import {useCurrency} from '../../../../hooks/useCurrency';
 import {useIsWide} from '../../../../hooks/useIsWide';
@@ -50,7 +50,7 @@ function TransferSheet({
   const menu = useAppSelector(selectMenu);
   const currency = useCurrency();
   const businessDate = useBusinessDate();
-  const {runAction} = useAsyncAction('The menu was not exported');
+  const runAction = useRunAction('The menu was not exported');
 
   async function exportMenu(): Promise<void> {
     const name = `menu-${businessDate}.csv`;
