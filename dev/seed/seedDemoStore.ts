@@ -65,12 +65,13 @@ export async function seedDemoMorning(
   }
 }
 
-/** Seeds the morning, then writes the eight weeks before it and their royalties straight to `DATABASE_URL`. */
+/** Seeds the morning, then writes the eight weeks before it and their royalties straight to `databaseUrl`. */
 export async function seedDemoStore(
   serverUrl: string,
   credentials: Schemas['Credentials'],
+  databaseUrl = DATABASE_URL,
 ): Promise<void> {
   await seedDemoMorning(serverUrl, credentials);
-  runPythonModule(DATABASE_URL, 'demo_history', credentials.email);
-  runPythonModule(DATABASE_URL, 'demo_royalties', credentials.email);
+  runPythonModule(databaseUrl, 'demo_history', credentials.email);
+  runPythonModule(databaseUrl, 'demo_royalties', credentials.email);
 }

@@ -1,0 +1,55 @@
+import type {Route} from '@playwright/test';
+import type {Device} from './Device';
+import type {Step} from './steps';
+
+function buildUrlPattern(path: string): RegExp {
+  return new RegExp(`^${process.env.VITE_SERVER_URL}${path}`);
+}
+
+/** Declares that API requests whose path starts with `path` are meant to fail. */
+export function allowFailures(path: string): Step {
+  return async device =>
+    device.expectedErrorPatterns.push(buildUrlPattern(path));
+}
+
+function interceptRequests(
+  path: string,
+  handleRoute: (route: Route, device: Device) => unknown,
+): Step {
+  return [
+    allowFailures(path),
+    device =>
+      device.page.route(buildUrlPattern(path), route =>
+        handleRoute(route, device),
+      ),
+  ];
+}
+
+export function stallRequests(path: string): Step {
+  return interceptRequests(path, (route, device) =>
+    device.pendingRequests.delete(route.request()),
+  );
+}
+
+export function failRequests(path: string): Step {
+  return interceptRequests(path, route => route.fulfill({status: 500}));
+}
+
+export function goOffline(): Step {
+  return [
+    interceptRequests('/', route => route.abort()),
+    ({page}) => page.evaluate(() => dispatchEvent(new Event('offline'))),
+  ];
+}
+
+/** Blanks the names in pushed changes, so that the server rejects them. */
+export function invalidatePushedNames(): Step {
+  return interceptRequests('/sync', route =>
+    route.continue({
+      postData: route
+        .request()
+        .postData()
+        ?.replace(/"name":"[^"]*"/g, '"name":""'),
+    }),
+  );
+}
