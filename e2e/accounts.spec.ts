@@ -101,7 +101,7 @@ test('an invited manager joins and revokes the first device', async ({
   await pressDigits(tablet, '5050');
   await pressButton(tablet, 'Enter');
   await openSection(tablet, 'Admin');
-  await pressButton(tablet, 'Devices');
+  await pressButton(tablet, 'All devices');
   await pressButton(tablet, 'Device 2');
   await pressButton(tablet, 'Revoke Device 2');
   await pressButton(tablet, 'Revoke');

@@ -97,9 +97,9 @@ export const ADMIN_PAGES: Record<AdminPageName, AdminPage> = {
     component: PickupScreenPage,
   },
   devices: {
-    title: 'Devices',
-    summary: 'Last sync, rename, revoke',
-    icon: 'phone-portrait',
+    title: 'All devices',
+    summary: 'Every device signed in to the store',
+    icon: 'apps',
     component: DevicesPage,
   },
   device: {
@@ -109,3 +109,13 @@ export const ADMIN_PAGES: Record<AdminPageName, AdminPage> = {
     component: DevicePage,
   },
 };
+
+export const ADMIN_GROUPS: {title: string; pageNames: AdminPageName[]}[] = [
+  {title: 'Menu', pageNames: ['menu', 'recipes', 'discounts']},
+  {title: 'Team', pageNames: ['staff', 'timeClock']},
+  {title: 'Store', pageNames: ['storeSettings', 'stores', 'royalties']},
+  {
+    title: 'Devices',
+    pageNames: ['device', 'printers', 'pickupScreen', 'devices'],
+  },
+];

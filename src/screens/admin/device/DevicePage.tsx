@@ -44,7 +44,11 @@ export function DevicePage({onBack}: AdminPageProps) {
   }
 
   return (
-    <Screen scroll title="This device" onBack={onBack}>
+    <Screen
+      scroll
+      title="This device"
+      subtitle="Settings that apply only here"
+      onBack={onBack}>
       <ListGroup>
         <ListRow
           leading={<IconTile icon="tablet-portrait-outline" size={40} />}

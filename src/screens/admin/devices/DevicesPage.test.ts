@@ -28,7 +28,7 @@ async function openDevicesPage() {
   await launchApp(thisDevice.platform);
   await unlockAs('manager');
   await openSection('Admin');
-  await pressButton('Devices');
+  await pressButton('All devices');
   return {server, otherDevice};
 }
 
@@ -105,7 +105,7 @@ test('a failed load offers a retry, which shows a skeleton', async () => {
   mockRoute(server, 'GET /devices', [500])
     .mockReturnValueOnce([500])
     .mockReturnValueOnce(new Promise(() => {}));
-  await pressButton('Devices');
+  await pressButton('All devices');
   expect(screen.getByText('Couldn’t load your devices')).toBeOnTheScreen();
 
   await pressButton('Try again');
@@ -116,7 +116,7 @@ test('a failed load offers a retry, which shows a skeleton', async () => {
 test('loads once the connection is back', async () => {
   const {platform} = await launchSignedInApp({section: 'Admin'});
   await setOnline(platform, false);
-  await pressButton('Devices');
+  await pressButton('All devices');
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
 
   await setOnline(platform, true);

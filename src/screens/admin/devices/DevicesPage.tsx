@@ -31,7 +31,7 @@ export function DevicesPage({onBack}: AdminPageProps) {
   return (
     <Screen
       scroll={!!data}
-      title="Devices"
+      title="All devices"
       subtitle={data && `${data.length} signed in`}
       onBack={onBack}>
       <ServerDataView state={devicesState} subject="your devices">
