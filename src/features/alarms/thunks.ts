@@ -79,3 +79,13 @@ export function requestNotificationPermission(): AppThunk {
     dispatch(notificationsRequested());
   };
 }
+
+/** Acknowledges the dough that became ready before now, which is no news to a new device. */
+export function acknowledgeReadyDough(): AppThunk<void> {
+  return (dispatch, getState, {clock}) =>
+    selectAlarmTimers(getState())
+      .filter(
+        ({kind, endsAt}) => kind === 'doughReady' && endsAt < clock.getNow(),
+      )
+      .forEach(({id}) => dispatch(acknowledgeTimer(id)));
+}

@@ -5,6 +5,7 @@ import {subscribeToLiveUpdates} from '../../sync/liveUpdates';
 import {LocalDatabase} from '../../sync/LocalDatabase';
 import {SyncEngine, type SyncListener} from '../../sync/SyncEngine';
 import {listExpiredRecords} from '../../sync/workingSet';
+import {acknowledgeReadyDough} from '../alarms/thunks';
 import {discardStaleCart} from '../cart/thunks';
 import {
   assignProvisionalNumbers,
@@ -99,8 +100,12 @@ function createSyncListener(
     return {
       onPullProgress: progress => dispatch(pullProgressed(progress)),
       async onCycleSuccess() {
+        const isFirstSync = getState().session.phase === 'firstSync';
         dispatch(syncSucceeded(clock.getNow()));
         dispatch(phaseChanged('ready'));
+        if (isFirstSync) {
+          dispatch(acknowledgeReadyDough());
+        }
         await pruneOncePerDay();
       },
       onCycleFailure(error) {

@@ -7,7 +7,13 @@ import {
 } from '../../../test/alarms';
 import {buildContext} from '../../../test/builders';
 import {launchCheckout} from '../../../test/checkoutActions';
-import {launchSignedInApp, restartApp} from '../../../test/renderApp';
+import {createPlatform, createServerWithStore} from '../../../test/devices';
+import {
+  launchApp,
+  launchSignedInApp,
+  restartApp,
+} from '../../../test/renderApp';
+import {queryLockScreen, submitSignIn} from '../../../test/sessionActions';
 import {advanceTime, openSection, pressButton} from '../../../test/userActions';
 import {moveToOven} from '../../domain/production/bake';
 
@@ -98,8 +104,20 @@ test('acknowledged ready dough stays hidden after a restart', async () => {
   expect(screen.queryByLabelText(READY_LABEL)).toBeNull();
 });
 
+test('dough that became ready before the device signed in raises no banner', async () => {
+  const server = createServerWithStore({records: [buildRetardingDough(61)]});
+  await launchApp(createPlatform(server));
+
+  await submitSignIn();
+
+  expect(queryLockScreen()).toBeOnTheScreen();
+  expect(screen.queryByLabelText(READY_LABEL)).toBeNull();
+});
+
 test('acknowledged dough returns at its maximum, and cannot be acknowledged then', async () => {
-  await launchSignedInApp({records: [buildRetardingDough(119)]});
+  const {serverStore} = await launchSignedInApp();
+  serverStore.addRecords([buildRetardingDough(119)]);
+  await advanceTime(0);
   await pressButton('Got it');
 
   await advanceTime(60_000);
