@@ -20,6 +20,7 @@ interface NoticeProps {
   message?: string;
   icon?: IconName;
   action?: ReactNode;
+  isCompact?: boolean;
 }
 
 export function Notice({
@@ -28,13 +29,18 @@ export function Notice({
   message,
   icon = TONE_ICONS[tone],
   action,
+  isCompact,
 }: NoticeProps) {
   const {colors} = useTheme();
   const {text, tint} = tones[tone];
   return (
     <Row
       aria-live="polite"
-      style={[styles.notice, {backgroundColor: colors[tint]}]}>
+      style={[
+        styles.notice,
+        isCompact && styles.compact,
+        {backgroundColor: colors[tint]},
+      ]}>
       <Icon name={icon} size={24} color={text} />
       <Column fill gap="xxs">
         <Text variant="bodyStrong" color={text}>
@@ -57,4 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },
+  compact: {paddingVertical: spacing.xs},
 });

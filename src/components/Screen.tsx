@@ -4,6 +4,7 @@ import {useGutter, useIsWide} from '../hooks/useIsWide';
 import {sizes} from '../theme/tokens';
 import {IconButton} from './Button';
 import {Column, Row, ScrollColumn} from './layout';
+import {MainAction} from './MainAction';
 import {Text} from './Text';
 
 export interface HeaderProps {
@@ -38,13 +39,16 @@ interface ScreenProps extends Omit<HeaderProps, 'leading'> {
   scroll?: boolean;
   /** Stays at the bottom, below the body. */
   footer?: ReactNode;
+  /** A single button, in place of `footer`. */
+  mainAction?: ReactNode;
 }
 
 /** A header above a padded body. */
 export function Screen({
   onBack,
   scroll,
-  footer,
+  mainAction,
+  footer = mainAction && <MainAction>{mainAction}</MainAction>,
   children,
   ...headerProps
 }: PropsWithChildren<ScreenProps>) {

@@ -23,10 +23,12 @@ export function StatCard({label, value, detail, icon, tone}: StatCardProps) {
       role="group"
       aria-label={`${label} ${value}, ${detail}`}
       gap="sm"
+      padding={isWide ? 'lg' : 'md'}
       style={styles.card}>
       <Row gap="sm">
-        <IconTile icon={icon} tone={tone} size={32} />
-        <Text fill variant="label" color="textMuted">
+        <IconTile icon={icon} tone={tone} size={isWide ? 32 : 28} />
+        {/* In capitals, a two-word label wraps in half a phone's width. */}
+        <Text fill variant={isWide ? 'label' : 'badge'} color="textMuted">
           {label}
         </Text>
       </Row>

@@ -6,6 +6,7 @@ import {
   joinDetails,
   matchesQuery,
   normalizeText,
+  preventBreaksAfterNumbers,
 } from './text';
 
 test.each([
@@ -54,4 +55,10 @@ test('the first name ends at the first space', () => {
 
 test('replaces control characters and keeps all others', () => {
   expect(cleanText('\u0000Café\t€ 𠮷\n')).toBe('Café € 𠮷');
+});
+
+test('joins each number to the word after it with a no-break space', () => {
+  expect(preventBreaksAfterNumbers('10 Whole wheat, 2 Poppy')).toBe(
+    '10\u00a0Whole wheat, 2\u00a0Poppy',
+  );
 });

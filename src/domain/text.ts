@@ -50,3 +50,8 @@ export function getFirstName(name: string): string {
 export function cleanText(text: string): string {
   return text.replace(/[^ -~\u00a0-\uffff]/g, ' ').trim();
 }
+
+/** Keeps "2 Poppy" or "8 oz" on one line by putting a no-break space after each number. */
+export function preventBreaksAfterNumbers(text: string): string {
+  return text.replace(/(\d) (?=[a-z])/gi, '$1\u00a0');
+}

@@ -62,22 +62,30 @@ export function Rail(props: SectionBarProps) {
   );
 }
 
-export function BottomBar(props: SectionBarProps) {
+export function BottomBar({currentSection, onSelect}: SectionBarProps) {
   const styles = useStyles();
   const role = useAppSelector(state => selectCurrentStaff(state).role);
   const {bottom} = useSafeAreaInsets();
   if (useIsKeyboardVisible()) {
     return null;
   }
+  const sections = SECTIONS_BY_ROLE[role].slice(0, MAX_BOTTOM_BAR_ITEMS);
+  const selectedSection = sections.includes(currentSection)
+    ? currentSection
+    : 'Home';
   return (
     <Row
       role="tablist"
       gap="none"
       justify="center"
       style={[styles.bottomBar, extendUnderHomeIndicator(bottom)]}>
-      {SECTIONS_BY_ROLE[role].slice(0, MAX_BOTTOM_BAR_ITEMS).map(section => (
+      {sections.map(section => (
         <Column key={section} fill style={styles.bottomBarSlot}>
-          <SectionTab section={section} {...props} />
+          <SectionTab
+            section={section}
+            currentSection={selectedSection}
+            onSelect={onSelect}
+          />
         </Column>
       ))}
     </Row>

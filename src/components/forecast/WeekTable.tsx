@@ -27,7 +27,7 @@ export function WeekTable({dayLabels, rows}: WeekTableProps) {
             variant="badge"
             color="textMuted"
             align="right">
-            {dayLabel}
+            {dayLabel.slice(0, 2)}
           </Text>
         ))}
       </Row>

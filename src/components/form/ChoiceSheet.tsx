@@ -4,7 +4,7 @@ import {matchesQuery} from '../../domain/text';
 import type {Choice, ChoiceProps} from '../choices';
 import {Icon} from '../Icon';
 import {Column} from '../layout';
-import {LIST_ROW_HEIGHT, ListRow} from '../ListRow';
+import {LIST_ROW_HEIGHT, ListGroup, ListRow} from '../ListRow';
 import {Sheet} from '../overlays/Sheet';
 import {MAX_FONT_SCALE, Text} from '../Text';
 import {SearchField} from './SearchField';
@@ -37,8 +37,10 @@ export function ChoiceSheet<Value extends string | number>({
       truncate={isSearchable}
       leading={choice.icon && <Icon name={choice.icon} color="textMuted" />}
       trailing={
-        choice.value === value && (
+        choice.value === value ? (
           <Icon name="checkmark-circle" size={24} color="primaryText" />
+        ) : (
+          <Icon name="ellipse-outline" size={24} color="textMuted" />
         )
       }
       onPress={() => {
@@ -51,7 +53,7 @@ export function ChoiceSheet<Value extends string | number>({
   if (!isSearchable) {
     return (
       <Sheet title={label} width="narrow" onClose={onClose}>
-        <Column>{choices.map(renderChoice)}</Column>
+        <ListGroup>{choices.map(renderChoice)}</ListGroup>
       </Sheet>
     );
   }

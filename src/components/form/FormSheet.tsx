@@ -5,7 +5,7 @@ import {
   useFormState,
 } from 'react-hook-form';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {Button} from '../Button';
+import {Button, type ButtonVariant} from '../Button';
 import {EditSheet} from '../overlays/EditSheet';
 import type {SheetProps} from '../overlays/Sheet';
 import {type Confirmation, useConfirm} from '../overlays/useConfirm';
@@ -17,6 +17,7 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
 > {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel?: string;
+  submitVariant?: ButtonVariant;
   /** Blocks submission while a field's value is pending, as during an upload. */
   isBusy?: boolean;
   /** Returns the question to confirm before `values` are submitted, or null if there is none. */
@@ -29,6 +30,7 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel = 'Save',
+  submitVariant,
   isBusy,
   getConfirmation,
   onSubmit,
@@ -61,6 +63,7 @@ export function FormSheet<Values extends FieldValues, Output>({
           )}
           <Button
             size="large"
+            variant={submitVariant}
             label={submitLabel}
             busy={isRunning || isBusy}
             onPress={() => runAction(submitForm)}

@@ -2,7 +2,7 @@ import {listModifierNames} from '../../domain/menu/modifiers';
 import {formatMoney} from '../../domain/money';
 import {describeDiscount} from '../../domain/orders/discounts';
 import {calculateLineTotalCents} from '../../domain/orders/totals';
-import {joinDetails} from '../../domain/text';
+import {joinDetails, preventBreaksAfterNumbers} from '../../domain/text';
 import type {OrderLine} from '../../domain/types';
 import {useCurrency} from '../../hooks/useCurrency';
 import {ItemPicture} from '../illustrations/ItemPicture';
@@ -20,7 +20,9 @@ export function OrderLineRow({line}: {line: OrderLine}) {
         </Text>
         {line.modifiers.length > 0 && (
           <Text variant="caption" color="textMuted">
-            {joinDetails(...listModifierNames(line.modifiers))}
+            {preventBreaksAfterNumbers(
+              joinDetails(...listModifierNames(line.modifiers)),
+            )}
           </Text>
         )}
         {line.note ? (

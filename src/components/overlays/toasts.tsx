@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {describeError} from '../../services/errors';
+import {useTheme} from '../../theme/ThemeProvider';
 import {
   FLOATING_SHADOW,
   radii,
@@ -40,12 +41,17 @@ export function showErrorToast(title: string, error: unknown): void {
 /** Is no larger than its text and passes touches through, so it never blocks a control. */
 function ToastCard({tone, title, message}: ToastContent) {
   const cardStyles = useCardStyles();
+  const {colors} = useTheme();
   return (
     <Row
       accessible
       role="alert"
       aria-live="polite"
-      style={[cardStyles.card, styles.toast]}>
+      style={[
+        cardStyles.card,
+        styles.toast,
+        {borderColor: colors[tones[tone].text]},
+      ]}>
       <Icon name={TONE_ICONS[tone]} size={24} color={tones[tone].text} />
       <Column style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
@@ -94,10 +100,10 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
+    width: '96%',
     maxWidth: 440,
-    marginHorizontal: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.button,
     boxShadow: FLOATING_SHADOW,
     pointerEvents: 'none',

@@ -36,7 +36,7 @@ export function SoldOutSheet({onClose}: {onClose(): void}) {
     <Sheet
       holdsList
       title="Sold out today"
-      subtitle="Everything is back on sale tomorrow."
+      subtitle="All of it is back on sale tomorrow"
       onClose={() => onClose()}>
       <SearchField
         label="Search items and options"

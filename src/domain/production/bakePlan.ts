@@ -1,4 +1,5 @@
 import {sumBy} from '../collections';
+import {formatProductName} from '../forecast/labels';
 import type {BakeBatch, MenuItem} from '../types';
 import {isLowStock} from './availability';
 import {getBakeTimer} from './bake';
@@ -64,5 +65,5 @@ export function sortByUrgency(rows: BakePlanRow[]): BakePlanRow[] {
 }
 
 export function describeLowStock({item, onHand}: BakePlanRow): string {
-  return `${item.name} is ${onHand === 0 ? 'out' : 'low'}`;
+  return `${formatProductName(item)} is ${onHand === 0 ? 'out' : 'low'}`;
 }

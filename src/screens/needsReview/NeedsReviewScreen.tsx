@@ -37,7 +37,7 @@ export function NeedsReviewScreen({navigation}: ScreenProps<'NeedsReview'>) {
         </Grid>
       ) : (
         <EmptyState
-          picture={<IconTile icon="checkmark-done" tone="success" size={88} />}
+          picture={<IconTile icon="checkmark-done" tone="success" size={72} />}
           title="Nothing needs review"
           message="An order whose money doesn’t add up, or a change that the server refuses, waits here for a manager.">
           <Button size="large" label="Done" onPress={navigation.goBack} />

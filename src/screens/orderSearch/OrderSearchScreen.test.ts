@@ -110,7 +110,7 @@ test('a server error keeps the local results and can be retried', async () => {
 
   await searchOrders('priya');
   expect(listResults()).toEqual(['#1 Priya']);
-  expect(screen.getByText('Older orders did not load')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load older orders')).toBeOnTheScreen();
 
   attachOrderRoutes(server);
   await pressButton('Try again');

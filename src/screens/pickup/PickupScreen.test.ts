@@ -1,5 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {
   BAKERY_MENU,
   buildDoneBakeRecord,
@@ -120,7 +120,9 @@ test('a restart returns to the pickup screen and keeps it awake', async () => {
 
 test('the Android back button is consumed', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const operatingSystem = jest.replaceProperty(Platform, 'OS', 'android');
   await launchPickupScreen();
+  operatingSystem.restore();
 
   const handleBackPress = addListener.mock.lastCall![1] as () => boolean;
 

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {BackHandler} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Logo} from '../../components/illustrations/Logo';
 import {Column, Row} from '../../components/layout';
@@ -23,6 +23,9 @@ export function PickupScreen() {
   );
   useEffect(() => platform.keepScreenAwake(), [platform]);
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => true,

@@ -50,7 +50,7 @@ export function StaffSwitchScreen() {
             style={[cardStyles.card, styles.tile]}>
             <StaffAvatar member={member} size={64} />
             <Column gap="xxs" style={styles.caption}>
-              <Text variant="heading" align="center">
+              <Text variant="heading" align="center" numberOfLines={2}>
                 {member.displayName}
               </Text>
               <Text variant="caption" color="textMuted" align="center">

@@ -10,7 +10,7 @@ export function StorageUnreadableScreen() {
   const {isRunning, runAction} = useAsyncAction('Still can’t open');
   return (
     <EmptyState
-      picture={<IconTile icon="alert-circle" tone="danger" size={88} />}
+      picture={<IconTile icon="alert-circle-outline" tone="danger" size={72} />}
       title="Poppyseed can’t open its data"
       message="Nothing has been deleted. Free up some space or restart this device, then try again.">
       <Button
@@ -26,7 +26,7 @@ export function StorageUnreadableScreen() {
 export function UpdateRequiredScreen() {
   return (
     <EmptyState
-      picture={<IconTile icon="download" size={88} />}
+      picture={<IconTile icon="download-outline" size={72} />}
       title="Update Poppyseed to continue"
       message="A newer version saved the data on this device. It is safe, and opens once you update."
     />

@@ -22,7 +22,7 @@ export function DiscountsPage({onBack}: AdminPageProps) {
         listName="discounts"
         addLabel="Add discount"
         emptyState={{
-          picture: <IconTile icon="pricetag" size={88} />,
+          picture: <IconTile icon="pricetag-outline" size={72} />,
           title: 'No discounts yet',
           message:
             'Add the ones you give often, such as a staff meal or day-old bagels.',

@@ -61,7 +61,7 @@ export function PrintersPage({onBack}: AdminPageProps) {
         subtitle="Each device has its own list"
         onBack={onBack}
         scroll={hasPrinters}
-        footer={hasPrinters && addButton}>
+        mainAction={hasPrinters && addButton}>
         {hasPrinters ? (
           <ListGroup>
             {printers.map(printer => (
@@ -76,7 +76,7 @@ export function PrintersPage({onBack}: AdminPageProps) {
           </ListGroup>
         ) : (
           <EmptyState
-            picture={<IconTile icon="print" size={88} />}
+            picture={<IconTile icon="print-outline" size={72} />}
             title="No printers yet"
             message="Add an ESC/POS printer on the store’s network. It prints receipts and kitchen tickets even without internet.">
             {addButton}

@@ -46,7 +46,7 @@ export function RecipesPage({onBack}: AdminPageProps) {
       title="Recipes"
       subtitle={formatCount(recipes.length, 'recipe')}
       onBack={onBack}
-      footer={addButton}>
+      mainAction={addButton}>
       <ListGroup>
         {recipes.map(recipe => (
           <ListRow

@@ -29,7 +29,7 @@ function RoyaltiesContent({currentWeek, statements}: Schemas['Royalties']) {
   if (!currentWeek && statements.length === 0) {
     return (
       <EmptyState
-        picture={<IconTile icon="document-text" size={88} />}
+        picture={<IconTile icon="document-text-outline" size={72} />}
         title="No rates set yet"
         message="Once the chain sets your royalty and marketing rates, a statement arrives here every Monday."
       />

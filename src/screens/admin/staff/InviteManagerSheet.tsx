@@ -61,7 +61,7 @@ export function InviteManagerSheet({onClose}: {onClose(): void}) {
   return (
     <RequestSheet
       title="Invite a manager"
-      subtitle="They get a code by e-mail."
+      subtitle="They get a code by e-mail"
       leading={<IconTile icon="person-add" />}
       form={form}
       submitLabel="Send invitation"

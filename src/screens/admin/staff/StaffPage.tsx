@@ -46,7 +46,7 @@ export function StaffPage({onBack}: AdminPageProps) {
       title="Staff"
       subtitle={formatCount(activeStaff.length, 'person', 'people')}
       onBack={onBack}
-      footer={
+      mainAction={
         <Button
           size="large"
           icon="add"

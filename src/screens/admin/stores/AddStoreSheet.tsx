@@ -76,7 +76,7 @@ export function AddStoreSheet({onClose}: AddStoreSheetProps) {
   return (
     <RequestSheet
       title="Add a store"
-      subtitle="It starts with this store’s opening hours, and your name and PIN."
+      subtitle="It starts with this store’s opening hours, and your name and PIN"
       width="regular"
       form={form}
       submitLabel="Create store"

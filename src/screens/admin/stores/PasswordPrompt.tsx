@@ -43,7 +43,7 @@ export function PasswordPrompt({isOffline, onGranted}: PasswordPromptProps) {
   }
   return (
     <EmptyState
-      picture={<IconTile icon="lock-closed" size={72} />}
+      picture={<IconTile icon="lock-closed-outline" size={72} />}
       title="Compare your stores"
       message="This device sees only its own store until you enter the account’s password.">
       <Column gap="md">

@@ -34,7 +34,7 @@ export function StoresPage({onBack}: AdminPageProps) {
       title="Your stores"
       subtitle={email}
       onBack={onBack}
-      footer={
+      mainAction={
         <Button
           size="large"
           icon="add"

@@ -13,7 +13,6 @@ import {addDays} from '../../../domain/time';
 import {selectTimeEntries} from '../../../features/shifts/timeClockSelectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
-import {useIsWide} from '../../../hooks/useIsWide';
 import type {AdminPageProps} from '../AdminPageProps';
 import {PastTimesheets} from './PastTimesheets';
 import {Timesheets} from './Timesheets';
@@ -27,16 +26,16 @@ export function TimeClockPage({onBack}: AdminPageProps) {
   const [target, setTarget] = useState<CorrectionTarget | null>(null);
   const date = addDays(today, -7 * weeksAgo);
   const dates = listWeekDates(date);
-  const AddButton = useIsWide() ? Button : IconButton;
 
   return (
     <Screen
       scroll
       title="Time clock"
       onBack={onBack}
-      actions={
-        <AddButton
-          variant="primary"
+      subtitle="Hours worked, week by week"
+      mainAction={
+        <Button
+          size="large"
           icon="add"
           label="Add entry"
           onPress={() => setTarget({date})}

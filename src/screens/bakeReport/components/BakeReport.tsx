@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useWindowDimensions} from 'react-native';
-import {ChipRow} from '../../../components/Chips';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {listChoices} from '../../../components/choices';
 import {EmptyState} from '../../../components/EmptyState';
 import {Illustration} from '../../../components/illustrations/Illustration';
 import {Column, Grid} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
+import {SegmentedControl} from '../../../components/SegmentedControl';
 import {SectionLabel, Text} from '../../../components/Text';
 import {
   type DailyResult,
@@ -56,12 +56,14 @@ export function BakeReport({results}: {results: DailyResult[]}) {
   const periodResults = results.filter(({date}) => date >= firstDate);
   return (
     <>
-      <ChipRow
-        label="Period"
-        choices={PERIOD_CHOICES}
-        value={period}
-        onChange={setPeriod}
-      />
+      <Column style={styles.periodControl}>
+        <SegmentedControl
+          label="Period"
+          choices={PERIOD_CHOICES}
+          value={period}
+          onChange={setPeriod}
+        />
+      </Column>
       {missingReason && <Notice tone="neutral" {...missingReason} />}
       <ResultStats summary={summarizeResults(periodResults)} />
       <ChartCard results={periodResults} dayCount={dayCount} />
@@ -89,3 +91,5 @@ export function BakeReport({results}: {results: DailyResult[]}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({periodControl: {maxWidth: 400}});

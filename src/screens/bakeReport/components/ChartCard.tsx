@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Card} from '../../../components/Card';
 import {ChipRow} from '../../../components/Chips';
-import {SectionLabel, Text} from '../../../components/Text';
+import {Text} from '../../../components/Text';
 import {
   type DailyResult,
   summarizeDays,
@@ -29,7 +29,9 @@ export function ChartCard({results, dayCount}: ChartCardProps) {
   );
   return (
     <Card>
-      <SectionLabel>Forecast against sold</SectionLabel>
+      <Text role="heading" variant="heading">
+        Forecast against sold
+      </Text>
       <ChipRow
         label="Product"
         choices={[

@@ -26,7 +26,10 @@ interface CashTenderProps {
 
 export function CashTender({target, charge}: CashTenderProps) {
   const isWide = useIsWide();
-  const buttonSize = useIsShort() ? 'regular' : 'large';
+  const isShort = useIsShort();
+  const buttonSize = isShort ? 'regular' : 'large';
+  const phoneGap = isShort ? 'sm' : 'md';
+  const gap = isWide ? 'lg' : phoneGap;
   const currency = useCurrency();
   const [tenderedCents, setTenderedCents] = useState(0);
   const takePayment = useTakePayment(target);
@@ -71,8 +74,8 @@ export function CashTender({target, charge}: CashTenderProps) {
   );
 
   return (
-    <Column fill gap={isWide ? 'lg' : 'md'}>
-      <ScrollColumn gap={isWide ? 'lg' : 'md'}>
+    <Column fill gap={gap}>
+      <ScrollColumn gap={gap}>
         {isWide && <SectionLabel>One-tap cash</SectionLabel>}
         <Row gap={isWide ? 'md' : 'sm'}>
           <Button

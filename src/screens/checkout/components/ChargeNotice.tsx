@@ -6,6 +6,7 @@ import {joinDetails} from '../../../domain/text';
 import type {Bill} from '../../../features/checkout/selectors';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {describeCharge} from '../describeCharge';
+import {useIsShort} from '../useIsShort';
 
 interface ChargeNoticeProps {
   bill: Bill;
@@ -23,11 +24,17 @@ export function ChargeNotice({
   showsTip,
 }: ChargeNoticeProps) {
   const currency = useCurrency();
+  const isShort = useIsShort();
   const tipCents = showsTip ? charge.tipCents : 0;
   const amount = describeCharge({...charge, tipCents}, currency);
   if (charge.amountCents === bill.content.totalCents) {
     return tipCents > 0 ? (
-      <Notice tone="primary" icon="heart-outline" title={amount} />
+      <Notice
+        tone="primary"
+        isCompact={isShort}
+        icon="heart-outline"
+        title={amount}
+      />
     ) : null;
   }
   const partName =
@@ -35,6 +42,7 @@ export function ChargeNotice({
   return (
     <Notice
       tone="primary"
+      isCompact={isShort}
       icon="git-branch-outline"
       title={`${partName}: ${amount}`}
       message={joinDetails(

@@ -20,7 +20,7 @@ export function LeftoversStep({businessDate}: StepProps) {
     return (
       <FinishedStep
         title="Nothing is left on the shelf"
-        message="Everything baked was sold or logged as waste."
+        message="All of the bake was sold or logged as waste."
       />
     );
   }
@@ -31,6 +31,7 @@ export function LeftoversStep({businessDate}: StepProps) {
         subtitle="Log what you throw out. What you keep is offered to the baker in the morning."
       />
       <Button
+        variant="tinted"
         icon="trash-outline"
         label="Choose what to waste"
         onPress={() => setIsSheetOpen(true)}

@@ -39,9 +39,10 @@ export function DiscardSheet({dough, onClose}: DiscardSheetProps) {
   return (
     <FormSheet
       title={`Discard ${formatDoughName(dough)}?`}
-      subtitle="This can’t be undone."
+      subtitle="This can’t be undone"
       form={form}
       submitLabel="Discard batch"
+      submitVariant="danger"
       onSubmit={details =>
         dispatch(advanceDough(dough.id, 'discarded', details))
       }

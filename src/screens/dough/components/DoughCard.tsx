@@ -52,27 +52,27 @@ export const DoughCard = memo(({dough}: {dough: DoughBatch}) => {
       aria-label={name}
       gap="sm"
       style={[styles.card, isOverdue && styles.overdueCard]}>
-      <Row gap="sm" style={styles.header}>
-        <Touchable
-          label={`Details of ${name}`}
-          accessibilityHint={pieces}
-          onPress={openDetail}
-          style={styles.title}>
-          <Row gap="xxs">
-            <Text variant="heading" style={styles.name}>
-              {name}
-            </Text>
-            <Icon name="chevron-forward" size={16} color="textMuted" />
-          </Row>
-          <LiveCaption
-            formatText={now =>
-              joinDetails(pieces, describeDoughAge(dough, now))
-            }
-          />
-        </Touchable>
+      <Touchable
+        label={`Details of ${name}`}
+        accessibilityHint={pieces}
+        onPress={openDetail}
+        style={styles.title}>
+        <Row gap="xxs">
+          <Text fill variant="heading">
+            {name}
+          </Text>
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </Row>
+        <LiveCaption
+          formatText={now => joinDetails(pieces, describeDoughAge(dough, now))}
+        />
+      </Touchable>
+      <Row gap="sm">
+        <Column fill>
+          <DoughProgress dough={dough} remainingPieces={remainingPieces} />
+        </Column>
         <DoughBadge dough={dough} />
       </Row>
-      <DoughProgress dough={dough} remainingPieces={remainingPieces} />
       <Row gap="sm">
         <Column fill>
           <LiveCaption formatText={now => describeCurrentStep(dough, now)} />
@@ -100,12 +100,10 @@ export const DoughCard = memo(({dough}: {dough: DoughBatch}) => {
 const useStyles = createThemedStyles(colors => ({
   card: {flexGrow: 1, paddingTop: spacing.md},
   overdueCard: {borderColor: colors.dangerText},
-  header: {flexGrow: 1},
   title: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xxs,
     minHeight: sizes.minTouchTarget,
   },
-  name: {flexShrink: 1},
 }));

@@ -92,7 +92,7 @@ export function DoughList({
       />
       {filter !== 'all' && filter !== 'mixSheet' && sections.length === 0 ? (
         <EmptyState
-          picture={<IconTile icon="layers" size={72} />}
+          picture={<IconTile icon="layers-outline" size={72} />}
           title="No dough at this step">
           <Button
             variant="secondary"

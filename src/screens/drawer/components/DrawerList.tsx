@@ -1,7 +1,5 @@
 import {Badge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {ListRow} from '../../../components/ListRow';
-import {SectionLabel, Text} from '../../../components/Text';
+import {ListGroup, ListRow} from '../../../components/ListRow';
 import {describeVariance} from '../../../domain/shifts/cashCount';
 import {getFirstName, joinDetails} from '../../../domain/text';
 import type {Drawer} from '../../../features/shifts/drawerSelectors';
@@ -24,9 +22,10 @@ export function DrawerList({
   onSelect,
 }: DrawerListProps) {
   return (
-    <Card gap="sm">
-      <SectionLabel>{title}</SectionLabel>
-      {drawers.length === 0 && <Text color="textMuted">{emptyMessage}</Text>}
+    <ListGroup title={title}>
+      {drawers.length === 0 && (
+        <ListRow title="None yet" detail={emptyMessage} />
+      )}
       {drawers.map(drawer => (
         <DrawerRow
           key={drawer.session.id}
@@ -34,7 +33,7 @@ export function DrawerList({
           onPress={() => onSelect(drawer.session.id)}
         />
       ))}
-    </Card>
+    </ListGroup>
   );
 }
 

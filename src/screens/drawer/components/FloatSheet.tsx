@@ -21,7 +21,7 @@ export function FloatSheet({onClose}: {onClose(): void}) {
   return (
     <EditSheet
       title="Open drawer"
-      subtitle="Count the cash that is in it now."
+      subtitle="Count the cash that is in it now"
       width="narrow"
       isDirty={floatCents > 0}
       onClose={onClose}

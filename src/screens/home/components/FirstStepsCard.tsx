@@ -11,8 +11,8 @@ export function FirstStepsCard() {
   const isWide = useIsWide();
   const Actions = isWide ? Row : Column;
   return (
-    <Card padding="xl" gap="lg">
-      <Row gap="lg">
+    <Card padding={isWide ? 'xl' : 'lg'} gap="lg">
+      <Row>
         <Column fill gap="sm">
           <SectionLabel>First steps</SectionLabel>
           <Text variant="title">Your store is set up</Text>
@@ -21,7 +21,7 @@ export function FirstStepsCard() {
             to sell.
           </Text>
         </Column>
-        <Illustration name="dozen" size={isWide ? 112 : 72} />
+        <Illustration name="dozen" size={isWide ? 112 : 64} />
       </Row>
       <Actions gap="md">
         <Button

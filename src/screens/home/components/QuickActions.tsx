@@ -23,7 +23,9 @@ export function QuickActions({isInHeader}: {isInHeader?: boolean}) {
   const navigation = useAppNavigation();
   const {role} = useAppSelector(selectCurrentStaff);
   const [isSoldOutOpen, setIsSoldOutOpen] = useState(false);
-  const Action = isInHeader ? ActionButton : ActionTile;
+  const hasDrawer = canOpenSection(role, 'Register');
+  // A lone tile would stretch across the screen.
+  const Action = isInHeader || !hasDrawer ? ActionButton : ActionTile;
   return (
     <>
       <Row align="stretch">
@@ -32,7 +34,7 @@ export function QuickActions({isInHeader}: {isInHeader?: boolean}) {
           label="Sold out"
           onPress={() => setIsSoldOutOpen(true)}
         />
-        {canOpenSection(role, 'Register') && (
+        {hasDrawer && (
           <Action
             icon="cash-outline"
             label="Cash drawer"

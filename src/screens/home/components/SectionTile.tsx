@@ -85,5 +85,5 @@ export function SectionTile({
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
-  wideTile: {minHeight: 264, padding: 20},
+  wideTile: {minHeight: 232, paddingHorizontal: 20, gap: spacing.sm},
 });

@@ -27,7 +27,7 @@ export function SectionTiles() {
       key={sections[0]}
       gap={isWide ? 'lg' : 'md'}
       align="stretch"
-      style={isWide && styles.grow}>
+      style={isWide && rows.length > 1 && styles.grow}>
       {sections.map(section => {
         const Tile = SECTION_TILES[section];
         return (

@@ -1,41 +1,57 @@
-import type {PropsWithChildren} from 'react';
+import {Fragment} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
-import {Column, Divider} from '../../../components/layout';
+import {Column, Divider, Grid} from '../../../components/layout';
 import {SectionLabel} from '../../../components/Text';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsMedium, useIsWide} from '../../../hooks/useIsWide';
 import {AttentionList} from './AttentionList';
 import {OnTheClockList} from './OnTheClockList';
 
-/** On a tablet it fills its parent and scrolls its lists, so they never make Home taller. */
+const LISTS = [
+  {title: 'Needs attention', List: AttentionList},
+  {title: 'On the clock', List: OnTheClockList},
+];
+
 export function SideCard() {
+  return useIsWide() ? <DockedCard /> : <ListCards />;
+}
+
+/** Fills its parent and scrolls each list, so that they never make Home taller. */
+function DockedCard() {
   return (
-    <Card style={useIsWide() && StyleSheet.absoluteFill}>
-      <ListSection title="Needs attention">
-        <AttentionList />
-      </ListSection>
-      <Divider />
-      <ListSection title="On the clock">
-        <OnTheClockList />
-      </ListSection>
+    <Card style={StyleSheet.absoluteFill}>
+      {LISTS.map(({title, List}, index) => (
+        <Fragment key={title}>
+          {index > 0 && <Divider />}
+          <Column gap="xs" style={styles.section}>
+            <SectionLabel>{title}</SectionLabel>
+            <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0}>
+              <List />
+            </ScrollView>
+          </Column>
+        </Fragment>
+      ))}
     </Card>
   );
 }
 
-function ListSection({title, children}: PropsWithChildren<{title: string}>) {
-  const isWide = useIsWide();
+/** The side card's lists at full height, for below the tiles. */
+function ListCards() {
   return (
-    <Column gap="xs" style={isWide && styles.section}>
-      <SectionLabel>{title}</SectionLabel>
-      {isWide ? (
-        <ScrollView nestedScrollEnabled persistentScrollbar>
-          {children}
-        </ScrollView>
-      ) : (
-        <Column>{children}</Column>
-      )}
-    </Column>
+    <Grid columnCount={useIsMedium() ? 2 : 1} gap={useIsWide() ? 'lg' : 'md'}>
+      {LISTS.map(({title, List}) => (
+        <Card key={title} gap="xs" style={styles.listCard}>
+          <SectionLabel>{title}</SectionLabel>
+          <Column>
+            <List />
+          </Column>
+        </Card>
+      ))}
+    </Grid>
   );
 }
 
-const styles = StyleSheet.create({section: {flexShrink: 1, minHeight: 84}});
+const styles = StyleSheet.create({
+  section: {flexShrink: 1, minHeight: 84},
+  listCard: {flexGrow: 1},
+});

@@ -1,12 +1,18 @@
+import {WaitStatCard} from '../../../components/orders/WaitStatCard';
 import {StatCard} from '../../../components/StatCard';
 import {formatMoney} from '../../../domain/money';
-import {formatMinutes} from '../../../domain/time';
+import {
+  describeChange,
+  getPeriodNames,
+} from '../../../domain/reports/comparison';
+import {getPeriod} from '../../../domain/reports/periods';
 import {
   selectSalesSummary,
   selectTypicalWaitMinutes,
 } from '../../../features/orders/selectors';
 import {selectIsManagerUnlocked} from '../../../features/staff/selectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useBaselineSales} from '../../../hooks/useBaselineSales';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
 import {useCurrency} from '../../../hooks/useCurrency';
 
@@ -17,14 +23,21 @@ function useSalesSummary(): ReturnType<typeof selectSalesSummary> {
 
 export function SalesStat() {
   const currency = useCurrency();
+  const today = useBusinessDate();
   const {grossCents} = useSalesSummary();
+  const period = getPeriod('day', today);
+  const baseline = useBaselineSales(period);
+  const {baselinePhrase} = getPeriodNames(period, today);
+  const change =
+    baseline &&
+    describeChange(grossCents, baseline.totals.grossCents, baselinePhrase);
   return (
     <StatCard
       label="Sales today"
       icon="trending-up"
       tone="success"
       value={formatMoney(grossCents, currency)}
-      detail="Before tax"
+      detail={change ?? 'Before tax'}
     />
   );
 }
@@ -52,12 +65,5 @@ export function WaitStat() {
   const waitMinutes = useAppSelector(state =>
     selectTypicalWaitMinutes(state, businessDate),
   );
-  return (
-    <StatCard
-      label="Typical wait"
-      icon="timer-outline"
-      value={waitMinutes === null ? '–' : formatMinutes(waitMinutes)}
-      detail="From paid to ready"
-    />
-  );
+  return <WaitStatCard waitMinutes={waitMinutes} />;
 }

@@ -44,7 +44,7 @@ export function SearchFooter({
         <Column gap="sm">
           <Notice
             tone="danger"
-            title="Older orders did not load"
+            title="Couldn’t load older orders"
             message={errorMessage}
           />
           <Button

@@ -16,7 +16,11 @@ import {
   formatOrderNumber,
 } from '../../../domain/orders/numbers';
 import {countUnits} from '../../../domain/orders/totals';
-import {formatCount, joinDetails} from '../../../domain/text';
+import {
+  formatCount,
+  joinDetails,
+  preventBreaksAfterNumbers,
+} from '../../../domain/text';
 import {formatMinutes, getElapsedMinutes} from '../../../domain/time';
 import type {Order, OrderLine} from '../../../domain/types';
 import {selectStore} from '../../../features/session/selectors';
@@ -78,7 +82,12 @@ export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
           <Text variant="title" color={headerColor}>
             {number}
           </Text>
-          <Text fill variant="bodyStrong" color={headerColor} numberOfLines={2}>
+          <Text
+            fill
+            variant="bodyStrong"
+            color={headerColor}
+            numberOfLines={2}
+            style={styles.customerName}>
             {order.customerName}
           </Text>
           {isOrderLate && <Icon name="alarm" size={16} color={headerColor} />}
@@ -133,7 +142,9 @@ function CardLine({line}: {line: OrderLine}) {
       </Text>
       {line.modifiers.length > 0 && (
         <Text color="textMuted">
-          {listModifierNames(line.modifiers).join(', ')}
+          {preventBreaksAfterNumbers(
+            listModifierNames(line.modifiers).join(', '),
+          )}
         </Text>
       )}
       {line.note ? (
@@ -153,6 +164,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     backgroundColor: colors.surfaceRaised,
   },
+  customerName: {minWidth: 0},
   lateHeader: {backgroundColor: colors.warning},
   body: {paddingHorizontal: 14, paddingTop: spacing.md},
   footer: {minHeight: sizes.minTouchTarget, paddingHorizontal: 14},

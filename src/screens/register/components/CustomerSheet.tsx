@@ -52,7 +52,7 @@ export function CustomerSheet({focusesName, onClose}: CustomerSheetProps) {
   return (
     <FormSheet
       title="Customer"
-      subtitle="The kitchen sees the name and allergies."
+      subtitle="The kitchen sees the name and allergies"
       width="narrow"
       form={form}
       onSubmit={customer => {

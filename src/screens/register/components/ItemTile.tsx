@@ -7,7 +7,7 @@ import {Column, Row, Spacer} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatMoney} from '../../../domain/money';
-import {joinDetails} from '../../../domain/text';
+import {joinDetails, preventBreaksAfterNumbers} from '../../../domain/text';
 import type {MenuItem} from '../../../domain/types';
 import {selectCartItemQty} from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
@@ -60,7 +60,7 @@ export const ItemTile = memo(
           <ItemPicture itemId={item.id} size={pictureSize} />
         </Column>
         <Text variant="heading" numberOfLines={3}>
-          {item.name}
+          {preventBreaksAfterNumbers(item.name)}
         </Text>
         <Spacer />
         <Row gap="xs" justify="space-between" wrap style={styles.priceRow}>

@@ -55,7 +55,7 @@ export function PickupTimeSheet({onClose}: {onClose(): void}) {
   return (
     <Sheet
       title="Schedule pickup"
-      subtitle={`The kitchen gets it ${store.scheduledLeadMin} min before.`}
+      subtitle={`The kitchen gets it ${store.scheduledLeadMin} min before`}
       width="narrow"
       onClose={onClose}
       footer={

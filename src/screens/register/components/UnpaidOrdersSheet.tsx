@@ -58,13 +58,13 @@ export function UnpaidOrdersSheet({
     <Sheet
       title="Unpaid orders"
       subtitle={
-        orders.length > 0 ? 'Tap one to change it or take payment.' : undefined
+        orders.length > 0 ? 'Tap one to change it or take payment' : undefined
       }
       onClose={() => onClose()}>
       {orders.length === 0 && (
         <EmptyState
-          picture={<IconTile icon="pause-circle-outline" size={64} />}
-          title="Everything is paid"
+          picture={<IconTile icon="pause-circle-outline" size={72} />}
+          title="Every order is paid"
           message="To keep an order for later, choose Hold order from its “…” menu."
         />
       )}

@@ -76,9 +76,13 @@ export function BarChart({points, hasBaseline, describePoint}: BarChartProps) {
                 />
               )}
             </View>
-            <View style={[styles.label, {width: labelWidth}]}>
+            <View style={[styles.label, styles.labelAnchor]}>
               {index % labelStep === 0 && (
-                <Text variant="caption" color="textMuted" align="center">
+                <Text
+                  variant="caption"
+                  color="textMuted"
+                  align="center"
+                  style={[styles.axisLabel, {width: labelWidth}]}>
                   {point.axisLabel}
                 </Text>
               )}
@@ -94,6 +98,9 @@ const useStyles = createThemedStyles(colors => ({
   chart: {flexGrow: 1, minHeight: 220},
   valueAxis: {flexDirection: 'column-reverse', marginBottom: LABEL_HEIGHT / 2},
   label: {height: LABEL_HEIGHT, justifyContent: 'center'},
+  labelAnchor: {alignItems: 'center'},
+  // A label may be wider than its bar.
+  axisLabel: {position: 'absolute'},
   bars: {
     flex: 1,
     flexDirection: 'row',

@@ -53,7 +53,7 @@ export function ReportStats({report, isDay}: ReportStatsProps) {
         label="Orders"
         icon="receipt-outline"
         value={formatQuantity(totals.orderCount)}
-        detail={`Average ticket ${formatCents(report.averageTicketCents)}`}
+        detail={`Average ${formatCents(report.averageTicketCents)}`}
       />
       <StatCard
         label="Tax"

@@ -2,13 +2,13 @@ import {useState} from 'react';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/layout';
+import {ListGroup, ListRow} from '../../../components/ListRow';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {Text} from '../../../components/Text';
 import type {ChartPoint} from '../../../domain/reports/charts';
 import type {PeriodNames} from '../../../domain/reports/comparison';
 import {useFormatMoney} from '../useFormatMoney';
 import {BarChart} from './BarChart';
-import {FigureRow} from './FigureRow';
 import {ReportCard} from './ReportCard';
 
 interface SalesChartCardProps {
@@ -68,16 +68,20 @@ export function SalesChartCard({
           subtitle={names.current}
           width="narrow"
           onClose={() => setIsTableOpen(false)}>
-          {points.map(point => (
-            <FigureRow
-              key={point.name}
-              label={point.name}
-              detail={describeBaseline(point)}>
-              <Text tabular variant="bodyStrong">
-                {formatCents(point.cents)}
-              </Text>
-            </FigureRow>
-          ))}
+          <ListGroup>
+            {points.map(point => (
+              <ListRow
+                key={point.name}
+                title={point.name}
+                detail={describeBaseline(point)}
+                trailing={
+                  <Text tabular variant="bodyStrong">
+                    {formatCents(point.cents)}
+                  </Text>
+                }
+              />
+            ))}
+          </ListGroup>
         </Sheet>
       )}
     </ReportCard>

@@ -41,7 +41,7 @@ export function InvitationCodeSheet({
   return (
     <RequestSheet
       title="Your invitation"
-      subtitle="Enter the code from the e-mail."
+      subtitle="Enter the code from the e-mail"
       leading={<IconTile icon="mail-open" />}
       form={form}
       submitLabel="Continue"

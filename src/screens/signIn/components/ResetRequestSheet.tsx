@@ -30,7 +30,7 @@ export function ResetRequestSheet({
   return (
     <RequestSheet
       title="Reset password"
-      subtitle="We’ll e-mail you a code."
+      subtitle="We’ll e-mail you a code"
       leading={<IconTile icon="key" />}
       form={form}
       submitLabel="Send code"

@@ -31,7 +31,7 @@ export function StoreChooserSheet({stores, onClose}: StoreChooserSheetProps) {
   return (
     <Sheet
       title="Choose a store"
-      subtitle="This device works for one store at a time."
+      subtitle="This device works for one store at a time"
       width="narrow"
       onClose={() => onClose()}>
       {stores.some(store => store.unsyncedRecordCount > 0) && (

@@ -15,7 +15,7 @@ export function CategoriesTab() {
       listName="categories"
       addLabel="Add category"
       emptyState={{
-        picture: <IconTile icon="albums" size={88} />,
+        picture: <IconTile icon="albums-outline" size={72} />,
         title: 'No categories yet',
         message:
           'Each category is a tab on the register, such as Bagels or Drinks.',

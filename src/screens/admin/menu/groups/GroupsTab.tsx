@@ -16,7 +16,7 @@ export function GroupsTab() {
       listName="modifier groups"
       addLabel="Add modifier group"
       emptyState={{
-        picture: <IconTile icon="options" size={88} />,
+        picture: <IconTile icon="options-outline" size={72} />,
         title: 'No modifiers yet',
         message:
           'A group is a choice such as size or spread. Set it up once and use it on many items.',
