@@ -1,3 +1,5 @@
+from functools import cache
+
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from accounts.models import Device, Invitation
@@ -7,6 +9,12 @@ from stores.selectors import filter_active_managers
 
 def filter_active_devices() -> QuerySet[Device]:
     """Match the devices that are not revoked and whose account still has access to their store."""
+    return _build_active_device_query().all()
+
+
+@cache
+def _build_active_device_query() -> QuerySet[Device]:
+    """Every request needs this query, and copying it is cheaper than building it."""
     active_membership = StaffMember.objects.filter(
         store=OuterRef("store"), auth_user=OuterRef("user"), active=True
     )

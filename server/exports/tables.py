@@ -11,8 +11,7 @@ from exports.csv_format import Row
 from exports.models import ExportKind
 from exports.order_rows import ORDER_HEADER, build_order_rows
 from exports.selectors import get_staff_names
-from reports.selectors import get_period_report
-from reports.types import PeriodReport
+from reports.selectors import get_item_sales, get_period_report
 from shifts.selectors import iterate_worked_entries
 from stores.models import Store
 
@@ -44,18 +43,14 @@ HOURS_HEADER = (
 )
 
 
-def _get_day_report(store: Store, business_date: date) -> PeriodReport:
-    return get_period_report(store_id=store.id, start_date=business_date, end_date=business_date)
-
-
 def _build_item_sales_rows(store: Store, business_date: date) -> Iterator[Row]:
-    for item in _get_day_report(store, business_date).items:
+    for item in get_item_sales(store_id=store.id, start_date=business_date, end_date=business_date):
         gross_sales = convert_to_major_units(item.gross_cents, store.currency)
         yield business_date, item.name, item.qty, gross_sales, store.currency
 
 
 def _build_tax_rows(store: Store, business_date: date) -> Iterator[Row]:
-    report = _get_day_report(store, business_date)
+    report = get_period_report(store_id=store.id, start_date=business_date, end_date=business_date)
     totals = report.totals
     amounts = (
         totals.gross_cents,

@@ -159,6 +159,8 @@ class PaymentStatus(models.TextChoices):
 
 class MoneyMovement(models.Model):
     id = models.UUIDField(primary_key=True)
+    # A copy of the order's, so that one index finds a store's rows for a range of dates.
+    store_id = models.UUIDField()
     position = models.PositiveSmallIntegerField()
     method = models.CharField(max_length=16, choices=PaymentMethod.choices)
     amount_cents = models.PositiveIntegerField(help_text="Includes tax, but not the tip.")
@@ -188,7 +190,7 @@ class Payment(MoneyMovement):
                 condition=models.Q(status=PaymentStatus.PENDING),
                 name="payment_pending",
             ),
-            models.Index(fields=["business_date"], name="payment_date"),
+            models.Index(fields=["store_id", "business_date"], name="payment_store_date"),
         ]
         constraints = [
             models.CheckConstraint(
@@ -235,7 +237,7 @@ class Refund(MoneyMovement):
                 condition=models.Q(status=RefundStatus.PENDING),
                 name="refund_pending",
             ),
-            models.Index(fields=["business_date"], name="refund_date"),
+            models.Index(fields=["store_id", "business_date"], name="refund_store_date"),
         ]
         constraints = [
             models.CheckConstraint(

@@ -28,8 +28,12 @@ class OrderRecordType(RecordType):
     writer_roles = None
     child_tables = (
         ChildTable(key="lines", model=OrderLine, parent_column="order_id"),
-        ChildTable(key="payments", model=Payment, parent_column="order_id"),
-        ChildTable(key="refunds", model=Refund, parent_column="order_id"),
+        ChildTable(
+            key="payments", model=Payment, parent_column="order_id", inherited_columns=("store_id",)
+        ),
+        ChildTable(
+            key="refunds", model=Refund, parent_column="order_id", inherited_columns=("store_id",)
+        ),
         ChildTable(key="events", model=OrderEvent, parent_column="order_id"),
     )
 

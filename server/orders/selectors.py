@@ -9,7 +9,7 @@ from rest_framework.exceptions import NotFound
 from orders.record_types import OrderRecordType
 from sync.changes import Record
 from sync.repository import RecordsById, load_records
-from sync.revisions import lock_store
+from sync.snapshots import read_snapshot
 
 ORDER_RECORD_TYPE = OrderRecordType()
 MIN_PHONE_QUERY_DIGITS = 4
@@ -39,10 +39,9 @@ def search_orders(
     return [records[order_id] for order_id in ids]
 
 
+@read_snapshot()
 def _load_orders(store_id: UUID, ids: list[UUID]) -> RecordsById:
-    """An order spans several queries. The lock keeps a write from committing between them."""
-    with lock_store(store_id):
-        return load_records(ORDER_RECORD_TYPE, store_id, ids)
+    return load_records(ORDER_RECORD_TYPE, store_id, ids)
 
 
 def _build_search_filter(query: str) -> Q:

@@ -1,15 +1,6 @@
 """PostgreSQL expressions that the ORM lacks."""
 
-from django.db.models import Aggregate, BigIntegerField, BooleanField, Func
-
-
-class EqualsAny(Func):
-    """`value = ANY(array)`, which is planned as an index scan. A join may scan the whole table."""
-
-    template = "%(expressions)s)"
-    arg_joiner = " = ANY("
-    arity = 2
-    output_field = BooleanField()
+from django.db.models import Aggregate, BigIntegerField, Func
 
 
 class Median(Aggregate):

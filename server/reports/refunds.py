@@ -30,7 +30,7 @@ class _RunningTotal(NamedTuple):
 
 def list_sales_reductions(scope: ReportScope) -> list[SalesReduction]:
     order_ids = Refund.objects.filter(
-        order__store_id=scope.store_id, business_date__range=scope.date_range, kind=RefundKind.SALE
+        store_id=scope.store_id, business_date__range=scope.date_range, kind=RefundKind.SALE
     ).values_list("order_id", flat=True)
     orders = load_records(ORDER_RECORD_TYPE, scope.store_id, list(order_ids))
     return [row for order in orders.values() for row in _list_order_reductions(order, scope)]

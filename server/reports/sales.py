@@ -14,10 +14,11 @@ from django.db.models.functions import Coalesce, ExtractHour, Greatest
 
 from catalog.models import TaxClass
 from orders.models import Order, OrderEvent, OrderLine, OrderState, OrderType
-from reports.expressions import EqualsAny, Median, ModifierCents
+from reports.expressions import Median, ModifierCents
 from reports.refunds import SalesReduction
 from reports.types import DaySales, HourSales, ItemSales, ReportScope, SalesTotals
 from stores.models import Store
+from sync.expressions import EqualsAny
 
 MINUTE = timedelta(minutes=1)
 LINE_GROSS_CENTS = (F("unit_price_cents") + ModifierCents("modifiers")) * F("qty")

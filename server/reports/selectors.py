@@ -1,11 +1,7 @@
 """Reports over a range of business dates. `start_date` and `end_date` are both inclusive."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import date, datetime
 from uuid import UUID
-
-from django.db import connection, transaction
 
 from catalog.models import MenuItem
 from core.money import divide_rounding_half_up
@@ -19,25 +15,12 @@ from reports.sales import (
     sum_taxable_sales,
 )
 from reports.tenders import sum_tenders_and_cash
-from reports.types import PeriodReport, ReportScope, SalesTotals, SalesTrend
+from reports.types import ItemSales, PeriodReport, ReportScope, SalesTotals, SalesTrend
 from reports.waste import list_product_waste
+from sync.snapshots import read_snapshot
 
 
-@contextmanager
-def _read_snapshot() -> Iterator[None]:
-    """Run the queries on one snapshot, so that a concurrent sync cannot make figures disagree."""
-    if connection.in_atomic_block:
-        # The isolation level belongs to the caller's transaction.
-        yield
-        return
-    with transaction.atomic(), connection.cursor() as cursor:
-        cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")
-        # Compiling these queries takes longer than running them.
-        cursor.execute("SET LOCAL jit = off")
-        yield
-
-
-@_read_snapshot()
+@read_snapshot()
 def get_sales_totals(
     *, store_id: UUID, start_date: date, end_date: date, until: datetime | None = None
 ) -> SalesTotals:
@@ -46,7 +29,7 @@ def get_sales_totals(
     return sum_day_sales(list_day_sales(scope, list_sales_reductions(scope)))
 
 
-@_read_snapshot()
+@read_snapshot()
 def get_sales_trend(
     *, store_id: UUID, start_date: date, end_date: date, until: datetime | None = None
 ) -> SalesTrend:
@@ -61,10 +44,19 @@ def get_sales_trend(
     )
 
 
-@_read_snapshot()
+def _get_item_names(store_id: UUID) -> dict[UUID, str]:
+    return dict(MenuItem.objects.filter(store_id=store_id).values_list("id", "name"))
+
+
+@read_snapshot()
+def get_item_sales(*, store_id: UUID, start_date: date, end_date: date) -> list[ItemSales]:
+    return list_item_sales(ReportScope(store_id, start_date, end_date), _get_item_names(store_id))
+
+
+@read_snapshot()
 def get_period_report(*, store_id: UUID, start_date: date, end_date: date) -> PeriodReport:
     scope = ReportScope(store_id, start_date, end_date)
-    item_names = dict(MenuItem.objects.filter(store_id=store_id).values_list("id", "name"))
+    item_names = _get_item_names(store_id)
     reductions = list_sales_reductions(scope)
     days = list_day_sales(scope, reductions)
     totals = sum_day_sales(days)

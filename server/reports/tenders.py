@@ -26,7 +26,7 @@ def _sum_by_method(
     scope: ReportScope, movements: QuerySet[Payment] | QuerySet[Refund]
 ) -> dict[str, TenderTotal]:
     rows = (
-        movements.filter(order__store_id=scope.store_id, business_date__range=scope.date_range)
+        movements.filter(store_id=scope.store_id, business_date__range=scope.date_range)
         .values("method")
         .annotate(amount_sum=Sum("amount_cents"), tip_sum=Sum("tip_cents"))
     )

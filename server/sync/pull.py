@@ -9,18 +9,17 @@ from django.utils import timezone
 
 from stores.business_date import get_business_date, get_day_start
 from stores.models import Store
-from sync.changes import Record
 from sync.cursor import Cursor, InvalidCursorError
 from sync.models import StoreRevision
 from sync.registry import RECORD_TYPES
 from sync.repository import load_records
-from sync.revisions import lock_store
+from sync.snapshots import read_snapshot
 
 
 @dataclass(frozen=True)
 class PullPage:
-    # Pairs of record type name and record.
-    records: list[tuple[str, Record]]
+    # Confirmed records, in wire format.
+    records: list[dict[str, Any]]
     cursor: Cursor
     has_more: bool
     remaining_count: int
@@ -28,7 +27,8 @@ class PullPage:
 
 def pull_records(*, store_id: UUID, cursor: Cursor | None, limit: int) -> PullPage:
     """Return up to `limit` records changed after `cursor`; without one, start the working set."""
-    head_revision = StoreRevision.objects.get(store_id=store_id).revision
+    store_revision = StoreRevision.objects.get(store_id=store_id)
+    head_revision, last_record = store_revision.revision, store_revision.last_pushed_record
     cursor = cursor or _create_first_cursor(store_id, head_revision)
     if max(cursor.revision, cursor.snapshot_revision) > head_revision:
         raise InvalidCursorError
@@ -38,6 +38,9 @@ def pull_records(*, store_id: UUID, cursor: Cursor | None, limit: int) -> PullPa
     if cursor.revision < cursor.snapshot_revision:
         end_revision = cursor.snapshot_revision
         window_start = datetime.fromtimestamp(cursor.window_start_seconds, UTC)
+    elif last_record and cursor.revision + 1 == last_record["revision"] == head_revision:
+        head_cursor = replace(cursor, revision=head_revision)
+        return PullPage([last_record], head_cursor, has_more=False, remaining_count=0)
     else:
         end_revision, window_start = head_revision, None
 
@@ -78,15 +81,13 @@ def _query_changed_keys(
     return queries[0].union(*queries[1:], all=True)
 
 
-def _load_page(store_id: UUID, page_keys: list[dict[str, Any]]) -> list[tuple[str, Record]]:
+@read_snapshot()
+def _load_page(store_id: UUID, page_keys: list[dict[str, Any]]) -> list[dict[str, Any]]:
     ids_by_type = defaultdict(list)
     for key in page_keys:
         ids_by_type[key["type_name"]].append(key["id"])
-    # A record spans several queries. Without the lock, a push that commits between them would
-    # pair one version's totals with the next version's lines.
-    with lock_store(store_id):
-        return [
-            (type_name, record)
-            for type_name, ids in ids_by_type.items()
-            for record in load_records(RECORD_TYPES[type_name], store_id, ids).values()
-        ]
+    return [
+        RECORD_TYPES[type_name].serialize_confirmed_record(record)
+        for type_name, ids in ids_by_type.items()
+        for record in load_records(RECORD_TYPES[type_name], store_id, ids).values()
+    ]

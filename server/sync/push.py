@@ -1,20 +1,24 @@
 import json
 from collections import defaultdict
+from collections.abc import Callable
 from dataclasses import dataclass, replace
 from uuid import UUID
 
+from django.db import DataError, IntegrityError
 from rest_framework.exceptions import APIException, ValidationError
 
 from accounts.authentication import StoreScope
 from core.errors import format_error_detail
 from sync.changes import Change, Record
 from sync.models import ChangeLogEntry, StoreRevision
+from sync.record_type import RecordType
 from sync.registry import RECORD_TYPES
 from sync.repository import RecordsById, load_records
 from sync.revisions import lock_store
-from sync.runs import apply_run, split_into_runs
+from sync.runs import RunResult, apply_run, merge_and_save, split_into_runs
 
 RecordsByType = defaultdict[str, RecordsById]
+SaveRun = Callable[[RecordType, list[Change], StoreRevision], RunResult]
 
 
 @dataclass(frozen=True)
@@ -29,6 +33,16 @@ def push_changes(*, scope: StoreScope, changes: list[Change]) -> list[ChangeOutc
 
     A change whose id is already in the log is not applied again and gets its logged outcome.
     """
+    try:
+        return _push_in_transaction(scope, changes, merge_and_save)
+    except (APIException, IntegrityError, DataError):
+        # Saving rarely fails, so only this second attempt pays for savepoints.
+        return _push_in_transaction(scope, changes, apply_run)
+
+
+def _push_in_transaction(
+    scope: StoreScope, changes: list[Change], save_run: SaveRun
+) -> list[ChangeOutcome]:
     unique_changes: dict[UUID, Change] = {}
     for change in changes:
         unique_changes.setdefault(change.id, change)
@@ -40,8 +54,9 @@ def push_changes(*, scope: StoreScope, changes: list[Change]) -> list[ChangeOutc
         )
         log = {entry.change_id: entry for entry in earlier_entries}
         new_changes = [change for change in valid_changes if change.id not in log]
-        records, apply_errors = _apply_changes(new_changes, store_revision)
+        records, apply_errors = _apply_changes(new_changes, store_revision, save_run)
         errors |= apply_errors
+        _keep_last_record(store_revision, records)
         new_entries = ChangeLogEntry.objects.bulk_create(
             _build_log_entry(scope, change, errors.get(change.id))
             for change in unique_changes.values()
@@ -72,15 +87,23 @@ def _validate_record(change: Change) -> Record:
 
 
 def _apply_changes(
-    changes: list[Change], store_revision: StoreRevision
+    changes: list[Change], store_revision: StoreRevision, save_run: SaveRun
 ) -> tuple[RecordsByType, dict[UUID, APIException]]:
     records: RecordsByType = defaultdict(dict)
     errors: dict[UUID, APIException] = {}
     for record_type, run in split_into_runs(changes):
-        result = apply_run(record_type, run, store_revision)
+        result = save_run(record_type, run, store_revision)
         records[record_type.name] |= result.saved_records
         errors |= result.errors_by_change_id
     return records, errors
+
+
+def _keep_last_record(store_revision: StoreRevision, records: RecordsByType) -> None:
+    for type_name, records_by_id in records.items():
+        for record in records_by_id.values():
+            if record["revision"] == store_revision.revision:
+                record_type = RECORD_TYPES[type_name]
+                store_revision.last_pushed_record = record_type.serialize_confirmed_record(record)
 
 
 def _build_log_entry(

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.db import models
 
+from core.fields import format_timestamp
 from core.serializers import RecordSerializer
 from stores.models import Role
 from sync.changes import Change, PushContext, Record
@@ -20,6 +21,8 @@ class ChildTable:
     key: str
     model: type[models.Model]
     parent_column: str
+    # Columns that each row copies from the root row. They are not part of the record.
+    inherited_columns: tuple[str, ...] = ()
 
 
 class RecordType:
@@ -37,6 +40,14 @@ class RecordType:
 
     def filter_by_store(self, store_id: UUID) -> models.QuerySet[Any]:
         return self.model._default_manager.filter(**{self.store_column: store_id})
+
+    def serialize_confirmed_record(self, record: Record) -> dict[str, Any]:
+        return {
+            "type": self.name,
+            "revision": record["revision"],
+            "updatedAt": format_timestamp(record["updated_at"]),
+            "record": self.serializer.to_representation(record),
+        }
 
     def get_working_set_filter(self, window_start: datetime) -> models.Q:
         """Match the records of a first pull. `window_start` is the start of yesterday."""

@@ -7,6 +7,8 @@ from uuid import UUID
 from django.db import IntegrityError, models
 
 from sync.changes import Record
+from sync.expressions import EqualsAny
+from sync.policies import pick_fields
 from sync.record_type import ChildTable, RecordType
 
 RecordsById = dict[UUID, Record]
@@ -14,16 +16,27 @@ RecordsById = dict[UUID, Record]
 
 def load_records(record_type: RecordType, store_id: UUID, ids: Iterable[UUID]) -> RecordsById:
     """Return those of `ids` that belong to the store, with their child rows."""
-    rows = record_type.filter_by_store(store_id).filter(id__in=set(ids)).values()
+    rows = record_type.filter_by_store(store_id).filter(_build_id_filter("id", ids)).values()
     records = {row["id"]: row for row in rows}
-    for table in record_type.child_tables:
-        for record in records.values():
-            record[table.key] = []
-        children = table.model._default_manager.filter(**{f"{table.parent_column}__in": records})
-        for child in children.order_by("position").values():
-            del child["position"]
-            records[child.pop(table.parent_column)][table.key].append(child)
+    if records:
+        for table in record_type.child_tables:
+            _load_child_rows(table, records)
     return records
+
+
+def _load_child_rows(table: ChildTable, records: RecordsById) -> None:
+    for record in records.values():
+        record[table.key] = []
+    children = table.model._default_manager.filter(_build_id_filter(table.parent_column, records))
+    for child in children.order_by("position").values():
+        for column in ("position", *table.inherited_columns):
+            del child[column]
+        records[child.pop(table.parent_column)][table.key].append(child)
+
+
+def _build_id_filter(column: str, ids: Iterable[UUID]) -> EqualsAny:
+    """Pass `ids` as one array literal. An `in` lookup would prepare a parameter for each."""
+    return EqualsAny(models.F(column), models.Value("{" + ",".join(map(str, ids)) + "}"))
 
 
 def save_records(record_type: RecordType, *, stored: RecordsById, merged: RecordsById) -> None:
@@ -49,10 +62,13 @@ def _get_root_rows(record_type: RecordType, records: RecordsById) -> RecordsById
 def _get_child_rows(table: ChildTable, records: RecordsById) -> RecordsById:
     rows: RecordsById = {}
     for record_id, record in records.items():
+        parent_values = {table.parent_column: record_id} | pick_fields(
+            record, table.inherited_columns
+        )
         for position, child in enumerate(record[table.key]):
             if child["id"] in rows:
                 raise IntegrityError(f"Two {table.model.__name__} rows have id {child['id']}.")
-            rows[child["id"]] = {**child, table.parent_column: record_id, "position": position}
+            rows[child["id"]] = {**child, **parent_values, "position": position}
     return rows
 
 

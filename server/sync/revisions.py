@@ -22,11 +22,12 @@ def lock_store(store_id: UUID) -> Iterator[StoreRevision]:
     was allocated, the store's sockets are notified after the commit.
     """
     with transaction.atomic():
-        store_revision = StoreRevision.objects.select_for_update().get(store_id=store_id)
+        counters = StoreRevision.objects.defer("last_pushed_record")
+        store_revision = counters.select_for_update().get(store_id=store_id)
         initial_revision = store_revision.revision
         yield store_revision
         if store_revision.revision != initial_revision:
-            store_revision.save(update_fields=["revision"])
+            store_revision.save()
             # robust: a Redis outage must not fail a committed write. Devices also poll.
             transaction.on_commit(lambda: _notify_devices(store_id), robust=True)
 

@@ -42,7 +42,7 @@ def apply_run(
     """Apply `changes` together or, if saving them fails, in halves to isolate the fault."""
     try:
         with transaction.atomic():
-            return _merge_and_save(record_type, changes, store_revision)
+            return merge_and_save(record_type, changes, store_revision)
     except APIException as error:
         rejection = error
     except (IntegrityError, DataError):
@@ -59,9 +59,10 @@ def apply_run(
     return result
 
 
-def _merge_and_save(
+def merge_and_save(
     record_type: RecordType, changes: list[Change], store_revision: StoreRevision
 ) -> RunResult:
+    """Apply `changes` without a savepoint. After an exception, the caller must roll back."""
     context = PushContext(store_revision.store_id)
     stored = load_records(record_type, context.store_id, (change.record_id for change in changes))
     references = {change.id: _list_references(record_type, change) for change in changes}

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.fields import PastTimestampField, format_timestamp
+from core.fields import PastTimestampField
 from core.serializers import CamelCaseSerializer
 from sync.changes import Record
 from sync.cursor import encode_cursor
@@ -40,12 +40,7 @@ class PullQuerySerializer(CamelCaseSerializer):
 
 
 def serialize_confirmed_record(type_name: str, record: Record) -> dict[str, Any]:
-    return {
-        "type": type_name,
-        "revision": record["revision"],
-        "updatedAt": format_timestamp(record["updated_at"]),
-        "record": RECORD_TYPES[type_name].serializer.to_representation(record),
-    }
+    return RECORD_TYPES[type_name].serialize_confirmed_record(record)
 
 
 def serialize_outcome(outcome: ChangeOutcome) -> dict[str, Any]:
@@ -66,7 +61,7 @@ def serialize_outcome(outcome: ChangeOutcome) -> dict[str, Any]:
 
 def serialize_page(page: PullPage) -> dict[str, Any]:
     return {
-        "records": [serialize_confirmed_record(*typed_record) for typed_record in page.records],
+        "records": page.records,
         "cursor": encode_cursor(page.cursor),
         "hasMore": page.has_more,
         "remainingCount": page.remaining_count,
