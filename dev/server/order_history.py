@@ -1,28 +1,45 @@
-"""Generates a store's order history in SQL, for benchmarks. Django must be set up first."""
+"""Generates order history in SQL, for benchmarks. Usage: order_history.py EMAIL DAY_COUNT
 
-from datetime import date
+The history ends the day before yesterday, so a first pull includes none of it. An order has two
+lines, one payment, three events and a change log entry. One in 100 has a line refunded.
+"""
+
+import sys
+from datetime import date, timedelta
 from pathlib import Path
 from uuid import UUID
 
-from django.db import connection, transaction
+import django
+from django.db import connection
+from django.utils import timezone
 
 SQL_PATH = Path(__file__).with_suffix(".sql")
+ORDERS_PER_DAY = 900
 
 
-def insert_order_history(
-    *, store_id: UUID, start_date: date, end_date: date, orders_per_day: int = 900
-) -> None:
-    """Insert completed orders for each date, which must have none yet, and update the statistics.
+def main() -> None:
+    django.setup()
+    from stores.business_date import get_business_date
+    from stores.models import StaffMember
+    from sync.revisions import lock_store
 
-    An order has two lines, one payment and three events. One in 100 has a line refunded.
-    """
-    params: dict[str, UUID | date | int] = {
-        "store_id": store_id,
-        "start_date": start_date,
-        "day_count": (end_date - start_date).days + 1,
-        "orders_per_day": orders_per_day,
-    }
+    store = StaffMember.objects.get(auth_user__email=sys.argv[1]).store
+    day_count = int(sys.argv[2])
+    yesterday = get_business_date(store, timezone.now()) - timedelta(days=1)
     with connection.cursor() as cursor:
-        with transaction.atomic():
+        with lock_store(store.id) as store_revision:
+            params: dict[str, UUID | date | int] = {
+                "store_id": store.id,
+                "start_date": yesterday - timedelta(days=day_count),
+                "day_count": day_count,
+                "orders_per_day": ORDERS_PER_DAY,
+                "last_revision": store_revision.revision,
+            }
             cursor.execute(SQL_PATH.read_text(), params)
-        cursor.execute("ANALYZE")
+            store_revision.revision += day_count * ORDERS_PER_DAY
+        # Otherwise autovacuum would do this during a measurement.
+        cursor.execute("VACUUM ANALYZE")
+
+
+if __name__ == "__main__":
+    main()

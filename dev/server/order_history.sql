@@ -8,6 +8,7 @@ SELECT
   md5('device')::uuid AS device_id,
   number,
   business_date,
+  %(last_revision)s + day_index * %(orders_per_day)s + number AS revision,
   price_cents,
   round((price_cents + 150) * 0.08875)::integer AS tax_cents,
   CASE mod(number, 3) WHEN 0 THEN 'cash' ELSE 'card' END AS method,
@@ -24,13 +25,22 @@ ORDER BY business_date, number;
 INSERT INTO orders_order (
   id, store_id, revision, updated_at, number, business_date, paid_date, type, state, kitchen_state,
   tax_rate_pct, subtotal_cents, discount_cents, tax_cents, total_cents, lines_updated_at,
-  allergies, edit_ids, review_flags, created_by, created_at
+  allergies, edit_ids, review_flags, created_by, created_at, customer_name, customer_phone
 )
 SELECT
-  id, %(store_id)s, 0, paid_at, number, business_date, business_date,
+  id, %(store_id)s, revision, paid_at, number, business_date, business_date,
   CASE mod(number, 4) WHEN 0 THEN 'dine_in' ELSE 'takeout' END, 'completed', 'unsent',
   8.875, price_cents + 400, 0, tax_cents, price_cents + 400 + tax_cents, paid_at,
-  '{}', '{}', '{}', staff_id, paid_at
+  '{}', '{}', '{}', staff_id, paid_at,
+  CASE mod(number, 3) WHEN 0 THEN 'Customer ' || left(md5(number::text), 6) END,
+  CASE mod(number, 30) WHEN 0 THEN '718 555 ' || lpad(number::text, 4, '0') END
+FROM sale;
+
+INSERT INTO sync_changelogentry (
+  store_id, change_id, device_id, record_type, record_id, staff_id, timestamp, received_at,
+  rejection_reason, rejected_record
+)
+SELECT %(store_id)s, gen_random_uuid(), device_id, 'order', id, staff_id, paid_at, paid_at, '', ''
 FROM sale;
 
 INSERT INTO orders_orderline (
@@ -52,11 +62,11 @@ FROM sale, LATERAL (
 ) AS line;
 
 INSERT INTO orders_payment (
-  id, order_id, position, method, status, amount_cents, tip_cents, tendered_cents,
+  id, store_id, order_id, position, method, status, amount_cents, tip_cents, tendered_cents,
   business_date, staff_id, device_id, created_at
 )
 SELECT
-  payment_id, id, 0, method, 'captured', price_cents + 400 + tax_cents,
+  payment_id, %(store_id)s, id, 0, method, 'captured', price_cents + 400 + tax_cents,
   CASE method WHEN 'card' THEN 100 ELSE 0 END, CASE method WHEN 'cash' THEN 2000 END,
   business_date, staff_id, device_id, paid_at
 FROM sale;
@@ -71,12 +81,12 @@ FROM sale, (
 
 INSERT INTO orders_refund (
   id, order_id, payment_id, position, kind, method, status, amount_cents, tax_cents, tip_cents,
-  lines, reason, business_date, staff_id, approved_by_id, device_id, created_at
+  store_id, lines, reason, business_date, staff_id, approved_by_id, device_id, created_at
 )
 SELECT
   gen_random_uuid(), id, payment_id, 0, 'sale', method, 'completed',
   price_cents + 150 + tax_cents, tax_cents, 0,
-  jsonb_build_array(jsonb_build_object('line_id', line_id, 'qty', 1)), 'Wrong item',
+  %(store_id)s, jsonb_build_array(jsonb_build_object('line_id', line_id, 'qty', 1)), 'Wrong item',
   business_date, staff_id, staff_id, device_id, paid_at + interval '10 minutes'
 FROM sale
 WHERE mod(number, 100) = 0;
