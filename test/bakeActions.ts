@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import type {TypedRecord} from '../src/domain/types';
 import {BAKERY_MENU} from './bakeBuilders';
-import {launchSignedInApp} from './renderApp';
+import {type AppOptions, launchSignedInApp} from './renderApp';
 import {pressButton, pressControl} from './userActions';
 
 export function launchBakePlan(
   records: TypedRecord[] = [],
-  options: Parameters<typeof launchSignedInApp>[0] = {},
+  options: AppOptions = {},
 ) {
   return launchSignedInApp({
     role: 'baker',

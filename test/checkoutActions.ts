@@ -1,8 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {launchSignedInApp} from './renderApp';
+import {type AppOptions, launchSignedInApp} from './renderApp';
 import {pressButton, pressControl} from './userActions';
-
-type AppOptions = Parameters<typeof launchSignedInApp>[0];
 
 /** Opens Checkout for one coffee: 300 cents, and 327 with tax. */
 export async function launchCheckout(options?: AppOptions) {

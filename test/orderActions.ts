@@ -1,15 +1,12 @@
 import type {Order, Role} from '../src/domain/types';
 import {attachOrderRoutes} from './fakeServer/orderRoutes';
 import {buildOrderRecords} from './orderBuilders';
-import {launchSignedInApp} from './renderApp';
+import {type AppOptions, launchSignedInApp} from './renderApp';
 import {getStaffMember} from './sessionActions';
 import {pressButton, pressControl} from './userActions';
 
 /** Launches the app with `order` on the server as #1. */
-export async function launchWithOrder(
-  order: Order,
-  options: Parameters<typeof launchSignedInApp>[0] = {},
-) {
+export async function launchWithOrder(order: Order, options: AppOptions = {}) {
   const app = await launchSignedInApp({
     ...options,
     records: buildOrderRecords(order),

@@ -12,7 +12,7 @@ import {
   getTimeMinutesAgo,
   SMALL_MENU,
 } from './builders';
-import {launchSignedInApp} from './renderApp';
+import {type AppOptions, launchSignedInApp} from './renderApp';
 import {pressButton} from './userActions';
 
 function buildItem(
@@ -85,9 +85,7 @@ const REGISTER_MENU: TypedRecord[] = [
 ];
 
 /** Opens Register as a cashier, on a menu with baked items, a sandwich and a dozen. */
-export function launchRegister(
-  options: Parameters<typeof launchSignedInApp>[0] = {},
-) {
+export function launchRegister(options: AppOptions = {}) {
   return launchSignedInApp({
     role: 'cashier',
     section: 'Register',

@@ -43,7 +43,7 @@ export async function restartApp(platform: MemoryPlatform, layout?: Layout) {
   await launchApp(platform, layout);
 }
 
-interface AppOptions extends ServerOptions {
+export interface AppOptions extends ServerOptions {
   /** Null leaves the app locked. */
   role?: Role | null;
   section?: Section;

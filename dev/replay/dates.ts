@@ -18,7 +18,7 @@ const TIME_SUFFIX = /[T\s]\d{1,2}:\d{2}.*$/;
 const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)\b/i;
 const LEADING_ZERO = /\b0(?=\d\b)/g;
 
-export interface DateCell {
+interface DateCell {
   rowNumber: number;
   text: string;
 }

@@ -17,7 +17,7 @@ const VARIANTS = {
   {background: ColorName | null; foreground: ColorName}
 >;
 
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 interface BaseButtonProps {
   label: string;

@@ -5,11 +5,10 @@ import {
   hasNumber,
 } from './orders/numbers';
 import {getStateTime} from './orders/order';
+import {HOT_DURATION_MIN} from './production/availability';
 import {getFirstName, joinDetails} from './text';
 import {getElapsedMs, MINUTE_MS} from './time';
 import type {BakeBatch, Order} from './types';
-
-export const HOT_DURATION_MIN = 20;
 
 /** All that customers see of an order. */
 export interface PickupEntry {

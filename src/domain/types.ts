@@ -23,7 +23,6 @@ export type OrderState = Order['state'];
 export type OrderType = Order['type'];
 export type OrderLine = Schemas['OrderLine'];
 export type LineModifier = Schemas['LineModifier'];
-export type OrderEvent = Schemas['OrderEvent'];
 export type Payment = Schemas['Payment'];
 export type Refund = Schemas['Refund'];
 export type Discount = Schemas['Discount'];

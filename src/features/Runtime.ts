@@ -7,7 +7,7 @@ import type {LocalDatabase} from '../sync/LocalDatabase';
 import type {SyncEngine} from '../sync/SyncEngine';
 
 /** The open store's database and its running sync. */
-export interface StoreConnection {
+interface StoreConnection {
   database: LocalDatabase;
   engine: SyncEngine;
   abortController: AbortController;

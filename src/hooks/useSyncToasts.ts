@@ -1,6 +1,9 @@
 import {useEffect, useRef} from 'react';
 import {showToast} from '../components/overlays/toasts';
-import {selectRejectedEntries} from '../features/syncStatus/selectors';
+import {
+  selectRejectedCount,
+  selectRejectedEntries,
+} from '../features/syncStatus/selectors';
 import {useAppSelector} from './redux';
 
 /** Announces the start and end of a sync failure, and each newly rejected change. */
@@ -26,9 +29,7 @@ export function useSyncToasts(): void {
     previousCause.current = failureCause;
   }, [failureCause]);
 
-  const rejectedCount = useAppSelector(
-    state => selectRejectedEntries(state).length,
-  );
+  const rejectedCount = useAppSelector(selectRejectedCount);
   const latestReason = useAppSelector(
     state => selectRejectedEntries(state).at(-1)?.rejectionReason,
   );

@@ -102,7 +102,6 @@ export const sizes = {
   railWidth: 88,
   cartWidth: 380,
   tabletMinWidth: 900,
-  formWidth: 640,
 };
 
 export const MOTION_DURATION_MS = 160;

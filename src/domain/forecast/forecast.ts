@@ -29,7 +29,7 @@ export function suggestDayQty(
   return findDayForecast(forecast, date)?.suggestedQty ?? getPar(item, date);
 }
 
-export interface MissingForecastReason {
+interface MissingForecastReason {
   title: string;
   message: string;
 }

@@ -1,9 +1,9 @@
 import {z} from 'zod';
+import {mergeEntries, mergeFields, mergeIds} from '../edits';
 import {formatMoneyInput} from '../money';
 import {formatCount} from '../text';
 import type {Allergen, Currency, ModifierGroup, ModifierOption} from '../types';
 import {buildIntegerSchema, buildRequiredTextSchema} from '../validation';
-import {mergeEntries, mergeFields, mergeIds} from './edits';
 import {
   buildPriceDeltaSchema,
   buildUniqueNameSchema,

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {listIds} from '../edits';
 import {formatMoneyInput} from '../money';
 import {WEEKDAY_NAMES} from '../openingHours';
 import type {
@@ -11,7 +12,6 @@ import type {
   TaxClass,
 } from '../types';
 import {buildIntegerSchema, buildRequiredTextSchema} from '../validation';
-import {listIds} from './edits';
 import {
   buildPriceSchema,
   buildUniqueNameSchema,

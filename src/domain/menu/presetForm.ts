@@ -1,8 +1,8 @@
 import {z} from 'zod';
+import {mergeFields} from '../edits';
 import {formatMoney, formatMoneyInput, MAX_PRICE_CENTS} from '../money';
 import {MILLI_PCT_PER_PERCENT, parseDiscountValue} from '../orders/discounts';
 import type {Currency, DiscountPreset} from '../types';
-import {mergeFields} from './edits';
 import {buildUniqueNameSchema} from './fieldSchemas';
 
 export type PresetEdit = Pick<DiscountPreset, 'name' | 'kind' | 'value'>;

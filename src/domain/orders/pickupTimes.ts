@@ -7,7 +7,7 @@ import type {Store} from '../types';
 const PICKUP_STEP_MINUTES = 15;
 const DAY_FORMAT = 'ddd, MMM D';
 
-export interface PickupTime {
+interface PickupTime {
   dueAt: string;
   isStoreOpen: boolean;
 }

@@ -1,5 +1,5 @@
 /** A resumed cart edits a saved order. Its `base` is the version of that order that it started from. */
-import {sortBy} from '../collections';
+import {isEqual, mergeFields} from '../edits';
 import {createId} from '../ids';
 import type {Order, OrderLine} from '../types';
 import {calculatePaidCents} from './balances';
@@ -25,33 +25,8 @@ export function isOrderEditable(order: Order): boolean {
   return order.state === 'open' && calculatePaidCents(order) === 0;
 }
 
-/** Sorts keys, because the server and the app write them in different orders. */
-function serializeValue(value: unknown): string {
-  return JSON.stringify(value, (_key, part: unknown) =>
-    part && typeof part === 'object' && !Array.isArray(part)
-      ? Object.fromEntries(sortBy(Object.entries(part), ([key]) => key))
-      : part,
-  );
-}
-
-function isDeepEqual(value: unknown, otherValue: unknown): boolean {
-  return serializeValue(value) === serializeValue(otherValue);
-}
-
 export function hasSameContent(cart: Cart, otherCart: Cart): boolean {
-  return isDeepEqual({...cart, editIds: []}, {...otherCart, editIds: []});
-}
-
-/** Returns `remote` with the fields that `local` changed since `base`. */
-function mergeFields<Fields extends object>(
-  base: Fields,
-  local: Fields,
-  remote: Fields,
-): Fields {
-  const changedEntries = Object.entries(local).filter(
-    ([key, value]) => !isDeepEqual(value, base[key as keyof Fields]),
-  );
-  return {...remote, ...Object.fromEntries(changedEntries)};
+  return isEqual({...cart, editIds: []}, {...otherCart, editIds: []});
 }
 
 function findLine(cart: Cart, lineId: string): OrderLine | undefined {
@@ -65,10 +40,10 @@ function mergeLine(
   remote?: OrderLine,
 ): OrderLine | undefined {
   if (base && local && remote) {
-    return mergeFields(base, local, remote);
+    return mergeFields(remote, base, local);
   }
   const remainingLine = local ?? remote;
-  return isDeepEqual(remainingLine, base) ? undefined : remainingLine;
+  return isEqual(remainingLine, base) ? undefined : remainingLine;
 }
 
 /** Merges the edits that `local` and `remote` made to `base`. If both changed a field, `local` wins. */
@@ -76,7 +51,7 @@ export function mergeCarts(base: Cart, local: Cart, remote: Cart): Cart {
   const lineIds = new Set(
     [...remote.lines, ...local.lines].map(line => line.id),
   );
-  const merged = mergeFields(base, local, remote);
+  const merged = mergeFields(remote, base, local);
   const addedAllergies = remote.allergies.filter(
     allergen => !base.allergies.includes(allergen),
   );

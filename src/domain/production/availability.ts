@@ -5,7 +5,7 @@ import {getExpectedDoneTime} from './bake';
 import {getPar} from './par';
 import type {StockMovement} from './stock';
 
-const HOT_DURATION_MS = 20 * MINUTE_MS;
+export const HOT_DURATION_MIN = 20;
 const LOW_STOCK_PAR_RATIO = 0.25;
 
 export function isLowStock(
@@ -16,12 +16,12 @@ export function isLowStock(
   return onHand <= getPar(item, businessDate) * LOW_STOCK_PAR_RATIO;
 }
 
-/** Whether a bake in `sortedMovements` finished in the 20 minutes before `now`. */
+/** Whether a bake in `sortedMovements` finished in the `HOT_DURATION_MIN` before `now`. */
 export function isHot(
   sortedMovements: readonly StockMovement[],
   now: string,
 ): boolean {
-  const cutoff = addMilliseconds(now, -HOT_DURATION_MS);
+  const cutoff = addMilliseconds(now, -HOT_DURATION_MIN * MINUTE_MS);
   for (
     let index = sortedMovements.length - 1;
     index >= 0 && sortedMovements[index].at > cutoff;

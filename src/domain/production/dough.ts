@@ -94,7 +94,7 @@ export function moveDough(
     : dough;
 }
 
-export interface DoughStep {
+interface DoughStep {
   state: DoughState;
   at: string;
 }
@@ -112,7 +112,7 @@ export function getStateStart(dough: DoughBatch): string {
   return dough[TIME_FIELDS[dough.state]] ?? dough.mixedAt;
 }
 
-export interface RetardWindow {
+interface RetardWindow {
   readyAt: string;
   overdueAt: string;
 }

@@ -8,7 +8,7 @@ import type {Formula, Ingredient} from '../types';
 export const MIN_FLOUR_G = 500;
 export const MAX_FLOUR_G = 100_000;
 
-export interface ScaledIngredient extends Ingredient {
+interface ScaledIngredient extends Ingredient {
   weightMg: number;
 }
 
@@ -74,7 +74,7 @@ export function scaleIngredients(
   );
 }
 
-export function calculateTotalMilliPct({
+function calculateTotalMilliPct({
   ingredients,
 }: Pick<Formula, 'ingredients'>): number {
   return HUNDRED_PERCENT_MILLI_PCT + sumMilliPct(listAdditions(ingredients));

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {parseDecimal} from '../decimal';
-import {mergeFields} from '../menu/edits';
+import {mergeFields} from '../edits';
+import {findByName} from '../menu/records';
 import {HUNDRED_PERCENT_MILLI_PCT} from '../tax';
-import {normalizeText} from '../text';
 import type {Formula, Ingredient, Recipe} from '../types';
 import {
   buildIntegerSchema,
@@ -27,12 +27,6 @@ export function parseBakersPct(text: string): string | null {
   return milliPct && milliPct <= MAX_BAKERS_PCT * 1000
     ? formatBakersPct(milliPct)
     : null;
-}
-
-function includesName(records: {name: string}[], name: string): boolean {
-  return records.some(
-    record => normalizeText(record.name) === normalizeText(name),
-  );
 }
 
 function findPercentageError(
@@ -67,7 +61,7 @@ const ingredientsSchema = z
   .superRefine((ingredients, context) => {
     const flours = ingredients.filter(isFlour);
     ingredients.forEach((ingredient, index) => {
-      if (includesName(ingredients.slice(0, index), ingredient.name)) {
+      if (findByName(ingredients.slice(0, index), ingredient.name)) {
         context.addIssue({
           code: 'custom',
           path: [index, 'name'],
@@ -87,7 +81,7 @@ export function buildRecipeSchema(otherRecipes: {name: string}[]) {
   return z
     .object({
       name: buildRequiredTextSchema(80, 'Enter a name for the recipe.').refine(
-        name => !includesName(otherRecipes, name),
+        name => !findByName(otherRecipes, name),
         'Another recipe already has this name.',
       ),
       ingredients: ingredientsSchema,

@@ -14,7 +14,7 @@ import type {
 } from '../types';
 
 /** Money that moved, in any tender. */
-export interface CashActivity {
+interface CashActivity {
   payments: Payment[];
   refunds: Refund[];
   movements: CashMovement[];

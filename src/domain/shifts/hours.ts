@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import {groupBy, sortBy, sumBy} from '../collections';
-import {addDays, getWeekdayIndex, MINUTE_MS} from '../time';
+import {getPeriod, listDates} from '../reports/periods';
+import {MINUTE_MS} from '../time';
 import type {TimeEntry} from '../types';
 
 export interface WorkedEntry {
@@ -52,9 +53,7 @@ export function listWorkedEntries(entries: TimeEntry[]): WorkedEntry[] {
 
 /** Returns Monday to Sunday of the week that contains `date`. */
 export function listWeekDates(date: string): string[] {
-  return Array.from({length: 7}, (_, index) =>
-    addDays(date, index - getWeekdayIndex(date)),
-  );
+  return listDates(getPeriod('week', date));
 }
 
 /** Returns a timesheet, keyed by staff id, for each person with an entry on one of `dates`. */

@@ -36,7 +36,7 @@ const selectTimers = createSelector(
     sortBy(
       [
         ...bakes.flatMap(bake =>
-          listBakeTimers(bake, items.get(bake.itemId)?.name ?? 'pieces'),
+          listBakeTimers(bake, items.get(bake.itemId)?.name),
         ),
         ...doughBatches.flatMap(listDoughTimers),
       ],

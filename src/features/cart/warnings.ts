@@ -4,7 +4,7 @@ import {getKitchenTime} from '../../domain/orders/kitchen';
 import {countStockUse} from '../../domain/production/stock';
 import {addMilliseconds, getDayStart, MINUTE_MS} from '../../domain/time';
 import type {ActionContext, Allergen, OrderLine} from '../../domain/types';
-import {createSelector} from '../createSelector';
+import {createSelector, selectDateArgument} from '../createSelector';
 import {selectModifierGroups} from '../menu/selectors';
 import {selectRecord, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
@@ -16,7 +16,7 @@ import {selectCart, selectSavedCartOrder} from './selectors';
 type StoreTime = Pick<ActionContext, 'now' | 'businessDate'>;
 
 export const selectDayStart = createSelector(
-  [(_state: RootState, businessDate: string) => businessDate, selectStore],
+  [selectDateArgument, selectStore],
   getDayStart,
 );
 

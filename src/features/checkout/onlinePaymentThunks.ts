@@ -4,18 +4,16 @@ import {
   listPendingPayments,
 } from '../../domain/orders/onlinePayments';
 import type {Charge} from '../../domain/orders/payments';
-import {getBusinessDate} from '../../domain/time';
 import {RefusalError, UnreachableError} from '../../services/errors';
 import {
   fetchPayment,
   postPayment,
   postPaymentCancellation,
 } from '../../services/paymentsApi';
+import {buildActionContext} from '../records/actionContext';
 import {selectRecord, selectRequiredRecord} from '../records/selectors';
 import {cacheConfirmedRecords} from '../records/thunks';
 import type {AppThunk} from '../reduxStore';
-import {selectStore} from '../session/selectors';
-import {selectCurrentStaff} from '../staff/selectors';
 import {selectRecordSyncStatus} from '../syncStatus/selectors';
 import {requestSync} from '../syncStatus/thunks';
 import type {CheckoutTarget} from './selectors';
@@ -53,12 +51,16 @@ export function startOnlinePayment(
       return;
     }
     await dispatch(cancelOnlinePayments(orderId));
+    const {businessDate, staffId} = buildActionContext(
+      getState(),
+      clock.getNow(),
+    );
     const confirmedOrder = await postPayment(api, {
       ...charge,
       id: deriveNextPaymentId(order, charge),
       orderId,
-      businessDate: getBusinessDate(clock.getNow(), selectStore(getState())),
-      staffId: selectCurrentStaff(getState()).id,
+      businessDate,
+      staffId,
     });
     await dispatch(cacheConfirmedRecords([confirmedOrder]));
   };

@@ -8,7 +8,7 @@ import {
 } from '../../domain/production/dough';
 import {getBusinessDate} from '../../domain/time';
 import type {DoughBatch} from '../../domain/types';
-import {createSelector} from '../createSelector';
+import {createSelector, selectDateArgument} from '../createSelector';
 import {selectMenuItems} from '../menu/selectors';
 import {
   selectBakeBatches,
@@ -30,11 +30,7 @@ export const selectRetardingDough = createSelector(
 
 /** The batches that were used or discarded on `businessDate`, latest first. */
 export const selectFinishedDough = createSelector(
-  [
-    selectDoughBatches,
-    selectStore,
-    (_state: RootState, businessDate: string) => businessDate,
-  ],
+  [selectDoughBatches, selectStore, selectDateArgument],
   (batches, store, businessDate) =>
     sortBy(
       batches.filter(

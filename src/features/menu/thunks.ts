@@ -1,4 +1,4 @@
-import {mergeFields, setIncluded} from '../../domain/menu/edits';
+import {mergeFields, setIncluded} from '../../domain/edits';
 import type {ItemEdit} from '../../domain/menu/itemForm';
 import {
   createCategory,

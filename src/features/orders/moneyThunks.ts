@@ -12,15 +12,13 @@ import {
   findOutstandingRefund,
   type RefundDraft,
 } from '../../domain/orders/refunds';
-import {getBusinessDate} from '../../domain/time';
 import type {Order, Payment, Refund} from '../../domain/types';
 import {postRefund} from '../../services/paymentsApi';
 import {abandonOnlinePayments} from '../checkout/onlinePaymentThunks';
+import {buildActionContext} from '../records/actionContext';
 import {selectRequiredRecord} from '../records/selectors';
 import {cacheConfirmedRecords, updateRecord} from '../records/thunks';
 import type {AppThunk} from '../reduxStore';
-import {selectDevice, selectStore} from '../session/selectors';
-import {selectCurrentStaff} from '../staff/selectors';
 
 /**
  * Gives back `drafts`, which were calculated from `order`, and resolves with the stored
@@ -32,13 +30,7 @@ export function issueRefunds(
   approvedById: string,
 ): AppThunk<Promise<Refund[]>> {
   return async (dispatch, getState, {api, clock}) => {
-    const now = clock.getNow();
-    const context = {
-      now,
-      businessDate: getBusinessDate(now, selectStore(getState())),
-      staffId: selectCurrentStaff(getState()).id,
-      deviceId: selectDevice(getState()).id,
-    };
+    const context = buildActionContext(getState(), clock.getNow());
     const refunds = drafts.map(draft =>
       createRefund(order, draft, approvedById, context),
     );

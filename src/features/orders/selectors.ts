@@ -10,19 +10,11 @@ import {
   listSales,
 } from '../../domain/reports/sales';
 import {getDayStart} from '../../domain/time';
-import {createSelector} from '../createSelector';
+import {createSelector, selectDateArgument} from '../createSelector';
 import {createListSelector} from '../records/selectors';
-import type {RootState} from '../reduxStore';
 import {selectStore} from '../session/selectors';
 
 export const selectOrders = createListSelector('order');
-
-export function selectDateArgument(
-  _state: RootState,
-  businessDate: string,
-): string {
-  return businessDate;
-}
 
 export const selectOrdersOfDate = createSelector(
   [selectOrders, selectDateArgument],

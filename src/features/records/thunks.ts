@@ -1,4 +1,3 @@
-import {getBusinessDate} from '../../domain/time';
 import type {
   ActionContext,
   ConfirmedRecord,
@@ -8,8 +7,7 @@ import type {
 } from '../../domain/types';
 import type {ChangeAuthor} from '../../sync/LocalDatabase';
 import type {AppThunk, RootState} from '../reduxStore';
-import {selectDevice, selectStore} from '../session/selectors';
-import {selectCurrentStaff} from '../staff/selectors';
+import {buildActionContext} from './actionContext';
 import {selectRequiredRecord} from './selectors';
 
 /**
@@ -23,19 +21,15 @@ export function saveRecords(
 ): AppThunk {
   return async (_dispatch, getState, runtime) => {
     const {database, engine} = runtime.getConnection();
-    const {staffId = selectCurrentStaff(getState()).id, approvedById = null} =
-      author;
-    const now = runtime.clock.getNow();
-    const context = {
-      now,
-      businessDate: getBusinessDate(now, selectStore(getState())),
-      staffId,
-      deviceId: selectDevice(getState()).id,
-    };
+    const context = buildActionContext(
+      getState(),
+      runtime.clock.getNow(),
+      author.staffId,
+    );
     await database.saveRecords(
       () => buildRecords(getState(), context),
-      {staffId, approvedById},
-      now,
+      {staffId: context.staffId, approvedById: author.approvedById ?? null},
+      context.now,
     );
     engine.requestSync();
   };

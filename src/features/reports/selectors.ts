@@ -5,8 +5,8 @@ import {
 } from '../../domain/reports/dayReport';
 import {calculateSalesTotals} from '../../domain/reports/sales';
 import {addDays} from '../../domain/time';
-import {createSelector} from '../createSelector';
-import {selectDateArgument, selectOrders} from '../orders/selectors';
+import {createSelector, selectDateArgument} from '../createSelector';
+import {selectOrders} from '../orders/selectors';
 import {createListSelector, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 import {selectStore} from '../session/selectors';

@@ -1,19 +1,15 @@
 import {moveOnBoard} from '../../domain/orders/board';
 import {getDayEnd} from '../../domain/production/leftovers';
 import {listClosingOrders} from '../../domain/shifts/closingOrders';
-import {createSelector} from '../createSelector';
+import {createSelector, selectDateArgument} from '../createSelector';
 import {selectOrders} from '../orders/selectors';
 import {selectRequiredRecord} from '../records/selectors';
 import {saveRecords} from '../records/thunks';
-import type {AppThunk, RootState} from '../reduxStore';
+import type {AppThunk} from '../reduxStore';
 import {selectStore} from '../session/selectors';
 
 export const selectClosingOrders = createSelector(
-  [
-    selectOrders,
-    selectStore,
-    (_state: RootState, businessDate: string) => businessDate,
-  ],
+  [selectOrders, selectStore, selectDateArgument],
   (orders, store, businessDate) =>
     listClosingOrders(orders, getDayEnd(businessDate, store)),
 );

@@ -9,7 +9,7 @@ import {
   type StockMovement,
 } from '../../domain/production/stock';
 import {getDayStart} from '../../domain/time';
-import {createSelector} from '../createSelector';
+import {createSelector, selectDateArgument} from '../createSelector';
 import {selectBakedItems} from '../menu/selectors';
 import {selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
@@ -29,7 +29,7 @@ export const selectLeftovers = createSelector(
     selectMovementsByItemId,
     (state: RootState) => selectTable(state, 'stockCount'),
     selectStore,
-    (_state: RootState, businessDate: string) => businessDate,
+    selectDateArgument,
   ],
   (items, movementsByItemId, entries, store, businessDate): Leftover[] => {
     const dayStart = getDayStart(businessDate, store);

@@ -1,7 +1,7 @@
 import type {QueueEntry} from '../../sync/ChangeQueue';
 import type {RootState} from '../reduxStore';
 
-export type RecordSyncStatus = 'synced' | 'waiting' | 'rejected';
+type RecordSyncStatus = 'synced' | 'waiting' | 'rejected';
 
 export function selectIsOffline(state: RootState): boolean {
   return state.syncStatus.failure?.cause === 'server';

@@ -4,7 +4,7 @@ import type {PullProgress} from '../../sync/pull';
 import {databaseUpdated} from '../records/reducer';
 import {sessionEnded} from '../session/slice';
 
-export interface SyncFailure {
+interface SyncFailure {
   cause: 'server' | 'storage';
   /** The time of the first of the consecutive failures. */
   since: string;

@@ -1,4 +1,4 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   expectLabel,
   expectText,
@@ -16,6 +16,7 @@ import {restartApp} from '../../../test/renderApp';
 import {getStaffMember} from '../../../test/sessionActions';
 import {
   advanceTime,
+  enterOverridePin,
   getButton,
   openSection,
   pressButton,
@@ -74,11 +75,7 @@ describe('a new batch', () => {
 
     await pressButton('Start now');
     expect(serverStore.listRecords('bakeBatch')).toEqual([]);
-    const overrideSheet = within(screen.getByLabelText('Manager approval'));
-    for (const name of [...'1111', 'Enter']) {
-      fireEvent.press(overrideSheet.getByRole('button', {name}));
-      await advanceTime(0);
-    }
+    await enterOverridePin('1111');
 
     expect(serverStore.listRecords('bakeBatch')).toMatchObject([
       {

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildSale} from '../../../test/orderBuilders';
 import {launchSignedInApp, restartApp} from '../../../test/renderApp';
 import {getStaffMember} from '../../../test/sessionActions';
@@ -6,6 +6,7 @@ import {addRecordsRemotely, saveTotalCount} from '../../../test/shiftActions';
 import {buildDrawerSession} from '../../../test/shiftBuilders';
 import {
   advanceTime,
+  enterOverridePin,
   fillField,
   pressButton,
   pressControl,
@@ -29,14 +30,6 @@ async function submitMovement(label: string) {
   await fillField('Reason', 'Milk');
   await pressDigits('1200');
   await pressButton(/^Save paid/);
-}
-
-/** Uses the last keypad, because the amount's keypad stays mounted under the override. */
-async function enterOverridePin(pin: string) {
-  for (const name of [...pin, 'Enter']) {
-    fireEvent.press(screen.getAllByRole('button', {name}).at(-1)!);
-    await advanceTime(0);
-  }
 }
 
 function launchWithOtherDrawer(role: Role) {

@@ -4,7 +4,7 @@ import {getBoardMove} from '../../domain/orders/board';
 import type {Order} from '../../domain/types';
 import {advanceOrder} from '../../features/orders/thunks';
 import {useAppDispatch} from '../../hooks/redux';
-import {useTakePayment} from './useTakePayment';
+import {useOpenCheckout} from './useOpenCheckout';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
@@ -14,7 +14,7 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
  */
 export function useAdvanceOrder(): (order: Order) => void {
   const dispatch = useAppDispatch();
-  const takePayment = useTakePayment();
+  const openCheckout = useOpenCheckout();
   const lastTapMs = useRef(0);
   return useCallback(
     order => {
@@ -26,13 +26,13 @@ export function useAdvanceOrder(): (order: Order) => void {
       }
       lastTapMs.current = Date.now();
       if (order.state === 'open' && move.toState === 'completed') {
-        takePayment(order, {isHandOff: true});
+        openCheckout(order, {isHandOff: true});
       } else {
         dispatch(advanceOrder(order.id, move.toState)).catch(error =>
           showErrorToast('The order was not moved', error),
         );
       }
     },
-    [dispatch, takePayment],
+    [dispatch, openCheckout],
   );
 }

@@ -1,7 +1,7 @@
 import {groupBy} from '../../collections';
+import {isEqual} from '../../edits';
 import {normalizeText} from '../../text';
 import type {TypedRecord} from '../../types';
-import {isEqual} from '../edits';
 import {getNextSortOrder, tagRecords} from '../records';
 import {getSkipReason} from './cells';
 import type {Menu, MenuRow, SkippedRow} from './types';

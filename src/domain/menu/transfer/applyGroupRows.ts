@@ -1,7 +1,7 @@
 import {groupBy} from '../../collections';
+import {setIncluded} from '../../edits';
 import {normalizeText} from '../../text';
 import type {ModifierGroup, ModifierOption} from '../../types';
-import {setIncluded} from '../edits';
 import {
   findRuleViolation,
   MAX_ITEM_COUNT,

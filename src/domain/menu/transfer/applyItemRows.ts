@@ -1,7 +1,7 @@
 import {sortBy} from '../../collections';
+import {isEqual} from '../../edits';
 import {createId} from '../../ids';
 import type {Category, MenuItem, Recipe} from '../../types';
-import {isEqual} from '../edits';
 import {suggestIllustration} from '../illustrations';
 import {createCategory, createMenuItem} from '../records';
 import {RowError} from './cells';

@@ -2,7 +2,7 @@ import {Button} from '../../../components/Button';
 import {IconTile} from '../../../components/IconTile';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {Screen} from '../../../components/Screen';
-import {HOT_DURATION_MIN} from '../../../domain/pickupScreen';
+import {HOT_DURATION_MIN} from '../../../domain/production/availability';
 import {pickupScreenToggled} from '../../../features/preferences/slice';
 import {appLocked} from '../../../features/staff/slice';
 import {useAppDispatch} from '../../../hooks/redux';

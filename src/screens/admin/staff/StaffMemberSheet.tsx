@@ -14,6 +14,7 @@ import {
   PIN_MATCH_REFINEMENT,
   PinFields,
 } from '../../../components/staff/PinFields';
+import {mergeFields} from '../../../domain/edits';
 import {SECTIONS_BY_ROLE} from '../../../domain/permissions';
 import {
   createStaffMember,
@@ -106,23 +107,24 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
     pin,
     active,
   }: StaffEdit): Promise<void> {
-    const edit = {displayName, role, pin, active};
+    const fields = {displayName, role, active};
     return dispatch(
       member
         ? updateRecord('staffMember', member.id, (latest, {now}) =>
             editStaffMember(
               latest,
               {
-                ...edit,
-                // An untouched field must not undo what another device saved meanwhile.
-                role: role === member.role ? latest.role : role,
-                active: active === member.active ? latest.active : active,
+                ...mergeFields<Omit<StaffEdit, 'pin'>>(latest, member, fields),
+                pin,
               },
               now,
             ),
           )
         : saveRecords((_state, {now}) => [
-            {type: 'staffMember', record: createStaffMember(edit, now)},
+            {
+              type: 'staffMember',
+              record: createStaffMember({...fields, pin}, now),
+            },
           ]),
     );
   }

@@ -11,6 +11,7 @@ import {
   pressControl,
 } from '../../../../test/userActions';
 import {createId} from '../../../domain/ids';
+import {verifyPin} from '../../../domain/pin';
 
 async function openStaffEditor(buttonName: string) {
   const app = await launchSignedInApp({section: 'Admin'});
@@ -113,4 +114,19 @@ test('the only account holder stays active until someone else has an account', a
     authUserId: createId(),
   });
   expect(screen.getByRole('switch', {name: 'Active'})).toBeOnTheScreen();
+});
+
+test('a new PIN keeps a name that another device changed while the sheet was open', async () => {
+  const {serverStore} = await launchSignedInApp({section: 'Admin'});
+  await pressButton('Staff');
+  await pressButton('Sam Okafor');
+  await editStaffRemotely(serverStore, 'Sam Okafor', {displayName: 'Sam Lee'});
+
+  await fillField('New PIN', '9876');
+  await fillField('Repeat PIN', '9876');
+  await pressButton('Save');
+
+  expect(
+    verifyPin('9876', getStaffMember(serverStore, 'Sam Lee').pinHash),
+  ).toBe(true);
 });

@@ -7,7 +7,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {ValueRow} from '../../../components/ValueRow';
 import {CURRENCIES} from '../../../domain/currencies';
-import {mergeFields} from '../../../domain/menu/edits';
+import {mergeFields} from '../../../domain/edits';
 import {formatTimeOfDay, WEEKDAY_NAMES} from '../../../domain/openingHours';
 import {formatTaxRate} from '../../../domain/tax';
 import {formatMinutes} from '../../../domain/time';
@@ -31,13 +31,13 @@ export function StoreSettingsPage({onBack}: AdminPageProps) {
       title="Store settings"
       subtitle="Shared by every device in the store"
       onBack={onBack}>
-      <SettingsCard title="Store" EditSheet={StoreDetailsSheet}>
+      <SettingsCard title="Store" SettingsSheet={StoreDetailsSheet}>
         <ValueRow label="Name" value={store.name} />
         <ValueRow label="Tax rate" value={formatTaxRate(store.taxRatePct)} />
         <ValueRow label="Currency" value={CURRENCIES[store.currency].name} />
         <ValueRow label="Time zone" value={formatTimeZone(store.timeZone)} />
       </SettingsCard>
-      <SettingsCard title="Orders" EditSheet={OrderSettingsSheet}>
+      <SettingsCard title="Orders" SettingsSheet={OrderSettingsSheet}>
         <ValueRow
           label="Late after"
           value={formatMinutes(store.lateThresholdMin)}
@@ -61,7 +61,7 @@ export function StoreSettingsPage({onBack}: AdminPageProps) {
           }
         />
       </SettingsCard>
-      <SettingsCard title="Opening hours" EditSheet={OpeningHoursSheet}>
+      <SettingsCard title="Opening hours" SettingsSheet={OpeningHoursSheet}>
         {store.openingHours.map(({isOpen, opensAt, closesAt}, dayIndex) => (
           <ValueRow
             key={dayIndex}
@@ -80,12 +80,12 @@ export function StoreSettingsPage({onBack}: AdminPageProps) {
 
 interface SettingsCardProps {
   title: string;
-  EditSheet: ComponentType<SettingsSheetProps>;
+  SettingsSheet: ComponentType<SettingsSheetProps>;
 }
 
 function SettingsCard({
   title,
-  EditSheet,
+  SettingsSheet,
   children,
 }: PropsWithChildren<SettingsCardProps>) {
   const showDialog = useDialog();
@@ -94,7 +94,7 @@ function SettingsCard({
 
   function editSettings(): void {
     showDialog(close => (
-      <EditSheet
+      <SettingsSheet
         store={store}
         onSubmit={settings =>
           dispatch(

@@ -1,17 +1,11 @@
 import {listChoices} from '../../../components/choices';
-import type {IconName} from '../../../components/Icon';
+import {PAYMENT_METHOD_ICONS} from '../../../components/orders/paymentMethodIcons';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {PAYMENT_METHOD_LABELS} from '../../../domain/orders/labels';
 import type {Payment} from '../../../domain/types';
 import {selectIsOffline} from '../../../features/syncStatus/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useIsWide} from '../../../hooks/useIsWide';
-
-const METHOD_ICONS: Record<Payment['method'], IconName> = {
-  cash: 'cash-outline',
-  card: 'card-outline',
-  online: 'qr-code-outline',
-};
 
 interface MethodControlProps {
   method: Payment['method'];
@@ -23,7 +17,7 @@ export function MethodControl({method, onChange}: MethodControlProps) {
   const isOffline = useAppSelector(selectIsOffline);
   const choices = listChoices(PAYMENT_METHOD_LABELS).map(choice => ({
     ...choice,
-    icon: isWide ? METHOD_ICONS[choice.value] : undefined,
+    icon: isWide ? PAYMENT_METHOD_ICONS[choice.value] : undefined,
     disabledReason:
       isOffline && choice.value === 'online' ? 'No connection' : undefined,
   }));

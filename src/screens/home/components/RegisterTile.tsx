@@ -1,16 +1,13 @@
 import {Illustration} from '../../../components/illustrations/Illustration';
 import {Row} from '../../../components/layout';
-import {countUnits} from '../../../domain/orders/totals';
 import {formatCount} from '../../../domain/text';
-import {selectCart} from '../../../features/cart/selectors';
+import {selectCartUnitCount} from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {SectionTile} from './SectionTile';
 
 export function RegisterTile() {
-  const unitCount = useAppSelector(state =>
-    countUnits(selectCart(state).lines),
-  );
+  const unitCount = useAppSelector(selectCartUnitCount);
   const pictureSize = useIsWide() ? 72 : 64;
   return (
     <SectionTile

@@ -7,14 +7,14 @@ import {isRefundable} from '../../../domain/orders/refundAmounts';
 import type {Order} from '../../../domain/types';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {useAdvanceOrder} from '../../orders/useAdvanceOrder';
-import {useTakePayment} from '../../orders/useTakePayment';
+import {useOpenCheckout} from '../../orders/useOpenCheckout';
 import {RefundSheet} from './RefundSheet';
 import {VoidButton} from './VoidButton';
 
 export function OrderActions({order}: {order: Order}) {
   const isWide = useIsWide();
   const advanceOrder = useAdvanceOrder();
-  const takePayment = useTakePayment();
+  const openCheckout = useOpenCheckout();
   const [openSheet, setOpenSheet] = useState<'receipt' | 'refund' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const move = getBoardMove(order);
@@ -56,7 +56,7 @@ export function OrderActions({order}: {order: Order}) {
               <Button
                 fill
                 label="Take payment"
-                onPress={() => takePayment(order, {isHandOff: false})}
+                onPress={() => openCheckout(order, {isHandOff: false})}
               />
             )}
           </Row>

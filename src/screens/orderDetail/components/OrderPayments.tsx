@@ -1,8 +1,8 @@
 import {Badge, type BadgeProps} from '../../../components/Badge';
-import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {Column} from '../../../components/layout';
 import {ListGroup, ListRow} from '../../../components/ListRow';
+import {PAYMENT_METHOD_ICONS} from '../../../components/orders/paymentMethodIcons';
 import {Text} from '../../../components/Text';
 import {formatMoney} from '../../../domain/money';
 import {
@@ -19,12 +19,6 @@ import {useCurrency} from '../../../hooks/useCurrency';
 import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
 import {formatAmountWithTips} from '../describeRefunds';
 import {CorrectTenderButton} from './CorrectTenderButton';
-
-const METHOD_ICONS: Record<Payment['method'], IconName> = {
-  cash: 'cash-outline',
-  card: 'card-outline',
-  online: 'qr-code-outline',
-};
 
 const STATUS_BADGES: Partial<Record<(Payment | Refund)['status'], BadgeProps>> =
   {
@@ -107,7 +101,7 @@ function MovementRow({movement, title, detail}: MovementRowProps) {
     <ListRow
       leading={
         <IconTile
-          icon={METHOD_ICONS[movement.method]}
+          icon={PAYMENT_METHOD_ICONS[movement.method]}
           tone={isRefund ? 'danger' : 'primary'}
           size={40}
         />

@@ -8,11 +8,7 @@ import {
 } from '../../../components/form/formFields';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {Notice} from '../../../components/Notice';
-import {Sheet} from '../../../components/overlays/Sheet';
-import {
-  DISCARD_EDITS,
-  useConfirm,
-} from '../../../components/overlays/useConfirm';
+import {EditSheet} from '../../../components/overlays/EditSheet';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {useManagerApproval} from '../../../components/staff/useManagerApproval';
 import {Text} from '../../../components/Text';
@@ -49,7 +45,6 @@ interface RefundSheetProps {
 
 export function RefundSheet({order, onClose}: RefundSheetProps) {
   const currency = useCurrency();
-  const confirm = useConfirm();
   const requestApproval = useManagerApproval();
   const issueRefunds = useIssueRefunds(order);
   const isOffline = useAppSelector(selectIsOffline);
@@ -79,16 +74,11 @@ export function RefundSheet({order, onClose}: RefundSheetProps) {
     }
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirm(DISCARD_EDITS))) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
+    <EditSheet
       title={`Refund order ${number}`}
-      onClose={requestClose}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <>
           {drafts.some(draft => draft.amountCents + draft.tipCents > 0) && (
@@ -155,6 +145,6 @@ export function RefundSheet({order, onClose}: RefundSheetProps) {
           label="Give the online part in cash"
         />
       )}
-    </Sheet>
+    </EditSheet>
   );
 }

@@ -5,11 +5,7 @@ import {TextField} from '../../../components/form/TextField';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
-import {Sheet} from '../../../components/overlays/Sheet';
-import {
-  DISCARD_EDITS,
-  useConfirm,
-} from '../../../components/overlays/useConfirm';
+import {EditSheet} from '../../../components/overlays/EditSheet';
 import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
 import {formatAllergens} from '../../../domain/menu/allergens';
@@ -60,7 +56,6 @@ export function ModifierSheet({
   onClose,
 }: ModifierSheetProps) {
   const currency = useCurrency();
-  const confirm = useConfirm();
   const groups = useAppSelector(
     state => selectItemModifierGroups(state, initialLine.itemId),
     shallowEqual,
@@ -86,14 +81,8 @@ export function ModifierSheet({
   const allergenText = `Contains ${formatAllergens(allergens)}`;
   const isAllergenListLong = allergens.length > MAX_HEADER_ALLERGEN_COUNT;
 
-  async function requestClose(): Promise<void> {
-    if (line.note === initialLine.note || (await confirm(DISCARD_EDITS))) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
+    <EditSheet
       title={line.nameSnapshot}
       subtitle={
         allergens.length > 0 && !isAllergenListLong
@@ -102,7 +91,8 @@ export function ModifierSheet({
       }
       leading={<ItemPicture itemId={line.itemId} size={56} />}
       width={groups.length > 0 ? 'wide' : 'regular'}
-      onClose={requestClose}
+      isDirty={line.note !== initialLine.note}
+      onClose={onClose}
       footer={
         <>
           {isAllergenListLong && (
@@ -153,6 +143,6 @@ export function ModifierSheet({
         value={note}
         onChangeText={setNote}
       />
-    </Sheet>
+    </EditSheet>
   );
 }

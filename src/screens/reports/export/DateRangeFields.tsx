@@ -1,20 +1,13 @@
 import moment from 'moment-timezone';
 import {shallowEqual} from 'react-redux';
 import {listChoices} from '../../../components/choices';
-import {Field, useFieldStyles} from '../../../components/form/Field';
-import {Icon} from '../../../components/Icon';
+import {DateField} from '../../../components/form/DateField';
+import {Field} from '../../../components/form/Field';
 import {Column, Grid} from '../../../components/layout';
-import {usePickDate} from '../../../components/overlays/usePickDate';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import type {DateRange} from '../../../domain/reports/types';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
-import {
-  type DateRange,
-  getPreviousRange,
-  isRangeTooLong,
-  setRangeBound,
-} from './dateRanges';
+import {getPreviousRange, isRangeTooLong, setRangeBound} from './dateRanges';
 
 const PRESETS = listChoices({
   month: 'Last month',
@@ -29,39 +22,21 @@ interface DateRangeFieldsProps {
 
 export function DateRangeFields({range, onChange}: DateRangeFieldsProps) {
   const today = useBusinessDate();
-  const pickDate = usePickDate();
-  const fieldStyles = useFieldStyles();
   const isTooLong = isRangeTooLong(range);
   const selectedPreset = PRESETS.find(({value}) =>
     shallowEqual(getPreviousRange(today, value), range),
   );
 
-  async function pickBound(
-    bound: keyof DateRange,
-    title: string,
-  ): Promise<void> {
-    const date = await pickDate({
-      title,
-      value: range[bound],
-      maximumDate: today,
-    });
-    if (date) {
-      onChange(setRangeBound(range, bound, date));
-    }
-  }
-
   function renderBound(bound: keyof DateRange, label: string) {
-    const dateText = moment.utc(range[bound]).format('ll');
     return (
-      <Field label={label}>
-        <Touchable
-          label={`${label}: ${dateText}`}
-          onPress={() => pickBound(bound, label)}
-          style={[fieldStyles.box, isTooLong && fieldStyles.invalidBox]}>
-          <Text fill>{dateText}</Text>
-          <Icon name="calendar-outline" size={18} color="textMuted" />
-        </Touchable>
-      </Field>
+      <DateField
+        label={label}
+        value={range[bound]}
+        maximumDate={today}
+        isInvalid={isTooLong}
+        formatValue={date => moment.utc(date).format('ll')}
+        onChange={date => onChange(setRangeBound(range, bound, date))}
+      />
     );
   }
 

@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {FakeExports} from '../../../../test/fakeServer/exportRoutes';
+import type {
+  FakeExports} from '../../../../test/fakeServer/exportRoutes';
+import {
+  attachExportRoutes
+} from '../../../../test/fakeServer/exportRoutes';
 import {buildRefusal} from '../../../../test/fakeServer/FakeServer';
 import {launchSignedInApp} from '../../../../test/renderApp';
 import {
@@ -17,7 +21,7 @@ beforeEach(() => openUrl.mockReset().mockResolvedValue(undefined));
 
 async function openExportSheet() {
   const {server, platform} = await launchSignedInApp({section: 'Reports'});
-  const fakeExports = new FakeExports(server);
+  const fakeExports = attachExportRoutes(server);
   await pressButton('Export');
   return {server, platform, fakeExports};
 }

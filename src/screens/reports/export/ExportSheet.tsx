@@ -3,9 +3,10 @@ import {listChoices} from '../../../components/choices';
 import {Field} from '../../../components/form/Field';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {SegmentedControl} from '../../../components/SegmentedControl';
+import type {DateRange} from '../../../domain/reports/types';
 import type {Schemas} from '../../../domain/types';
 import {DateRangeFields} from './DateRangeFields';
-import {type DateRange, isRangeTooLong} from './dateRanges';
+import {isRangeTooLong} from './dateRanges';
 import {ExportFooter} from './ExportFooter';
 import {useExport} from './useExport';
 

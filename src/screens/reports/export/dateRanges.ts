@@ -1,13 +1,8 @@
 import moment from 'moment-timezone';
+import type {DateRange} from '../../../domain/reports/types';
 import {addDays} from '../../../domain/time';
 
 const MAX_DAY_COUNT = 366;
-
-/** Business dates, both inclusive. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 /** Returns the last whole calendar month, quarter or year before `today`. */
 export function getPreviousRange(

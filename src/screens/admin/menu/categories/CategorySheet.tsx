@@ -3,8 +3,11 @@ import {FormTextField} from '../../../../components/form/formFields';
 import {FormSheet} from '../../../../components/form/FormSheet';
 import {useZodForm} from '../../../../components/form/useZodForm';
 import {Notice} from '../../../../components/Notice';
-import {mergeFields} from '../../../../domain/menu/edits';
-import {buildUniqueNameSchema} from '../../../../domain/menu/fieldSchemas';
+import {mergeFields} from '../../../../domain/edits';
+import {
+  buildUniqueNameSchema,
+  MAX_NAME_LENGTH,
+} from '../../../../domain/menu/fieldSchemas';
 import {createCategory, summarizeNames} from '../../../../domain/menu/records';
 import type {Category} from '../../../../domain/types';
 import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
@@ -24,7 +27,9 @@ export function CategorySheet({category, onClose}: CategorySheetProps) {
   const categories = useAppSelector(selectCategoriesWithItems);
   const items = categories.find(({id}) => id === category?.id)?.items ?? [];
   const form = useZodForm(
-    z.object({name: buildUniqueNameSchema(80, categories, category?.name)}),
+    z.object({
+      name: buildUniqueNameSchema(MAX_NAME_LENGTH, categories, category?.name),
+    }),
     {name: category?.name ?? ''},
   );
 

@@ -4,7 +4,7 @@ import type {Choice} from '../../../../components/choices';
 import {Field, type FieldProps} from '../../../../components/form/Field';
 import type {FieldBinding} from '../../../../components/form/formFields';
 import {Row} from '../../../../components/layout';
-import {setIncluded} from '../../../../domain/menu/edits';
+import {setIncluded} from '../../../../domain/edits';
 
 /** A multiple choice, bound to a field that holds the selected values. */
 export function FormChipsField<Values extends FieldValues, Output>({

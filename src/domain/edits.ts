@@ -3,8 +3,18 @@
  * it submitted, and `latest` includes what other devices saved in the meantime.
  */
 
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares JSON values. Key order is ignored, because the server's differs from the app's. */
 export function isEqual(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
+  return (
+    a === b ||
+    (isObject(a) &&
+      isObject(b) &&
+      Object.keys({...a, ...b}).every(key => isEqual(a[key], b[key])))
+  );
 }
 
 /** Returns `latest` with only those fields of `edited` that differ from `original`. */

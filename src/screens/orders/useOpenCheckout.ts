@@ -8,7 +8,7 @@ import {useAppSelector} from '../../hooks/redux';
 import {useAppNavigation} from '../../navigation/routes';
 
 /** Returns a function that opens Checkout for an unpaid order, if the user's role may. */
-export function useTakePayment(): (
+export function useOpenCheckout(): (
   order: Order,
   options: {isHandOff: boolean},
 ) => void {
