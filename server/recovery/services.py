@@ -6,21 +6,24 @@ from uuid import UUID
 
 from rest_framework.exceptions import APIException, ValidationError
 
+from accounts.authentication import StoreScope
 from payments.gateway import GatewayError, GatewayNotConfiguredError
 from recovery.online_payments import OnlinePaymentVerifier
 from recovery.record_types import RESTORED_RECORD_TYPES
 from sync.changes import Change, Record
+from sync.models import ChangeLogEntry
+from sync.push import build_log_entry
 from sync.revisions import lock_store
 from sync.runs import apply_run, split_into_runs
 
 Outcome = Record | APIException
 
 
-def restore_changes(*, store_id: UUID, changes: list[Change]) -> list[tuple[Change, Outcome]]:
+def restore_changes(*, scope: StoreScope, changes: list[Change]) -> list[tuple[Change, Outcome]]:
     """Pair each change with its merged record or its error. Omit those awaiting the gateway."""
     unique_changes = {change.id: change for change in changes}.values()
     outcomes: dict[UUID, Outcome] = {}
-    verifier = OnlinePaymentVerifier(store_id)
+    verifier = OnlinePaymentVerifier(scope.store_id)
     valid_changes = []
     for change in unique_changes:
         try:
@@ -29,13 +32,26 @@ def restore_changes(*, store_id: UUID, changes: list[Change]) -> list[tuple[Chan
         except ValidationError as error:
             outcomes[change.id] = error
 
-    with lock_store(store_id) as store_revision:
+    with lock_store(scope.store_id) as store_revision:
         for record_type, run in split_into_runs(valid_changes):
             result = apply_run(RESTORED_RECORD_TYPES[record_type.name], run, store_revision)
             for change in run:
                 rejection = result.errors_by_change_id.get(change.id)
                 outcomes[change.id] = rejection or result.saved_records[change.record_id]
-    return [(change, outcomes[change.id]) for change in unique_changes if change.id in outcomes]
+        results = [
+            (change, outcomes[change.id]) for change in unique_changes if change.id in outcomes
+        ]
+        _log_results(scope, results)
+    return results
+
+
+def _log_results(scope: StoreScope, results: list[tuple[Change, Outcome]]) -> None:
+    """Record which device sent each record, since no role is checked."""
+    entries = [
+        build_log_entry(scope, change, outcome if isinstance(outcome, APIException) else None)
+        for change, outcome in results
+    ]
+    ChangeLogEntry.objects.bulk_create(entries, ignore_conflicts=True)
 
 
 def _validate_record(change: Change, verifier: OnlinePaymentVerifier) -> Record:

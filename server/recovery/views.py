@@ -41,5 +41,5 @@ class RestoreView(APIView):
         check_epoch(request)
         body = validate_input(PushEnvelopeSerializer, request.data)
         changes = [Change(**change) for change in body["changes"]]
-        outcomes = restore_changes(store_id=scope.store_id, changes=changes)
+        outcomes = restore_changes(scope=scope, changes=changes)
         return Response({"results": [_serialize_result(*pair) for pair in outcomes]})

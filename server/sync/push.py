@@ -58,7 +58,7 @@ def _push_in_transaction(
         errors |= apply_errors
         _keep_last_record(store_revision, records)
         new_entries = ChangeLogEntry.objects.bulk_create(
-            _build_log_entry(scope, change, errors.get(change.id))
+            build_log_entry(scope, change, errors.get(change.id))
             for change in unique_changes.values()
             if change.id not in log
         )
@@ -106,7 +106,7 @@ def _keep_last_record(store_revision: StoreRevision, records: RecordsByType) -> 
                 store_revision.last_pushed_record = record_type.serialize_confirmed_record(record)
 
 
-def _build_log_entry(
+def build_log_entry(
     scope: StoreScope, change: Change, error: APIException | None
 ) -> ChangeLogEntry:
     entry = ChangeLogEntry(

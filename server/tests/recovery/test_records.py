@@ -1,6 +1,7 @@
 import pytest
 
 from accounts.models import Device
+from sync.models import ChangeLogEntry
 from tests.builders import (
     EARLIER_TIMESTAMP,
     TIMESTAMP,
@@ -101,3 +102,9 @@ def test_unknown_record_type_is_rejected(device_client):
     [result] = send_restore(device_client, "coupon", [build_category()])
 
     assert get_rejection(result) == (400, "This server did not save this record.")
+
+
+def test_change_log_names_the_device_that_restored_a_record(device_client):
+    category = restore_record(device_client, "category", build_category())
+
+    assert ChangeLogEntry.objects.get(record_id=category["id"]).device_id == device_client.device.id
