@@ -1,7 +1,8 @@
-import moment from 'moment-timezone';
+import {formatRelativeDate, SHORT_DATE_FORMAT} from '../dateLabels';
 import {ALLERGEN_LABELS} from '../menu/allergens';
 import {formatMoney} from '../money';
 import {formatTaxRate} from '../tax';
+import {addDays} from '../time';
 import type {
   Allergen,
   Currency,
@@ -54,13 +55,7 @@ export function formatTaxLabel(
 
 /** Formats a business date as "Today", "Tomorrow", "Yesterday" or "Fri, Jan 16, 2026". */
 export function formatDayHeading(date: string, today: string): string {
-  const fullFormat = 'ddd, MMM D, YYYY';
-  return moment.utc(date).calendar(moment.utc(today), {
-    sameDay: '[Today]',
-    nextDay: '[Tomorrow]',
-    lastDay: '[Yesterday]',
-    nextWeek: fullFormat,
-    lastWeek: fullFormat,
-    sameElse: fullFormat,
-  });
+  return date === addDays(today, -1)
+    ? 'Yesterday'
+    : formatRelativeDate(date, today, `${SHORT_DATE_FORMAT}, YYYY`);
 }

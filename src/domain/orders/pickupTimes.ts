@@ -1,11 +1,11 @@
 /** Dates here are calendar dates in the store's time zone, as a customer names them. */
 import moment from 'moment-timezone';
+import {formatRelativeDate} from '../dateLabels';
 import {isOpenAt, listTimesOfDay} from '../openingHours';
 import {formatTime, getBusinessDate} from '../time';
 import type {Store} from '../types';
 
 const PICKUP_STEP_MINUTES = 15;
-const DAY_FORMAT = 'ddd, MMM D';
 
 interface PickupTime {
   dueAt: string;
@@ -31,21 +31,13 @@ export function listPickupTimes(
   });
 }
 
-/** Returns "Today", "Tomorrow" or "Sun, Jan 18". */
-export function formatPickupDay(date: string, today: string): string {
-  return (
-    ['Today', 'Tomorrow'][moment.utc(date).diff(moment.utc(today), 'days')] ??
-    moment.utc(date).format(DAY_FORMAT)
-  );
-}
-
 /** Returns "Tomorrow at 8:30 AM". */
 export function formatPickupTime(
   dueAt: string,
   timeZone: string,
   now: string,
 ): string {
-  const day = formatPickupDay(
+  const day = formatRelativeDate(
     getCalendarDate(dueAt, timeZone),
     getCalendarDate(now, timeZone),
   );

@@ -30,7 +30,7 @@ export function getKitchenContent(order: Order): KitchenContent {
   return {lines: listUnrefundedLines(order), allergies: order.allergies};
 }
 
-export function isCancelled({state}: Order): boolean {
+function isCancelled({state}: Order): boolean {
   return state === 'voided' || state === 'refunded';
 }
 

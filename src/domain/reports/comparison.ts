@@ -1,5 +1,6 @@
 /** A period's baseline is the period before it; for a day, the same weekday a week earlier. */
 import moment from 'moment-timezone';
+import {SHORT_DATE_FORMAT} from '../dateLabels';
 import {
   addDays,
   convertToLocalTime,
@@ -48,9 +49,11 @@ export function getPeriodNames(period: Period, today: string): PeriodNames {
       baselinePhrase: `last ${noun} by now`,
     };
   }
-  const format = {day: 'ddd, MMM D', week: '[Week of] MMM D', month: 'MMMM'}[
-    period.kind
-  ];
+  const format = {
+    day: SHORT_DATE_FORMAT,
+    week: '[Week of] MMM D',
+    month: 'MMMM',
+  }[period.kind];
   const baseline = moment.utc(getBaseline(period).startDate).format(format);
   return {
     current: start.format(format),

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import {SHORT_DATE_FORMAT} from '../dateLabels';
 import {addDays} from '../time';
 import type {DateRange} from './types';
 
@@ -49,7 +50,7 @@ export function formatPeriod(
     : `, ${end.year()}`;
   switch (kind) {
     case 'day':
-      return start.format('ddd, MMM D') + yearSuffix;
+      return start.format(SHORT_DATE_FORMAT) + yearSuffix;
     case 'week':
       return `${start.format('MMM D')} – ${end.format(end.isSame(start, 'month') ? 'D' : 'MMM D')}${yearSuffix}`;
     case 'month':

@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import {groupBy, sortBy, sumBy} from '../collections';
+import {SHORT_DATE_FORMAT} from '../dateLabels';
 import {getPeriod, listDates} from '../reports/periods';
 import {MINUTE_MS} from '../time';
 import type {TimeEntry} from '../types';
@@ -108,5 +109,5 @@ export function formatCompactWorkedTime(minutes: number): string {
 
 /** Formats a date as "Fri, Jan 16". */
 export function formatShiftDate(date: string): string {
-  return moment.utc(date).format('ddd, MMM D');
+  return moment.utc(date).format(SHORT_DATE_FORMAT);
 }

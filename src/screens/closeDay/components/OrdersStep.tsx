@@ -12,10 +12,10 @@ import {
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useAppNavigation} from '../../../navigation/routes';
 import {OrderRow} from '../../orders/components/OrderRow';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
 import type {StepProps} from '../useClosingSteps';
 import {FinishedStep} from './FinishedStep';
 

@@ -11,8 +11,8 @@ import type {TimeEntry} from '../../../domain/types';
 import {clockOutEveryone} from '../../../features/shifts/timeClockThunks';
 import {useAppDispatch} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useOpenTimeEntries} from '../../../hooks/useOpenTimeEntries';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
 import {FinishedStep} from './FinishedStep';
 
 export function StaffStep() {

@@ -1,10 +1,7 @@
-import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
-import {Chip} from '../../../components/Chips';
-import {FormTextField} from '../../../components/form/formFields';
+import {FormReasonField} from '../../../components/form/FormReasonField';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {useZodForm} from '../../../components/form/useZodForm';
-import {Row} from '../../../components/layout';
 import {formatDoughName} from '../../../domain/production/dough';
 import type {DoughBatch} from '../../../domain/types';
 import {buildRequiredTextSchema} from '../../../domain/validation';
@@ -32,10 +29,7 @@ interface DiscardSheetProps {
 export function DiscardSheet({dough, onClose}: DiscardSheetProps) {
   const dispatch = useAppDispatch();
   const form = useZodForm(discardSchema, {discardReason: ''});
-  const discardReason = useWatch({
-    control: form.control,
-    name: 'discardReason',
-  });
+
   return (
     <FormSheet
       title={`Discard ${formatDoughName(dough)}?`}
@@ -47,23 +41,10 @@ export function DiscardSheet({dough, onClose}: DiscardSheetProps) {
         dispatch(advanceDough(dough.id, 'discarded', details))
       }
       onClose={onClose}>
-      <Row wrap gap="sm" role="radiogroup" aria-label="Common reasons">
-        {COMMON_REASONS.map(reason => (
-          <Chip
-            key={reason}
-            label={reason}
-            selected={reason === discardReason}
-            onPress={() =>
-              form.setValue('discardReason', reason, {shouldValidate: true})
-            }
-          />
-        ))}
-      </Row>
-      <FormTextField
+      <FormReasonField
         control={form.control}
         name="discardReason"
-        label="Reason"
-        placeholder="Or type your own"
+        commonReasons={COMMON_REASONS}
       />
     </FormSheet>
   );

@@ -18,7 +18,7 @@ import {closeDrawer} from '../../../features/shifts/drawerThunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {CashEntry} from './CashEntry';
 import {DenominationEntry} from './DenominationEntry';
 import {DrawerResult} from './DrawerResult';

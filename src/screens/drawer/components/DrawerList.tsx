@@ -4,8 +4,8 @@ import {describeVariance} from '../../../domain/shifts/cashCount';
 import {getFirstName, joinDetails} from '../../../domain/text';
 import type {Drawer} from '../../../features/shifts/drawerSelectors';
 import {useCurrency} from '../../../hooks/useCurrency';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useStaffName} from '../../../hooks/useStaffName';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
 import {getVarianceTone} from './DrawerResult';
 
 interface DrawerListProps {

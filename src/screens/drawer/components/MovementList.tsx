@@ -4,8 +4,8 @@ import {formatSignedMoney} from '../../../domain/money';
 import {joinDetails} from '../../../domain/text';
 import type {CashMovement} from '../../../domain/types';
 import {useCurrency} from '../../../hooks/useCurrency';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useStaffName} from '../../../hooks/useStaffName';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
 
 export function MovementList({movements}: {movements: CashMovement[]}) {
   return (

@@ -10,8 +10,8 @@ import {joinDetails} from '../../../domain/text';
 import type {CashMovement} from '../../../domain/types';
 import type {Drawer} from '../../../features/shifts/drawerSelectors';
 import {useCurrency} from '../../../hooks/useCurrency';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useStaffName} from '../../../hooks/useStaffName';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
 import {MovementSheet} from './MovementSheet';
 
 interface OpenDrawerCardProps {

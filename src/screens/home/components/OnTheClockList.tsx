@@ -4,8 +4,8 @@ import {ROLE_LABELS} from '../../../domain/staff';
 import {joinDetails} from '../../../domain/text';
 import {selectTable} from '../../../features/records/selectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useOpenTimeEntries} from '../../../hooks/useOpenTimeEntries';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
 
 export function OnTheClockList() {
   const formatTimestamp = useFormatTimestamp();

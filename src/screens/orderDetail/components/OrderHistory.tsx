@@ -7,7 +7,7 @@ import {ORDER_STATE_LABELS} from '../../../domain/orders/labels';
 import type {Order, OrderState} from '../../../domain/types';
 import {selectTable} from '../../../features/records/selectors';
 import {useAppSelector} from '../../../hooks/redux';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 
 const STATE_ICONS: Record<OrderState, IconName> = {
   open: 'create-outline',

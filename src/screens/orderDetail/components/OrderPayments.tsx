@@ -16,7 +16,7 @@ import type {Order, Payment, Refund} from '../../../domain/types';
 import {selectRecord} from '../../../features/records/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
-import {useFormatTimestamp} from '../../orders/useFormatTimestamp';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {formatAmountWithTips} from '../describeRefunds';
 import {CorrectTenderButton} from './CorrectTenderButton';
 

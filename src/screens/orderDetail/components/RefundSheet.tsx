@@ -1,11 +1,8 @@
 import {Button} from '../../../components/Button';
-import {ChipRow} from '../../../components/Chips';
 import {listChoices} from '../../../components/choices';
 import {Field} from '../../../components/form/Field';
-import {
-  FormSwitchRow,
-  FormTextField,
-} from '../../../components/form/formFields';
+import {FormSwitchRow} from '../../../components/form/formFields';
+import {FormReasonField} from '../../../components/form/FormReasonField';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {Notice} from '../../../components/Notice';
 import {EditSheet} from '../../../components/overlays/EditSheet';
@@ -21,7 +18,6 @@ import {selectIsOffline} from '../../../features/syncStatus/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
-import {spacing} from '../../../theme/tokens';
 import {describeRefunds, formatAmountWithTips} from '../describeRefunds';
 import {draftFormRefunds, refundFormSchema} from '../refundForm';
 import {NETWORK_REQUIRED_TITLE, useIssueRefunds} from '../useIssueRefunds';
@@ -31,12 +27,7 @@ const SCOPE_CHOICES = listChoices({
   whole: 'Whole order',
   lines: 'Choose items',
 });
-const REASON_CHOICES = [
-  'Wrong item',
-  'Quality',
-  'Long wait',
-  'Changed mind',
-].map(reason => ({value: reason, label: reason}));
+const COMMON_REASONS = ['Wrong item', 'Quality', 'Long wait', 'Changed mind'];
 
 interface RefundSheetProps {
   order: Order;
@@ -114,22 +105,11 @@ export function RefundSheet({order, onClose}: RefundSheetProps) {
           form.clearErrors('scope');
         }}
       />
-      <Field label="Reason">
-        <ChipRow
-          label="Common reasons"
-          bleed={spacing.lg}
-          choices={REASON_CHOICES}
-          value={values.reason}
-          onChange={reason => form.setValue('reason', reason, editOptions)}
-        />
-        <FormTextField
-          hideLabel
-          control={form.control}
-          name="reason"
-          label="Reason"
-          placeholder="Or type a reason"
-        />
-      </Field>
+      <FormReasonField
+        control={form.control}
+        name="reason"
+        commonReasons={COMMON_REASONS}
+      />
       {isBlocked && (
         <Notice
           tone="warning"

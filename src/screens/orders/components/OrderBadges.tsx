@@ -2,7 +2,7 @@ import {Badge} from '../../../components/Badge';
 import {Row} from '../../../components/layout';
 import {formatAllergy} from '../../../domain/orders/labels';
 import type {Order} from '../../../domain/types';
-import {useFormatTimestamp} from '../useFormatTimestamp';
+import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 
 interface OrderBadgesProps extends Pick<Order, 'allergies' | 'dueAt'> {
   isUnpaid?: boolean;

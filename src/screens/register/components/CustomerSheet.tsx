@@ -1,12 +1,10 @@
-import {useController} from 'react-hook-form';
 import {z} from 'zod';
-import {Chip} from '../../../components/Chips';
-import {Field} from '../../../components/form/Field';
+import {listChoices} from '../../../components/choices';
+import {FormChipsField} from '../../../components/form/FormChipsField';
 import {FormTextField} from '../../../components/form/formFields';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {buildPhoneMask} from '../../../components/form/masks';
 import {useZodForm} from '../../../components/form/useZodForm';
-import {Row} from '../../../components/layout';
 import {ALLERGEN_LABELS, ALLERGENS} from '../../../domain/menu/allergens';
 import {isPickupOrder} from '../../../domain/orders/cart';
 import {buildOptionalTextSchema} from '../../../domain/validation';
@@ -47,7 +45,6 @@ export function CustomerSheet({focusesName, onClose}: CustomerSheetProps) {
     customerPhone: customerPhone ?? '',
     allergies,
   });
-  const {field} = useController({control: form.control, name: 'allergies'});
 
   return (
     <FormSheet
@@ -79,28 +76,12 @@ export function CustomerSheet({focusesName, onClose}: CustomerSheetProps) {
         autoComplete="off"
         mask={buildPhoneMask}
       />
-      <Field label="Allergies">
-        <Row gap="sm" wrap>
-          {ALLERGENS.map(allergen => {
-            const isSelected = field.value.includes(allergen);
-            return (
-              <Chip
-                key={allergen}
-                role="checkbox"
-                label={ALLERGEN_LABELS[allergen]}
-                selected={isSelected}
-                onPress={() =>
-                  field.onChange(
-                    isSelected
-                      ? field.value.filter(other => other !== allergen)
-                      : [...field.value, allergen],
-                  )
-                }
-              />
-            );
-          })}
-        </Row>
-      </Field>
+      <FormChipsField
+        control={form.control}
+        name="allergies"
+        label="Allergies"
+        choices={listChoices(ALLERGEN_LABELS)}
+      />
     </FormSheet>
   );
 }

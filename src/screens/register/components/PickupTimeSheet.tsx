@@ -7,9 +7,9 @@ import {SelectField} from '../../../components/form/SelectField';
 import {SwitchRow} from '../../../components/form/SwitchRow';
 import {Row} from '../../../components/layout';
 import {Sheet} from '../../../components/overlays/Sheet';
+import {formatRelativeDate} from '../../../domain/dateLabels';
 import {describeDayHours} from '../../../domain/openingHours';
 import {
-  formatPickupDay,
   getCalendarDate,
   listPickupTimes,
 } from '../../../domain/orders/pickupTimes';
@@ -122,7 +122,7 @@ function DayField({today, date, onChange}: DayFieldProps) {
         {[...new Set([...listDates(CHIP_DAY_COUNT), date])].map(chipDate => (
           <Chip
             key={chipDate}
-            label={formatPickupDay(chipDate, today)}
+            label={formatRelativeDate(chipDate, today)}
             selected={chipDate === date}
             onPress={() => onChange(chipDate)}
           />
@@ -140,7 +140,7 @@ function DayField({today, date, onChange}: DayFieldProps) {
             .slice(CHIP_DAY_COUNT)
             .map(value => ({
               value,
-              label: formatPickupDay(value, today),
+              label: formatRelativeDate(value, today),
               detail: describeDayHours(openingHours, value),
             }))}
           value={date}

@@ -4,6 +4,7 @@ import {Platform, StyleSheet} from 'react-native';
 import {IconButton} from '../../../../components/Button';
 import {Card} from '../../../../components/Card';
 import {listChoices} from '../../../../components/choices';
+import {FormChipsField} from '../../../../components/form/FormChipsField';
 import {
   FormSelectField,
   FormSwitchRow,
@@ -19,7 +20,6 @@ import {selectMenuItems} from '../../../../features/menu/selectors';
 import {selectRecord} from '../../../../features/records/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import {useCurrency} from '../../../../hooks/useCurrency';
-import {FormChipsField} from '../components/FormChipsField';
 import {listRecordChoices, NONE_CHOICE} from '../components/recordChoices';
 import type {GroupSectionProps} from './GroupSectionProps';
 

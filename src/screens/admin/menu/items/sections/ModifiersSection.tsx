@@ -1,7 +1,7 @@
+import {FormChipsField} from '../../../../../components/form/FormChipsField';
 import {Text} from '../../../../../components/Text';
 import {selectModifierGroups} from '../../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../../hooks/redux';
-import {FormChipsField} from '../../components/FormChipsField';
 import {FormSection} from '../../components/FormSection';
 import {listRecordChoices} from '../../components/recordChoices';
 import type {ItemSectionProps} from './ItemSectionProps';

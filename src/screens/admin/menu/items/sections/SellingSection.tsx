@@ -1,4 +1,5 @@
 import {type Choice, listChoices} from '../../../../../components/choices';
+import {FormChipsField} from '../../../../../components/form/FormChipsField';
 import {
   FormSelectField,
   FormSwitchRow,
@@ -6,7 +7,6 @@ import {
 import {Column} from '../../../../../components/layout';
 import {ALLERGEN_LABELS} from '../../../../../domain/menu/allergens';
 import type {TaxClass} from '../../../../../domain/types';
-import {FormChipsField} from '../../components/FormChipsField';
 import {FormSection} from '../../components/FormSection';
 import type {ItemSectionProps} from './ItemSectionProps';
 

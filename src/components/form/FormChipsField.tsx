@@ -1,10 +1,10 @@
 import {type FieldValues, useController} from 'react-hook-form';
-import {Chip} from '../../../../components/Chips';
-import type {Choice} from '../../../../components/choices';
-import {Field, type FieldProps} from '../../../../components/form/Field';
-import type {FieldBinding} from '../../../../components/form/formFields';
-import {Row} from '../../../../components/layout';
-import {setIncluded} from '../../../../domain/edits';
+import {setIncluded} from '../../domain/edits';
+import {Chip} from '../Chips';
+import type {Choice} from '../choices';
+import {Row} from '../layout';
+import {Field, type FieldProps} from './Field';
+import type {FieldBinding} from './formFields';
 
 /** A multiple choice, bound to a field that holds the selected values. */
 export function FormChipsField<Values extends FieldValues, Output>({

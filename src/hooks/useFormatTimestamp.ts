@@ -1,7 +1,7 @@
-import {formatDateTime, formatTime, getBusinessDate} from '../../domain/time';
-import {selectStore} from '../../features/session/selectors';
-import {useAppSelector} from '../../hooks/redux';
-import {useBusinessDate} from '../../hooks/useBusinessDate';
+import {formatDateTime, formatTime, getBusinessDate} from '../domain/time';
+import {selectStore} from '../features/session/selectors';
+import {useAppSelector} from './redux';
+import {useBusinessDate} from './useBusinessDate';
 
 /** Returns a function that formats a timestamp in the store's time zone, with its date unless that is today. */
 export function useFormatTimestamp(): (timestamp: string) => string {
