@@ -169,6 +169,12 @@ describe('with one of two bagels refunded', () => {
     );
   });
 
+  test('the card lists one, and names the refund', () => {
+    expect(getButton('Start #1')).toHaveTextContent(
+      /1 item · 1 more refunded.*1\s×\sBagel/,
+    );
+  });
+
   test('To make counts one', async () => {
     await pressButton('To make');
 

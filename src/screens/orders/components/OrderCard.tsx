@@ -15,6 +15,7 @@ import {
   describeProvisionalNumber,
   formatOrderNumber,
 } from '../../../domain/orders/numbers';
+import {listUnrefundedLines} from '../../../domain/orders/refundAmounts';
 import {countUnits} from '../../../domain/orders/totals';
 import {
   formatCount,
@@ -56,6 +57,8 @@ export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
     return null;
   }
   const number = formatOrderNumber(order);
+  const lines = listUnrefundedLines(order);
+  const refundedCount = countUnits(order.lines) - countUnits(lines);
   const headerColor = isOrderLate ? 'onWarning' : 'text';
   const openDetail = () =>
     navigation.navigate('OrderDetail', {orderId: order.id});
@@ -68,7 +71,7 @@ export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
         accessibilityHint={[
           ...order.allergies.map(formatAllergy),
           ...(order.state === 'open' ? ['Unpaid'] : []),
-          ...order.lines.map(line => `${line.qty} ${line.nameSnapshot}`),
+          ...lines.map(line => `${line.qty} ${line.nameSnapshot}`),
         ].join(', ')}
         onPress={() => onAdvance(order)}
         onLongPress={openDetail}
@@ -100,7 +103,8 @@ export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
             {joinDetails(
               isOrderLate && 'Late',
               ORDER_TYPE_LABELS[order.type],
-              formatCount(countUnits(order.lines), 'item'),
+              formatCount(countUnits(lines), 'item'),
+              refundedCount > 0 && `${refundedCount} more refunded`,
               describeProvisionalNumber(order),
             )}
           </Text>
@@ -109,7 +113,7 @@ export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
             dueAt={order.dueAt}
             isUnpaid={order.state === 'open'}
           />
-          {order.lines.map(line => (
+          {lines.map(line => (
             <CardLine key={line.id} line={line} />
           ))}
           <NotSyncedBadge orderId={order.id} />
