@@ -25,7 +25,7 @@ import {useAppSelector} from '../../hooks/redux';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useMixSheet} from '../../hooks/useMixSheet';
-import {DoughList} from './components/DoughList';
+import {type DoughFilter, DoughList} from './components/DoughList';
 import {EmptyRecipes} from './components/EmptyRecipes';
 import {type InitialBatch, NewBatchForm} from './components/NewBatchForm';
 
@@ -50,8 +50,20 @@ export function DoughScreen() {
   const mixSheet = useMixSheet();
   const [newBatch, setNewBatch] = useState<InitialBatch | null>(null);
   const isNewBatchOpen = newBatch !== null;
-  const isEmpty =
-    batchCount + finishedBatches.length + mixSheet.rows.length === 0;
+  const hasBatches = batchCount + finishedBatches.length > 0;
+  const isEmpty = !hasBatches && mixSheet.rows.length === 0;
+  const [filter, setFilter] = useState<DoughFilter>(
+    hasBatches || isEmpty ? 'all' : 'mixSheet',
+  );
+
+  /** Without an earlier batch to repeat, the form starts on the recipe that tomorrow needs most. */
+  function openNewBatch(): void {
+    // Any other filter could hide the batch once it has started.
+    setFilter('all');
+    setNewBatch(
+      batchCount === 0 ? {initialRecipeId: mixSheet.rows.at(0)?.recipe.id} : {},
+    );
+  }
 
   function openMixRow({recipe, flourG}: MixRow): void {
     setNewBatch({
@@ -65,7 +77,7 @@ export function DoughScreen() {
       size={isWide ? 'regular' : 'large'}
       icon="add"
       label="New batch"
-      onPress={() => setNewBatch({})}
+      onPress={openNewBatch}
     />
   );
 
@@ -93,6 +105,8 @@ export function DoughScreen() {
             finishedBatches={finishedBatches}
             mixSheet={mixSheet}
             isPanelOpen={isNewBatchOpen}
+            filter={filter}
+            onChangeFilter={setFilter}
             onMix={openMixRow}
           />
         )}

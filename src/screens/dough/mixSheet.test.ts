@@ -12,8 +12,9 @@ import {
   POPPY,
   TOMORROW,
 } from '../../../test/bakeBuilders';
+import {CLASSIC_RECIPE} from '../../../test/doughBuilders';
 import {buildForecastRecord} from '../../../test/forecastBuilders';
-import {pressButton} from '../../../test/userActions';
+import {getButton, pressButton} from '../../../test/userActions';
 
 /** Today is covered. Tomorrow needs 191 Plain, 12 ordered ahead and Poppy's par of 24. */
 function buildRecords() {
@@ -67,6 +68,18 @@ test('the suggested batch covers tomorrow even while today is short of dough', a
   await pressButton('Start batch');
 
   expectText('Saturday needs 84 pieces · 84 made');
+});
+
+test('a first batch uses the recipe that tomorrow needs, and appears in the list', async () => {
+  await launchBakePlan(
+    [{type: 'recipe', record: {...CLASSIC_RECIPE, name: 'Blueberry dough'}}],
+    {section: 'Dough'},
+  );
+
+  await pressButton('New batch');
+  await pressButton('Start batch');
+
+  expect(getButton('Start proof: Classic dough #1')).toBeOnTheScreen();
 });
 
 test('names the products that have no recipe', async () => {

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ChipRow} from '../../../components/Chips';
@@ -19,7 +18,7 @@ import {DoughCard} from './DoughCard';
 import {FinishedDoughList} from './FinishedDoughList';
 import {MixSheetNotice, MixSheetView} from './MixSheetView';
 
-type Filter = DoughState | 'all' | 'mixSheet';
+export type DoughFilter = DoughState | 'all' | 'mixSheet';
 
 const FILTER_STATES: DoughState[] = [
   'mixed',
@@ -41,6 +40,8 @@ interface DoughListProps {
   finishedBatches: DoughBatch[];
   mixSheet: MixSheet;
   isPanelOpen: boolean;
+  filter: DoughFilter;
+  onChangeFilter(filter: DoughFilter): void;
   onMix(row: MixRow): void;
 }
 
@@ -48,15 +49,14 @@ export function DoughList({
   finishedBatches,
   mixSheet,
   isPanelOpen,
+  filter,
+  onChangeFilter,
   onMix,
 }: DoughListProps) {
   const gutter = useGutter();
   const columnCount = useColumnCount(isPanelOpen);
   const unfinishedBatches = useAppSelector(selectUnfinishedDough);
   const retardingBatches = useAppSelector(selectRetardingDough);
-  const [filter, setFilter] = useState<Filter>(
-    unfinishedBatches.length + finishedBatches.length > 0 ? 'all' : 'mixSheet',
-  );
 
   const sections = [
     {title: 'Retarding', batches: retardingBatches},
@@ -76,7 +76,7 @@ export function DoughList({
 
   return (
     <>
-      <ChipRow<Filter>
+      <ChipRow<DoughFilter>
         label="Step"
         choices={[
           {value: 'all', label: `All · ${unfinishedBatches.length}`},
@@ -87,7 +87,7 @@ export function DoughList({
           })),
         ]}
         value={filter}
-        onChange={setFilter}
+        onChange={onChangeFilter}
         bleed={gutter}
       />
       {filter !== 'all' && filter !== 'mixSheet' && sections.length === 0 ? (
@@ -97,7 +97,7 @@ export function DoughList({
           <Button
             variant="secondary"
             label="Show all batches"
-            onPress={() => setFilter('all')}
+            onPress={() => onChangeFilter('all')}
           />
         </EmptyState>
       ) : (
@@ -114,7 +114,7 @@ export function DoughList({
           {filter === 'all' && mixSheet.toMixQty > 0 && (
             <MixSheetNotice
               mixSheet={mixSheet}
-              onOpen={() => setFilter('mixSheet')}
+              onOpen={() => onChangeFilter('mixSheet')}
             />
           )}
           {sections.map(({title, batches}) => (
