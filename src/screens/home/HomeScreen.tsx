@@ -6,12 +6,17 @@ import {Screen} from '../../components/Screen';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import {describeOpeningStatus} from '../../domain/openingHours';
 import {getFirstName} from '../../domain/text';
-import {convertToLocalTime} from '../../domain/time';
+import {convertToLocalTime, getBusinessDate} from '../../domain/time';
 import {selectMenuItems} from '../../features/menu/selectors';
+import {selectOrdersOfDate} from '../../features/orders/selectors';
 import {selectStore} from '../../features/session/selectors';
-import {selectCurrentStaff} from '../../features/staff/selectors';
+import {
+  selectAllStaff,
+  selectCurrentStaff,
+} from '../../features/staff/selectors';
 import {appLocked} from '../../features/staff/slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
+import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {useClockValue} from '../../hooks/useClockValue';
 import {useIsWide} from '../../hooks/useIsWide';
 import {FirstStepsCard} from './components/FirstStepsCard';
@@ -30,6 +35,20 @@ function getGreeting(hour: number): string {
   return hour < 17 ? 'Good afternoon' : 'Good evening';
 }
 
+/** Whether the store was set up today, and has neither an order nor a second staff member. */
+function useIsNewStore(): boolean {
+  const businessDate = useBusinessDate();
+  const store = useAppSelector(selectStore);
+  const [manager, ...otherStaff] = useAppSelector(selectAllStaff);
+  // The only manager cannot be deactivated, so activeUpdatedAt is the time of setup.
+  const isFirstDay =
+    otherStaff.length === 0 &&
+    getBusinessDate(manager.activeUpdatedAt, store) === businessDate;
+  return useAppSelector(
+    state => isFirstDay && selectOrdersOfDate(state, businessDate).length === 0,
+  );
+}
+
 /** Home stays mounted under every section, so it renders nothing while it is covered. */
 export function HomeScreen() {
   return useIsFocused() ? <HomeContent /> : null;
@@ -41,6 +60,7 @@ function HomeContent() {
   const store = useAppSelector(selectStore);
   const staff = useAppSelector(selectCurrentStaff);
   const hasMenu = useAppSelector(state => selectMenuItems(state).length > 0);
+  const isNewStore = useIsNewStore();
   const greeting = useClockValue(now =>
     getGreeting(convertToLocalTime(now, store.timeZone).hour()),
   );
@@ -67,10 +87,10 @@ function HomeContent() {
           />
         </>
       }>
-      {hasMenu ? (
+      {hasMenu && !isNewStore ? (
         <TodayStats />
       ) : (
-        staff.role === 'manager' && <FirstStepsCard />
+        staff.role === 'manager' && <FirstStepsCard hasMenu={hasMenu} />
       )}
       {!hasHeaderActions && <QuickActions />}
       {isWide ? (

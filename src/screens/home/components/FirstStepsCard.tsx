@@ -6,7 +6,7 @@ import {SectionLabel, Text} from '../../../components/Text';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {useAppNavigation} from '../../../navigation/routes';
 
-export function FirstStepsCard() {
+export function FirstStepsCard({hasMenu}: {hasMenu: boolean}) {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const Actions = isWide ? Row : Column;
@@ -15,10 +15,13 @@ export function FirstStepsCard() {
       <Row>
         <Column fill gap="sm">
           <SectionLabel>First steps</SectionLabel>
-          <Text variant="title">Your store is set up</Text>
+          <Text variant="title">
+            {hasMenu ? 'Your menu is ready' : 'Your store is set up'}
+          </Text>
           <Text color="textMuted">
-            Load the chain’s starter menu or build your own, and you are ready
-            to sell.
+            {hasMenu
+              ? 'Start selling now, or first give each person their own PIN.'
+              : 'Load the chain’s starter menu or build your own, and you are ready to sell.'}
           </Text>
         </Column>
         <Illustration name="dozen" size={isWide ? 112 : 64} />
@@ -26,8 +29,12 @@ export function FirstStepsCard() {
       <Actions gap="md">
         <Button
           size="large"
-          label="Build your menu"
-          onPress={() => navigation.navigate('Admin', {page: 'menu'})}
+          label={hasMenu ? 'Take your first order' : 'Build your menu'}
+          onPress={() =>
+            hasMenu
+              ? navigation.navigate('Register')
+              : navigation.navigate('Admin', {page: 'menu'})
+          }
         />
         <Button
           size="large"
