@@ -31,14 +31,14 @@ test('shows the stock on hand and the running timer', async () => {
 test('a product that a running batch will refill needs no attention', async () => {
   await launchHome('baker');
 
-  expect(screen.queryByText('Poppy is out')).toBeNull();
+  expect(screen.queryByText('Poppy bagel is out')).toBeNull();
 });
 
 test('a low product leads a baker to the bake plan', async () => {
   await launchHome('baker');
   expectText('9 left · 51 to bake');
 
-  await pressButton('Plain is low');
+  await pressButton('Plain bagel is low');
 
   expectText('Bake plan');
 });
@@ -46,7 +46,7 @@ test('a low product leads a baker to the bake plan', async () => {
 test('a low product leads a cashier to the register', async () => {
   await launchHome('cashier');
 
-  await pressButton('Plain is low');
+  await pressButton('Plain bagel is low');
 
   expect(getButton('Plain')).toBeOnTheScreen();
 });
