@@ -52,3 +52,13 @@ test.each(['in_progress', 'ready'] as const)(
     expect(moveKitchenState(order, kitchenState, LATER_CONTEXT)).toBe(order);
   },
 );
+
+test('a move by a slow clock leaves the kitchen time of an unscheduled order', () => {
+  const order = moveKitchenState(
+    buildKitchenOrder(),
+    'ready',
+    buildContext({now: '2026-01-16T11:00:00.000Z'}),
+  );
+
+  expect(getKitchenTime(order)).toBe('2026-01-16T14:00:00.000Z');
+});

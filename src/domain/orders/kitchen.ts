@@ -30,7 +30,9 @@ export function sendToKitchen(
 export function getKitchenTime(order: Order): string | null {
   const queuedAt = order.kitchenAt ?? getStateTime(order, 'paid');
   const startedAt = order.kitchenReadyAt ?? getStateTime(order, 'in_progress');
-  return queuedAt && startedAt && startedAt < queuedAt ? startedAt : queuedAt;
+  return order.dueAt && queuedAt && startedAt && startedAt < queuedAt
+    ? startedAt
+    : queuedAt;
 }
 
 /** Moves an unpaid order through the kitchen. Returns `order` itself if that is not forward. */
