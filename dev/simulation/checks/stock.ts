@@ -2,7 +2,6 @@
 import {sortBy} from '../../../src/domain/collections';
 import {getDayStart} from '../../../src/domain/time';
 import type {ConfirmedRecord, Order} from '../../../src/domain/types';
-import {selectBakedItems} from '../../../src/features/menu/selectors';
 import {
   getOnHand,
   selectItemMovements,
@@ -20,7 +19,14 @@ interface Movement {
   qty: number;
 }
 
+interface StockLevel {
+  itemId: string;
+  at: string;
+  onHand: number;
+}
+
 function listSaleMovements({
+  dueAt,
   events,
   kitchenAt,
   kitchenReadyAt,
@@ -31,7 +37,7 @@ function listSaleMovements({
   const findEventTime = (toState: string) =>
     events.find(event => event.toState === toState)?.at;
   const queuedAt = kitchenAt ?? findEventTime('paid');
-  const startedAt = kitchenReadyAt ?? findEventTime('in_progress');
+  const startedAt = dueAt && (kitchenReadyAt ?? findEventTime('in_progress'));
   const at = queuedAt && [queuedAt, startedAt ?? queuedAt].sort()[0];
   if (
     !at ||
@@ -77,44 +83,41 @@ function listMovements({type, record}: ConfirmedRecord): Movement[] {
   return type === 'order' ? listSaleMovements(record) : [];
 }
 
-function calculateExpectedStock(
-  {replica, calendar, environment}: SimulatedStore,
-  today: string,
-): Map<string, number> {
-  const now = environment.run.getNow();
+/** Returns each item's quantity at every time on `date` at which it moved. */
+function listStockLevels(
+  {replica, calendar}: SimulatedStore,
+  date: string,
+): StockLevel[] {
   const movements = sortBy(
     [...replica.records.values()],
     ({record}) => record.id,
   )
     .flatMap(listMovements)
-    .filter(
-      ({at}) => at <= now && calendar.getBusinessDate(Date.parse(at)) === today,
-    );
+    .filter(({at}) => calendar.getBusinessDate(Date.parse(at)) === date);
   const qtyByItemId = new Map<string, number>();
-  for (const {itemId, kind, qty} of sortBy(
+  const levels = new Map<string, StockLevel>();
+  for (const {itemId, at, kind, qty} of sortBy(
     movements,
     movement => movement.at + RANKS[movement.kind],
   )) {
     const previousQty = kind === 'count' ? 0 : (qtyByItemId.get(itemId) ?? 0);
-    qtyByItemId.set(itemId, Math.max(0, previousQty + qty));
+    const onHand = Math.max(0, previousQty + qty);
+    qtyByItemId.set(itemId, onHand);
+    levels.set(itemId + at, {itemId, at, onHand});
   }
-  return qtyByItemId;
+  return [...levels.values()];
 }
 
-export function checkStock(store: SimulatedStore, today: string): void {
-  const qtyByItemId = calculateExpectedStock(store, today);
-  const dayStart = getDayStart(today, store.setup.store);
+/** Checks the whole day, because a count or a sell-out would hide an earlier error. */
+export function checkStock(store: SimulatedStore, date: string): void {
+  const levels = listStockLevels(store, date);
+  const dayStart = getDayStart(date, store.setup.store);
   for (const device of store.devices) {
-    const state = device.getState();
-    const problems = selectBakedItems(state).flatMap(({id, name}) =>
+    const problems = levels.flatMap(({itemId, at, onHand}) =>
       listDifferences(
-        getOnHand(
-          selectItemMovements(state, id),
-          dayStart,
-          store.environment.run.getNow(),
-        ),
-        qtyByItemId.get(id) ?? 0,
-        `onHand of ${name}`,
+        getOnHand(selectItemMovements(device.getState(), itemId), dayStart, at),
+        onHand,
+        `onHand of item ${itemId} at ${at}`,
       ),
     );
     reportProblems(store, 'stock', device.name, problems);

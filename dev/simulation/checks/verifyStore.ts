@@ -82,6 +82,7 @@ export async function verifyStore(store: SimulatedStore): Promise<void> {
   checkOrders(store);
   checkNumbers(store);
   checkAgreement(store, yesterday);
+  checkStock(store, yesterday);
   checkStock(store, today);
   await checkReports(store, [yesterday, today]);
 
