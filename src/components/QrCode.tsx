@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {lightColors, radii, spacing, type SpacingName} from '../theme/tokens';
@@ -11,18 +12,24 @@ interface QrCodeProps {
 
 /** Dark on light inside a quiet zone in both themes, because many scanners read no inverted code. */
 export function QrCode({label, value, size, quietZone}: QrCodeProps) {
+  // Encoding is slow, so the rest of the screen, such as the change due, paints first.
+  const isReady = useDeferredValue(true, false);
   return (
     <View
       accessible
       role="img"
       aria-label={label}
       style={[styles.frame, {padding: spacing[quietZone]}]}>
-      <QRCode
-        value={value}
-        size={size}
-        color={lightColors.text}
-        backgroundColor={lightColors.surface}
-      />
+      <View style={{width: size, height: size}}>
+        {isReady && (
+          <QRCode
+            value={value}
+            size={size}
+            color={lightColors.text}
+            backgroundColor={lightColors.surface}
+          />
+        )}
+      </View>
     </View>
   );
 }
