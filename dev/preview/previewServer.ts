@@ -1,4 +1,6 @@
 import getPort from 'get-port';
+import {rmSync} from 'node:fs';
+import path from 'node:path';
 import {build, preview} from 'vite';
 
 const HOST = '127.0.0.1';
@@ -8,19 +10,26 @@ export interface PreviewServer {
   stop(): Promise<void>;
 }
 
-/** Builds the preview for production into `build/<buildName>`, and serves it on a free port. */
+/** Builds the preview for production, and serves it on a free port. */
 export async function startPreviewServer(
   serverUrl: string,
-  buildName: string,
 ): Promise<PreviewServer> {
   process.env.VITE_SERVER_URL = serverUrl;
+  const port = await getPort({host: HOST});
+  // Each build embeds its own `serverUrl`, so two servers cannot share a directory.
+  const outDir = path.resolve(`build/preview-${port}`);
   const config = {
     configFile: 'dev/preview/vite.config.mts',
     logLevel: 'error',
-    build: {outDir: `../../build/${buildName}`},
+    build: {outDir},
   } as const;
   await build(config);
-  const port = await getPort({host: HOST});
   const server = await preview({...config, preview: {host: HOST, port}});
-  return {url: `http://${HOST}:${port}`, stop: () => server.close()};
+  return {
+    url: `http://${HOST}:${port}`,
+    async stop() {
+      await server.close();
+      rmSync(outDir, {recursive: true});
+    },
+  };
 }

@@ -11,7 +11,7 @@ export default async function startServices() {
   try {
     process.env.VITE_SERVER_URL = server.url;
     process.env.E2E_DATABASE_URL = server.databaseUrl;
-    const previewServer = await startPreviewServer(server.url, 'preview');
+    const previewServer = await startPreviewServer(server.url);
     process.env.E2E_PREVIEW_URL = previewServer.url;
     return async () => {
       await previewServer.stop();
