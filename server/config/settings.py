@@ -92,7 +92,10 @@ CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "core.redis_backends.TimeLimitedChannelLayer",
         # socket_timeout must exceed the layer's 5 s blocking read, or idle consumers crash.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
+        # Each socket that is opening or closing takes a connection; the default limit is 100.
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 1000}],
+        },
     },
 }
 
