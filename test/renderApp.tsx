@@ -13,6 +13,7 @@ import {advanceTime, openSection, unlockAs} from './userActions';
 
 const WINDOW_SIZES = {
   tablet: {width: 1280, height: 800},
+  uprightTablet: {width: 820, height: 1180},
   phone: {width: 390, height: 844},
 };
 type Layout = keyof typeof WINDOW_SIZES;

@@ -17,7 +17,7 @@ const VARIANTS = {
   {background: ColorName | null; foreground: ColorName}
 >;
 
-type ButtonVariant = keyof typeof VARIANTS;
+export type ButtonVariant = keyof typeof VARIANTS;
 
 interface BaseButtonProps {
   label: string;

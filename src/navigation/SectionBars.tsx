@@ -10,11 +10,12 @@ import {selectCurrentStaff} from '../features/staff/selectors';
 import {appLocked} from '../features/staff/slice';
 import {useAppDispatch, useAppSelector} from '../hooks/redux';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
+import {useIsMedium} from '../hooks/useIsWide';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {radii, sizes, spacing} from '../theme/tokens';
 
 // Further sections are reached through Home's tiles.
-const MAX_BOTTOM_BAR_ITEMS = 5;
+const MAX_PHONE_TAB_COUNT = 5;
 
 const SECTION_ICONS = {
   Home: 'home',
@@ -66,10 +67,14 @@ export function BottomBar({currentSection, onSelect}: SectionBarProps) {
   const styles = useStyles();
   const role = useAppSelector(state => selectCurrentStaff(state).role);
   const {bottom} = useSafeAreaInsets();
+  const isMedium = useIsMedium();
   if (useIsKeyboardVisible()) {
     return null;
   }
-  const sections = SECTIONS_BY_ROLE[role].slice(0, MAX_BOTTOM_BAR_ITEMS);
+  const sections = SECTIONS_BY_ROLE[role].slice(
+    0,
+    isMedium ? undefined : MAX_PHONE_TAB_COUNT,
+  );
   const selectedSection = sections.includes(currentSection)
     ? currentSection
     : 'Home';

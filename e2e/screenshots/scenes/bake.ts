@@ -1,5 +1,12 @@
 import {test} from '../support/fixtures';
-import {scrollToEnd, startAs} from '../support/steps';
+import {addEndedBakes} from '../support/headless';
+import {
+  scrollToEnd,
+  signInTo,
+  startAs,
+  unlockAs,
+  waitForText,
+} from '../support/steps';
 
 test('the bake plan', async ({captureScenes}) => {
   await captureScenes({
@@ -12,5 +19,14 @@ test('the bake plan', async ({captureScenes}) => {
     waste: ['Close', 'Log waste'],
     wasteErrors: 'Save waste',
     finish: ['Close', /^Finish batch:/],
+  });
+});
+
+test('an ended timer', async ({captureScenes, demoAccount}) => {
+  await addEndedBakes(demoAccount);
+  await captureScenes({
+    alarmLocked: [signInTo(demoAccount), waitForText('Oven timer ended')],
+    alarmHome: unlockAs('manager'),
+    alarm: 'Bake',
   });
 });

@@ -1,6 +1,8 @@
 import {HeadlessApp} from '../../../dev/headless/HeadlessApp';
 import {MemoryPlatform} from '../../../dev/headless/MemoryPlatform';
+import {createId} from '../../../src/domain/ids';
 import type {Schemas, TypedRecord} from '../../../src/domain/types';
+import {selectUnfinishedBakes} from '../../../src/features/production/selectors';
 import {selectTable} from '../../../src/features/records/selectors';
 import {saveRecords} from '../../../src/features/records/thunks';
 
@@ -48,6 +50,25 @@ export function lengthenNames(account: Schemas['Credentials']): Promise<void> {
               }) as TypedRecord,
           ),
         ),
+      ),
+    ),
+  );
+}
+
+/** Adds a copy of each running bake whose oven timer has ended. The server never shortens a timer. */
+export function addEndedBakes(account: Schemas['Credentials']): Promise<void> {
+  return runHeadless(account, app =>
+    app.dispatch(
+      saveRecords((state, {now}) =>
+        selectUnfinishedBakes(state).map(bake => ({
+          type: 'bakeBatch',
+          record: {
+            ...bake,
+            id: createId(),
+            doughBatchId: null,
+            ovenEndsAt: now,
+          },
+        })),
       ),
     ),
   );

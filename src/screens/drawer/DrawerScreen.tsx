@@ -5,7 +5,7 @@ import {selectDevice} from '../../features/session/selectors';
 import {selectDrawers} from '../../features/shifts/drawerSelectors';
 import {selectCurrentStaff} from '../../features/staff/selectors';
 import {useAppSelector} from '../../hooks/redux';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsMedium} from '../../hooks/useIsWide';
 import type {ScreenProps} from '../../navigation/routes';
 import {ClosedDrawerCard} from './components/ClosedDrawerCard';
 import {DrawerCountSheet} from './components/DrawerCountSheet';
@@ -14,7 +14,7 @@ import {MovementList} from './components/MovementList';
 import {OpenDrawerCard} from './components/OpenDrawerCard';
 
 export function DrawerScreen({navigation}: ScreenProps<'Drawer'>) {
-  const isWide = useIsWide();
+  const isMedium = useIsMedium();
   const device = useAppSelector(selectDevice);
   const {role} = useAppSelector(selectCurrentStaff);
   const drawers = useAppSelector(selectDrawers).filter(
@@ -34,7 +34,7 @@ export function DrawerScreen({navigation}: ScreenProps<'Drawer'>) {
       title="Cash drawer"
       subtitle={device.name}
       onBack={navigation.goBack}>
-      <Grid columnCount={isWide ? 2 : 1} gap="lg">
+      <Grid columnCount={isMedium ? 2 : 1} gap="lg">
         <Column gap="lg">
           {ownDrawer ? (
             <>

@@ -8,13 +8,13 @@ import {selectFlaggedOrders} from '../../features/orders/selectors';
 import {selectCurrentStaff} from '../../features/staff/selectors';
 import {selectRejectedEntries} from '../../features/syncStatus/selectors';
 import {useAppSelector} from '../../hooks/redux';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsMedium} from '../../hooks/useIsWide';
 import type {ScreenProps} from '../../navigation/routes';
 import {FlaggedOrderCard} from './components/FlaggedOrderCard';
 import {RejectedChangeCard} from './components/RejectedChangeCard';
 
 export function NeedsReviewScreen({navigation}: ScreenProps<'NeedsReview'>) {
-  const isWide = useIsWide();
+  const isMedium = useIsMedium();
   const entries = useAppSelector(selectRejectedEntries);
   const {role} = useAppSelector(selectCurrentStaff);
   const flaggedOrders = useAppSelector(selectFlaggedOrders);
@@ -27,7 +27,7 @@ export function NeedsReviewScreen({navigation}: ScreenProps<'NeedsReview'>) {
       subtitle="For a manager to settle"
       onBack={navigation.goBack}>
       {hasItems ? (
-        <Grid columnCount={isWide ? 2 : 1}>
+        <Grid columnCount={isMedium ? 2 : 1}>
           {orders.map(order => (
             <FlaggedOrderCard key={order.id} order={order} />
           ))}

@@ -17,7 +17,7 @@ import {selectRecord} from '../../features/records/selectors';
 import {selectStore} from '../../features/session/selectors';
 import {selectRecordSyncStatus} from '../../features/syncStatus/selectors';
 import {useAppSelector} from '../../hooks/redux';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsMedium} from '../../hooks/useIsWide';
 import type {ScreenProps} from '../../navigation/routes';
 import {OrderBadges} from '../orders/components/OrderBadges';
 import {OrderStateBadge} from '../orders/components/OrderStateBadge';
@@ -32,7 +32,7 @@ export function OrderDetailScreen({
   route,
 }: ScreenProps<'OrderDetail'>) {
   const {orderId} = route.params;
-  const isWide = useIsWide();
+  const isMedium = useIsMedium();
   const {timeZone} = useAppSelector(selectStore);
   const order = useAppSelector(state => selectRecord(state, 'order', orderId));
   const isRejected = useAppSelector(
@@ -71,7 +71,7 @@ export function OrderDetailScreen({
         />
       )}
       <OrderBadges allergies={order.allergies} dueAt={order.dueAt} />
-      <Grid columnCount={isWide ? 2 : 1} gap="lg">
+      <Grid columnCount={isMedium ? 2 : 1} gap="lg">
         <Column gap="lg">
           {listReviewFlags(order).length > 0 && (
             <Card>

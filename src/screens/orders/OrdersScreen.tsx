@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useState} from 'react';
 import {Badge} from '../../components/Badge';
 import {IconButton} from '../../components/Button';
+import {listChoices} from '../../components/choices';
 import {Column, Row} from '../../components/layout';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
@@ -26,7 +27,7 @@ import {selectStore} from '../../features/session/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useBoardColumns} from '../../hooks/useBoard';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsMedium, useIsWide} from '../../hooks/useIsWide';
 import {useRuntime} from '../../hooks/useRuntime';
 import type {ScreenProps} from '../../navigation/routes';
 import {BoardColumn} from './components/BoardColumn';
@@ -45,7 +46,8 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
   useFocusEffect(useRuntime().platform.keepScreenAwake);
 
   const openCount = listOpenOrders(columns).length;
-  const Board = isWide ? WideBoard : NarrowBoard;
+  const TabbedBoard = useIsMedium() ? MediumBoard : NarrowBoard;
+  const Board = isWide ? WideBoard : TabbedBoard;
   return (
     <Screen
       title="Orders"
@@ -87,10 +89,15 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
   );
 }
 
-function WideBoard({columns}: {columns: BoardColumns}) {
+interface WideBoardProps {
+  columns: BoardColumns;
+  states?: readonly BoardState[];
+}
+
+function WideBoard({columns, states = BOARD_STATES}: WideBoardProps) {
   return (
     <Row fill gap="lg" align="stretch">
-      {BOARD_STATES.map(state => (
+      {states.map(state => (
         <Column
           key={state}
           role="group"
@@ -108,6 +115,32 @@ function WideBoard({columns}: {columns: BoardColumns}) {
         </Column>
       ))}
     </Row>
+  );
+}
+
+/** An upright tablet has room for three columns, so Completed gets its own tab. */
+function MediumBoard({columns}: {columns: BoardColumns}) {
+  const [tab, setTab] = useState<'open' | 'completed'>('open');
+  return (
+    <>
+      <SegmentedControl
+        label="Orders to show"
+        choices={listChoices({
+          open: `Open ${listOpenOrders(columns).length}`,
+          completed: `Completed ${columns.completed.length}`,
+        })}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'open' ? (
+        <WideBoard
+          columns={columns}
+          states={BOARD_STATES.filter(state => state !== 'completed')}
+        />
+      ) : (
+        <BoardColumn state="completed" orders={columns.completed} />
+      )}
+    </>
   );
 }
 

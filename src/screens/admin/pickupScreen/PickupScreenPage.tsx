@@ -22,7 +22,7 @@ export function PickupScreenPage({onBack}: AdminPageProps) {
       title="Pickup screen"
       subtitle="Turn a spare tablet toward your customers"
       onBack={onBack}
-      footer={
+      mainAction={
         <Button
           size="large"
           icon="tv-outline"

@@ -1,7 +1,7 @@
 import type {ComponentType, PropsWithChildren} from 'react';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Row} from '../../../components/layout';
+import {Grid, Row} from '../../../components/layout';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
@@ -15,6 +15,7 @@ import {formatTimeZone} from '../../../domain/timeZones';
 import {selectStore} from '../../../features/session/selectors';
 import {updateRecord} from '../../../features/records/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {useIsMedium} from '../../../hooks/useIsWide';
 import type {AdminPageProps} from '../AdminPageProps';
 import {
   OpeningHoursSheet,
@@ -25,55 +26,60 @@ import {
 
 export function StoreSettingsPage({onBack}: AdminPageProps) {
   const store = useAppSelector(selectStore);
+  const isMedium = useIsMedium();
   return (
     <Screen
       scroll
       title="Store settings"
       subtitle="Shared by every device in the store"
       onBack={onBack}>
-      <SettingsCard title="Store" SettingsSheet={StoreDetailsSheet}>
-        <ValueRow label="Name" value={store.name} />
-        <ValueRow label="Tax rate" value={formatTaxRate(store.taxRatePct)} />
-        <ValueRow label="Currency" value={CURRENCIES[store.currency].name} />
-        <ValueRow label="Time zone" value={formatTimeZone(store.timeZone)} />
-      </SettingsCard>
-      <SettingsCard title="Orders" SettingsSheet={OrderSettingsSheet}>
-        <ValueRow
-          label="Late after"
-          value={formatMinutes(store.lateThresholdMin)}
-        />
-        <ValueRow
-          label="New day starts at"
-          value={formatTimeOfDay(`${store.dayStartHour}:00`)}
-        />
-        <ValueRow
-          label="Scheduled orders show"
-          value={
-            store.scheduledLeadMin > 0
-              ? `${formatMinutes(store.scheduledLeadMin)} ahead`
-              : 'When due'
-          }
-        />
-        <ValueRow
-          label="Nothing to prepare"
-          value={
-            store.autoCompleteOrders ? 'Completes at once' : 'Goes to the board'
-          }
-        />
-      </SettingsCard>
-      <SettingsCard title="Opening hours" SettingsSheet={OpeningHoursSheet}>
-        {store.openingHours.map(({isOpen, opensAt, closesAt}, dayIndex) => (
+      <Grid columnCount={isMedium ? 2 : 1}>
+        <SettingsCard title="Store" SettingsSheet={StoreDetailsSheet}>
+          <ValueRow label="Name" value={store.name} />
+          <ValueRow label="Tax rate" value={formatTaxRate(store.taxRatePct)} />
+          <ValueRow label="Currency" value={CURRENCIES[store.currency].name} />
+          <ValueRow label="Time zone" value={formatTimeZone(store.timeZone)} />
+        </SettingsCard>
+        <SettingsCard title="Orders" SettingsSheet={OrderSettingsSheet}>
           <ValueRow
-            key={dayIndex}
-            label={WEEKDAY_NAMES[dayIndex]}
+            label="Late after"
+            value={formatMinutes(store.lateThresholdMin)}
+          />
+          <ValueRow
+            label="New day starts at"
+            value={formatTimeOfDay(`${store.dayStartHour}:00`)}
+          />
+          <ValueRow
+            label="Scheduled orders show"
             value={
-              isOpen
-                ? `${formatTimeOfDay(opensAt)} – ${formatTimeOfDay(closesAt)}`
-                : 'Closed'
+              store.scheduledLeadMin > 0
+                ? `${formatMinutes(store.scheduledLeadMin)} ahead`
+                : 'When due'
             }
           />
-        ))}
-      </SettingsCard>
+          <ValueRow
+            label="Nothing to prepare"
+            value={
+              store.autoCompleteOrders
+                ? 'Completes at once'
+                : 'Goes to the board'
+            }
+          />
+        </SettingsCard>
+        <SettingsCard title="Opening hours" SettingsSheet={OpeningHoursSheet}>
+          {store.openingHours.map(({isOpen, opensAt, closesAt}, dayIndex) => (
+            <ValueRow
+              key={dayIndex}
+              label={WEEKDAY_NAMES[dayIndex]}
+              value={
+                isOpen
+                  ? `${formatTimeOfDay(opensAt)} – ${formatTimeOfDay(closesAt)}`
+                  : 'Closed'
+              }
+            />
+          ))}
+        </SettingsCard>
+      </Grid>
     </Screen>
   );
 }

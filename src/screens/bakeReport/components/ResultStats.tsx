@@ -2,12 +2,12 @@ import {Grid} from '../../../components/layout';
 import {StatCard} from '../../../components/StatCard';
 import type {ResultSummary} from '../../../domain/forecast/bakeReport';
 import {formatQty} from '../../../domain/forecast/labels';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsMedium} from '../../../hooks/useIsWide';
 
 export function ResultStats({summary}: {summary: ResultSummary}) {
   const {soldQty, errorPct, wastedQty, wastePct, soldOutCount} = summary;
   return (
-    <Grid columnCount={useIsWide() ? 4 : 2}>
+    <Grid columnCount={useIsMedium() ? 4 : 2}>
       <StatCard
         label="Sold"
         icon="basket-outline"

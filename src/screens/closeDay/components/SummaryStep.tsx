@@ -1,22 +1,20 @@
-import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Grid} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {selectDayReport} from '../../../features/reports/selectors';
 import {selectIsOffline} from '../../../features/syncStatus/selectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useIsMedium} from '../../../hooks/useIsWide';
 import {SalesCard, TendersCard} from '../../reports/components/moneyCards';
 import type {StepProps} from '../useClosingSteps';
 import {SummaryStats} from './SummaryStats';
-
-const TWO_COLUMN_MIN_WINDOW_WIDTH = 700;
 
 export function SummaryStep({
   businessDate,
   blockingSteps,
   onSelectStep,
 }: StepProps) {
-  const {width} = useWindowDimensions();
+  const isMedium = useIsMedium();
   const report = useAppSelector(state => selectDayReport(state, businessDate));
   const isOffline = useAppSelector(selectIsOffline);
   return (
@@ -53,7 +51,7 @@ export function SummaryStep({
         />
       )}
       <SummaryStats businessDate={businessDate} />
-      <Grid columnCount={width >= TWO_COLUMN_MIN_WINDOW_WIDTH ? 2 : 1}>
+      <Grid columnCount={isMedium ? 2 : 1}>
         <SalesCard report={report} />
         <TendersCard report={report} />
       </Grid>

@@ -5,14 +5,14 @@ import {ReceiptSheet} from '../../../components/orders/ReceiptSheet';
 import {getBoardMove} from '../../../domain/orders/board';
 import {isRefundable} from '../../../domain/orders/refundAmounts';
 import type {Order} from '../../../domain/types';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsMedium} from '../../../hooks/useIsWide';
 import {useAdvanceOrder} from '../../orders/useAdvanceOrder';
 import {useOpenCheckout} from '../../orders/useOpenCheckout';
 import {RefundSheet} from './RefundSheet';
 import {VoidButton} from './VoidButton';
 
 export function OrderActions({order}: {order: Order}) {
-  const isWide = useIsWide();
+  const isMedium = useIsMedium();
   const advanceOrder = useAdvanceOrder();
   const openCheckout = useOpenCheckout();
   const [openSheet, setOpenSheet] = useState<'receipt' | 'refund' | null>(null);
@@ -22,7 +22,7 @@ export function OrderActions({order}: {order: Order}) {
   const canRefund = isRefundable(order);
   return (
     <>
-      <Grid columnCount={isWide ? 2 : 1} gap={isWide ? 'lg' : 'sm'}>
+      <Grid columnCount={isMedium ? 2 : 1} gap={isMedium ? 'lg' : 'sm'}>
         <Row gap="sm">
           <Button
             fill
