@@ -1,7 +1,9 @@
 import {createStaffMember} from '../../src/domain/staff';
 import type {Schemas, Store} from '../../src/domain/types';
+import {selectBakedItems} from '../../src/features/menu/selectors';
 import {loadStarterMenu} from '../../src/features/menu/thunks';
 import {saveRecords} from '../../src/features/records/thunks';
+import {recordCount} from '../../src/features/stock/thunks';
 import {createAccount} from '../scripts/scratchServer';
 import {buildDemoDiscounts} from '../seed/demoDiscounts';
 import {buildDemoStaff, buildStoreSetup} from '../seed/storeSetup';
@@ -22,6 +24,7 @@ import {DAY_MS} from './RunState';
 import {StoreCalendar} from './StoreCalendar';
 
 const DEVICE_COUNT = 4;
+const INITIAL_ON_HAND = 60;
 const GROUP_CHANGE_PROBABILITY = 0.1;
 
 /** A device stays in one group for several operations, as a user stays on one screen. */
@@ -162,5 +165,9 @@ async function saveInitialRecords(device: SimulatedDevice): Promise<void> {
       ...buildDemoDiscounts(),
     ]),
   );
+  // At an on-hand of 0, a sale would not affect the stock check.
+  for (const {id} of selectBakedItems(device.getState())) {
+    await device.runThunk(recordCount(id, INITIAL_ON_HAND));
+  }
   await device.runSyncCycle();
 }
