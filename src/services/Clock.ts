@@ -8,6 +8,7 @@ const TOLERANCE_MS = 2000;
 /** The device's clock, corrected by its last known offset from the server's. */
 export class Clock {
   private offsetMs = 0;
+  private lastServerTimeMs = 0;
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -20,6 +21,11 @@ export class Clock {
     return this.offsetMs;
   }
 
+  /** Returns the time of the last response. Unlike `getNow`, it is never in the future. */
+  getLastServerTime(): string {
+    return new Date(this.lastServerTimeMs).toISOString();
+  }
+
   async loadOffset(): Promise<void> {
     this.offsetMs = (await readJson<number>(this.storage, STORAGE_KEY)) ?? 0;
   }
@@ -30,6 +36,7 @@ export class Clock {
    * as by a suspended app, does not turn the clock back.
    */
   observeServerTime(serverTime: string, sentAtMs: number): void {
+    this.lastServerTimeMs = Date.parse(serverTime) || this.lastServerTimeMs;
     const minOffsetMs = Date.parse(serverTime) - Date.now();
     const maxOffsetMs = Date.parse(serverTime) - sentAtMs;
     if (

@@ -1,5 +1,5 @@
 import {updateRecord} from '../../src/features/records/thunks';
-import {COFFEE} from '../builders';
+import {buildPaidOrder, COFFEE} from '../builders';
 import {
   interceptRequests,
   listOrders,
@@ -42,4 +42,21 @@ test('applies an edit from a clock that is behind the version it edits', async (
     ...COFFEE,
     priceCents: 350,
   });
+});
+
+test('keeps the orders of today when the device clock jumps ahead during a pull', async () => {
+  const {app, server, serverStore} = await startSyncedDevice();
+  serverStore.addRecords([
+    {type: 'order', record: {...buildPaidOrder(), state: 'completed'}},
+  ]);
+  await app.runSyncCycle();
+  interceptRequests(server, async ({forwardRequest}) => {
+    const response = await forwardRequest();
+    jest.setSystemTime(Date.parse('2026-01-20T14:00:00Z'));
+    return {...response, headers: {'server-time': '2026-01-16T14:00:01.000Z'}};
+  });
+
+  await app.runSyncCycle();
+
+  expect(listOrders(app)).toHaveLength(1);
 });

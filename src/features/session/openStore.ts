@@ -84,10 +84,10 @@ function createSyncListener(
   return (dispatch, getState, {clock}) => {
     let prunedDate: string | null = null;
 
-    // Runs only after a successful cycle, when the clock offset is known to be right.
+    // No pull brings a pruned record back, so the date must not depend on the device's clock.
     async function pruneOncePerDay(): Promise<void> {
       const store = selectStore(getState());
-      const today = getBusinessDate(clock.getNow(), store);
+      const today = getBusinessDate(clock.getLastServerTime(), store);
       if (today !== prunedDate) {
         const windowStart = getDayStart(addDays(today, -1), store);
         await database.pruneRecords(records =>
