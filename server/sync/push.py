@@ -56,7 +56,7 @@ def _push_in_transaction(
         new_changes = [change for change in valid_changes if change.id not in log]
         records, apply_errors = _apply_changes(new_changes, store_revision, save_run)
         errors |= apply_errors
-        _keep_last_record(store_revision, records)
+        _cache_last_record(store_revision, records)
         new_entries = ChangeLogEntry.objects.bulk_create(
             build_log_entry(scope, change, errors.get(change.id))
             for change in unique_changes.values()
@@ -98,7 +98,7 @@ def _apply_changes(
     return records, errors
 
 
-def _keep_last_record(store_revision: StoreRevision, records: RecordsByType) -> None:
+def _cache_last_record(store_revision: StoreRevision, records: RecordsByType) -> None:
     for type_name, records_by_id in records.items():
         for record in records_by_id.values():
             if record["revision"] == store_revision.revision:

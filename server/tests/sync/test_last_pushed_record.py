@@ -3,6 +3,7 @@
 from uuid import UUID
 
 import pytest
+from django.core.management import call_command
 
 from orders.services import update_order
 from sync.models import StoreRevision
@@ -63,3 +64,15 @@ def test_change_that_fails_to_save_is_not_pulled(device_client):
     push_changes(device_client, [build_change("order", saved), build_change("order", conflicting)])
 
     assert pull_customer_names(device_client, cursor) == ["Saved"]
+
+
+def test_pull_after_a_deploy_has_the_new_wire_format(device_client, save_order):
+    cursor = pull_page(device_client)["cursor"]
+    save_order(build_paid_order(customerName="Pushed"))
+    store_revision = StoreRevision.objects.get()
+    del store_revision.last_pushed_record["record"]["customerName"]
+    store_revision.save()
+
+    call_command("migrate", verbosity=0)
+
+    assert pull_customer_names(device_client, cursor) == ["Pushed"]
