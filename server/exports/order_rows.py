@@ -18,6 +18,7 @@ from reports.types import ReportScope
 from stores.models import Store
 from sync.changes import Record
 from sync.repository import load_records
+from sync.snapshots import read_snapshot
 
 ORDER_HEADER = (
     "Date",
@@ -83,6 +84,7 @@ def build_order_rows(store: Store, business_date: date) -> Iterator[Row]:
         )
 
 
+@read_snapshot()
 def _list_entries(store_id: UUID, business_date: date) -> list[Entry]:
     sales = Order.objects.filter(store_id=store_id, paid_date=business_date)
     sale_ids = list(sales.values_list("id", flat=True))
