@@ -2106,6 +2106,13 @@ components:
     ExportRequest:
       type: object
       properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
         kind:
           enum:
           - orders
@@ -2114,13 +2121,6 @@ components:
           - hours
           type: string
           x-spec-enum-id: e51dccd5c051143b
-        startDate:
-          type: string
-          format: date
-        endDate:
-          type: string
-          format: date
-          description: Inclusive.
       required:
       - endDate
       - kind

@@ -1,41 +1,38 @@
-"""Limits per client address (DRF's throttle), and per e-mail address or store (AttemptLimit)."""
+"""Limits per client address (SignInRateLimit), and per e-mail address or store (AttemptLimit)."""
 
 import math
 from dataclasses import dataclass
 from hashlib import sha256
-from typing import NoReturn
+from typing import Any
 
 from django.core.cache import cache
 from django.template.defaultfilters import pluralize
 from django.utils import timezone
-from rest_framework.exceptions import Throttled
-from rest_framework.request import Request
-from rest_framework.throttling import ScopedRateThrottle
 
+from core.throttling import RateLimit, RateLimitError
 from core.views import PublicView
 
 
-class SignInThrottledError(Throttled):
-    default_detail = "Too many sign-in attempts."
-    extra_detail_singular = extra_detail_plural = "Wait a minute and try again."
+class SignInRateLimit(RateLimit):
+    """All public routes that take a password or a code share one allowance per client address."""
+
+    scope = "sign_in"
+    message = "Too many sign-in attempts. Wait a minute and try again."
+
+    def get_cache_key(self, request: Any, view: Any) -> str:
+        return f"rate:sign_in:{self.get_ident(request)}"
 
 
-# All public routes that take a password or a code share one allowance per client address.
 class ThrottledPublicView(PublicView):
-    throttle_classes = (ScopedRateThrottle,)
-    throttle_scope = "sign_in"
-
-    def throttled(self, request: Request, wait: float) -> NoReturn:
-        raise SignInThrottledError(wait)
+    throttle_classes = (SignInRateLimit,)
 
 
-class TooManyAttemptsError(Throttled):
+class TooManyAttemptsError(RateLimitError):
     def __init__(self, wait_seconds: int) -> None:
         minutes = math.ceil(wait_seconds / 60)
         super().__init__(
-            detail=f"Too many attempts. Try again in {minutes} minute{pluralize(minutes)}."
+            f"Too many attempts. Try again in {minutes} minute{pluralize(minutes)}.", wait_seconds
         )
-        self.wait = wait_seconds
 
 
 @dataclass(frozen=True)

@@ -49,6 +49,7 @@ MIDDLEWARE = [
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "core.middleware.add_server_time",
+    "core.middleware.add_default_cache_control",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
@@ -182,6 +183,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_THROTTLE_CLASSES": ["core.throttling.DeviceRateLimit"],
     "DEFAULT_THROTTLE_RATES": {
         "device": "1200/minute",
+        "photo_upload": "200/hour",
         "public": "1200/minute",
         "sign_in": "10/minute",
     },

@@ -1,13 +1,13 @@
 from django.contrib import admin
 from django.urls import include, path
 
-from core.throttling import SignInRateLimit, limit_rate
+from core.throttling import AdminLoginRateLimit, limit_rate
 from core.views import HealthView
 
 admin.site.site_header = "Poppyseed"
 
 urlpatterns = [
-    path("admin/login/", limit_rate(admin.site.login, SignInRateLimit)),
+    path("admin/login/", limit_rate(admin.site.login, AdminLoginRateLimit)),
     path("admin/", admin.site.urls),
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
@@ -19,6 +19,7 @@ urlpatterns = [
     path("", include("recovery.urls")),
     path("", include("reports.urls")),
     path("", include("royalties.urls")),
+    path("", include("shifts.urls")),
     path("", include("stores.urls")),
     path("", include("sync.urls")),
     path("", include("tracking.urls")),

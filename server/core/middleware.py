@@ -21,3 +21,14 @@ def add_server_time(get_response: RequestHandler) -> RequestHandler:
         return response
 
     return handle_request
+
+
+def add_default_cache_control(get_response: RequestHandler) -> RequestHandler:
+    """Keep a store's data out of proxies and the device's HTTP cache, unless a view allows it."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return handle_request

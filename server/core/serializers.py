@@ -1,4 +1,4 @@
-from typing import Any
+from typing import Any, ClassVar
 
 from django.db import models
 from inflection import camelize
@@ -49,6 +49,25 @@ class RecordSerializer(CamelCaseSerializer, serializers.ModelSerializer[Any]):
     def get_validators(self) -> list[Any]:
         """Leave uniqueness to the database constraints; each validator would cost a query."""
         return []
+
+
+class DateRangeSerializer(CamelCaseSerializer):
+    max_day_count: ClassVar[int]
+    default_error_messages = {
+        "reversed": "Choose a range of 1 to {max_day_count} days.",
+        "too_long": "Choose a range of 1 to {max_day_count} days.",
+    }
+
+    start_date = serializers.DateField()
+    end_date = serializers.DateField(help_text="Inclusive.")
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        day_count = (attrs["end_date"] - attrs["start_date"]).days + 1
+        if day_count < 1:
+            self.fail("reversed", max_day_count=self.max_day_count)
+        if day_count > self.max_day_count:
+            self.fail("too_long", max_day_count=self.max_day_count)
+        return attrs
 
 
 class ErrorSerializer(CamelCaseSerializer):

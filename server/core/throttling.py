@@ -9,24 +9,25 @@ from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from rest_framework.exceptions import Throttled
 from rest_framework.throttling import SimpleRateThrottle
 
-RETRY_AFTER_SECONDS = 60
-THROTTLED_MESSAGE = "Too many requests. Wait a minute and try again."
-
 View = Callable[..., HttpResponseBase]
 
 
 class RateLimitError(Throttled):
-    def __init__(self) -> None:
-        super().__init__(detail=THROTTLED_MESSAGE)
-        self.wait = RETRY_AFTER_SECONDS
+    def __init__(self, message: str, wait_seconds: int) -> None:
+        # Given `wait`, DRF would append its own sentence to `message`.
+        super().__init__(detail=message)
+        self.wait = wait_seconds
 
 
 class RateLimit(SimpleRateThrottle):
     """Raises an error that users can read, in place of DRF's own."""
 
+    message = "Too many requests. Wait a minute and try again."
+    retry_after_seconds = 60
+
     def allow_request(self, request: Any, view: Any) -> bool:
         if not super().allow_request(request, view):
-            raise RateLimitError
+            raise RateLimitError(self.message, self.retry_after_seconds)
         return True
 
 
@@ -46,7 +47,7 @@ class AddressRateLimit(RateLimit):
         return f"rate:{request.resolver_match.route}:{self.get_ident(request)}"
 
 
-class SignInRateLimit(AddressRateLimit):
+class AdminLoginRateLimit(AddressRateLimit):
     scope = "sign_in"
 
 
@@ -59,10 +60,10 @@ def limit_rate(view: View, limit_class: type[RateLimit] = AddressRateLimit) -> V
             limit_class().allow_request(request, view)
         except RateLimitError:
             return HttpResponse(
-                THROTTLED_MESSAGE,
+                limit_class.message,
                 content_type="text/plain",
                 status=HTTPStatus.TOO_MANY_REQUESTS,
-                headers={"Retry-After": str(RETRY_AFTER_SECONDS)},
+                headers={"Retry-After": str(limit_class.retry_after_seconds)},
             )
         return view(request, **kwargs)
 

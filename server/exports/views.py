@@ -25,7 +25,7 @@ from exports.tasks import enqueue_export
 
 def _respond_with_export(export: Export, status_code: int) -> Response:
     serializer = ExportSerializer(vars(export) | {"download_path": build_download_path(export)})
-    return Response(serializer.data, status_code, headers={"Cache-Control": "no-store"})
+    return Response(serializer.data, status_code)
 
 
 class ExportsView(APIView):

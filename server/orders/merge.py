@@ -56,9 +56,9 @@ def merge_order(stored: Record | None, incoming: Record) -> Record:
         "kitchen_at": (
             content["kitchen_at"]
             if content["due_at"] and content["kitchen_at"]
-            else _get_earliest("kitchen_at", stored, incoming)
+            else _get_earliest_time("kitchen_at", stored, incoming)
         ),
-        "kitchen_ready_at": _get_earliest("kitchen_ready_at", stored, incoming),
+        "kitchen_ready_at": _get_earliest_time("kitchen_ready_at", stored, incoming),
         "payments": _merge_money_rows(stored["payments"], incoming["payments"]),
         "refunds": _merge_money_rows(stored["refunds"], incoming["refunds"]),
         "events": _merge_events(stored["events"], incoming["events"]),
@@ -97,7 +97,7 @@ def _check_money(incoming: Record, merged: Record) -> None:
         raise ValidationError("A refund is for a payment that this order did not receive.")
 
 
-def _get_earliest(time_field: str, *versions: Record) -> Any:
+def _get_earliest_time(time_field: str, *versions: Record) -> Any:
     return min((version[time_field] for version in versions if version[time_field]), default=None)
 
 

@@ -22,9 +22,9 @@ from orders.models import (
     ReviewFlag,
 )
 from orders.review import add_review_flag
+from orders.rows import add_row, get_row, has_row, replace_row
 from orders.services import update_order
 from payments import gateway
-from payments.rows import add_row, get_row, has_row, replace_row
 from sync.changes import PushContext, Record
 
 

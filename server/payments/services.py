@@ -10,10 +10,10 @@ from core.errors import ConflictError
 from orders.balances import RECEIVED_STATUSES, calculate_paid_cents
 from orders.models import OrderState, Payment, PaymentMethod, PaymentStatus, ReviewFlag
 from orders.review import add_review_flag
+from orders.rows import add_row, calculate_charged_cents, get_row, has_row, replace_row
 from orders.selectors import get_order
 from orders.services import update_order
 from payments import gateway
-from payments.rows import add_row, get_row, has_row, replace_row
 from stores.models import StaffMember, Store
 from sync.changes import Record
 
@@ -30,7 +30,7 @@ def start_payment(*, scope: StoreScope, order_id: UUID, payment: Record) -> Reco
     created = gateway.create_payment(
         payment_id=payment["id"],
         store_id=store.id,
-        amount_cents=payment["amount_cents"] + payment["tip_cents"],
+        amount_cents=calculate_charged_cents(payment),
         currency=store.currency,
         description=f"{store.name}, order #{order['number']}",
     )
@@ -103,7 +103,7 @@ def record_gateway_status(payment: Payment, gateway_payment: Record) -> Record:
 
 def _capture_payment(order: Record, payment: Record, captured_cents: int) -> Record:
     """Record the amount that really moved, even after a failure, and flag an unexpected one."""
-    if captured_cents != payment["amount_cents"] + payment["tip_cents"]:
+    if captured_cents != calculate_charged_cents(payment):
         order = add_review_flag(order, ReviewFlag.AMOUNT_MISMATCH)
     # A shortfall comes off the tip first.
     tip_cents = min(payment["tip_cents"], max(0, captured_cents - payment["amount_cents"]))

@@ -1,20 +1,20 @@
 from uuid import UUID
 
 from drf_spectacular.utils import OpenApiParameter, extend_schema
-from rest_framework import serializers, status
+from rest_framework import status
 from rest_framework.exceptions import AuthenticationFailed, NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_store_scope
-from core.money import MAX_PRICE_CENTS
-from core.serializers import CamelCaseSerializer, ErrorSerializer
+from core.serializers import ErrorSerializer
 from core.views import PublicView, validate_input
 from orders.models import Payment, PaymentMethod
 from orders.money_serializers import RefundSerializer
 from payments.gateway import GatewayPaymentSerializer
 from payments.refunds import start_refund
+from payments.serializers import PaymentRequestSerializer
 from payments.services import cancel_payment, record_gateway_status, refresh_payment, start_payment
 from payments.signatures import is_valid_signature
 from sync.changes import Record
@@ -23,15 +23,6 @@ from sync.serializers import serialize_confirmed_record
 
 SIGNATURE_HEADER = "Gateway-Signature"
 ORDER_RESPONSES = {200: describe_confirmed_record(), "4XX": ErrorSerializer}
-
-
-class PaymentRequestSerializer(CamelCaseSerializer):
-    id = serializers.UUIDField(help_text="Chosen by the device. Repeating it creates nothing.")
-    order_id = serializers.UUIDField()
-    amount_cents = serializers.IntegerField(min_value=1)
-    tip_cents = serializers.IntegerField(min_value=0, max_value=MAX_PRICE_CENTS)
-    business_date = serializers.DateField()
-    staff_id = serializers.UUIDField()
 
 
 def _get_online_payment(**lookup: object) -> Payment:
@@ -47,9 +38,7 @@ def _get_store_payment(request: Request, payment_id: UUID) -> Payment:
 
 
 def _respond_with_order(order: Record) -> Response:
-    return Response(
-        serialize_confirmed_record("order", order), headers={"Cache-Control": "no-store"}
-    )
+    return Response(serialize_confirmed_record("order", order))
 
 
 class PaymentsView(APIView):

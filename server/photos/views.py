@@ -1,52 +1,39 @@
-from base64 import b64decode
-from typing import NoReturn
+from typing import Any
 from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
-from rest_framework.exceptions import NotFound, Throttled
+from rest_framework import status
+from rest_framework.exceptions import NotFound
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from accounts.authentication import get_store_scope
-from core.serializers import CamelCaseSerializer, ErrorSerializer
+from core.serializers import ErrorSerializer
+from core.throttling import RateLimit
 from core.views import PublicView, validate_input
+from photos.serializers import PhotoUploadSerializer, UploadedPhotoSerializer
 from photos.services import create_photo, delete_unused_photos, get_storage_path
 
 # The content at a key never changes.
 CACHE_CONTROL = "public, max-age=31536000, immutable"
 
 
-class PhotoUploadSerializer(CamelCaseSerializer):
-    content = serializers.CharField(help_text="A JPEG, PNG or WebP file in Base64.")
-
-    def validate_content(self, content: str) -> bytes:
-        try:
-            return b64decode(content)
-        except ValueError as error:
-            raise serializers.ValidationError("This is not valid Base64.") from error
-
-
-class UploadedPhotoSerializer(CamelCaseSerializer):
-    key = serializers.UUIDField(help_text="The value for a menu item's photoKey.")
-
-
-class PhotoUploadThrottle(UserRateThrottle):
+class PhotoUploadRateLimit(RateLimit):
     scope = "photo_upload"
-    rate = "200/hour"
+    message = "Too many photos were added in the last hour. Try again later."
+    retry_after_seconds = 3600
+
+    def get_cache_key(self, request: Any, view: Any) -> str:
+        return f"rate:photo_upload:{request.user.id}"
 
 
 class PhotosView(APIView):
-    throttle_classes = (PhotoUploadThrottle,)
-
-    def throttled(self, request: Request, wait: float) -> NoReturn:
-        raise Throttled(detail="Too many photos were added in the last hour. Try again later.")
+    throttle_classes = (PhotoUploadRateLimit,)
 
     @extend_schema(
         operation_id="uploadPhoto",

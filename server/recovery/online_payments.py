@@ -11,6 +11,7 @@ from django.utils import timezone
 
 from orders.balances import RECEIVED_STATUSES
 from orders.models import Payment, PaymentMethod, PaymentStatus, Refund, RefundStatus, ReviewFlag
+from orders.rows import calculate_charged_cents
 from payments import gateway
 from sync.changes import Record
 
@@ -29,7 +30,7 @@ class OnlinePaymentVerifier:
         payments = [self._verify_payment(order, payment) for payment in order["payments"]]
         order = {**order, "payments": list(filter(None, payments))}
         refunds = [self._verify_refund(order, refund) for refund in order["refunds"]]
-        if _count_failed(refunds) > _count_failed(order["refunds"]):
+        if _count_failed_refunds(refunds) > _count_failed_refunds(order["refunds"]):
             order["review_flags"] = [*order["review_flags"], ReviewFlag.REFUND_FAILED]
         return {**order, "refunds": refunds}
 
@@ -48,7 +49,7 @@ class OnlinePaymentVerifier:
         except gateway.GatewayNotFoundError:
             return None
         # The settle job records and flags the real amount of a pending payment.
-        is_exact = _get_charged_cents(payment) == reported["amount_cents"]
+        is_exact = calculate_charged_cents(payment) == reported["amount_cents"]
         return {**payment, "status": reported["status"] if is_exact else PaymentStatus.PENDING}
 
     def _verify_refund(self, order: Record, refund: Record) -> Record:
@@ -63,14 +64,14 @@ class OnlinePaymentVerifier:
         if provider_ref is None:
             return RefundStatus.FAILED
         # The refund of a free line never went to the gateway.
-        if _get_charged_cents(refund) == 0:
+        if calculate_charged_cents(refund) == 0:
             return RefundStatus.COMPLETED
         self._check_deadline()
         try:
             reported = gateway.read_refund(provider_ref, refund_id=refund["id"])
         except gateway.GatewayNotFoundError:
             return RefundStatus.FAILED
-        is_exact = _get_charged_cents(refund) == reported["amount_cents"]
+        is_exact = calculate_charged_cents(refund) == reported["amount_cents"]
         return str(reported["status"]) if is_exact else RefundStatus.FAILED
 
     def _is_stored(self, model: type[Payment | Refund], order: Record, **lookup: object) -> bool:
@@ -87,9 +88,5 @@ class OnlinePaymentVerifier:
             raise gateway.GatewayError
 
 
-def _get_charged_cents(row: Record) -> int:
-    return int(row["amount_cents"] + row["tip_cents"])
-
-
-def _count_failed(refunds: list[Record]) -> int:
+def _count_failed_refunds(refunds: list[Record]) -> int:
     return sum(refund["status"] == RefundStatus.FAILED for refund in refunds)

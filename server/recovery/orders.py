@@ -9,9 +9,9 @@ from orders.models import UNPAID_STATES, Order, PaymentMethod, ReviewFlag
 from orders.money_serializers import PaymentSerializer
 from orders.record_types import OrderRecordType
 from orders.review import add_review_flag, has_discarded_lines
+from orders.rows import add_row, get_row, has_row, replace_row
 from orders.serializers import OrderSerializer
 from orders.settlement import settle_order
-from payments.rows import add_row, get_row, has_row, replace_row
 from sync.changes import Change, PushContext, Record
 from sync.policies import pick_fields
 

@@ -12,17 +12,16 @@ from recovery.online_payments import OnlinePaymentVerifier
 from recovery.record_types import RESTORED_RECORD_TYPES
 from sync.changes import Change, Record
 from sync.models import ChangeLogEntry
-from sync.push import build_log_entry
+from sync.push import ChangeOutcome, build_log_entry
 from sync.revisions import lock_store
 from sync.runs import apply_run, split_into_runs
 
-Outcome = Record | APIException
 
-
-def restore_changes(*, scope: StoreScope, changes: list[Change]) -> list[tuple[Change, Outcome]]:
-    """Pair each change with its merged record or its error. Omit those awaiting the gateway."""
+def restore_changes(*, scope: StoreScope, changes: list[Change]) -> list[ChangeOutcome]:
+    """Return the outcome of each change, except those that await the gateway."""
     unique_changes = {change.id: change for change in changes}.values()
-    outcomes: dict[UUID, Outcome] = {}
+    errors: dict[UUID, APIException] = {}
+    records_by_change_id: dict[UUID, Record] = {}
     verifier = OnlinePaymentVerifier(scope.store_id)
     valid_changes = []
     for change in unique_changes:
@@ -30,28 +29,23 @@ def restore_changes(*, scope: StoreScope, changes: list[Change]) -> list[tuple[C
             with suppress(GatewayError, GatewayNotConfiguredError):
                 valid_changes.append(replace(change, record=_validate_record(change, verifier)))
         except ValidationError as error:
-            outcomes[change.id] = error
+            errors[change.id] = error
 
     with lock_store(scope.store_id) as store_revision:
         for record_type, run in split_into_runs(valid_changes):
             result = apply_run(RESTORED_RECORD_TYPES[record_type.name], run, store_revision)
+            errors |= result.errors_by_change_id
             for change in run:
-                rejection = result.errors_by_change_id.get(change.id)
-                outcomes[change.id] = rejection or result.saved_records[change.record_id]
-        results = [
-            (change, outcomes[change.id]) for change in unique_changes if change.id in outcomes
+                if change.id not in errors:
+                    records_by_change_id[change.id] = result.saved_records[change.record_id]
+        # No role is checked, so the log names the device that sent each record.
+        entries = [
+            build_log_entry(scope, change, errors.get(change.id))
+            for change in unique_changes
+            if change.id in errors or change.id in records_by_change_id
         ]
-        _log_results(scope, results)
-    return results
-
-
-def _log_results(scope: StoreScope, results: list[tuple[Change, Outcome]]) -> None:
-    """Record which device sent each record, since no role is checked."""
-    entries = [
-        build_log_entry(scope, change, outcome if isinstance(outcome, APIException) else None)
-        for change, outcome in results
-    ]
-    ChangeLogEntry.objects.bulk_create(entries, ignore_conflicts=True)
+        ChangeLogEntry.objects.bulk_create(entries, ignore_conflicts=True)
+    return [ChangeOutcome(entry, records_by_change_id.get(entry.change_id)) for entry in entries]
 
 
 def _validate_record(change: Change, verifier: OnlinePaymentVerifier) -> Record:

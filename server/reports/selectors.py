@@ -4,7 +4,6 @@ from datetime import date, datetime
 from uuid import UUID
 
 from catalog.models import MenuItem
-from core.money import divide_rounding_half_up
 from reports.refunds import list_sales_reductions
 from reports.sales import (
     get_typical_wait_minutes,
@@ -66,9 +65,7 @@ def get_period_report(*, store_id: UUID, start_date: date, end_date: date) -> Pe
         totals=totals,
         days=days,
         hours=list_hour_sales(scope),
-        average_ticket_cents=divide_rounding_half_up(
-            totals.gross_cents, max(1, totals.order_count)
-        ),
+        average_ticket_cents=totals.average_ticket_cents,
         refunded_order_count=len({(row.order_id, row.date) for row in reductions if row.net_cents}),
         taxable_cents=taxable_cents,
         exempt_cents=totals.net_cents - taxable_cents,

@@ -1,24 +1,15 @@
-from typing import Any
-
 from rest_framework import serializers
 
-from core.serializers import CamelCaseSerializer
+from core.serializers import CamelCaseSerializer, DateRangeSerializer
 from orders.models import PaymentMethod
 
-MAX_REPORT_DAYS = 31
 
-
-class ReportQuerySerializer(CamelCaseSerializer):
-    start_date = serializers.DateField()
-    end_date = serializers.DateField(help_text="Inclusive.")
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        day_count = (attrs["end_date"] - attrs["start_date"]).days + 1
-        if day_count < 1:
-            raise serializers.ValidationError("The last day is before the first day.")
-        if day_count > MAX_REPORT_DAYS:
-            raise serializers.ValidationError(f"A report covers up to {MAX_REPORT_DAYS} days.")
-        return attrs
+class ReportQuerySerializer(DateRangeSerializer):
+    max_day_count = 31
+    default_error_messages = {
+        "reversed": "The last day is before the first day.",
+        "too_long": "A report covers up to {max_day_count} days.",
+    }
 
 
 class SalesTrendQuerySerializer(ReportQuerySerializer):

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
+from core.money import divide_rounding_half_up
+
 
 @dataclass(frozen=True)
 class ReportScope:
@@ -30,6 +32,10 @@ class SalesTotals:
     tax_cents: int
     refund_tax_cents: int
     order_count: int
+
+    @property
+    def average_ticket_cents(self) -> int:
+        return divide_rounding_half_up(self.gross_cents, max(1, self.order_count))
 
 
 @dataclass(frozen=True)

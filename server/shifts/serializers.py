@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from core.serializers import RecordSerializer
+from core.serializers import DateRangeSerializer, RecordSerializer
 from shifts.models import CashMovement, CashMovementKind, DrawerSession, DrawerState, TimeEntry
 from sync.changes import Record
 
@@ -72,3 +72,7 @@ class TimeEntrySerializer(RecordSerializer):
         if attrs["clock_out_at"] and attrs["clock_out_at"] < attrs["clock_in_at"]:
             raise serializers.ValidationError("The clock-out is before the clock-in.")
         return attrs
+
+
+class TimeEntryQuerySerializer(DateRangeSerializer):
+    max_day_count = 31

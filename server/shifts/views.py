@@ -1,28 +1,13 @@
-from typing import Any
-
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_store_scope
-from core.serializers import CamelCaseSerializer, ErrorSerializer
+from core.serializers import ErrorSerializer
 from core.views import validate_input
 from shifts.selectors import query_time_entries
-from shifts.serializers import TimeEntrySerializer
-
-MAX_DAY_COUNT = 31
-
-
-class TimeEntryQuerySerializer(CamelCaseSerializer):
-    start_date = serializers.DateField()
-    end_date = serializers.DateField(help_text="Inclusive.")
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if not 0 <= (attrs["end_date"] - attrs["start_date"]).days < MAX_DAY_COUNT:
-            raise serializers.ValidationError(f"Choose a range of 1 to {MAX_DAY_COUNT} days.")
-        return attrs
+from shifts.serializers import TimeEntryQuerySerializer, TimeEntrySerializer
 
 
 class TimeEntryListView(APIView):

@@ -2,7 +2,6 @@ from dataclasses import dataclass
 from datetime import date
 
 from accounts.models import User
-from core.money import divide_rounding_half_up
 from reports.selectors import get_sales_totals
 from reports.types import SalesTotals
 from stores.models import Store
@@ -16,7 +15,7 @@ class StoreSales:
 
     @property
     def average_ticket_cents(self) -> int:
-        return divide_rounding_half_up(self.totals.gross_cents, max(1, self.totals.order_count))
+        return self.totals.average_ticket_cents
 
 
 def list_store_sales(*, user: User, start_date: date, end_date: date) -> list[StoreSales]:

@@ -4,7 +4,8 @@ from django.db import transaction
 
 from accounts.models import User
 from reports.selectors import get_period_report
-from stores.models import Role, Store
+from stores.models import Store
+from stores.selectors import filter_active_managers
 from summaries.message import build_summary_message
 from summaries.models import SummaryLog
 from summaries.schedule import get_closing_time
@@ -31,10 +32,6 @@ def send_summary_once(*, store: Store, business_date: date) -> None:
 
 
 def _list_manager_emails(store: Store) -> list[str]:
-    managers = User.objects.filter(
-        is_active=True,
-        memberships__store=store,
-        memberships__role=Role.MANAGER,
-        memberships__active=True,
-    )
-    return sorted(managers.values_list("email", flat=True))
+    managers = filter_active_managers().filter(store=store)
+    accounts = User.objects.filter(is_active=True, memberships__in=managers)
+    return sorted(accounts.values_list("email", flat=True))

@@ -4,7 +4,8 @@ from rest_framework import serializers
 
 from core.fields import PastTimestampField
 from core.serializers import CamelCaseSerializer
-from sync.changes import Record
+from core.views import validate_input
+from sync.changes import Change, Record
 from sync.cursor import encode_cursor
 from sync.pull import PullPage
 from sync.push import ChangeOutcome
@@ -37,6 +38,11 @@ class PullQuerySerializer(CamelCaseSerializer):
         required=False, allow_blank=True, help_text="The previous page's cursor."
     )
     limit = serializers.IntegerField(min_value=1, max_value=MAX_PULL_SIZE, default=MAX_PULL_SIZE)
+
+
+def parse_changes(data: Any) -> list[Change]:
+    """Return the changes of a push's body. Their records are not yet validated."""
+    return [Change(**change) for change in validate_input(PushEnvelopeSerializer, data)["changes"]]
 
 
 def serialize_confirmed_record(type_name: str, record: Record) -> dict[str, Any]:

@@ -1,8 +1,7 @@
-from django.urls import include, path
+from django.urls import path
 
 from sync.views import SyncView
 
 urlpatterns = [
     path("sync", SyncView.as_view()),
-    path("", include("shifts.urls")),
 ]

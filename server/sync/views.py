@@ -7,7 +7,6 @@ from accounts.authentication import get_device, get_store_scope
 from accounts.services import record_sync_time
 from core.serializers import ErrorSerializer
 from core.views import validate_input
-from sync.changes import Change
 from sync.cursor import decode_cursor
 from sync.epochs import SINCE_PARAMETER, add_epoch, check_epoch, remove_epoch
 from sync.pull import pull_records
@@ -15,7 +14,7 @@ from sync.push import push_changes
 from sync.schema import PULL_PAGE, PUSH_REQUEST, PUSH_RESPONSE
 from sync.serializers import (
     PullQuerySerializer,
-    PushEnvelopeSerializer,
+    parse_changes,
     serialize_outcome,
     serialize_page,
 )
@@ -38,7 +37,7 @@ class SyncView(APIView):
         record_sync_time(device=get_device(request))
         body = serialize_page(page)
         body["cursor"] = add_epoch(request, body["cursor"])
-        return Response(body, headers={"Cache-Control": "no-store"})
+        return Response(body)
 
     @extend_schema(
         operation_id="pushChanges",
@@ -50,7 +49,5 @@ class SyncView(APIView):
         """Apply a queue of changes in order, and return one result per change."""
         scope = get_store_scope(request)
         check_epoch(request)
-        body = validate_input(PushEnvelopeSerializer, request.data)
-        changes = [Change(**change) for change in body["changes"]]
-        outcomes = push_changes(scope=scope, changes=changes)
+        outcomes = push_changes(scope=scope, changes=parse_changes(request.data))
         return Response({"results": [serialize_outcome(outcome) for outcome in outcomes]})

@@ -3,7 +3,7 @@ from PIL import ExifTags, Image
 from rest_framework.test import APIClient
 
 from photos.models import Photo
-from photos.views import PhotoUploadThrottle
+from photos.views import PhotoUploadRateLimit
 from tests.builders import generate_id
 from tests.photos.uploads import build_image, fetch_photo, open_photo, post_photo, upload_photo
 
@@ -74,7 +74,7 @@ def test_upload_needs_a_device_with_a_store(setup_client):
 
 
 def test_uploads_are_throttled(device_client, monkeypatch):
-    monkeypatch.setattr(PhotoUploadThrottle, "rate", "1/hour")
+    monkeypatch.setitem(PhotoUploadRateLimit.THROTTLE_RATES, "photo_upload", "1/hour")
     upload_photo(device_client)
 
     assert post_photo(device_client, build_image()).status_code == 429

@@ -1,4 +1,4 @@
-"""Reads and edits the child rows under an order's `key`, without mutating the order."""
+"""Reads and edits an order's payment and refund rows, without mutating the order."""
 
 from uuid import UUID
 
@@ -20,3 +20,8 @@ def add_row(order: Record, key: str, new_row: Record) -> Record:
 
 def replace_row(order: Record, key: str, new_row: Record) -> Record:
     return {**order, key: [new_row if row["id"] == new_row["id"] else row for row in order[key]]}
+
+
+def calculate_charged_cents(row: Record) -> int:
+    """Return what a payment or refund moves at the gateway: its amount and its tip."""
+    return int(row["amount_cents"] + row["tip_cents"])
