@@ -108,3 +108,16 @@ test.each([
     expect(listExpiredTypes(records)).toEqual(expected);
   },
 );
+
+test('keeps a completed order whose kitchenAt is within the window', () => {
+  const order = confirmRecord({
+    type: 'order',
+    record: {
+      ...buildSale({}),
+      state: 'completed',
+      kitchenAt: getJanuaryTimestamp('22T08:00'),
+    },
+  });
+
+  expect(listExpiredTypes([order])).toEqual([]);
+});

@@ -28,6 +28,9 @@ export function listExpiredRecords(
   const yesterday = store && getBusinessDate(windowStart, store);
   const isRecent = (record: ConfirmedRecord) =>
     record.updatedAt >= windowStart ||
+    // A scheduled order that was finished early can still use stock at `kitchenAt`.
+    (record.type === 'order' &&
+      (record.record.kitchenAt ?? '') >= windowStart) ||
     listBusinessDates(record).some(date => yesterday && date >= yesterday);
   return records.filter(
     record => !isRecent(record) && !isStillNeeded(record, retention),

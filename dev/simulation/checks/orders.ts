@@ -113,9 +113,11 @@ function listBalanceProblems(order: Order): string[] {
       : [];
   }
   const priceCents = order.state === 'voided' ? 0 : order.totalCents;
+  // A refund above its lines' value may be recovered from the customer's other payments.
+  const mayHaveSurplusRefund =
+    wasFlagged(order, 'over_refunded') || wasFlagged(order, 'discarded_lines');
   const isUnflaggedExcess =
-    keptCents >
-      priceCents - (wasFlagged(order, 'over_refunded') ? 0 : refundedCents) &&
+    keptCents > priceCents - (mayHaveSurplusRefund ? 0 : refundedCents) &&
     !order.reviewFlags.includes('overpaid');
   const isUnflaggedShortfall =
     keptCents < Math.max(0, priceCents - refundedCents) &&
