@@ -11,24 +11,23 @@ from summaries.models import SummaryLog
 from summaries.schedule import get_closing_time
 
 
-@transaction.atomic
 def send_summary_once(*, store: Store, business_date: date) -> None:
     """Mail the date's summary unless it is logged.
 
     A concurrent call waits on the log's unique index. A failed send rolls the log back, so the
     next run retries it.
     """
-    _, is_new = SummaryLog.objects.get_or_create(store=store, business_date=business_date)
-    if not is_new:
-        return
+    # Outside the transaction, in which the report's queries would not share a snapshot.
     report = get_period_report(store_id=store.id, start_date=business_date, end_date=business_date)
-    if report.days or get_closing_time(store, business_date):
-        build_summary_message(
-            store=store,
-            business_date=business_date,
-            report=report,
-            recipients=_list_manager_emails(store),
-        ).send()
+    with transaction.atomic():
+        _, is_new = SummaryLog.objects.get_or_create(store=store, business_date=business_date)
+        if is_new and (report.days or get_closing_time(store, business_date)):
+            build_summary_message(
+                store=store,
+                business_date=business_date,
+                report=report,
+                recipients=_list_manager_emails(store),
+            ).send()
 
 
 def _list_manager_emails(store: Store) -> list[str]:
