@@ -6,6 +6,7 @@ import {useCardStyles} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Column, Divider, Row} from '../../../components/layout';
 import {NotSyncedBadge} from '../../../components/orders/NotSyncedBadge';
+import {OrderBadges} from '../../../components/orders/OrderBadges';
 import {Text} from '../../../components/Text';
 import {touchStyles} from '../../../components/Touchable';
 import {listModifierNames} from '../../../domain/menu/modifiers';
@@ -30,7 +31,6 @@ import {useClockValue} from '../../../hooks/useClockValue';
 import {useAppNavigation} from '../../../navigation/routes';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {sizes, spacing} from '../../../theme/tokens';
-import {OrderBadges} from './OrderBadges';
 
 interface OrderCardProps {
   order: Order;

@@ -1,8 +1,8 @@
-import {Badge} from '../../../components/Badge';
-import {Row} from '../../../components/layout';
-import {formatAllergy} from '../../../domain/orders/labels';
-import type {Order} from '../../../domain/types';
-import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
+import {formatAllergy} from '../../domain/orders/labels';
+import type {Order} from '../../domain/types';
+import {useFormatTimestamp} from '../../hooks/useFormatTimestamp';
+import {Badge} from '../Badge';
+import {Row} from '../layout';
 
 interface OrderBadgesProps extends Pick<Order, 'allergies' | 'dueAt'> {
   isUnpaid?: boolean;
