@@ -12,7 +12,7 @@ export function RecoveryView({
 }: PropsWithChildren<FallbackProps>) {
   return (
     <EmptyState
-      picture={<IconTile icon="construct" tone="warning" size={88} />}
+      picture={<IconTile icon="construct-outline" tone="warning" size={72} />}
       title={hasRetried ? 'This still won’t open' : 'Something went wrong here'}
       message="Your sales and everything you saved are safe, and syncing carries on.">
       <Button size="large" label="Try again" onPress={onRetry} />

@@ -129,7 +129,10 @@ function SheetPanel({
             {children}
           </Column>
         ) : (
-          <ScrollColumn contentContainerStyle={sidePadding}>
+          <ScrollColumn
+            // Lets a hardware keyboard scroll content that has no control.
+            tabIndex={0}
+            contentContainerStyle={sidePadding}>
             {children}
           </ScrollColumn>
         )}

@@ -99,7 +99,7 @@ export function DoughScreen() {
             {isWide && !isEmpty && newBatchButton}
           </>
         }
-        footer={!isWide && !isEmpty && newBatchButton}>
+        mainAction={!isWide && !isEmpty && newBatchButton}>
         {!isEmpty && (
           <DoughList
             finishedBatches={finishedBatches}

@@ -22,7 +22,7 @@ import {useIsWide} from '../../hooks/useIsWide';
 import {FirstStepsCard} from './components/FirstStepsCard';
 import {QuickActions} from './components/QuickActions';
 import {SectionTiles} from './components/SectionTiles';
-import {SideCard} from './components/SideCard';
+import {ListCards, SideCard} from './components/SideCard';
 import {TodayStats} from './components/TodayStats';
 import {SIDE_COLUMN_WIDTH, useTileLayout} from './useTileLayout';
 
@@ -93,12 +93,9 @@ function HomeContent() {
         staff.role === 'manager' && <FirstStepsCard hasMenu={hasMenu} />
       )}
       {!hasHeaderActions && <QuickActions />}
-      {isWide ? (
+      {isWide && hasSeveralTileRows ? (
         <Row gap="lg" align="stretch" style={styles.wideBody}>
-          <Column
-            fill
-            gap="lg"
-            style={!hasSeveralTileRows && styles.singleTileRow}>
+          <Column fill gap="lg">
             <SectionTiles />
           </Column>
           <Column style={styles.sideColumn}>
@@ -108,7 +105,7 @@ function HomeContent() {
       ) : (
         <>
           <SectionTiles />
-          <SideCard />
+          <ListCards />
         </>
       )}
     </Screen>
@@ -117,6 +114,5 @@ function HomeContent() {
 
 const styles = StyleSheet.create({
   wideBody: {flexGrow: 1},
-  singleTileRow: {alignSelf: 'flex-start'},
   sideColumn: {width: SIDE_COLUMN_WIDTH},
 });

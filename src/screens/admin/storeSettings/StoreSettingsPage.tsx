@@ -1,4 +1,5 @@
 import type {ComponentType, PropsWithChildren} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Grid, Row} from '../../../components/layout';
@@ -15,7 +16,7 @@ import {formatTimeZone} from '../../../domain/timeZones';
 import {selectStore} from '../../../features/session/selectors';
 import {updateRecord} from '../../../features/records/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
-import {useIsMedium} from '../../../hooks/useIsWide';
+import {useIsMedium, useIsWide} from '../../../hooks/useIsWide';
 import type {AdminPageProps} from '../AdminPageProps';
 import {
   OpeningHoursSheet,
@@ -24,16 +25,22 @@ import {
   StoreDetailsSheet,
 } from './settingsSheets';
 
+const TWO_COLUMNS_BESIDE_SIDEBAR_MIN_WIDTH = 1100;
+
 export function StoreSettingsPage({onBack}: AdminPageProps) {
   const store = useAppSelector(selectStore);
+  const {width} = useWindowDimensions();
   const isMedium = useIsMedium();
+  const hasTwoColumns = useIsWide()
+    ? width >= TWO_COLUMNS_BESIDE_SIDEBAR_MIN_WIDTH
+    : isMedium;
   return (
     <Screen
       scroll
       title="Store settings"
       subtitle="Shared by every device in the store"
       onBack={onBack}>
-      <Grid columnCount={isMedium ? 2 : 1}>
+      <Grid columnCount={hasTwoColumns ? 2 : 1}>
         <SettingsCard title="Store" SettingsSheet={StoreDetailsSheet}>
           <ValueRow label="Name" value={store.name} />
           <ValueRow label="Tax rate" value={formatTaxRate(store.taxRatePct)} />

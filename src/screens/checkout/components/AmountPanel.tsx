@@ -33,7 +33,11 @@ export function AmountPanel({label, cents, tone}: AmountPanelProps) {
       gap="none"
       padding={isWide ? 'xl' : 'lg'}
       justify="center"
-      style={[styles.panel, isShort && styles.compactPanel, frameStyle]}>
+      style={[
+        styles.panel,
+        isShort && {paddingVertical: spacing.sm},
+        frameStyle,
+      ]}>
       <Text variant="label" color={palette?.text ?? 'textMuted'}>
         {label}
       </Text>
@@ -51,5 +55,4 @@ export function AmountPanel({label, cents, tone}: AmountPanelProps) {
 
 const styles = StyleSheet.create({
   panel: {flexGrow: 1},
-  compactPanel: {paddingVertical: spacing.sm},
 });

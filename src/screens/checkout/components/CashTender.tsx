@@ -17,6 +17,7 @@ import {useCurrency} from '../../../hooks/useCurrency';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {useIsShort} from '../useIsShort';
 import {useTakePayment} from '../useTakePayment';
+import {useTenderGap} from '../useTenderGap';
 import {AmountPanel} from './AmountPanel';
 
 interface CashTenderProps {
@@ -26,10 +27,8 @@ interface CashTenderProps {
 
 export function CashTender({target, charge}: CashTenderProps) {
   const isWide = useIsWide();
-  const isShort = useIsShort();
-  const buttonSize = isShort ? 'regular' : 'large';
-  const phoneGap = isShort ? 'sm' : 'md';
-  const gap = isWide ? 'lg' : phoneGap;
+  const buttonSize = useIsShort() ? 'regular' : 'large';
+  const gap = useTenderGap();
   const currency = useCurrency();
   const [tenderedCents, setTenderedCents] = useState(0);
   const takePayment = useTakePayment(target);

@@ -12,6 +12,7 @@ import {joinDetails} from '../../../domain/text';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useGutter, useIsWide} from '../../../hooks/useIsWide';
 import {spacing} from '../../../theme/tokens';
+import {useTenderGap} from '../useTenderGap';
 import {BillButton} from './BillButton';
 import {BillCard, type BillProps} from './BillCard';
 
@@ -40,7 +41,7 @@ export function TenderLayout({
   const {content, savedOrder} = bill;
   const cardStyles = useCardStyles();
   const showsBill = isWide || isStacked;
-  const gap = isWide ? 'lg' : 'md';
+  const gap = useTenderGap();
   return (
     <Screen
       title="Checkout"

@@ -69,15 +69,16 @@ function TimerRow({bake, timer, isCompact}: TimerRowProps) {
   const name = useAppSelector(state => selectBakeName(state, bake));
   const countdown = useClockValue(now =>
     now >= timer.endsAt
-      ? 'Time’s up'
+      ? null
       : formatCountdown(getRemainingSeconds(timer.endsAt, now)),
   );
   const [step, stepDescription] =
     bake.state === 'boiling' ? ['Boil', 'boiling'] : ['Oven', 'in the oven'];
+  const fullLabel = countdown ? `${name}, ${stepDescription}` : name;
   return (
     <ValueRow
-      label={isCompact ? step : `${name}, ${stepDescription}`}
-      value={countdown}
+      label={isCompact ? step : fullLabel}
+      value={countdown ?? 'Time’s up'}
     />
   );
 }

@@ -3,15 +3,15 @@ import {Card} from '../../../components/Card';
 import {Illustration} from '../../../components/illustrations/Illustration';
 import {Column, Row} from '../../../components/layout';
 import {SectionLabel, Text} from '../../../components/Text';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsMedium} from '../../../hooks/useIsWide';
 import {useAppNavigation} from '../../../navigation/routes';
 
 export function FirstStepsCard({hasMenu}: {hasMenu: boolean}) {
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
-  const Actions = isWide ? Row : Column;
+  const isMedium = useIsMedium();
+  const Actions = isMedium ? Row : Column;
   return (
-    <Card padding={isWide ? 'xl' : 'lg'} gap="lg">
+    <Card padding={isMedium ? 'xl' : 'lg'} gap="lg">
       <Row>
         <Column fill gap="sm">
           <SectionLabel>First steps</SectionLabel>
@@ -24,7 +24,7 @@ export function FirstStepsCard({hasMenu}: {hasMenu: boolean}) {
               : 'Load the chain’s starter menu or build your own, and you are ready to sell.'}
           </Text>
         </Column>
-        <Illustration name="dozen" size={isWide ? 112 : 64} />
+        <Illustration name="dozen" size={isMedium ? 112 : 64} />
       </Row>
       <Actions gap="md">
         <Button

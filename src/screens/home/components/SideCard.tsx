@@ -12,12 +12,8 @@ const LISTS = [
   {title: 'On the clock', List: OnTheClockList},
 ];
 
-export function SideCard() {
-  return useIsWide() ? <DockedCard /> : <ListCards />;
-}
-
 /** Fills its parent and scrolls each list, so that they never make Home taller. */
-function DockedCard() {
+export function SideCard() {
   return (
     <Card style={StyleSheet.absoluteFill}>
       {LISTS.map(({title, List}, index) => (
@@ -36,7 +32,7 @@ function DockedCard() {
 }
 
 /** The side card's lists at full height, for below the tiles. */
-function ListCards() {
+export function ListCards() {
   return (
     <Grid columnCount={useIsMedium() ? 2 : 1} gap={useIsWide() ? 'lg' : 'md'}>
       {LISTS.map(({title, List}) => (
