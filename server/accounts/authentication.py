@@ -10,6 +10,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.models import Device, User
 from accounts.tokens import authenticate_token
+from stores.models import Store
 
 
 class DeviceAuthentication(BaseAuthentication):
@@ -48,7 +49,12 @@ def get_device(request: Request) -> Device:
 
 def get_store_scope(request: Request) -> StoreScope:
     """The only source of a store id for a view; no route takes one from the client."""
-    device = get_device(request)
-    if device.store_id is None:
+    return StoreScope(store_id=get_store(request).id, device_id=get_device(request).id)
+
+
+def get_store(request: Request) -> Store:
+    """Return the device's store, which authentication has already loaded."""
+    store = get_device(request).store
+    if store is None:
         raise PermissionDenied("Set up your store first.")
-    return StoreScope(store_id=device.store_id, device_id=device.id)
+    return store

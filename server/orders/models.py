@@ -102,6 +102,11 @@ class Order(StoreRecord):
     class Meta(StoreRecord.Meta):
         indexes = [
             *StoreRecord.Meta.indexes,
+            models.Index(
+                fields=["store", "kitchen_at"],
+                condition=models.Q(kitchen_at__isnull=False),
+                name="order_kitchen_at",
+            ),
             models.Index(fields=["store", "updated_at"], name="order_updated_at"),
             models.Index(fields=["store", "paid_date"], name="order_paid_date"),
             models.Index(fields=["store"], condition=IS_UNSETTLED, name="order_unsettled"),

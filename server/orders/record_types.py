@@ -16,7 +16,7 @@ from orders.settlement import settle_order
 from shifts.selectors import build_session_filter, list_long_drawer_sessions
 from stores.models import StaffMember
 from sync.changes import Change, PushContext, Record
-from sync.record_type import ChildTable, RecordType
+from sync.record_type import ChildTable, RecordType, build_recent_filter
 from sync.references import Reference
 
 
@@ -63,7 +63,12 @@ class OrderRecordType(RecordType):
         assign_order_numbers(store_id=context.store_id, orders=records)
 
     def get_working_set_filter(self, window_start: datetime) -> Q:
-        return Q(updated_at__gte=window_start) | IS_UNSETTLED
+        return (
+            build_recent_filter(window_start)
+            | Q(paid_date__gte=window_start.date())
+            | Q(kitchen_at__gte=window_start)
+            | IS_UNSETTLED
+        )
 
     def list_required_ids(self, store_id: UUID, window_start: datetime) -> list[UUID]:
         return [

@@ -27,7 +27,7 @@ from production.serializers import (
 from stores.models import Role, StaffMember
 from sync.changes import Change, PushContext, Record
 from sync.policies import merge_append_only, merge_furthest_state
-from sync.record_type import RecordType
+from sync.record_type import RecordType, build_recent_filter
 from sync.references import Reference
 
 BAKERY_ROLES = (Role.MANAGER, Role.BAKER)
@@ -77,7 +77,7 @@ class DoughBatchRecordType(RecordType):
         )
 
     def get_working_set_filter(self, window_start: datetime) -> Q:
-        return Q(updated_at__gte=window_start) | Q(state__in=UNFINISHED_DOUGH_STATES)
+        return build_recent_filter(window_start) | Q(state__in=UNFINISHED_DOUGH_STATES)
 
 
 class BakeBatchRecordType(RecordType):
@@ -112,7 +112,7 @@ class BakeBatchRecordType(RecordType):
     def get_working_set_filter(self, window_start: datetime) -> Q:
         # An unfinished dough's remaining pieces are derived from all of its bakes.
         return (
-            Q(updated_at__gte=window_start)
+            build_recent_filter(window_start)
             | Q(state__in=UNFINISHED_BAKE_STATES)
             | Q(dough_batch__state__in=UNFINISHED_DOUGH_STATES)
         )
@@ -132,7 +132,7 @@ class StockCountRecordType(RecordType):
         return merge_append_only(stored, change)
 
     def get_working_set_filter(self, window_start: datetime) -> Q:
-        return Q(updated_at__gte=window_start)
+        return build_recent_filter(window_start, "date")
 
 
 def _is_ready_early(dough: Record) -> bool:

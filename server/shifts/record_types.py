@@ -16,7 +16,7 @@ from shifts.serializers import CashMovementSerializer, DrawerSessionSerializer, 
 from stores.models import StaffMember
 from sync.changes import Change, PushContext, Record
 from sync.policies import merge_append_only, merge_furthest_state
-from sync.record_type import RecordType
+from sync.record_type import RecordType, build_recent_filter
 from sync.references import Reference
 
 # Devices keep time entries longer than other records, so this week's hours work offline.
@@ -62,7 +62,7 @@ class CashMovementRecordType(RecordType):
         return merge_append_only(stored, change)
 
     def get_working_set_filter(self, window_start: datetime) -> Q:
-        return Q(updated_at__gte=window_start)
+        return build_recent_filter(window_start)
 
     def list_required_ids(self, store_id: UUID, window_start: datetime) -> list[UUID]:
         movement_ids = self.filter_by_store(store_id).values_list("id", flat=True)

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from shifts.models import DrawerSession, DrawerState, TimeEntry
+from sync.record_type import build_recent_filter
 
 
 @dataclass(frozen=True)
@@ -16,7 +17,7 @@ class WorkedEntry:
 
 
 def build_recent_drawer_filter(window_start: datetime) -> Q:
-    return Q(updated_at__gte=window_start) | Q(state=DrawerState.OPEN)
+    return build_recent_filter(window_start) | Q(state=DrawerState.OPEN)
 
 
 def list_long_drawer_sessions(*, store_id: UUID, window_start: datetime) -> list[DrawerSession]:

@@ -1,12 +1,9 @@
 """On the wire a cursor starts with its store's epoch, which changes after a restore from backup."""
 
-from typing import cast
-
 from drf_spectacular.utils import OpenApiParameter
 from rest_framework.request import Request
 
-from accounts.authentication import get_device
-from stores.models import Store
+from accounts.authentication import get_store
 from sync.cursor import InvalidCursorError
 
 SINCE_PARAMETER = OpenApiParameter(
@@ -33,4 +30,4 @@ def check_epoch(request: Request) -> None:
 
 
 def _get_prefix(request: Request) -> str:
-    return f"{cast(Store, get_device(request).store).sync_epoch}-"
+    return f"{get_store(request).sync_epoch}-"

@@ -1,8 +1,9 @@
 from collections import defaultdict
 from dataclasses import dataclass, replace
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from django.db.models import QuerySet, Value
 from django.utils import timezone
@@ -25,11 +26,11 @@ class PullPage:
     remaining_count: int
 
 
-def pull_records(*, store_id: UUID, cursor: Cursor | None, limit: int) -> PullPage:
+def pull_records(*, store: Store, cursor: Cursor | None, limit: int) -> PullPage:
     """Return up to `limit` records changed after `cursor`; without one, start the working set."""
-    store_revision = StoreRevision.objects.get(store_id=store_id)
+    store_revision = StoreRevision.objects.get(store=store)
     head_revision, last_record = store_revision.revision, store_revision.last_pushed_record
-    cursor = cursor or _create_first_cursor(store_id, head_revision)
+    cursor = cursor or _create_first_cursor(store, head_revision)
     if max(cursor.revision, cursor.snapshot_revision) > head_revision:
         raise InvalidCursorError
     if cursor.revision == head_revision:
@@ -37,27 +38,28 @@ def pull_records(*, store_id: UUID, cursor: Cursor | None, limit: int) -> PullPa
 
     if cursor.revision < cursor.snapshot_revision:
         end_revision = cursor.snapshot_revision
-        window_start = datetime.fromtimestamp(cursor.window_start_seconds, UTC)
+        window_start = datetime.fromtimestamp(
+            cursor.window_start_seconds, ZoneInfo(store.time_zone)
+        )
     elif last_record and cursor.revision + 1 == last_record["revision"] == head_revision:
         head_cursor = replace(cursor, revision=head_revision)
         return PullPage([last_record], head_cursor, has_more=False, remaining_count=0)
     else:
         end_revision, window_start = head_revision, None
 
-    changed_keys = _query_changed_keys(store_id, (cursor.revision + 1, end_revision), window_start)
+    changed_keys = _query_changed_keys(store.id, (cursor.revision + 1, end_revision), window_start)
     page_keys = list(changed_keys.order_by("revision")[:limit])
     is_full_page = len(page_keys) == limit
     reached_revision = page_keys[-1]["revision"] if is_full_page else end_revision
     return PullPage(
-        records=_load_page(store_id, page_keys),
+        records=_load_page(store.id, page_keys),
         cursor=replace(cursor, revision=reached_revision),
         has_more=reached_revision < head_revision,
         remaining_count=max(0, changed_keys.count() - limit) if is_full_page else 0,
     )
 
 
-def _create_first_cursor(store_id: UUID, head_revision: int) -> Cursor:
-    store = Store.objects.get(id=store_id)
+def _create_first_cursor(store: Store, head_revision: int) -> Cursor:
     yesterday = get_business_date(store, timezone.now()) - timedelta(days=1)
     return Cursor(
         revision=0,

@@ -25,6 +25,15 @@ class ChildTable:
     inherited_columns: tuple[str, ...] = ()
 
 
+def build_recent_filter(window_start: datetime, date_column: str = "business_date") -> models.Q:
+    """Match the records changed or dated since `window_start`, which is in the store's time zone.
+
+    A device with a fast clock can date a record later than the server received it.
+    """
+    is_dated_recently = models.Q(**{f"{date_column}__gte": window_start.date()})
+    return models.Q(updated_at__gte=window_start) | is_dated_recently
+
+
 class RecordType:
     """Describes one kind of synced record. The defaults suit a manager's settings record."""
 

@@ -3,7 +3,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.authentication import get_device, get_store_scope
+from accounts.authentication import get_device, get_store, get_store_scope
 from accounts.services import record_sync_time
 from core.serializers import ErrorSerializer
 from core.views import validate_input
@@ -28,11 +28,11 @@ class SyncView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Return one page of the records that changed after the cursor."""
-        scope = get_store_scope(request)
+        store = get_store(request)
         query = validate_input(PullQuerySerializer, request.query_params)
         since = query.get("since")
         cursor = decode_cursor(remove_epoch(request, since)) if since else None
-        page = pull_records(store_id=scope.store_id, cursor=cursor, limit=query["limit"])
+        page = pull_records(store=store, cursor=cursor, limit=query["limit"])
         # A cycle pulls only after it has pushed its queue, so a pull marks the device as synced.
         record_sync_time(device=get_device(request))
         body = serialize_page(page)
