@@ -1,5 +1,6 @@
 """Loads stock movements by the rules of the app's `domain/production/stock.ts`."""
 
+from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
@@ -9,7 +10,15 @@ from uuid import UUID
 from django.db.models import F, OuterRef, Q, Subquery
 from django.db.models.functions import Coalesce, Least
 
-from orders.models import KitchenState, Order, OrderEvent, OrderLine, OrderState
+from orders.models import (
+    KitchenState,
+    Order,
+    OrderEvent,
+    OrderLine,
+    OrderState,
+    Refund,
+    RefundStatus,
+)
 from production.models import BakeBatch, StockCount
 
 
@@ -40,6 +49,20 @@ def _query_state_time(state: OrderState) -> Subquery:
     return Subquery(OrderEvent.objects.filter(order=OuterRef("id"), to_state=state).values("at"))
 
 
+def _count_unmade_units(
+    store_id: UUID, start: datetime, times_and_kinds: dict[UUID, tuple[datetime, MovementKind]]
+) -> Counter[UUID]:
+    """Return, by line id, the units that were refunded before their order reached the kitchen."""
+    refunds = Refund.objects.filter(order__store_id=store_id, order__updated_at__gte=start).exclude(
+        status=RefundStatus.FAILED
+    )
+    unit_counts: Counter[UUID] = Counter()
+    for order_id, created_at, lines in refunds.values_list("order_id", "created_at", "lines"):
+        if order_id in times_and_kinds and created_at < times_and_kinds[order_id][0]:
+            unit_counts.update({UUID(line["line_id"]): line["qty"] for line in lines})
+    return unit_counts
+
+
 def _load_sales(store_id: UUID, start: datetime, end: datetime) -> Iterator[Movement]:
     queue_time = Coalesce("kitchen_at", _query_state_time(OrderState.PAID))
     start_time = Coalesce("kitchen_ready_at", _query_state_time(OrderState.IN_PROGRESS))
@@ -57,13 +80,15 @@ def _load_sales(store_id: UUID, start: datetime, end: datetime) -> Iterator[Move
         order_id: (at, MovementKind.SCHEDULED_SALE if due_at else MovementKind.SALE)
         for order_id, at, due_at in orders.values_list("id", "kitchen_time", "due_at")
     }
+    unmade_counts = _count_unmade_units(store_id, start, times_and_kinds)
     lines = OrderLine.objects.filter(order__store_id=store_id, order__updated_at__gte=start)
-    for line in lines.values("order_id", "item_id", "qty", "modifiers").iterator():
+    for line in lines.values("id", "order_id", "item_id", "qty", "modifiers").iterator():
         if time_and_kind := times_and_kinds.get(line["order_id"]):
-            yield Movement(*time_and_kind, line["item_id"], line["qty"])
+            qty = max(0, line["qty"] - unmade_counts[line["id"]])
+            yield Movement(*time_and_kind, line["item_id"], qty)
             for modifier in line["modifiers"]:
                 if stock_item_id := modifier.get("stock_item_id"):
-                    yield Movement(*time_and_kind, UUID(stock_item_id), line["qty"])
+                    yield Movement(*time_and_kind, UUID(stock_item_id), qty)
 
 
 def _load_production(store_id: UUID, start: datetime, end: datetime) -> Iterator[Movement]:

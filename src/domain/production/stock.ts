@@ -2,6 +2,7 @@
 import {compareKeys} from '../collections';
 import {getKitchenTime} from '../orders/kitchen';
 import {getStateTime} from '../orders/order';
+import {listUnrefundedLines} from '../orders/refundAmounts';
 import type {Order, OrderLine, TypedRecord} from '../types';
 
 // The order in which movements with equal times apply.
@@ -37,11 +38,21 @@ function isCancelledUnmade(order: Order, kitchenTime: string): boolean {
   return order.state === 'voided' && order.kitchenState === 'queued';
 }
 
+/** Units refunded before `kitchenTime` never left the shelf. A later refund does not restock. */
+function listMadeLines(order: Order, kitchenTime: string): OrderLine[] {
+  const refunds = order.refunds.filter(
+    ({createdAt}) => createdAt < kitchenTime,
+  );
+  return refunds.length === 0
+    ? order.lines
+    : listUnrefundedLines({...order, refunds});
+}
+
 function listOrderMovements(order: Order): StockMovement[] {
   const at = getKitchenTime(order);
   return at === null || isCancelledUnmade(order, at)
     ? []
-    : [...countStockUse(order.lines)].map(([itemId, qty]) => ({
+    : [...countStockUse(listMadeLines(order, at))].map(([itemId, qty]) => ({
         recordId: order.id,
         itemId,
         kind: 'sale',

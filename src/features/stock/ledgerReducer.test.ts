@@ -10,6 +10,7 @@ import {
   PLAIN,
   YESTERDAY,
 } from '../../../test/bakeBuilders';
+import {refundLines} from '../../../test/orderBuilders';
 import {moveOrder} from '../../domain/orders/order';
 import {createWasteEntry} from '../../domain/production/stockEntries';
 import type {Order, TypedRecord} from '../../domain/types';
@@ -114,6 +115,24 @@ test('a scheduled order that is refunded before it reaches the kitchen uses no s
   ).toBe(20);
 });
 
+test.each([
+  ['12:00', 13],
+  ['08:30', 8],
+])(
+  'with 5 of 12 due at %s refunded at 9:00, a count of 20 leaves %i',
+  (dueTime, expectedOnHand) => {
+    const {record} = buildScheduledRecord(12, getTimestamp(dueTime));
+    const order = refundLines(record, [{lineId: record.lines[0].id, qty: 5}]);
+
+    expect(
+      getOnHandAfter([
+        buildCountRecord(20, '07:00'),
+        {type: 'order', record: order},
+      ]),
+    ).toBe(expectedOnHand);
+  },
+);
+
 test('on-hand is never negative, and is the same for any order and repetition of arrival', () => {
   // Few distinct times, so that most cases contain ties.
   const time = fc.constantFrom('06:00', '07:00', '08:00', '09:00');
@@ -143,4 +162,16 @@ test('on-hand is never negative, and is the same for any order and repetition of
     }),
     {seed: 20260116, numRuns: 200},
   );
+});
+
+test('a pruned order leaves nothing in the ledger', () => {
+  const sale = buildSaleRecord(5, '07:00');
+  const queue = {waitingRecordIds: [], rejectedEntries: []};
+
+  const ledger = [
+    databaseUpdated({visibleRecords: [sale], removedRecords: [], queue}),
+    databaseUpdated({visibleRecords: [], removedRecords: [sale], queue}),
+  ].reduce(stockLedgerReducer, stockLedgerReducer(undefined, {type: 'init'}));
+
+  expect(ledger.byRecordId.size).toBe(0);
 });
