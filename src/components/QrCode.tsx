@@ -1,4 +1,3 @@
-import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {lightColors, radii, spacing, type SpacingName} from '../theme/tokens';
@@ -12,24 +11,18 @@ interface QrCodeProps {
 
 /** Dark on light inside a quiet zone in both themes, because many scanners read no inverted code. */
 export function QrCode({label, value, size, quietZone}: QrCodeProps) {
-  // Encoding is slow, so the rest of the screen, such as the change due, paints first.
-  const isReady = useDeferredValue(true, false);
   return (
     <View
       accessible
       role="img"
       aria-label={label}
       style={[styles.frame, {padding: spacing[quietZone]}]}>
-      <View style={{width: size, height: size}}>
-        {isReady && (
-          <QRCode
-            value={value}
-            size={size}
-            color={lightColors.text}
-            backgroundColor={lightColors.surface}
-          />
-        )}
-      </View>
+      <QRCode
+        value={value}
+        size={size}
+        color={lightColors.text}
+        backgroundColor={lightColors.surface}
+      />
     </View>
   );
 }

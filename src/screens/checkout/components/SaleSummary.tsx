@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -52,6 +52,8 @@ export function SaleSummary({
   const needsCashier =
     calculateChangeCents(finalPayment) > 0 || problems.length > 0;
   const returnsAutomatically = isFocused && !needsCashier && hasNumber(order);
+  // The cashier is waiting for the change, so the receipt renders after it.
+  const showsReceipt = useDeferredValue(true, false);
 
   useEffect(() => {
     if (returnsAutomatically) {
@@ -106,7 +108,7 @@ export function SaleSummary({
         </Column>
         <Card padding={isWide ? 'xl' : 'lg'} style={styles.grow}>
           <SectionLabel>Receipt</SectionLabel>
-          <ReceiptView hidesHeader order={order} />
+          {showsReceipt && <ReceiptView hidesHeader order={order} />}
         </Card>
       </Grid>
     </Screen>
