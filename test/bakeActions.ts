@@ -1,4 +1,3 @@
-import {screen} from '@testing-library/react-native';
 import type {TypedRecord} from '../src/domain/types';
 import {BAKERY_MENU} from './bakeBuilders';
 import {type AppOptions, launchSignedInApp} from './renderApp';
@@ -21,12 +20,4 @@ export function launchBakePlan(
 export async function selectChoice(fieldLabel: string, choiceLabel: string) {
   await pressButton(new RegExp(`^${fieldLabel}: `));
   await pressControl('radio', choiceLabel);
-}
-
-export function expectLabel(label: string) {
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
-}
-
-export function expectText(text: string) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
 }

@@ -7,18 +7,18 @@ from datetime import datetime
 from enum import IntEnum, auto
 from uuid import UUID
 
-from django.db.models import F, OuterRef, Q, Subquery
+from django.db.models import F, Q
 from django.db.models.functions import Coalesce, Least
 
 from orders.models import (
     KitchenState,
     Order,
-    OrderEvent,
     OrderLine,
     OrderState,
     Refund,
     RefundStatus,
 )
+from orders.selectors import query_state_time
 from production.models import BakeBatch, StockCount
 
 
@@ -45,10 +45,6 @@ def load_movements(store_id: UUID, start: datetime, end: datetime) -> list[Movem
     return sorted([*_load_sales(store_id, start, end), *_load_production(store_id, start, end)])
 
 
-def _query_state_time(state: OrderState) -> Subquery:
-    return Subquery(OrderEvent.objects.filter(order=OuterRef("id"), to_state=state).values("at"))
-
-
 def _count_unmade_units(
     store_id: UUID, start: datetime, times_and_kinds: dict[UUID, tuple[datetime, MovementKind]]
 ) -> Counter[UUID]:
@@ -64,12 +60,12 @@ def _count_unmade_units(
 
 
 def _load_sales(store_id: UUID, start: datetime, end: datetime) -> Iterator[Movement]:
-    queue_time = Coalesce("kitchen_at", _query_state_time(OrderState.PAID))
-    start_time = Coalesce("kitchen_ready_at", _query_state_time(OrderState.IN_PROGRESS))
+    queue_time = Coalesce("kitchen_at", query_state_time(OrderState.PAID))
+    start_time = Coalesce("kitchen_ready_at", query_state_time(OrderState.IN_PROGRESS))
     orders = (
         Order.objects.filter(store_id=store_id, updated_at__gte=start)
         .annotate(kitchen_time=Least(queue_time, start_time))
-        .annotate(refund_time=Coalesce(_query_state_time(OrderState.REFUNDED), "kitchen_time"))
+        .annotate(refund_time=Coalesce(query_state_time(OrderState.REFUNDED), "kitchen_time"))
         .filter(kitchen_time__gte=start, kitchen_time__lt=end)
         .exclude(
             Q(state=OrderState.VOIDED, kitchen_state=KitchenState.QUEUED)

@@ -3,9 +3,10 @@ import unicodedata
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import OuterRef, Q, Subquery
 from rest_framework.exceptions import NotFound
 
+from orders.models import OrderEvent, OrderState
 from orders.record_types import OrderRecordType
 from sync.changes import Record
 from sync.repository import RecordsById, load_records
@@ -57,3 +58,8 @@ def _build_search_filter(query: str) -> Q:
     if len(digits) >= MIN_PHONE_QUERY_DIGITS and not re.search(r"[#A-Za-z]", query):
         condition |= Q(customer_phone__regex=r"\D*".join(digits))
     return condition
+
+
+def query_state_time(state: OrderState) -> Subquery:
+    """Return the time at which the outer query's order reached `state`."""
+    return Subquery(OrderEvent.objects.filter(order=OuterRef("id"), to_state=state).values("at"))

@@ -9,11 +9,12 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Count, F, Max, OuterRef, Q, QuerySet, Subquery, Sum, Value
+from django.db.models import Count, F, Max, Q, QuerySet, Sum, Value
 from django.db.models.functions import Coalesce, ExtractHour, Greatest
 
 from catalog.models import TaxClass
-from orders.models import Order, OrderEvent, OrderLine, OrderState, OrderType
+from orders.models import Order, OrderLine, OrderState, OrderType
+from orders.selectors import query_state_time
 from reports.expressions import Median, ModifierCents
 from reports.refunds import SalesReduction
 from reports.types import DaySales, HourSales, ItemSales, ReportScope, SalesTotals
@@ -24,13 +25,9 @@ MINUTE = timedelta(minutes=1)
 LINE_GROSS_CENTS = (F("unit_price_cents") + ModifierCents("modifiers")) * F("qty")
 
 
-def _select_state_time(state: OrderState) -> Subquery:
-    return Subquery(OrderEvent.objects.filter(order=OuterRef("id"), to_state=state).values("at"))
-
-
 def _filter_sales(scope: ReportScope) -> QuerySet[Order]:
     orders = Order.objects.filter(store_id=scope.store_id, paid_date__range=scope.date_range).alias(
-        paid_at=Coalesce(_select_state_time(OrderState.PAID), "created_at")
+        paid_at=Coalesce(query_state_time(OrderState.PAID), "created_at")
     )
     return orders.filter(Q(paid_at__lte=scope.until)) if scope.until else orders
 
@@ -126,7 +123,7 @@ def get_typical_wait_minutes(scope: ReportScope) -> int | None:
         _filter_sales(scope)
         .annotate(
             started_at=Coalesce("kitchen_at", "paid_at"),
-            ready_at=Coalesce("kitchen_ready_at", _select_state_time(OrderState.READY)),
+            ready_at=Coalesce("kitchen_ready_at", query_state_time(OrderState.READY)),
         )
         .filter(due_at=None, ready_at__isnull=False)
         .aggregate(wait=Median(Greatest(F("ready_at") - F("started_at"), Value(timedelta()))))

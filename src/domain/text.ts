@@ -1,3 +1,5 @@
+import {groupThousands} from './decimal';
+
 /** Formats a count with its noun: "1 item", "2 items". */
 export function formatCount(
   count: number,
@@ -5,6 +7,11 @@ export function formatCount(
   plural = `${singular}s`,
 ): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats 1040 as "1,040". `toLocaleString` is too slow to call for each of hundreds of items. */
+export function formatQty(qty: number): string {
+  return groupThousands(String(qty));
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

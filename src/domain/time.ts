@@ -4,6 +4,7 @@ import type {Store} from './types';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export type StoreCalendar = Pick<Store, 'timeZone' | 'dayStartHour'>;
@@ -63,6 +64,10 @@ export function getBusinessDate(
   const localTime = shiftToTimeZone(timestamp, timeZone);
   const date = formatUtcDate(localTime);
   return localTime.getUTCHours() < dayStartHour ? addDays(date, -1) : date;
+}
+
+export function getCalendarDate(timestamp: string, timeZone: string): string {
+  return getBusinessDate(timestamp, {timeZone, dayStartHour: 0});
 }
 
 export function getDayStart(

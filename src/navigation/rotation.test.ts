@@ -1,13 +1,21 @@
-import {expectLabel, expectText, launchBakePlan} from '../../test/bakeActions';
+import {screen} from '@testing-library/react-native';
+import {expectLabel, expectText} from '../../test/assertions';
+import {launchBakePlan} from '../../test/bakeActions';
 import {
   buildCountRecord,
   buildOvenRecord,
   YESTERDAY,
 } from '../../test/bakeBuilders';
 import {launchCheckout} from '../../test/checkoutActions';
+import {launchRegister} from '../../test/registerFixtures';
 import {launchSignedInApp, switchLayout} from '../../test/renderApp';
 import {buildDrawerSession} from '../../test/shiftBuilders';
-import {pressButton, pressControl, pressDigits} from '../../test/userActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDigits,
+} from '../../test/userActions';
 
 describe('a rotation between the phone and tablet layouts keeps', () => {
   test('the cash received', async () => {
@@ -17,6 +25,18 @@ describe('a rotation between the phone and tablet layouts keeps', () => {
     await switchLayout('tablet');
 
     expectLabel('Cash received $5.00');
+  });
+
+  test('a customer typed over the cart sheet', async () => {
+    await launchRegister({layout: 'phone'});
+    await pressButton('Coffee');
+    await pressButton('View order');
+    await pressButton('Add customer');
+    await fillField('Name', 'Priya');
+
+    await switchLayout('tablet');
+
+    expect(screen.getByDisplayValue('Priya')).toBeOnTheScreen();
   });
 
   test('a drawer count in Close day', async () => {

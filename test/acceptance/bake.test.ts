@@ -1,4 +1,5 @@
-import {expectLabel, launchBakePlan} from '../bakeActions';
+import {expectLabel} from '../assertions';
+import {launchBakePlan} from '../bakeActions';
 import {pressButton, pressDigits} from '../userActions';
 
 test('acceptance 9: par 60 with 12 on hand gives 48 to bake, and a finished batch of 48 makes 60', async () => {

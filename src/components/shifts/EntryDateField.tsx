@@ -1,10 +1,10 @@
 import {type Control, useController} from 'react-hook-form';
-import {
-  type Correction,
-  type CorrectionValues,
-  getCalendarDate,
+import type {
+  Correction,
+  CorrectionValues,
 } from '../../domain/shifts/correctionForm';
 import {formatShiftDate} from '../../domain/shifts/hours';
+import {getCalendarDate} from '../../domain/time';
 import {selectStore} from '../../features/session/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useClockValue} from '../../hooks/useClockValue';

@@ -1,4 +1,5 @@
 import {WEEKDAY_NAMES} from '../openingHours';
+import {formatQty} from '../text';
 import {getWeekdayIndex} from '../time';
 import type {MenuItem} from '../types';
 
@@ -6,11 +7,6 @@ export const SHORT_WEEKDAY_NAMES = WEEKDAY_NAMES.map(name => name.slice(0, 3));
 
 export function formatWeekday(date: string): string {
   return WEEKDAY_NAMES[getWeekdayIndex(date)];
-}
-
-/** Formats 1040 as "1,040". */
-export function formatQty(qty: number): string {
-  return qty.toLocaleString('en-US');
 }
 
 export function formatPieces(qty: number): string {

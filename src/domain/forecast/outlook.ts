@@ -2,14 +2,13 @@
 import {sumBy} from '../collections';
 import type {BakePlanRow} from '../production/bakePlan';
 import {applyMovement, type StockMovement} from '../production/stock';
-import {getBusinessDate, getDayStart, MINUTE_MS} from '../time';
+import {getBusinessDate, getDayStart, HOUR_MS} from '../time';
 import type {Store} from '../types';
 import type {DayForecast} from './forecast';
 import {getOpeningTimes} from './openingTimes';
 
 /** Pace starts as if this many pieces had sold exactly as forecast, so one early dozen does not double it. */
 const PACE_PRIOR_QTY = 24;
-const HOUR_MS = 60 * MINUTE_MS;
 
 export interface TradingDay {
   now: string;

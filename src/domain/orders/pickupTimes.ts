@@ -2,7 +2,7 @@
 import moment from 'moment-timezone';
 import {formatRelativeDate} from '../dateLabels';
 import {isOpenAt, listTimesOfDay} from '../openingHours';
-import {formatTime, getBusinessDate} from '../time';
+import {formatTime, getCalendarDate} from '../time';
 import type {Store} from '../types';
 
 const PICKUP_STEP_MINUTES = 15;
@@ -10,10 +10,6 @@ const PICKUP_STEP_MINUTES = 15;
 interface PickupTime {
   dueAt: string;
   isStoreOpen: boolean;
-}
-
-export function getCalendarDate(timestamp: string, timeZone: string): string {
-  return getBusinessDate(timestamp, {timeZone, dayStartHour: 0});
 }
 
 /** Lists the quarter hours of `date` that are after `now`, without those that daylight saving skips. */

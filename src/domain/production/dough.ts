@@ -1,7 +1,7 @@
 import {sumBy} from '../collections';
 import {formatDecimal} from '../decimal';
 import {createId} from '../ids';
-import {addMilliseconds, MINUTE_MS} from '../time';
+import {addMilliseconds, HOUR_MS} from '../time';
 import type {
   ActionContext,
   BakeBatch,
@@ -10,8 +10,6 @@ import type {
   Recipe,
 } from '../types';
 import {calculateExpectedPieces} from './recipe';
-
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** Each state's time field, in merge order. */
 const TIME_FIELDS = {

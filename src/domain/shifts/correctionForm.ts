@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import {z} from 'zod';
-import {addDays, formatTime, getBusinessDate} from '../time';
+import {addDays, formatTime, getCalendarDate} from '../time';
 import type {TimeEntry} from '../types';
 import {buildParsedTextSchema, buildRequiredTextSchema} from '../validation';
 import {calculateShiftMinutes} from './hours';
@@ -109,10 +109,6 @@ export function buildCorrectionSchema(rules: CorrectionRules) {
     }
     return {...times, staffId: fields.staffId, correctionReason: fields.reason};
   });
-}
-
-export function getCalendarDate(timestamp: string, timeZone: string): string {
-  return getBusinessDate(timestamp, {timeZone, dayStartHour: 0});
 }
 
 export function buildCorrectionValues(

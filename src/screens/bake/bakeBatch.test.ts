@@ -1,10 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  expectLabel,
-  expectText,
-  launchBakePlan,
-  selectChoice,
-} from '../../../test/bakeActions';
+import {expectLabel, expectText} from '../../../test/assertions';
+import {launchBakePlan, selectChoice} from '../../../test/bakeActions';
 import {
   buildDoughRecord,
   buildOvenRecord,

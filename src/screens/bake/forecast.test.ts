@@ -1,9 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  expectLabel,
-  expectText,
-  launchBakePlan,
-} from '../../../test/bakeActions';
+import {expectLabel, expectText} from '../../../test/assertions';
+import {launchBakePlan} from '../../../test/bakeActions';
 import {
   buildContextAt,
   buildCountRecord,

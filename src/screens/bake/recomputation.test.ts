@@ -1,4 +1,5 @@
-import {expectLabel, launchBakePlan} from '../../../test/bakeActions';
+import {expectLabel} from '../../../test/assertions';
+import {launchBakePlan} from '../../../test/bakeActions';
 import {
   buildCountRecord,
   buildOvenRecord,

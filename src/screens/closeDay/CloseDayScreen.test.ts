@@ -84,7 +84,9 @@ test('the summary leads back to a skipped step, and then shows its result', asyn
   await pressButton('Done');
   await pressControl('radio', /^Summary/);
 
-  expect(screen.getByText('Everything is wrapped up')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The counter is closed for the day'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Net sales $3.00, 1 order')).toBeOnTheScreen();
   expect(
     screen.getByLabelText('Drawer $199.00, $1.00 short'),

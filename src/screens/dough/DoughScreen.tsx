@@ -5,14 +5,10 @@ import {Illustration} from '../../components/illustrations/Illustration';
 import {Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {SyncBadge} from '../../components/sync/SyncBadge';
-import {
-  formatPieces,
-  formatQty,
-  formatWeekday,
-} from '../../domain/forecast/labels';
+import {formatPieces, formatWeekday} from '../../domain/forecast/labels';
 import type {MixRow, MixSheet} from '../../domain/forecast/mixSheet';
 import {MAX_FLOUR_G} from '../../domain/production/recipe';
-import {formatCount, joinDetails} from '../../domain/text';
+import {formatCount, formatQty, joinDetails} from '../../domain/text';
 import {
   selectFinishedDough,
   selectReadyPieceCount,

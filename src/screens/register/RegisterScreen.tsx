@@ -101,7 +101,7 @@ export function RegisterScreen() {
             </>
           )}
         </Screen>
-        {!isWide && <CartBar />}
+        <CartBar />
       </Column>
       {isWide && <CartPanel />}
       <CartReconciler />

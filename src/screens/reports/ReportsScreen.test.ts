@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {expectLabel, expectText} from '../../../test/bakeActions';
+import {expectLabel, expectText} from '../../../test/assertions';
 import {getTimestamp} from '../../../test/bakeBuilders';
 import {buildPaidOrder} from '../../../test/builders';
 import {

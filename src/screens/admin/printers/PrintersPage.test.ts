@@ -1,10 +1,26 @@
 import {screen} from '@testing-library/react-native';
-import {expectText} from '../../../../test/bakeActions';
+import {expectText} from '../../../../test/assertions';
 import {showQrCode} from '../../../../test/checkoutActions';
 import {listPrintouts} from '../../../../test/printing';
-import {chooseOrderOption, launchRegister} from '../../../../test/registerFixtures';
-import {launchSignedInApp, restartApp, switchLayout} from '../../../../test/renderApp';
-import {advanceTime, fillField, getButton, openSection, pressButton, pressControl, setOnline, unlockAs} from '../../../../test/userActions';
+import {
+  chooseOrderOption,
+  launchRegister,
+} from '../../../../test/registerFixtures';
+import {
+  launchSignedInApp,
+  restartApp,
+  switchLayout,
+} from '../../../../test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  openSection,
+  pressButton,
+  pressControl,
+  setOnline,
+  unlockAs,
+} from '../../../../test/userActions';
 
 async function launchPrinterForm(address = 'printer.test') {
   const app = await launchSignedInApp({section: 'Admin'});

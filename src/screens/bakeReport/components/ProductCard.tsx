@@ -13,8 +13,9 @@ import {
   hasWeekdayPars,
   suggestWeekdayPars,
 } from '../../../domain/forecast/forecast';
-import {formatQty, SHORT_WEEKDAY_NAMES} from '../../../domain/forecast/labels';
+import {SHORT_WEEKDAY_NAMES} from '../../../domain/forecast/labels';
 import {getWeekdayPars} from '../../../domain/production/par';
+import {formatQty} from '../../../domain/text';
 import type {MenuItem} from '../../../domain/types';
 import {selectForecastsByItemId} from '../../../features/forecast/selectors';
 import {updateRecord} from '../../../features/records/thunks';

@@ -3,8 +3,7 @@ import {View} from 'react-native';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import type {DaySummary} from '../../../domain/forecast/bakeReport';
-import {formatQty} from '../../../domain/forecast/labels';
-import {joinDetails} from '../../../domain/text';
+import {formatQty, joinDetails} from '../../../domain/text';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 
 const CHART_HEIGHT = 150;

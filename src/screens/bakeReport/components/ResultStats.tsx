@@ -1,7 +1,7 @@
 import {Grid} from '../../../components/layout';
 import {StatCard} from '../../../components/StatCard';
 import type {ResultSummary} from '../../../domain/forecast/bakeReport';
-import {formatQty} from '../../../domain/forecast/labels';
+import {formatQty} from '../../../domain/text';
 import {useIsMedium} from '../../../hooks/useIsWide';
 
 export function ResultStats({summary}: {summary: ResultSummary}) {

@@ -1,5 +1,6 @@
 import {Button} from '../../../components/Button';
 import {ListGroup, ListRow} from '../../../components/ListRow';
+import {OrderRow} from '../../../components/orders/OrderRow';
 import {useConfirm} from '../../../components/overlays/useConfirm';
 import {Header} from '../../../components/Screen';
 import {formatMoney} from '../../../domain/money';
@@ -15,7 +16,6 @@ import {useCurrency} from '../../../hooks/useCurrency';
 import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useAppNavigation} from '../../../navigation/routes';
-import {OrderRow} from '../../orders/components/OrderRow';
 import type {StepProps} from '../useClosingSteps';
 import {FinishedStep} from './FinishedStep';
 

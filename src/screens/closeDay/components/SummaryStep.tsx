@@ -22,7 +22,7 @@ export function SummaryStep({
       {blockingSteps.length === 0 && (
         <Notice
           tone="success"
-          title="Everything is wrapped up"
+          title="The counter is closed for the day"
           message="No order, drawer or shift is still open."
         />
       )}

@@ -1,6 +1,6 @@
 import {ValueRow} from '../../../components/ValueRow';
-import {formatQty, formatWeekday} from '../../../domain/forecast/labels';
-import {formatCount} from '../../../domain/text';
+import {formatWeekday} from '../../../domain/forecast/labels';
+import {formatCount, formatQty} from '../../../domain/text';
 import {
   selectReadyPieceCount,
   selectRetardingDough,

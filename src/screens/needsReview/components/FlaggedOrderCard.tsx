@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
+import {OrderStateBadge} from '../../../components/orders/OrderStateBadge';
 import {formatMoney} from '../../../domain/money';
 import {formatOrderTitle} from '../../../domain/orders/numbers';
 import {joinDetails} from '../../../domain/text';
@@ -10,7 +11,6 @@ import {selectStore} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useAppNavigation} from '../../../navigation/routes';
 import {OrderReview} from '../../orderDetail/components/OrderReview';
-import {OrderStateBadge} from '../../orders/components/OrderStateBadge';
 
 export function FlaggedOrderCard({order}: {order: Order}) {
   const navigation = useAppNavigation();

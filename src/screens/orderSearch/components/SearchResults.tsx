@@ -1,6 +1,7 @@
 import {SectionList, StyleSheet} from 'react-native';
 import {useCardStyles} from '../../../components/Card';
 import {Column} from '../../../components/layout';
+import {OrderRow} from '../../../components/orders/OrderRow';
 import {SectionLabel} from '../../../components/Text';
 import {groupBy} from '../../../domain/collections';
 import {formatMoney} from '../../../domain/money';
@@ -18,7 +19,6 @@ import {useRunAction} from '../../../hooks/useAsyncAction';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
 import {useAppNavigation} from '../../../navigation/routes';
 import {spacing} from '../../../theme/tokens';
-import {OrderRow} from '../../orders/components/OrderRow';
 import {useOlderOrders} from '../useOlderOrders';
 import {SearchFooter} from './SearchFooter';
 

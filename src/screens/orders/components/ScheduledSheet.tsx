@@ -1,6 +1,7 @@
 import {EmptyState} from '../../../components/EmptyState';
 import {IconTile} from '../../../components/IconTile';
 import {ListGroup} from '../../../components/ListRow';
+import {OrderRow} from '../../../components/orders/OrderRow';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {groupBy, sortBy} from '../../../domain/collections';
 import {formatDayHeading} from '../../../domain/orders/labels';
@@ -10,7 +11,6 @@ import {selectStore} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
 import {useAppNavigation} from '../../../navigation/routes';
-import {OrderRow} from './OrderRow';
 
 interface ScheduledSheetProps {
   orders: Order[];

@@ -9,11 +9,8 @@ import {Row} from '../../../components/layout';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {formatRelativeDate} from '../../../domain/dateLabels';
 import {describeDayHours} from '../../../domain/openingHours';
-import {
-  getCalendarDate,
-  listPickupTimes,
-} from '../../../domain/orders/pickupTimes';
-import {addDays, formatTime} from '../../../domain/time';
+import {listPickupTimes} from '../../../domain/orders/pickupTimes';
+import {addDays, formatTime, getCalendarDate} from '../../../domain/time';
 import {selectCart} from '../../../features/cart/selectors';
 import {dueTimeChanged} from '../../../features/cart/slice';
 import {selectStore} from '../../../features/session/selectors';

@@ -2,7 +2,7 @@ import {Badge} from '../../../components/Badge';
 import {calculateChangePct} from '../../../domain/reports/comparison';
 import {calculateAverageTicketCents} from '../../../domain/reports/sales';
 import type {SalesTotals} from '../../../domain/reports/types';
-import {formatQuantity} from '../formatQuantity';
+import {formatQty} from '../../../domain/text';
 import {useFormatMoney} from '../useFormatMoney';
 import {FigureRow} from './FigureRow';
 import {ReportCard} from './ReportCard';
@@ -46,7 +46,7 @@ export function ComparisonCard({
   return (
     <ReportCard title={`Against ${baselinePhrase}`}>
       {FIGURES.map(({label, getValue, isCount}) => {
-        const formatValue = isCount ? formatQuantity : formatCents;
+        const formatValue = isCount ? formatQty : formatCents;
         const value = getValue(totals);
         const baselineValue = getValue(baselineTotals);
         const changePct = calculateChangePct(value, baselineValue);

@@ -2,8 +2,7 @@ import {Children, type PropsWithChildren} from 'react';
 import {Column, Grid} from '../../../components/layout';
 import {StatCard} from '../../../components/StatCard';
 import type {PeriodReport} from '../../../domain/reports/types';
-import {formatCount} from '../../../domain/text';
-import {formatQuantity} from '../formatQuantity';
+import {formatCount, formatQty} from '../../../domain/text';
 import {useFormatMoney} from '../useFormatMoney';
 import {type ReportLayout, useReportLayout} from '../useReportLayout';
 
@@ -52,7 +51,7 @@ export function ReportStats({report, isDay}: ReportStatsProps) {
       <StatCard
         label="Orders"
         icon="receipt-outline"
-        value={formatQuantity(totals.orderCount)}
+        value={formatQty(totals.orderCount)}
         detail={`Average ${formatCents(report.averageTicketCents)}`}
       />
       <StatCard

@@ -1,5 +1,5 @@
 import type {ItemSales, ProductWaste} from '../../../domain/reports/types';
-import {formatQuantity} from '../formatQuantity';
+import {formatQty} from '../../../domain/text';
 import {useFormatMoney} from '../useFormatMoney';
 import {RankingCard} from './RankingCard';
 
@@ -14,7 +14,7 @@ export function ItemSalesCard({items}: {items: ItemSales[]}) {
       items={items.map(({itemId, name, qty, grossCents}) => ({
         itemId,
         name,
-        value: `${formatQuantity(qty)} · ${formatCents(grossCents)}`,
+        value: `${formatQty(qty)} · ${formatCents(grossCents)}`,
         fraction: grossCents / Math.max(1, items[0].grossCents),
       }))}
     />
@@ -34,10 +34,9 @@ export function WasteCard({waste}: {waste: ProductWaste[]}) {
         // Carried-over stock can be wasted on a day with a smaller bake.
         value:
           wastedQty <= bakedQty
-            ? `${formatQuantity(wastedQty)} of ${formatQuantity(bakedQty)} baked`
-            : `${formatQuantity(wastedQty)} wasted`,
-        detail:
-          ovenLossQty > 0 && `${formatQuantity(ovenLossQty)} lost in the oven`,
+            ? `${formatQty(wastedQty)} of ${formatQty(bakedQty)} baked`
+            : `${formatQty(wastedQty)} wasted`,
+        detail: ovenLossQty > 0 && `${formatQty(ovenLossQty)} lost in the oven`,
         fraction: wastedQty / Math.max(wastedQty, bakedQty),
       }))}
     />

@@ -1,12 +1,12 @@
-import {Column} from '../../../components/layout';
-import {ListRow} from '../../../components/ListRow';
-import {Text} from '../../../components/Text';
 import {
   describeProvisionalNumber,
   formatOrderTitle,
-} from '../../../domain/orders/numbers';
-import {joinDetails} from '../../../domain/text';
-import type {Order} from '../../../domain/types';
+} from '../../domain/orders/numbers';
+import {joinDetails} from '../../domain/text';
+import type {Order} from '../../domain/types';
+import {Column} from '../layout';
+import {ListRow} from '../ListRow';
+import {Text} from '../Text';
 import {OrderStateBadge} from './OrderStateBadge';
 
 interface OrderRowProps {
