@@ -69,8 +69,6 @@ export function Screen({
       </Column>
       {scroll ? (
         <ScrollColumn
-          // Lets a hardware keyboard scroll content that has no control.
-          tabIndex={0}
           gap={gap}
           contentContainerStyle={[sidePadding, {paddingBottom: gutter}]}>
           {children}

@@ -97,6 +97,8 @@ export function ScrollColumn({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       contentContainerStyle={[
         styles.grow,
         gapStyles[gap],

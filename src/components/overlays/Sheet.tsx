@@ -129,10 +129,7 @@ function SheetPanel({
             {children}
           </Column>
         ) : (
-          <ScrollColumn
-            // Lets a hardware keyboard scroll content that has no control.
-            tabIndex={0}
-            contentContainerStyle={sidePadding}>
+          <ScrollColumn contentContainerStyle={sidePadding}>
             {children}
           </ScrollColumn>
         )}

@@ -100,7 +100,7 @@ export function BakePlanScreen() {
             {isWide && startButton}
           </>
         }
-        footer={!isWide && startButton}>
+        mainAction={!isWide && startButton}>
         {isWide ? (
           <Row fill gap="lg" align="stretch">
             <Column fill gap="md" style={bottomPadding}>

@@ -48,7 +48,7 @@ export function StoreComparison({grant, onGrantExpired}: StoreComparisonProps) {
       />
       <ServerDataView state={salesState} subject="your stores">
         {storeSales => (
-          <ScrollColumn gap="md" tabIndex={0}>
+          <ScrollColumn gap="md">
             {storeSales.length > 1 ? (
               <NetSalesCards storeSales={storeSales} />
             ) : (
