@@ -35,7 +35,7 @@ export class FakeStore {
   findRejectionReason: (change: Change) => string | null = () => null;
   readonly changeListeners = new Set<() => void>();
 
-  private readonly epoch = createId();
+  readonly epoch = createId();
   private revision = 0;
   private readonly records = new Map<string, ConfirmedRecord>();
   private readonly rejectionsByChangeId = new Map<string, Rejection | null>();

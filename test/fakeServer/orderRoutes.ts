@@ -3,9 +3,6 @@ import {matchesOrderQuery} from '../../src/domain/orders/search';
 import type {Schemas} from '../../src/domain/types';
 import type {FakeServer} from './FakeServer';
 
-/** A cursor from before the store's first record, so that a pull omits no expired record. */
-const FULL_HISTORY_CURSOR = '0.0';
-
 function getSortKey(businessDate: string, number: number | null): string {
   return businessDate + String(number).padStart(9, '0');
 }
@@ -14,8 +11,10 @@ export function attachOrderRoutes(server: FakeServer, pageSize = 30) {
   server.routes['GET /orders'] = ({
     params: {query, afterDate, afterNumber},
   }) => {
+    // A cursor from before the store's first record, so that the pull omits no expired record.
+    const fullHistoryCursor = `0.0.${server.store!.epoch}`;
     const matches = server
-      .store!.pullPage(FULL_HISTORY_CURSOR, Infinity)!
+      .store!.pullPage(fullHistoryCursor, Infinity)!
       .records.filter(confirmed => confirmed.type === 'order')
       .filter(
         ({record}) =>
