@@ -12,7 +12,7 @@ from catalog.models import MenuItem
 from orders.models import Order, OrderLine, OrderState
 from stores.models import Store
 
-ORDER_COUNTS_BY_HOUR = {6: 16, 7: 31, 8: 39, 9: 35, 10: 27, 11: 25, 12: 30, 13: 20, 14: 11}
+ORDER_COUNTS_BY_HOUR = {6: 12, 7: 25, 8: 32, 9: 35, 10: 33, 11: 29, 12: 33, 13: 20, 14: 11}
 # Monday first.
 WEEKDAY_FACTORS = [0.84, 0.88, 0.92, 0.95, 1.04, 1.16, 1.24]
 WEEKLY_GROWTH = 0.01
