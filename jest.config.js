@@ -35,4 +35,6 @@ module.exports = {
     },
   ],
   testTimeout: 60_000,
+  // Each screen test loads the whole app, so a worker's heap grows until it is replaced.
+  workerIdleMemoryLimit: '1GB',
 };
