@@ -56,6 +56,8 @@ test('dough mixed and baked offline on one phone sells on another, and the count
   await signIn(register, demoAccount);
   await unlockAs(register, 'cashier');
   await openSection(register, 'Register');
+  // The grid renders the rows below the fold once it is scrolled.
+  await getButton(register, 'Mark items sold out').scrollIntoViewIfNeeded();
   const eggTile = getButton(register, 'Egg');
   await expect(eggTile).toContainText('12 left');
 

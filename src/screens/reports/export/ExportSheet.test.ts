@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import type {
-  FakeExports} from '../../../../test/fakeServer/exportRoutes';
-import {
-  attachExportRoutes
-} from '../../../../test/fakeServer/exportRoutes';
+import type {FakeExports} from '../../../../test/fakeServer/exportRoutes';
+import {attachExportRoutes} from '../../../../test/fakeServer/exportRoutes';
 import {buildRefusal} from '../../../../test/fakeServer/FakeServer';
 import {launchSignedInApp} from '../../../../test/renderApp';
 import {
