@@ -68,7 +68,7 @@ export function ItemGrid({items, businessDate, onPressItem}: ItemGridProps) {
         />
       }
       initialNumToRender={Math.ceil(height / APPROXIMATE_ROW_HEIGHT)}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
