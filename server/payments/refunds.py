@@ -25,6 +25,7 @@ from orders.review import add_review_flag
 from orders.rows import add_row, get_row, has_row, replace_row
 from orders.services import update_order
 from payments import gateway
+from stores.models import StaffMember
 from sync.changes import PushContext, Record
 
 
@@ -54,13 +55,11 @@ def _add_refund(order: Record, refund: Record) -> Record:
     # First, because refusing a retry would tell the device that a stored refund did not happen.
     if has_row(order, "refunds", refund["id"]):
         return order
-    staff = PushContext(order["store_id"])
-    if (
-        refund["approved_by_id"] not in staff.manager_ids
-        or refund["staff_id"] not in staff.active_roles_by_staff_id
-    ):
+    if refund["approved_by_id"] not in PushContext(order["store_id"]).manager_ids:
         raise PermissionDenied("A manager must approve a refund.")
-    if Refund.objects.filter(id=refund["id"]).exists():
+    # The cashier may have been deactivated since the device last synced.
+    cashier = StaffMember.objects.filter(store_id=order["store_id"], id=refund["staff_id"])
+    if not cashier.exists() or Refund.objects.filter(id=refund["id"]).exists():
         raise ConflictError("This refund could not be started. Try again.")
     payment = get_row(order, "payments", refund["payment_id"])
     if payment["status"] not in RECEIVED_STATUSES:

@@ -168,6 +168,15 @@ def test_cashier_cannot_approve_a_refund(device_client, paid_order, cashier):
     assert read_error(response) == (403, "A manager must approve a refund.")
 
 
+def test_approved_refund_by_a_just_deactivated_cashier_is_accepted(
+    device_client, paid_order, cashier
+):
+    cashier.active = False
+    cashier.save()
+
+    assert start_refund(device_client, paid_order, 871, staffId=cashier.id).status_code == 200
+
+
 def test_server_without_a_gateway_stores_no_refund(device_client, paid_order, settings):
     settings.PAYMENT_GATEWAY_URL = ""
 
