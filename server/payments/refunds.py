@@ -59,7 +59,9 @@ def _add_refund(order: Record, refund: Record) -> Record:
         raise PermissionDenied("A manager must approve a refund.")
     # The cashier may have been deactivated since the device last synced.
     cashier = StaffMember.objects.filter(store_id=order["store_id"], id=refund["staff_id"])
-    if not cashier.exists() or Refund.objects.filter(id=refund["id"]).exists():
+    if not cashier.exists():
+        raise PermissionDenied("Only this store’s staff can give a refund.")
+    if Refund.objects.filter(id=refund["id"]).exists():
         raise ConflictError("This refund could not be started. Try again.")
     payment = get_row(order, "payments", refund["payment_id"])
     if payment["status"] not in RECEIVED_STATUSES:
