@@ -1,5 +1,5 @@
 /** Derives on-hand quantities from the verified records, without the app's stock code. */
-import {sortBy} from '../../../src/domain/collections';
+import {sortBy, sumBy} from '../../../src/domain/collections';
 import {getDayStart} from '../../../src/domain/time';
 import type {ConfirmedRecord, Order} from '../../../src/domain/types';
 import {
@@ -32,6 +32,7 @@ function listSaleMovements({
   kitchenReadyAt,
   kitchenState,
   lines,
+  refunds,
   state,
 }: Order): Movement[] {
   const findEventTime = (toState: string) =>
@@ -46,6 +47,11 @@ function listSaleMovements({
   ) {
     return [];
   }
+  const unmadeLines = refunds
+    .filter(refund => refund.status !== 'failed' && refund.createdAt < at)
+    .flatMap(refund => refund.lines);
+  const countUnmadeUnits = (id: string) =>
+    sumBy(unmadeLines, ({lineId, qty}) => (lineId === id ? qty : 0));
   return lines.flatMap(line =>
     [line.itemId, ...line.modifiers.map(modifier => modifier.stockItemId)]
       .filter(itemId => itemId !== null)
@@ -53,7 +59,7 @@ function listSaleMovements({
         itemId,
         at,
         kind: 'removal',
-        qty: -line.qty,
+        qty: Math.min(0, countUnmadeUnits(line.id) - line.qty),
       })),
   );
 }
