@@ -73,6 +73,7 @@ export async function startScratchServer(
   const env = {
     ...buildServerEnvironment(databaseUrl),
     ...buildGatewayEnvironment(gatewayUrl),
+    RUN_TASKS_IN_PROCESS: '1',
     ...envOverrides,
   };
   let stopApi: StopService | undefined;

@@ -43,5 +43,8 @@ if EMAIL_FILE_PATH := os.environ.get("EMAIL_FILE_PATH"):
 if not production.REDIS_URL:
     CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
     CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+
+# A scratch server has no worker, even where it uses Redis for live updates.
+if not production.REDIS_URL or os.environ.get("RUN_TASKS_IN_PROCESS"):
     CELERY_BROKER_URL = "memory://"
     CELERY_TASK_ALWAYS_EAGER = True
