@@ -18,6 +18,7 @@ import {
 } from './serverCommands';
 
 const HOST = '127.0.0.1';
+const STOP_TIMEOUT_MS = 10_000;
 
 export interface ScratchServer {
   url: string;
@@ -39,6 +40,8 @@ function buildApiCommand(port: number): string[] {
     '--log-level=warning',
     // createAccount blocks the event loop, so Node would reuse a connection closed meanwhile.
     '--timeout-keep-alive=600',
+    // With Redis, uvicorn can otherwise wait forever to shut down.
+    '--timeout-graceful-shutdown=3',
   ];
 }
 
@@ -52,7 +55,9 @@ function startService(command: string[], env: NodeJS.ProcessEnv): StopService {
   const exit = once(child, 'exit');
   return async () => {
     child.kill();
+    const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await exit;
+    clearTimeout(killTimer);
   };
 }
 
