@@ -14,6 +14,12 @@ export interface QueueEntry {
   isRestore?: true;
 }
 
+export interface QueueSummary {
+  waitingRecordIds: string[];
+  /** An order appears once, as its newest rejected version. */
+  rejectedEntries: QueueEntry[];
+}
+
 export function isWaiting(entry: QueueEntry): boolean {
   return entry.rejectionReason === null;
 }
@@ -67,13 +73,35 @@ export class ChangeQueue {
       .filter(change => !blockedKeys.has(getRecordKey(change)));
   }
 
-  /** Groups the rejected entries for review: all versions of an order, or one other change. */
-  listRejectedGroups(): QueueEntry[][] {
-    const groups = groupBy(
-      this.listEntries().filter(entry => !isWaiting(entry)),
-      ({change}) => (change.type === 'order' ? change.recordId : change.id),
+  /** An applied order also settles its earlier, rejected versions: it was built on them. */
+  listSettledEntries(appliedEntry: QueueEntry): QueueEntry[] {
+    if (appliedEntry.change.type !== 'order') {
+      return [appliedEntry];
+    }
+    return this.listRecordEntries(getRecordKey(appliedEntry.change)).filter(
+      entry => entry.sequence <= appliedEntry.sequence,
     );
-    return [...groups.values()];
+  }
+
+  /** Returns no entries if the change is no longer rejected. */
+  findRejectedGroup(changeId: string): QueueEntry[] {
+    return (
+      this.listRejectedGroups().find(group =>
+        group.some(entry => entry.change.id === changeId),
+      ) ?? []
+    );
+  }
+
+  buildSummary(): QueueSummary {
+    const waitingEntries = this.listEntries().filter(isWaiting);
+    return {
+      waitingRecordIds: [
+        ...new Set(waitingEntries.map(entry => entry.change.recordId)),
+      ],
+      rejectedEntries: this.listRejectedGroups().flatMap(group =>
+        group.slice(-1),
+      ),
+    };
   }
 
   appendChanges(changes: Change[]): Promise<void> {
@@ -124,6 +152,15 @@ export class ChangeQueue {
         this.entriesByRecordKey.delete(recordKey);
       }
     }
+  }
+
+  /** Groups the rejected entries for review: all versions of an order, or one other change. */
+  private listRejectedGroups(): QueueEntry[][] {
+    const groups = groupBy(
+      this.listEntries().filter(entry => !isWaiting(entry)),
+      ({change}) => (change.type === 'order' ? change.recordId : change.id),
+    );
+    return [...groups.values()];
   }
 
   private indexEntry(entry: QueueEntry): void {

@@ -1,5 +1,4 @@
 import {createId} from '../domain/ids';
-import {getTimestampAfter} from '../domain/time';
 import type {
   Change,
   ChangeResult,
@@ -9,51 +8,16 @@ import type {
 } from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
 import type {ChangeKind} from '../services/syncApi';
-import {ChangeQueue, isWaiting, type QueueEntry} from './ChangeQueue';
-import {type PullPosition, RecordCache} from './RecordCache';
-import {getRecordKey} from './recordKey';
+import {buildChange, type ChangeAuthor} from './buildChange';
+import type {ChangeQueue} from './ChangeQueue';
+import type {PullPosition, RecordCache} from './RecordCache';
 import {buildRestoreChanges} from './restore';
-
-export interface ChangeAuthor {
-  staffId: string;
-  approvedById: string | null;
-}
-
-export interface QueueSummary {
-  waitingRecordIds: string[];
-  /** An order appears once, as its newest rejected version. */
-  rejectedEntries: QueueEntry[];
-}
-
-/** What a write changed in the records that screens see. */
-export interface DatabaseUpdate {
-  visibleRecords: TypedRecord[];
-  removedRecords: TypedRecord[];
-  queue: QueueSummary;
-}
-
-/** A rejected order stays on screen, because its money was really taken. */
-function isVisible(entry: QueueEntry): boolean {
-  return isWaiting(entry) || entry.change.type === 'order';
-}
-
-function getStorePrefix(storeId: string): string {
-  return `store/${storeId}`;
-}
-
-function createQueue(storage: KeyValueStorage, storeId: string): ChangeQueue {
-  return new ChangeQueue(storage, `${getStorePrefix(storeId)}/change/`);
-}
-
-/** Reads the waiting and rejected changes of a store that is not open. */
-export async function readQueuedChanges(
-  storage: KeyValueStorage,
-  storeId: string,
-): Promise<Change[]> {
-  const queue = createQueue(storage, storeId);
-  await queue.loadEntries(await storage.getAllKeys());
-  return queue.listEntries().map(entry => entry.change);
-}
+import {createChangeQueue, createRecordCache} from './storeStorage';
+import {
+  buildDatabaseUpdate,
+  type DatabaseUpdate,
+  findVisibleVersion,
+} from './visibleRecords';
 
 /**
  * One store's records on this device. Screens see a record's newest queued version,
@@ -70,13 +34,8 @@ export class LocalDatabase {
     storeId: string,
     private readonly onUpdate: (update: DatabaseUpdate) => void,
   ) {
-    const prefix = getStorePrefix(storeId);
-    this.cache = new RecordCache(
-      storage,
-      `${prefix}/record/`,
-      `${prefix}/position`,
-    );
-    this.queue = createQueue(storage, storeId);
+    this.cache = createRecordCache(storage, storeId);
+    this.queue = createChangeQueue(storage, storeId);
   }
 
   loadRecords(): Promise<void> {
@@ -109,7 +68,11 @@ export class LocalDatabase {
   ): Promise<void> {
     return this.runWrite(async () => {
       const changes = buildRecords().map(record =>
-        this.buildChange(record, author, now),
+        buildChange(record, {
+          author,
+          now,
+          previousVersion: findVisibleVersion(this.cache, this.queue, record),
+        }),
       );
       await this.queue.appendChanges(changes);
       return changes;
@@ -128,7 +91,7 @@ export class LocalDatabase {
         const result = resultsByChangeId.get(entry.change.id);
         if (result?.outcome === 'applied') {
           confirmedRecords.push(result.confirmed);
-          settledEntries.push(...this.listSettledEntries(entry));
+          settledEntries.push(...this.queue.listSettledEntries(entry));
         } else if (result) {
           rejectedEntries.push({...entry, rejectionReason: result.reason});
         }
@@ -165,7 +128,7 @@ export class LocalDatabase {
   /** Queues a rejected change again. It gets a new id, because the server logged the old one. */
   retryChange(changeId: string, approvedById: string): Promise<void> {
     return this.runWrite(async () => {
-      const entries = this.findRejectedEntries(changeId).map(entry => ({
+      const entries = this.queue.findRejectedGroup(changeId).map(entry => ({
         ...entry,
         change: {...entry.change, id: createId(), approvedById},
         rejectionReason: null,
@@ -177,7 +140,7 @@ export class LocalDatabase {
 
   dismissChange(changeId: string): Promise<void> {
     return this.runWrite(async () => {
-      const entries = this.findRejectedEntries(changeId);
+      const entries = this.queue.findRejectedGroup(changeId);
       await this.queue.removeEntries(entries);
       return entries.map(entry => entry.change);
     });
@@ -218,82 +181,10 @@ export class LocalDatabase {
   }
 
   private reportUpdate(touchedRecords: TypedRecord[]): void {
-    if (touchedRecords.length === 0) {
-      return;
+    if (touchedRecords.length > 0) {
+      this.onUpdate(
+        buildDatabaseUpdate(this.cache, this.queue, touchedRecords),
+      );
     }
-    const visibleRecords = [];
-    const removedRecords = [];
-    for (const touchedRecord of touchedRecords) {
-      const version = this.getVisibleVersion(touchedRecord);
-      if (version) {
-        visibleRecords.push(version);
-      } else {
-        removedRecords.push(touchedRecord);
-      }
-    }
-    this.onUpdate({
-      visibleRecords,
-      removedRecords,
-      queue: this.summarizeQueue(),
-    });
-  }
-
-  private summarizeQueue(): QueueSummary {
-    const waitingEntries = this.queue.listEntries().filter(isWaiting);
-    return {
-      waitingRecordIds: [
-        ...new Set(waitingEntries.map(entry => entry.change.recordId)),
-      ],
-      rejectedEntries: this.queue
-        .listRejectedGroups()
-        .flatMap(group => group.slice(-1)),
-    };
-  }
-
-  private getVisibleVersion(
-    record: TypedRecord,
-  ): Change | ConfirmedRecord | undefined {
-    const recordKey = getRecordKey(record);
-    const newestEntry = this.queue
-      .listRecordEntries(recordKey)
-      .filter(isVisible)
-      .at(-1);
-    return newestEntry?.change ?? this.cache.getRecord(recordKey);
-  }
-
-  private buildChange(
-    typedRecord: TypedRecord,
-    author: ChangeAuthor,
-    now: string,
-  ): Change {
-    const version = this.getVisibleVersion(typedRecord);
-    const versionTime =
-      version &&
-      ('timestamp' in version ? version.timestamp : version.updatedAt);
-    return {
-      ...typedRecord,
-      ...author,
-      id: createId(),
-      recordId: typedRecord.record.id,
-      timestamp: getTimestampAfter(versionTime, now),
-    };
-  }
-
-  /** An applied order also settles its earlier, rejected versions: it was built on them. */
-  private listSettledEntries(appliedEntry: QueueEntry): QueueEntry[] {
-    if (appliedEntry.change.type !== 'order') {
-      return [appliedEntry];
-    }
-    return this.queue
-      .listRecordEntries(getRecordKey(appliedEntry.change))
-      .filter(entry => entry.sequence <= appliedEntry.sequence);
-  }
-
-  private findRejectedEntries(changeId: string): QueueEntry[] {
-    return (
-      this.queue
-        .listRejectedGroups()
-        .find(group => group.some(entry => entry.change.id === changeId)) ?? []
-    );
   }
 }

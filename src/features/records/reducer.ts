@@ -1,6 +1,6 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
 import type {RecordOf, RecordType} from '../../domain/types';
-import type {DatabaseUpdate} from '../../sync/LocalDatabase';
+import type {DatabaseUpdate} from '../../sync/visibleRecords';
 import {sessionEnded} from '../session/slice';
 
 export type RecordTable<Type extends RecordType> = ReadonlyMap<

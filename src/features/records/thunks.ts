@@ -5,7 +5,7 @@ import type {
   RecordType,
   TypedRecord,
 } from '../../domain/types';
-import type {ChangeAuthor} from '../../sync/LocalDatabase';
+import type {ChangeAuthor} from '../../sync/buildChange';
 import type {AppThunk, RootState} from '../reduxStore';
 import {buildActionContext} from './actionContext';
 import {selectRequiredRecord} from './selectors';

@@ -1,6 +1,6 @@
 import type {Change, Schemas} from '../../domain/types';
 import type {KeyValueStorage} from '../../platform/types';
-import {readQueuedChanges} from '../../sync/LocalDatabase';
+import {readQueuedChanges} from '../../sync/storeStorage';
 
 /** A store that the account may sign in to, with what this device still holds for it. */
 export type StoreChoice = Schemas['StoreSummary'] & {

@@ -14,7 +14,7 @@ import {refundLines} from '../../../test/orderBuilders';
 import {moveOrder} from '../../domain/orders/order';
 import {createWasteEntry} from '../../domain/production/stockEntries';
 import type {Order, TypedRecord} from '../../domain/types';
-import type {DatabaseUpdate} from '../../sync/LocalDatabase';
+import type {DatabaseUpdate} from '../../sync/visibleRecords';
 import {databaseUpdated} from '../records/reducer';
 import {stockLedgerReducer} from './ledgerReducer';
 import {getOnHand} from './selectors';

@@ -5,7 +5,7 @@ import {
   sortMovements,
   type StockMovement,
 } from '../../domain/production/stock';
-import type {DatabaseUpdate} from '../../sync/LocalDatabase';
+import type {DatabaseUpdate} from '../../sync/visibleRecords';
 import {databaseUpdated} from '../records/reducer';
 import {sessionEnded} from '../session/slice';
 

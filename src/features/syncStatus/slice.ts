@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {QueueSummary} from '../../sync/LocalDatabase';
+import type {QueueSummary} from '../../sync/ChangeQueue';
 import type {PullProgress} from '../../sync/pull';
 import {databaseUpdated} from '../records/reducer';
 import {sessionEnded} from '../session/slice';
