@@ -1,7 +1,7 @@
 import getPort from 'get-port';
 import {rmSync} from 'node:fs';
 import path from 'node:path';
-import {build, preview} from 'vite';
+import {build, type InlineConfig, preview} from 'vite';
 
 const HOST = '127.0.0.1';
 
@@ -13,6 +13,7 @@ export interface PreviewServer {
 /** Builds the preview for production, and serves it on a free port. */
 export async function startPreviewServer(
   serverUrl: string,
+  configOverrides: InlineConfig = {},
 ): Promise<PreviewServer> {
   process.env.VITE_SERVER_URL = serverUrl;
   const port = await getPort({host: HOST});
@@ -22,6 +23,7 @@ export async function startPreviewServer(
     configFile: 'dev/preview/vite.config.mts',
     logLevel: 'error',
     build: {outDir},
+    ...configOverrides,
   } as const;
   await build(config);
   const server = await preview({...config, preview: {host: HOST, port}});

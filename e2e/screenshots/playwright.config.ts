@@ -6,7 +6,7 @@ export default defineConfig(baseConfig, {
   testDir: 'scenes',
   testMatch: '*.ts',
   outputDir: '../../build/screenshot-failures',
-  globalSetup: ['../support/globalSetup.ts', './support/seedSharedStore.ts'],
+  globalSetup: ['./support/globalSetup.ts', './support/seedSharedStore.ts'],
   timeout: 900_000,
   expect: {toPass: {timeout: 20_000}},
   use: {actionTimeout: 30_000},

@@ -2,16 +2,18 @@ import {expect, type Page, type Request} from '@playwright/test';
 import path from 'node:path';
 import {ROOT_DIRECTORY} from '../../../dev/scripts/runCommand';
 import {
+  findClippedText,
   findHorizontalOverflow,
   findSeriousViolations,
   findUnlabelledControls,
 } from './audits';
-import {COLOR_SCHEMES, listViewports} from './variants';
+import {setFontScale} from './fontScale';
+import {listViewports, SCHEMES} from './variants';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots');
 const IDLE_FRAME_COUNT = 4;
 
-/** A page that runs the app in one layout, and captures it in each size and color scheme. */
+/** A page that runs the app in one layout, and captures it in each size and scheme. */
 export class Device {
   /** Matches the text or the URL of each console error that a scene provokes. */
   readonly expectedErrorPatterns: RegExp[] = [];
@@ -46,17 +48,20 @@ export class Device {
     const findings: string[] = [];
     for (const viewport of viewports) {
       await page.setViewportSize(viewport);
-      for (const colorScheme of COLOR_SCHEMES) {
-        const variant = `${viewport.width}x${viewport.height}-${colorScheme}`;
+      await this.waitUntilIdle();
+      for (const {name, colorScheme, fontScale} of SCHEMES) {
+        const variant = `${viewport.width}x${viewport.height}-${name}`;
         await page.emulateMedia({colorScheme});
+        await setFontScale(page, fontScale);
         await this.waitUntilIdle();
         await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, variant, fileName),
         });
         const variantFindings = [
           ...(await findHorizontalOverflow(page)),
+          ...(await findClippedText(page)),
           ...(await findUnlabelledControls(page)),
-          ...(viewport === viewports[0]
+          ...(viewport === viewports[0] && fontScale === 1
             ? await findSeriousViolations(page)
             : []),
         ];
@@ -64,6 +69,7 @@ export class Device {
       }
     }
     await page.setViewportSize(viewports[0]);
+    await setFontScale(page, 1);
     await this.waitUntilIdle();
     return [...findings, ...this.consoleErrors.splice(0)];
   }

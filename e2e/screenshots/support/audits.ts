@@ -35,6 +35,75 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
   );
 }
 
+/** A word or a text up to this length must be shown whole. A longer name may be truncated. */
+const MAX_LABEL_LENGTH = 16;
+
+/** Finds text that is taller than its container, a truncated label, or a word split over two lines. */
+export function findClippedText(page: Page): Promise<string[]> {
+  return page
+    .locator('[dir=auto]:not(input, textarea, [aria-hidden])')
+    .filter({visible: true})
+    .evaluateAll((texts, maxLength) => {
+      function overflowsVertically(text: Element): boolean {
+        const {top, bottom} = text.getBoundingClientRect();
+        for (
+          let child = text;
+          child.parentElement;
+          child = child.parentElement
+        ) {
+          if (
+            getComputedStyle(child).position !== 'relative' ||
+            getComputedStyle(child.parentElement).overflowY === 'auto'
+          ) {
+            break;
+          }
+          const box = child.parentElement.getBoundingClientRect();
+          if (top < box.top - 1 || bottom > box.bottom + 1) {
+            return true;
+          }
+        }
+        return false;
+      }
+
+      function isTruncatedLabel(text: Element): boolean {
+        return (
+          text.textContent.length <= maxLength &&
+          getComputedStyle(text).overflowX !== 'visible' &&
+          (text.scrollWidth > text.clientWidth ||
+            text.scrollHeight > text.clientHeight * 1.2)
+        );
+      }
+
+      function hasSplitWord(text: Element): boolean {
+        return [...text.childNodes]
+          .filter(node => node instanceof Text)
+          .some(node =>
+            [...node.data.matchAll(/[\p{L}\p{N}$.,:]+/gu)].some(
+              ({0: word, index}) => {
+                const range = new Range();
+                range.setStart(node, index);
+                range.setEnd(node, index + word.length);
+                const lineTops = [...range.getClientRects()].map(
+                  ({top}) => top,
+                );
+                return word.length <= maxLength && new Set(lineTops).size > 1;
+              },
+            ),
+          );
+      }
+
+      return texts.flatMap(text =>
+        Object.entries({
+          'Vertical overflow': overflowsVertically(text),
+          'Truncated label': isTruncatedLabel(text),
+          'Split word': hasSplitWord(text),
+        })
+          .filter(([, isFound]) => isFound)
+          .map(([finding]) => `${finding}: "${text.textContent.slice(0, 80)}"`),
+      );
+    }, MAX_LABEL_LENGTH);
+}
+
 export function findUnlabelledControls(page: Page): Promise<string[]> {
   return page
     .locator('button, input, textarea, [role][tabindex="0"]')

@@ -1,4 +1,4 @@
-/** The sizes and color schemes to capture. `SIZES` and `SCHEMES` narrow them. */
+/** The sizes and schemes to capture. `SIZES` and `SCHEMES` narrow them. */
 import type {ViewportSize} from '@playwright/test';
 
 // The smallest comes first: scenes are reached and audited at that size.
@@ -6,6 +6,12 @@ const SIZES_BY_LAYOUT: Record<string, string[]> = {
   phone: ['360x640', '390x844', '820x1180'],
   tablet: ['1280x800'],
 };
+
+const SETTINGS_BY_SCHEME = {
+  light: {colorScheme: 'light', fontScale: 1},
+  largeText: {colorScheme: 'light', fontScale: 1.3},
+  dark: {colorScheme: 'dark', fontScale: 1},
+} as const;
 
 function readFilter<Value extends string>(
   variableName: string,
@@ -22,7 +28,11 @@ function readFilter<Value extends string>(
 
 const SIZES = readFilter('SIZES', Object.values(SIZES_BY_LAYOUT).flat());
 
-export const COLOR_SCHEMES = readFilter('SCHEMES', ['light', 'dark']);
+export const SCHEMES = readFilter('SCHEMES', [
+  'light',
+  'largeText',
+  'dark',
+]).map(name => ({name, ...SETTINGS_BY_SCHEME[name]}));
 
 export function listViewports(layout: string): ViewportSize[] {
   return SIZES_BY_LAYOUT[layout]
