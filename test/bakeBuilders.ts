@@ -1,5 +1,4 @@
 import moment from 'moment-timezone';
-import {createId} from '../src/domain/ids';
 import {createMenuItem} from '../src/domain/menu/records';
 import {STARTER_RECIPES} from '../src/domain/menu/starter/recipes';
 import {createLine} from '../src/domain/orders/cart';
@@ -10,24 +9,16 @@ import {
   moveToOven,
 } from '../src/domain/production/bake';
 import {createDoughBatch} from '../src/domain/production/dough';
+import {createRecipe} from '../src/domain/production/recipe';
 import {createCountEntry} from '../src/domain/production/stockEntries';
-import type {
-  BakeBatch,
-  DoughBatch,
-  Recipe,
-  TypedRecord,
-} from '../src/domain/types';
+import type {BakeBatch, DoughBatch, TypedRecord} from '../src/domain/types';
 import {buildContext, buildPaidOrder, CATEGORY} from './builders';
 
 export const YESTERDAY = '2026-01-15';
 export const TODAY = '2026-01-16';
 export const TOMORROW = '2026-01-17';
 
-const RECIPE: Recipe = {
-  ...STARTER_RECIPES.classic,
-  id: createId(),
-  deletedAt: null,
-};
+const RECIPE = createRecipe(STARTER_RECIPES.classic);
 const BAKED_FIELDS = {
   priceCents: 250,
   categoryId: CATEGORY.id,

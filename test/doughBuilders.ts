@@ -1,5 +1,6 @@
 import {createId} from '../src/domain/ids';
 import {createDoughBatch, moveDough} from '../src/domain/production/dough';
+import {tagRecords} from '../src/domain/tagRecords';
 import type {
   DoughBatch,
   DoughState,
@@ -52,6 +53,6 @@ export function buildDough(
 export function buildDoughRecords(...batches: DoughBatch[]): TypedRecord[] {
   return [
     {type: 'recipe', record: CLASSIC_RECIPE},
-    ...batches.map(record => ({type: 'doughBatch' as const, record})),
+    ...tagRecords('doughBatch', batches),
   ];
 }

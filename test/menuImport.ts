@@ -1,4 +1,4 @@
-import {listInMenuOrder} from '../src/domain/menu/records';
+import {listInMenuOrder} from '../src/domain/menu/sortOrders';
 import {
   parseMenuTable,
   readMenuFile,

@@ -13,6 +13,7 @@ import {
   draftSaleRefunds,
   type RefundDraft,
 } from '../src/domain/orders/refunds';
+import {tagRecords} from '../src/domain/tagRecords';
 import type {Order, Payment, TypedRecord} from '../src/domain/types';
 import {BAGEL, buildCart, buildContext} from './builders';
 
@@ -96,5 +97,5 @@ export function refundOnTwoDevices(order: Order, lines?: RefundedLines): Order {
 }
 
 export function buildOrderRecords(...orders: Order[]): TypedRecord[] {
-  return orders.map(record => ({type: 'order', record}));
+  return tagRecords('order', orders);
 }

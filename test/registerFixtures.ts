@@ -5,6 +5,7 @@ import {
   createModifierOption,
 } from '../src/domain/menu/records';
 import {createBakeBatch, finishBake} from '../src/domain/production/bake';
+import {tagRecords} from '../src/domain/tagRecords';
 import type {MenuItem, TypedRecord} from '../src/domain/types';
 import {
   buildContext,
@@ -77,11 +78,8 @@ const GROUPS = [
 const REGISTER_MENU: TypedRecord[] = [
   ...SMALL_MENU,
   {type: 'category', record: SWEETS},
-  ...[PLAIN, SESAME, SANDWICH, DOZEN, ECLAIR].map(record => ({
-    type: 'menuItem' as const,
-    record,
-  })),
-  ...GROUPS.map(record => ({type: 'modifierGroup' as const, record})),
+  ...tagRecords('menuItem', [PLAIN, SESAME, SANDWICH, DOZEN, ECLAIR]),
+  ...tagRecords('modifierGroup', GROUPS),
 ];
 
 /** Opens Register as a cashier, on a menu with baked items, a sandwich and a dozen. */

@@ -3,6 +3,7 @@ import {sumBy} from '../../src/domain/collections';
 import {createCategory, createMenuItem} from '../../src/domain/menu/records';
 import {createLine} from '../../src/domain/orders/cart';
 import {countUnits} from '../../src/domain/orders/totals';
+import {tagRecords} from '../../src/domain/tagRecords';
 import type {MenuItem, Schemas} from '../../src/domain/types';
 import {selectCartTotals} from '../../src/features/cart/selectors';
 import {lineAdded} from '../../src/features/cart/slice';
@@ -49,7 +50,7 @@ async function saveMenu(
   await app.dispatch(
     saveRecords(() => [
       {type: 'category', record: category},
-      ...items.map(record => ({type: 'menuItem' as const, record})),
+      ...tagRecords('menuItem', items),
     ]),
   );
   await app.syncOrThrow();

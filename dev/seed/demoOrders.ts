@@ -1,9 +1,9 @@
-import {suggestCashAmounts} from '../../src/domain/cash';
 import {sortBy} from '../../src/domain/collections';
 import {createId} from '../../src/domain/ids';
 import {calculateDueCents} from '../../src/domain/orders/balances';
 import {BOARD_STATES, moveOnBoard} from '../../src/domain/orders/board';
 import type {Cart} from '../../src/domain/orders/cart';
+import {suggestCashAmounts} from '../../src/domain/orders/cashSuggestions';
 import {createPresetDiscount} from '../../src/domain/orders/discounts';
 import {sendToKitchen} from '../../src/domain/orders/kitchen';
 import {createOrder, moveOrder} from '../../src/domain/orders/order';

@@ -11,6 +11,7 @@ import {
   createWasteEntry,
   type WasteReason,
 } from '../../src/domain/production/stockEntries';
+import {tagRecords} from '../../src/domain/tagRecords';
 import type {
   ActionContext,
   BakeBatch,
@@ -81,15 +82,9 @@ class ProductionBuilder {
       items.forEach(item => this.addRecentBake(item));
     }
     return [
-      ...this.doughBatches.map(record => ({
-        type: 'doughBatch' as const,
-        record,
-      })),
-      ...this.bakeBatches.map(record => ({type: 'bakeBatch' as const, record})),
-      ...this.stockEntries.map(record => ({
-        type: 'stockCount' as const,
-        record,
-      })),
+      ...tagRecords('doughBatch', this.doughBatches),
+      ...tagRecords('bakeBatch', this.bakeBatches),
+      ...tagRecords('stockCount', this.stockEntries),
     ];
   }
 

@@ -3,6 +3,7 @@ import {
   createDrawerSession,
 } from '../../src/domain/shifts/drawerRecords';
 import {createTimeEntry, endTimeEntry} from '../../src/domain/shifts/timeClock';
+import {tagRecords} from '../../src/domain/tagRecords';
 import {addMilliseconds, MINUTE_MS} from '../../src/domain/time';
 import type {
   ActionContext,
@@ -87,9 +88,6 @@ export function buildDemoShifts(
   return [
     {type: 'drawerSession', record: session},
     {type: 'cashMovement', record: paidOut},
-    ...buildTimeEntries(state, context).map((record): TypedRecord => ({
-      type: 'timeEntry',
-      record,
-    })),
+    ...tagRecords('timeEntry', buildTimeEntries(state, context)),
   ];
 }

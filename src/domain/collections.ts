@@ -5,6 +5,10 @@ export function sumBy<Item>(
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+export function sumNumbers(values: readonly number[]): number {
+  return sumBy(values, value => value);
+}
+
 export function mapValues<Key extends string, Value, Result>(
   record: Record<Key, Value>,
   mapValue: (value: Value) => Result,
@@ -65,4 +69,34 @@ export function calculateMedian(values: readonly number[]): number | null {
   const sorted = [...values].sort((a, b) => a - b);
   const middleIndex = (sorted.length - 1) / 2;
   return (sorted[Math.floor(middleIndex)] + sorted[Math.ceil(middleIndex)]) / 2;
+}
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares JSON values. Key order is ignored, because the server's differs from the app's. */
+export function isEqual(a: unknown, b: unknown): boolean {
+  return (
+    a === b ||
+    (isObject(a) &&
+      isObject(b) &&
+      Object.keys({...a, ...b}).every(key => isEqual(a[key], b[key])))
+  );
+}
+
+export function listIds(entries: {id: string}[]): string[] {
+  return entries.map(entry => entry.id);
+}
+
+/** Adds `targets` to `values`, or removes them if `isIncluded` is false. */
+export function setIncluded<Value>(
+  values: Value[],
+  targets: Value[],
+  isIncluded: boolean,
+): Value[] {
+  const targetSet = new Set(targets);
+  return isIncluded
+    ? [...new Set([...values, ...targets])]
+    : values.filter(value => !targetSet.has(value));
 }

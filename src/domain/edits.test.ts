@@ -1,10 +1,4 @@
-import {
-  isEqual,
-  mergeEntries,
-  mergeFields,
-  mergeIds,
-  setIncluded,
-} from './edits';
+import {mergeEntries, mergeFields, mergeIds} from './edits';
 
 test('an edited field wins and an untouched one keeps its latest value', () => {
   const original = {name: 'Plain', allergens: ['wheat']};
@@ -33,17 +27,4 @@ test('merges edits to different fields of one entry', () => {
   expect(
     mergeEntries([{...jam, name: 'Jelly'}], [jam], [{...jam, cents: 90}]),
   ).toEqual([{id: 'a', name: 'Jelly', cents: 90}]);
-});
-
-test('including a value twice adds it once', () => {
-  expect(setIncluded(['a'], ['a', 'b'], true)).toEqual(['a', 'b']);
-});
-
-test.each([
-  [{a: 1, b: [2]}, {b: [2], a: 1}, true],
-  [[1, 2], [2, 1], false],
-  [[1], [1, 2], false],
-  [{a: null}, {a: {}}, false],
-])('isEqual(%j, %j) is %s', (first, second, expected) => {
-  expect(isEqual(first, second)).toBe(expected);
 });

@@ -2,20 +2,7 @@
  * Three-way merges. `original` is the version that a form opened with, `edited` is what
  * it submitted, and `latest` includes what other devices saved in the meantime.
  */
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
-
-/** Compares JSON values. Key order is ignored, because the server's differs from the app's. */
-export function isEqual(a: unknown, b: unknown): boolean {
-  return (
-    a === b ||
-    (isObject(a) &&
-      isObject(b) &&
-      Object.keys({...a, ...b}).every(key => isEqual(a[key], b[key])))
-  );
-}
+import {isEqual, listIds} from './collections';
 
 /** Returns `latest` with only those fields of `edited` that differ from `original`. */
 export function mergeFields<Fields extends object>(
@@ -46,10 +33,6 @@ export function mergeIds(
   );
 }
 
-export function listIds(entries: {id: string}[]): string[] {
-  return entries.map(entry => entry.id);
-}
-
 /** Merges the lists' membership by `mergeIds`, and each shared entry by `mergeFields`. */
 export function mergeEntries<Entry extends {id: string}>(
   latest: Entry[],
@@ -67,16 +50,4 @@ export function mergeEntries<Entry extends {id: string}>(
       ? mergeFields(latestEntry, originalEntry, editedEntry)
       : (editedEntry ?? latestEntry ?? []);
   });
-}
-
-/** Adds `targets` to `values`, or removes them if `isIncluded` is false. */
-export function setIncluded<Value>(
-  values: Value[],
-  targets: Value[],
-  isIncluded: boolean,
-): Value[] {
-  const targetSet = new Set(targets);
-  return isIncluded
-    ? [...new Set([...values, ...targets])]
-    : values.filter(value => !targetSet.has(value));
 }

@@ -1,9 +1,5 @@
-import {
-  calculateTaxCents,
-  convertToMilliPct,
-  formatTaxRate,
-  parseTaxRate,
-} from './tax';
+import {convertToMilliPct} from './percent';
+import {calculateTaxCents, formatTaxRate, parseTaxRate} from './tax';
 
 test.each([
   [1200, '8.875', 107],

@@ -77,6 +77,13 @@ export function getDayStart(
   return moment.tz(businessDate, timeZone).hour(dayStartHour).toISOString();
 }
 
+export function getDayEnd(
+  businessDate: string,
+  calendar: StoreCalendar,
+): string {
+  return addMilliseconds(getDayStart(addDays(businessDate, 1), calendar), -1);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return formatUtcDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }

@@ -2,6 +2,7 @@ import {createId} from '../../src/domain/ids';
 import {addProvisionalNumber} from '../../src/domain/orders/numbers';
 import {moveOrder} from '../../src/domain/orders/order';
 import {createStaffMember} from '../../src/domain/staff';
+import {tagRecords} from '../../src/domain/tagRecords';
 import type {Category, Order} from '../../src/domain/types';
 import {getTimeMinutesAgo} from '../builders';
 import type {ContractClient, ContractTest} from './ContractClient';
@@ -20,9 +21,7 @@ function editCategory(
 }
 
 function pushOrders(client: ContractClient, ...orders: Order[]) {
-  return client.pushRecords(
-    ...orders.map(record => ({type: 'order' as const, record})),
-  );
+  return client.pushRecords(...tagRecords('order', orders));
 }
 
 export function defineMergeTests(test: ContractTest): void {

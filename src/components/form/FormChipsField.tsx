@@ -1,5 +1,5 @@
 import {type FieldValues, useController} from 'react-hook-form';
-import {setIncluded} from '../../domain/edits';
+import {setIncluded} from '../../domain/collections';
 import {Chip} from '../Chips';
 import type {Choice} from '../choices';
 import {Row} from '../layout';

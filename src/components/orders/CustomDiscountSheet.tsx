@@ -4,10 +4,12 @@ import {
   createCustomDiscount,
   DISCOUNT_KIND_LABELS,
   formatDiscountValue,
-  MILLI_PCT_PER_PERCENT,
 } from '../../domain/orders/discounts';
 import {calculateDiscountCents} from '../../domain/orders/totals';
-import {HUNDRED_PERCENT_MILLI_PCT} from '../../domain/tax';
+import {
+  HUNDRED_PERCENT_MILLI_PCT,
+  MILLI_PCT_PER_PERCENT,
+} from '../../domain/percent';
 import type {Discount} from '../../domain/types';
 import {useCurrency} from '../../hooks/useCurrency';
 import {Button} from '../Button';

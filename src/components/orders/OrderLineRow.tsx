@@ -1,6 +1,7 @@
 import {listModifierNames} from '../../domain/menu/modifiers';
 import {formatMoney} from '../../domain/money';
 import {describeDiscount} from '../../domain/orders/discounts';
+import {formatLineName} from '../../domain/orders/labels';
 import {calculateLineTotalCents} from '../../domain/orders/totals';
 import {joinDetails, preventBreaksAfterNumbers} from '../../domain/text';
 import type {OrderLine} from '../../domain/types';
@@ -15,9 +16,7 @@ export function OrderLineRow({line}: {line: OrderLine}) {
     <Row>
       <ItemPicture itemId={line.itemId} size={44} />
       <Column fill gap="xxs">
-        <Text variant="bodyStrong">
-          {line.qty} × {line.nameSnapshot}
-        </Text>
+        <Text variant="bodyStrong">{formatLineName(line)}</Text>
         {line.modifiers.length > 0 && (
           <Text variant="caption" color="textMuted">
             {preventBreaksAfterNumbers(

@@ -1,3 +1,4 @@
+import {formatLineName} from '../../domain/orders/labels';
 import {
   describeProvisionalNumber,
   formatOrderTitle,
@@ -26,9 +27,7 @@ export function OrderRow({order, detail, value, onPress}: OrderRowProps) {
       detail={joinDetails(
         describeProvisionalNumber(order),
         detail,
-        order.lines
-          .map(line => `${line.qty} × ${line.nameSnapshot}`)
-          .join(', '),
+        order.lines.map(formatLineName).join(', '),
       )}
       trailing={
         <Column gap="xxs" align="flex-end">

@@ -3,7 +3,7 @@ import {formatMoney} from '../../domain/money';
 import {describeDiscount} from '../../domain/orders/discounts';
 import {formatTaxLabel} from '../../domain/orders/labels';
 import {
-  calculateDiscountedLineCents,
+  calculateLineDiscountCents,
   type OrderTotals,
 } from '../../domain/orders/totals';
 import {useCurrency} from '../../hooks/useCurrency';
@@ -12,8 +12,7 @@ import {ValueRow} from '../ValueRow';
 
 export function TotalsSummary({totals}: {totals: OrderTotals}) {
   const currency = useCurrency();
-  const lineDiscountCents =
-    totals.subtotalCents - sumBy(totals.lines, calculateDiscountedLineCents);
+  const lineDiscountCents = sumBy(totals.lines, calculateLineDiscountCents);
   const orderDiscountCents = totals.discountCents - lineDiscountCents;
   return (
     <Column gap="sm">

@@ -2,7 +2,7 @@ import {sumBy} from '../collections';
 import type {BakeSource} from '../production/bakeSource';
 import {getRetardWindow} from '../production/dough';
 import {calculateFlourG, MIN_FLOUR_G} from '../production/recipe';
-import {addMilliseconds, getElapsedMinutes, MINUTE_MS} from '../time';
+import {addMilliseconds, getElapsedMinutes, HOUR_MS, MINUTE_MS} from '../time';
 import type {DoughBatch, MenuItem, Recipe} from '../types';
 import {findDayForecast, type Forecast, suggestDayQty} from './forecast';
 import type {OpeningTimes} from './openingTimes';
@@ -80,7 +80,7 @@ function isReadyBeforeClosing(
 ): boolean {
   const readyAt =
     getRetardWindow(dough)?.readyAt ??
-    addMilliseconds(now, dough.recipeSnapshot.minRetardH * 60 * MINUTE_MS);
+    addMilliseconds(now, dough.recipeSnapshot.minRetardH * HOUR_MS);
   return dough.state === 'ready' || readyAt < closesAt;
 }
 

@@ -1,7 +1,7 @@
 import {groupBy} from '../collections';
 import {matchesQuery} from '../text';
 import type {Category, MenuItem} from '../types';
-import {listInMenuOrder} from './records';
+import {listInMenuOrder} from './sortOrders';
 
 export interface CategoryWithItems extends Category {
   items: MenuItem[];

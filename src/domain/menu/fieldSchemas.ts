@@ -4,9 +4,9 @@ import {
   MAX_PRICE_CENTS,
   parseMoney,
 } from '../money';
+import {findByName} from '../names';
 import type {Currency} from '../types';
 import {buildParsedTextSchema, buildRequiredTextSchema} from '../validation';
-import {findByName} from './records';
 
 export const MAX_ITEM_NAME_LENGTH = 120;
 /** For categories, modifier groups and options. */

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {mergeEntries, mergeFields, mergeIds} from '../edits';
 import {formatMoneyInput} from '../money';
+import {findByName} from '../names';
 import {formatCount} from '../text';
 import type {Allergen, Currency, ModifierGroup, ModifierOption} from '../types';
 import {buildIntegerSchema, buildRequiredTextSchema} from '../validation';
@@ -9,7 +10,6 @@ import {
   buildUniqueNameSchema,
   MAX_NAME_LENGTH,
 } from './fieldSchemas';
-import {findByName} from './records';
 
 export const MAX_OPTION_COUNT = 100;
 export const MAX_SELECTION_COUNT = 99;

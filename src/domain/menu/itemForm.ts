@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {listIds} from '../edits';
+import {listIds} from '../collections';
 import {formatMoneyInput} from '../money';
+import {findByName} from '../names';
 import {WEEKDAY_NAMES} from '../openingHours';
 import type {
   Allergen,
@@ -18,7 +19,7 @@ import {
   MAX_ITEM_NAME_LENGTH,
   MAX_NAME_LENGTH,
 } from './fieldSchemas';
-import {createMenuItem, findByName} from './records';
+import {createMenuItem} from './records';
 
 /** The `categoryId` of a form that creates its category from `newCategoryName`. */
 export const NEW_CATEGORY_ID = 'new';

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {mergeFields} from '../edits';
 import {formatMoney, formatMoneyInput, MAX_PRICE_CENTS} from '../money';
-import {MILLI_PCT_PER_PERCENT, parseDiscountValue} from '../orders/discounts';
+import {parseDiscountValue} from '../orders/discounts';
+import {formatMilliPct} from '../percent';
 import type {Currency, DiscountPreset} from '../types';
 import {buildUniqueNameSchema} from './fieldSchemas';
 
@@ -21,7 +22,7 @@ export function getPresetFormValues(
     kind,
     value:
       kind === 'percent'
-        ? String(value / MILLI_PCT_PER_PERCENT)
+        ? formatMilliPct(value)
         : formatMoneyInput(value, currency),
   };
 }

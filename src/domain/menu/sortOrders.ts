@@ -19,9 +19,9 @@ function lowerSortOrders(sortOrders: number[]): number[] {
 }
 
 /** Returns only the records whose `sortOrder` has to change for `records` to sort as given. */
-export function listReorderedRecords<Record extends {sortOrder: number}>(
-  records: Record[],
-): Record[] {
+export function listReorderedRecords<Entry extends {sortOrder: number}>(
+  records: Entry[],
+): Entry[] {
   const [permuted, lowered] = [permuteSortOrders, lowerSortOrders].map(
     assignSortOrders =>
       assignSortOrders(records.map(record => record.sortOrder)).flatMap(
@@ -32,4 +32,27 @@ export function listReorderedRecords<Record extends {sortOrder: number}>(
       ),
   );
   return permuted.length <= lowered.length ? permuted : lowered;
+}
+
+interface MenuRecord {
+  id: string;
+  sortOrder: number;
+  deletedAt: string | null;
+}
+
+/** Drops deleted records and sorts the rest. The id breaks ties, so all devices agree. */
+export function listInMenuOrder<Entry extends MenuRecord>(
+  records: Entry[],
+): Entry[] {
+  return records
+    .filter(record => record.deletedAt === null)
+    .sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1));
+}
+
+/** The sort order that puts a new record after all of `records`. */
+export function getNextSortOrder(records: {sortOrder: number}[]): number {
+  return records.reduce(
+    (next, {sortOrder}) => Math.max(next, sortOrder + 1),
+    0,
+  );
 }

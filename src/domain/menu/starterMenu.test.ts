@@ -1,7 +1,8 @@
 import {CATEGORY, SPREAD_GROUP} from '../../../test/builders';
+import {findByName} from '../names';
 import type {RecordOf, RecordType, TypedRecord} from '../types';
 import {buildGroupSchema, getGroupFormValues} from './groupForm';
-import {createModifierOption, findByName} from './records';
+import {createModifierOption} from './records';
 import {buildStarterMenu} from './starterMenu';
 
 function listRecords<Type extends RecordType>(menu: TypedRecord[], type: Type) {

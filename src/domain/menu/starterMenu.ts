@@ -1,4 +1,6 @@
-import {createId} from '../ids';
+import {findByName} from '../names';
+import {createRecipe} from '../production/recipe';
+import {tagRecords} from '../tagRecords';
 import type {
   Category,
   MenuItem,
@@ -11,10 +13,8 @@ import {
   createMenuItem,
   createModifierGroup,
   createModifierOption,
-  findByName,
-  getNextSortOrder,
-  tagRecords,
 } from './records';
+import {getNextSortOrder} from './sortOrders';
 import {STARTER_CATEGORIES} from './starter/categories';
 import {STARTER_GROUPS, type StarterGroup} from './starter/groups';
 import {STARTER_RECIPES} from './starter/recipes';
@@ -83,11 +83,7 @@ export function buildStarterMenu({
   const recipesByKey = Object.fromEntries(
     Object.entries(STARTER_RECIPES).map(([key, formula]) => [
       key,
-      findByName(existingRecipes, formula.name) ?? {
-        id: createId(),
-        ...formula,
-        deletedAt: null,
-      },
+      findByName(existingRecipes, formula.name) ?? createRecipe(formula),
     ]),
   );
   const categories = STARTER_CATEGORIES.map(

@@ -1,8 +1,8 @@
-import {sortBy, sumBy} from '../collections';
+import {sortBy, sumBy, sumNumbers} from '../collections';
 
 /** Splits `cents` in proportion to `weights` by largest remainder; the earlier wins a tie. */
 export function allocateCents(cents: number, weights: number[]): number[] {
-  const totalWeight = BigInt(sumBy(weights, weight => weight));
+  const totalWeight = BigInt(sumNumbers(weights));
   if (cents === 0 || totalWeight === 0n) {
     return weights.map(() => 0);
   }

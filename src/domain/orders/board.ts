@@ -1,7 +1,7 @@
 import {calculateMedian, groupBy, sortBy} from '../collections';
 import {addMilliseconds, getElapsedMs, MINUTE_MS} from '../time';
 import type {ActionContext, Order} from '../types';
-import {getKitchenTime, moveKitchenState} from './kitchen';
+import {getKitchenTime, getReadyTime, moveKitchenState} from './kitchen';
 import {getStateTime, isUnfinished, moveOrder} from './order';
 
 export const BOARD_STATES = [
@@ -124,7 +124,7 @@ export function buildBoardColumns(
 /** Returns the median wait of unscheduled orders until ready, or null if none has become ready. */
 export function calculateTypicalWaitMinutes(orders: Order[]): number | null {
   const waitsMs = orders.flatMap(order => {
-    const readyAt = order.kitchenReadyAt ?? getStateTime(order, 'ready');
+    const readyAt = getReadyTime(order);
     return readyAt && order.dueAt === null
       ? [Math.max(0, getElapsedMs(getWaitStart(order), readyAt))]
       : [];

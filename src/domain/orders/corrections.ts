@@ -3,21 +3,17 @@ import {createId, deriveId} from '../ids';
 import {getTimestampAfter} from '../time';
 import type {ActionContext, Order, Payment, Refund} from '../types';
 import {listRefunds} from './balances';
-import {addPayment} from './payments';
+import {addPayment, calculateChargeCents, type Charge} from './payments';
 import {calculateBalanceCents, calculateTipBalanceCents} from './refundAmounts';
 
 export type CounterMethod = Exclude<Payment['method'], 'online'>;
-type Amounts = Pick<Payment, 'amountCents' | 'tipCents'>;
 
-function buildExactTender(
-  method: CounterMethod,
-  {amountCents, tipCents}: Amounts,
-) {
+function buildExactTender(method: CounterMethod, charge: Charge) {
   return {
     method,
-    amountCents,
-    tipCents,
-    tenderedCents: method === 'cash' ? amountCents + tipCents : null,
+    amountCents: charge.amountCents,
+    tipCents: charge.tipCents,
+    tenderedCents: method === 'cash' ? calculateChargeCents(charge) : null,
   };
 }
 
@@ -109,7 +105,7 @@ export function markReviewed(
 }
 
 /** Returns what an over-refunded order gave back beyond what it should have. */
-export function calculateShortfall(order: Order): Amounts {
+export function calculateShortfall(order: Order): Charge {
   return {
     amountCents:
       order.state === 'open' ? 0 : Math.max(0, -calculateBalanceCents(order)),
@@ -124,7 +120,7 @@ export function collectShortfall(
   context: ActionContext,
 ): Order {
   const shortfall = calculateShortfall(order);
-  return shortfall.amountCents + shortfall.tipCents === 0
+  return calculateChargeCents(shortfall) === 0
     ? order
     : addPayment(
         order,

@@ -1,10 +1,10 @@
-import {parseDecimal} from '../decimal';
 import {formatMoney, MAX_PRICE_CENTS, parseMoney} from '../money';
-import {HUNDRED_PERCENT_MILLI_PCT} from '../tax';
+import {
+  formatMilliPct,
+  HUNDRED_PERCENT_MILLI_PCT,
+  parseMilliPct,
+} from '../percent';
 import type {Currency, Discount, DiscountPreset} from '../types';
-
-const PERCENT_FRACTION_DIGITS = 3;
-export const MILLI_PCT_PER_PERCENT = 10 ** PERCENT_FRACTION_DIGITS;
 
 export type DiscountValue = Pick<Discount, 'kind' | 'value'>;
 
@@ -23,9 +23,7 @@ export function parseDiscountValue(
   currency: Currency,
 ): number | null {
   const isPercent = kind === 'percent';
-  const value = isPercent
-    ? parseDecimal(text.replace('%', ''), PERCENT_FRACTION_DIGITS)
-    : parseMoney(text, currency);
+  const value = isPercent ? parseMilliPct(text) : parseMoney(text, currency);
   const maxValue = isPercent ? HUNDRED_PERCENT_MILLI_PCT : MAX_PRICE_CENTS;
   return value !== null && value > 0 && value <= maxValue ? value : null;
 }
@@ -36,7 +34,7 @@ export function formatDiscountValue(
   currency: Currency,
 ): string {
   return kind === 'percent'
-    ? `${value / MILLI_PCT_PER_PERCENT}%`
+    ? `${formatMilliPct(value)}%`
     : formatMoney(value, currency);
 }
 

@@ -35,6 +35,11 @@ export function getKitchenTime(order: Order): string | null {
     : queuedAt;
 }
 
+/** Returns when the order became ready, paid or not. */
+export function getReadyTime(order: Order): string | null {
+  return order.kitchenReadyAt ?? getStateTime(order, 'ready');
+}
+
 /** Moves an unpaid order through the kitchen. Returns `order` itself if that is not forward. */
 export function moveKitchenState(
   order: Order,

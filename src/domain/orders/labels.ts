@@ -6,6 +6,7 @@ import {addDays} from '../time';
 import type {
   Allergen,
   Currency,
+  OrderLine,
   OrderState,
   OrderType,
   Payment,
@@ -33,6 +34,14 @@ export const PAYMENT_METHOD_LABELS: Record<Payment['method'], string> = {
   card: 'Card',
   online: 'Online / QR',
 };
+
+/** Returns "2 × Plain". */
+export function formatLineName({
+  qty,
+  nameSnapshot,
+}: Pick<OrderLine, 'qty' | 'nameSnapshot'>): string {
+  return `${qty} × ${nameSnapshot}`;
+}
 
 export function formatAllergy(allergen: Allergen): string {
   return `${ALLERGEN_LABELS[allergen]} allergy`;

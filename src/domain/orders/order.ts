@@ -31,6 +31,11 @@ export function getStateTime(order: Order, state: OrderState): string | null {
   return order.events.find(event => event.toState === state)?.at ?? null;
 }
 
+/** Returns when the order was paid or, until then, when it was created. */
+export function getSaleTime(order: Order): string {
+  return getStateTime(order, 'paid') ?? order.createdAt;
+}
+
 function buildContent(
   {orderId, editIds, ...content}: Cart,
   taxRatePct: string,

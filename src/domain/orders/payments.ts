@@ -33,7 +33,10 @@ export function addPayment(
   context: ActionContext,
 ): Order {
   const {method, tenderedCents, amountCents, tipCents} = tender;
-  if (method === 'cash' && (tenderedCents ?? 0) < amountCents + tipCents) {
+  if (
+    method === 'cash' &&
+    (tenderedCents ?? 0) < calculateChargeCents(tender)
+  ) {
     throw new RangeError(
       `tenderedCents (${tenderedCents}) is less than amountCents (${amountCents}) plus tipCents (${tipCents})`,
     );

@@ -14,15 +14,16 @@ import {
 import {isCorrectionReversal} from './corrections';
 import {describeDiscount} from './discounts';
 import {
+  formatLineName,
   formatTaxLabel,
   ORDER_STATE_LABELS,
   ORDER_TYPE_LABELS,
   PAYMENT_METHOD_LABELS,
 } from './labels';
 import {describeProvisionalNumber, formatOrderNumber} from './numbers';
-import {getStateTime, isUnfinished} from './order';
+import {getSaleTime, isUnfinished} from './order';
 import {calculateChangeCents, calculateChargeCents} from './payments';
-import {calculateDiscountedLineCents, calculateLineTotalCents} from './totals';
+import {calculateLineDiscountCents, calculateLineTotalCents} from './totals';
 import {buildTrackingUrl} from './tracking';
 
 /** An amount with its label, or a detail of the row above it. */
@@ -54,16 +55,12 @@ function buildDetailRows(labels: (string | false | null)[]): ReceiptRow[] {
   return labels.flatMap(label => (label ? [{kind: 'detail', label}] : []));
 }
 
-function calculateLineDiscountCents(line: OrderLine): number {
-  return calculateLineTotalCents(line) - calculateDiscountedLineCents(line);
-}
-
 function buildLineRows(line: OrderLine, currency: Currency): ReceiptRow[] {
   const discount = formatMoney(calculateLineDiscountCents(line), currency);
   return [
     {
       kind: 'item',
-      label: `${line.qty} × ${line.nameSnapshot}`,
+      label: formatLineName(line),
       value: formatMoney(calculateLineTotalCents(line), currency),
     },
     ...buildDetailRows([
@@ -128,7 +125,7 @@ function listRefundedItems(order: Order, refund: Refund): string[] {
   return order.lines.flatMap(line =>
     refund.lines
       .filter(({lineId}) => lineId === line.id)
-      .map(({qty}) => `${qty} × ${line.nameSnapshot}`),
+      .map(({qty}) => formatLineName({...line, qty})),
   );
 }
 
@@ -141,7 +138,7 @@ function buildRefundRows(order: Order, currency: Currency): ReceiptRow[] {
         PAYMENT_METHOD_LABELS[refund.method],
         refund.status === 'pending' && 'Pending',
       ),
-      value: formatMoney(-(refund.amountCents + refund.tipCents), currency),
+      value: formatMoney(-calculateChargeCents(refund), currency),
     },
     ...buildDetailRows([
       listRefundedItems(order, refund).join(', '),
@@ -159,7 +156,7 @@ function buildHeaderLines(order: Order, timeZone: string): string[] {
       hasNotableState && ORDER_STATE_LABELS[order.state],
     ),
     joinDetails(ORDER_TYPE_LABELS[order.type], order.customerName),
-    formatDateTime(getStateTime(order, 'paid') ?? order.createdAt, timeZone),
+    formatDateTime(getSaleTime(order), timeZone),
     ...(order.dueAt ? [`Pickup ${formatDateTime(order.dueAt, timeZone)}`] : []),
   ];
 }

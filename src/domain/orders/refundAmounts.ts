@@ -9,8 +9,8 @@ import {
   sumAmounts,
   sumTips,
 } from './balances';
-import {isLaterState} from './order';
-import {calculateLineTotalCents, isLineTaxable} from './totals';
+import {isPaid} from './payments';
+import {calculateNetLineCents, isLineTaxable} from './totals';
 
 export type RefundedLines = Refund['lines'];
 type RefundAmounts = Pick<Refund, 'amountCents' | 'taxCents' | 'tipCents'>;
@@ -57,14 +57,12 @@ export function calculateCumulativeValue(
         line.qty,
       ),
     );
-  const getNetCents = (line: OrderLine) =>
-    calculateLineTotalCents(line) - line.discountCents;
   const taxCents = sumShares(line => line.taxCents);
   return {
-    amountCents: sumShares(getNetCents) + taxCents,
+    amountCents: sumShares(calculateNetLineCents) + taxCents,
     taxCents,
     taxableCents: sumShares(line =>
-      isLineTaxable(line, order.type) ? getNetCents(line) : 0,
+      isLineTaxable(line, order.type) ? calculateNetLineCents(line) : 0,
     ),
   };
 }
@@ -129,7 +127,7 @@ export function calculateRefundAmounts(
 
 export function isRefundable(order: Order): boolean {
   return (
-    isLaterState(order.state, 'voided') &&
+    isPaid(order) &&
     order.state !== 'refunded' &&
     (listRefundableLines(order).length > 0 ||
       calculateRefundedCents(order) < order.totalCents)

@@ -10,6 +10,7 @@ import {
   sumTips,
 } from './balances';
 import {moveOrder} from './order';
+import {calculateChargeCents} from './payments';
 import {
   calculateBalanceCents,
   calculateRefundAmounts,
@@ -96,7 +97,7 @@ export function draftSaleRefunds(
   // Free items move no money, but still need a row, which must not go to the gateway.
   const emptyDraft: RefundDraft = {...drafts[0], method: 'cash'};
   const [firstDraft = emptyDraft, ...otherDrafts] = drafts.filter(
-    draft => draft.amountCents + draft.tipCents > 0,
+    draft => calculateChargeCents(draft) > 0,
   );
   return [{...firstDraft, lines}, ...otherDrafts];
 }

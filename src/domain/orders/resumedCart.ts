@@ -1,5 +1,6 @@
 /** A resumed cart edits a saved order. Its `base` is the version of that order that it started from. */
-import {isEqual, mergeFields} from '../edits';
+import {isEqual} from '../collections';
+import {mergeFields} from '../edits';
 import {createId} from '../ids';
 import type {Order, OrderLine} from '../types';
 import {calculatePaidCents} from './balances';

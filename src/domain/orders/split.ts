@@ -1,4 +1,4 @@
-import {sumBy} from '../collections';
+import {sumNumbers} from '../collections';
 import {allocateCents} from './allocation';
 
 /** The amounts of the planned payments, in order. They add up to what was due when planned. */
@@ -23,7 +23,7 @@ export function splitByAmount(dueCents: number, amountCents: number): Split {
 /** Returns the part to pay next. It derives progress from `dueCents`, so any payment counts. */
 export function getNextPart(split: Split, dueCents: number): SplitPart {
   for (let number = 1; number <= split.length; number++) {
-    const amountCents = dueCents - sumBy(split.slice(number), cents => cents);
+    const amountCents = dueCents - sumNumbers(split.slice(number));
     if (amountCents > 0) {
       return {amountCents, number, count: split.length};
     }

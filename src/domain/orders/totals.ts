@@ -1,9 +1,6 @@
-import {sumBy} from '../collections';
-import {
-  calculatePercentageCents,
-  calculateTaxCents,
-  convertToMilliPct,
-} from '../tax';
+import {sumBy, sumNumbers} from '../collections';
+import {calculatePercentageCents, convertToMilliPct} from '../percent';
+import {calculateTaxCents} from '../tax';
 import type {Order, OrderLine, OrderType} from '../types';
 import {allocateCents} from './allocation';
 import type {DiscountValue} from './discounts';
@@ -41,10 +38,19 @@ export function calculateDiscountCents(
     : Math.min(cents, discount.value);
 }
 
+/** Returns the line's own discount, without its share of the order's. */
+export function calculateLineDiscountCents(line: OrderLine): number {
+  return calculateDiscountCents(line.discount, calculateLineTotalCents(line));
+}
+
 /** Returns the line's total after its own discount, before the order's discount and tax. */
 export function calculateDiscountedLineCents(line: OrderLine): number {
-  const cents = calculateLineTotalCents(line);
-  return cents - calculateDiscountCents(line.discount, cents);
+  return calculateLineTotalCents(line) - calculateLineDiscountCents(line);
+}
+
+/** Returns the total of a line from `calculateTotals` after all discounts, before tax. */
+export function calculateNetLineCents(line: OrderLine): number {
+  return calculateLineTotalCents(line) - line.discountCents;
 }
 
 export function isLineTaxable(line: OrderLine, orderType: OrderType): boolean {
@@ -55,10 +61,6 @@ export function isLineTaxable(line: OrderLine, orderType: OrderType): boolean {
     );
   }
   return line.taxClass === 'taxable';
-}
-
-function sumCents(amounts: number[]): number {
-  return sumBy(amounts, cents => cents);
 }
 
 /**
@@ -72,7 +74,7 @@ export function calculateTotals(
   const grossAmounts = lines.map(calculateLineTotalCents);
   const discountedAmounts = lines.map(calculateDiscountedLineCents);
   const discountShares = allocateCents(
-    calculateDiscountCents(discount, sumCents(discountedAmounts)),
+    calculateDiscountCents(discount, sumNumbers(discountedAmounts)),
     discountedAmounts,
   );
   const netAmounts = discountedAmounts.map(
@@ -83,7 +85,7 @@ export function calculateTotals(
     isLineTaxable(lines[index], type) ? cents : 0,
   );
   const taxCents = calculateTaxCents({
-    taxableCents: sumCents(taxableAmounts),
+    taxableCents: sumNumbers(taxableAmounts),
     taxRateMilliPct: convertToMilliPct(taxRatePct),
   });
   const taxShares = allocateCents(taxCents, taxableAmounts);
@@ -92,10 +94,10 @@ export function calculateTotals(
     type,
     discount,
     taxRatePct,
-    subtotalCents: sumCents(grossAmounts),
-    discountCents: sumCents(grossAmounts) - sumCents(netAmounts),
+    subtotalCents: sumNumbers(grossAmounts),
+    discountCents: sumNumbers(grossAmounts) - sumNumbers(netAmounts),
     taxCents,
-    totalCents: sumCents(netAmounts) + taxCents,
+    totalCents: sumNumbers(netAmounts) + taxCents,
     lines: lines.map((line, index) => ({
       ...line,
       discountCents: grossAmounts[index] - netAmounts[index],
@@ -108,7 +110,7 @@ export function calculateTotals(
 export function calculateTaxableCents({lines, type}: OrderTotals): number {
   return sumBy(
     lines.filter(line => isLineTaxable(line, type)),
-    line => calculateLineTotalCents(line) - line.discountCents,
+    calculateNetLineCents,
   );
 }
 

@@ -1,10 +1,15 @@
 /** The content of a kitchen ticket as plain text, independent of the printer. */
-import {groupBy, sumBy} from '../collections';
+import {groupBy} from '../collections';
 import {listModifierNames} from '../menu/modifiers';
 import {getWaitStart} from '../orders/board';
-import {formatAllergy, ORDER_TYPE_LABELS} from '../orders/labels';
+import {
+  formatAllergy,
+  formatLineName,
+  ORDER_TYPE_LABELS,
+} from '../orders/labels';
 import {describeProvisionalNumber, formatOrderNumber} from '../orders/numbers';
 import {listUnrefundedLines} from '../orders/refundAmounts';
+import {countUnits} from '../orders/totals';
 import {joinDetails} from '../text';
 import {formatDateTime} from '../time';
 import type {Order, OrderLine} from '../types';
@@ -48,12 +53,10 @@ function subtractLines(
   otherLines: OrderLine[],
 ): OrderLine[] {
   const otherGroups = groupBy(otherLines, getPreparationKey);
-  const sumQuantities = (group: OrderLine[] = []) =>
-    sumBy(group, ({qty}) => qty);
   return [...groupBy(lines, getPreparationKey)]
     .map(([key, group]) => ({
       ...group[0],
-      qty: sumQuantities(group) - sumQuantities(otherGroups.get(key)),
+      qty: countUnits(group) - countUnits(otherGroups.get(key) ?? []),
     }))
     .filter(({qty}) => qty > 0);
 }
@@ -81,10 +84,10 @@ function buildSection(
 ): KitchenTicket['sections'][number] {
   return {
     heading,
-    lines: lines.map(({qty, nameSnapshot, modifiers, note}) => ({
-      label: `${qty} × ${nameSnapshot}`,
-      modifiers: listModifierNames(modifiers),
-      note,
+    lines: lines.map(line => ({
+      label: formatLineName(line),
+      modifiers: listModifierNames(line.modifiers),
+      note: line.note,
     })),
   };
 }

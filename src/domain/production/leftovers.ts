@@ -1,10 +1,5 @@
 import {deriveId} from '../ids';
-import {
-  addDays,
-  addMilliseconds,
-  getDayStart,
-  type StoreCalendar,
-} from '../time';
+import {addDays, getDayEnd, getDayStart, type StoreCalendar} from '../time';
 import type {ActionContext, MenuItem, StockCount} from '../types';
 import {
   createCountEntry,
@@ -27,13 +22,6 @@ export function getLeftoverEntryId(
   businessDate: string,
 ): string {
   return deriveId(itemId, `leftover:${businessDate}`);
-}
-
-export function getDayEnd(
-  businessDate: string,
-  calendar: StoreCalendar,
-): string {
-  return addMilliseconds(getDayStart(addDays(businessDate, 1), calendar), -1);
 }
 
 /**

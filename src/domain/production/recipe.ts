@@ -1,9 +1,14 @@
 /** Dough weights are integer milligrams, so that no piece is lost to floating-point error. */
 import {sumBy} from '../collections';
 import {divideRoundingHalfUp} from '../decimal';
-import {convertToMilliPct, HUNDRED_PERCENT_MILLI_PCT} from '../tax';
+import {createId} from '../ids';
+import {
+  convertToMilliPct,
+  formatMilliPct,
+  HUNDRED_PERCENT_MILLI_PCT,
+} from '../percent';
 import {normalizeText} from '../text';
-import type {Formula, Ingredient} from '../types';
+import type {Formula, Ingredient, Recipe} from '../types';
 
 export const MIN_FLOUR_G = 500;
 export const MAX_FLOUR_G = 100_000;
@@ -15,6 +20,10 @@ interface ScaledIngredient extends Ingredient {
 const FLOUR_WORD_PATTERN = /\b(flours?|semolina|farine|farina|harina)\b/;
 const GRAIN_NAME_PATTERN =
   /^((whole|dark|light|white)[ -]?)?(wheat|meal|rye|spelt|durum|high[ -]gluten|all[ -]purpose)$/;
+
+export function createRecipe(formula: Formula): Recipe {
+  return {id: createId(), ...formula, deletedAt: null};
+}
 
 /** Whether the ingredient is a share of the 100% of flour, rather than an addition to it. */
 export function isFlour({name}: Pick<Ingredient, 'name'>): boolean {
@@ -35,11 +44,6 @@ export function sumMilliPct(ingredients: Ingredient[]): number {
   return sumBy(ingredients, ({bakersPct}) => convertToMilliPct(bakersPct));
 }
 
-/** Converts thousandths of a percent to the API's decimal: 1800 is "1.8". */
-export function formatBakersPct(milliPct: number): string {
-  return String(milliPct / 1000);
-}
-
 /** Returns the flours that make up the 100%. The implicit flour has the share that the others leave. */
 export function listFlours(ingredients: Ingredient[]): Ingredient[] {
   const namedFlours = ingredients.filter(
@@ -47,10 +51,7 @@ export function listFlours(ingredients: Ingredient[]): Ingredient[] {
   );
   const baseMilliPct = HUNDRED_PERCENT_MILLI_PCT - sumMilliPct(namedFlours);
   return baseMilliPct > 0
-    ? [
-        {name: 'Flour', bakersPct: formatBakersPct(baseMilliPct)},
-        ...namedFlours,
-      ]
+    ? [{name: 'Flour', bakersPct: formatMilliPct(baseMilliPct)}, ...namedFlours]
     : namedFlours;
 }
 
@@ -81,7 +82,7 @@ function calculateTotalMilliPct({
 }
 
 export function calculateHydrationPct(ingredients: Ingredient[]): string {
-  return formatBakersPct(sumMilliPct(ingredients.filter(isWater)));
+  return formatMilliPct(sumMilliPct(ingredients.filter(isWater)));
 }
 
 export function calculateExpectedPieces(

@@ -1,21 +1,19 @@
 import {z} from 'zod';
-import {parseDecimal} from '../decimal';
 import {mergeFields} from '../edits';
-import {findByName} from '../menu/records';
-import {HUNDRED_PERCENT_MILLI_PCT} from '../tax';
+import {findByName} from '../names';
+import {
+  formatMilliPct,
+  HUNDRED_PERCENT_MILLI_PCT,
+  MILLI_PCT_PER_PERCENT,
+  parseMilliPct,
+} from '../percent';
 import type {Formula, Ingredient, Recipe} from '../types';
 import {
   buildIntegerSchema,
   buildParsedTextSchema,
   buildRequiredTextSchema,
 } from '../validation';
-import {
-  formatBakersPct,
-  isBaseFlour,
-  isFlour,
-  isWater,
-  sumMilliPct,
-} from './recipe';
+import {isBaseFlour, isFlour, isWater, sumMilliPct} from './recipe';
 
 export const MAX_INGREDIENT_COUNT = 30;
 const MAX_BAKERS_PCT = 200;
@@ -23,9 +21,9 @@ const MAX_RETARD_HOURS = 168;
 
 /** Parses a typed percentage such as "1,8" or "1.80%" into the API's "1.8". */
 export function parseBakersPct(text: string): string | null {
-  const milliPct = parseDecimal(text.replace('%', ''), 3);
-  return milliPct && milliPct <= MAX_BAKERS_PCT * 1000
-    ? formatBakersPct(milliPct)
+  const milliPct = parseMilliPct(text);
+  return milliPct && milliPct <= MAX_BAKERS_PCT * MILLI_PCT_PER_PERCENT
+    ? formatMilliPct(milliPct)
     : null;
 }
 
@@ -44,7 +42,7 @@ function findPercentageError(
     ? flourMilliPct === HUNDRED_PERCENT_MILLI_PCT
     : flourMilliPct <= HUNDRED_PERCENT_MILLI_PCT;
   return !isValidBlend && ingredient === flours.at(-1)
-    ? `The flours add up to ${formatBakersPct(flourMilliPct)}%. Together they must make 100%.`
+    ? `The flours add up to ${formatMilliPct(flourMilliPct)}%. Together they must make 100%.`
     : null;
 }
 

@@ -1,6 +1,6 @@
 import {groupBy, sortBy, sumBy} from '../collections';
 import {divideRoundingHalfUp} from '../decimal';
-import {getStateTime} from '../orders/order';
+import {getSaleTime} from '../orders/order';
 import {calculateLineTotalCents, countUnits} from '../orders/totals';
 import {getLocalHour} from '../time';
 import type {MenuItem, Order} from '../types';
@@ -42,7 +42,7 @@ export function calculateAverageTicketCents({
 /** Returns the hours of the store's clock that have a sale, from 0 to 23. */
 export function listHourSales(sales: Order[], timeZone: string): HourSales[] {
   const salesByHour = groupBy(sales, order =>
-    getLocalHour(getStateTime(order, 'paid') ?? order.createdAt, timeZone),
+    getLocalHour(getSaleTime(order), timeZone),
   );
   const rows = [...salesByHour].map(([hour, orders]) => ({
     hour,

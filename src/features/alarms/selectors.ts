@@ -1,4 +1,9 @@
 import {sortBy} from '../../domain/collections';
+import {
+  listBakeTimers,
+  listDoughTimers,
+  type Timer,
+} from '../../domain/production/timers';
 import type {NotificationChannel} from '../../platform/types';
 import {createSelector} from '../createSelector';
 import {
@@ -7,7 +12,6 @@ import {
 } from '../production/selectors';
 import {selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
-import {listBakeTimers, listDoughTimers, type Timer} from './timers';
 
 const NO_TIMERS: Timer[] = [];
 

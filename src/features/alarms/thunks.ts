@@ -1,3 +1,4 @@
+import {listUnhandledTimers, TIMER_KINDS} from '../../domain/production/timers';
 import {addMilliseconds, SECOND_MS} from '../../domain/time';
 import {MAX_PENDING_ALARMS} from '../../platform/types';
 import {
@@ -6,7 +7,6 @@ import {
 } from '../preferences/slice';
 import type {AppThunk} from '../reduxStore';
 import {selectAcknowledgedTimerIds, selectAlarmTimers} from './selectors';
-import {listUnhandledTimers, TIMER_KINDS} from './timers';
 
 const DELIVERY_TIMEOUT_MS = 2 * SECOND_MS;
 

@@ -2,23 +2,18 @@
 import {formatAllergens, listLineAllergens} from '../../domain/menu/allergens';
 import {getKitchenTime} from '../../domain/orders/kitchen';
 import {countStockUse} from '../../domain/production/stock';
-import {addMilliseconds, getDayStart, MINUTE_MS} from '../../domain/time';
+import {addMilliseconds, MINUTE_MS} from '../../domain/time';
 import type {ActionContext, Allergen, OrderLine} from '../../domain/types';
-import {createSelector, selectDateArgument} from '../createSelector';
+import {createSelector} from '../createSelector';
 import {selectModifierGroups} from '../menu/selectors';
 import {selectRecord, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
-import {selectStore} from '../session/selectors';
+import {selectDayStart, selectStore} from '../session/selectors';
 import {selectIsSoldOut} from '../soldOut/selectors';
 import {getOnHand, selectItemMovements} from '../stock/selectors';
 import {selectCart, selectSavedCartOrder} from './selectors';
 
 type StoreTime = Pick<ActionContext, 'now' | 'businessDate'>;
-
-export const selectDayStart = createSelector(
-  [selectDateArgument, selectStore],
-  getDayStart,
-);
 
 const selectOptionsById = createSelector(
   [selectModifierGroups],

@@ -1,6 +1,6 @@
 import {sortBy} from '../../domain/collections';
 import {calculatePaidCents} from '../../domain/orders/balances';
-import {getStateTime} from '../../domain/orders/order';
+import {getSaleTime} from '../../domain/orders/order';
 import {getLatestPayment, isPaid} from '../../domain/orders/payments';
 import {isOrderEditable} from '../../domain/orders/resumedCart';
 import type {OrderTotals} from '../../domain/orders/totals';
@@ -86,6 +86,6 @@ export const selectLastSale = createSelector(
         order =>
           isPaid(order) && getLatestPayment(order)?.deviceId === device.id,
       ),
-      order => getStateTime(order, 'paid') ?? order.createdAt,
+      order => getSaleTime(order),
     ).at(-1),
 );

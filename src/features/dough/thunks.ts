@@ -1,5 +1,5 @@
-import {createId} from '../../domain/ids';
 import {createDoughBatch, moveDough} from '../../domain/production/dough';
+import {createRecipe} from '../../domain/production/recipe';
 import {mergeRecipeEdit} from '../../domain/production/recipeSchema';
 import type {DoughState, Formula, Recipe} from '../../domain/types';
 import {selectDoughBatches} from '../production/selectors';
@@ -32,9 +32,7 @@ export function advanceDough(
 }
 
 export function addRecipe(formula: Formula): AppThunk {
-  return saveRecords(() => [
-    {type: 'recipe', record: {id: createId(), ...formula, deletedAt: null}},
-  ]);
+  return saveRecords(() => [{type: 'recipe', record: createRecipe(formula)}]);
 }
 
 export function editRecipe(original: Recipe, formula: Formula): AppThunk {

@@ -1,5 +1,5 @@
 import {groupItemsByCategory} from '../../domain/menu/categories';
-import {listInMenuOrder} from '../../domain/menu/records';
+import {listInMenuOrder} from '../../domain/menu/sortOrders';
 import type {ModifierGroup} from '../../domain/types';
 import {createSelector} from '../createSelector';
 import {createListSelector, selectTable} from '../records/selectors';

@@ -1,13 +1,13 @@
-import {mergeFields, setIncluded} from '../../domain/edits';
+import {setIncluded} from '../../domain/collections';
+import {mergeFields} from '../../domain/edits';
 import type {ItemEdit} from '../../domain/menu/itemForm';
+import {createCategory, createMenuItem} from '../../domain/menu/records';
 import {
-  createCategory,
-  createMenuItem,
   getNextSortOrder,
-  tagRecords,
-} from '../../domain/menu/records';
-import {listReorderedRecords} from '../../domain/menu/sortOrders';
+  listReorderedRecords,
+} from '../../domain/menu/sortOrders';
 import {buildStarterMenu} from '../../domain/menu/starterMenu';
+import {tagRecords} from '../../domain/tagRecords';
 import type {MenuItem, ModifierGroup, TypedRecord} from '../../domain/types';
 import {selectRecipes} from '../production/selectors';
 import {selectRequiredRecord, selectTable} from '../records/selectors';

@@ -9,10 +9,9 @@ import {
   calculateSalesTotals,
   listSales,
 } from '../../domain/reports/sales';
-import {getDayStart} from '../../domain/time';
 import {createSelector, selectDateArgument} from '../createSelector';
 import {createListSelector} from '../records/selectors';
-import {selectStore} from '../session/selectors';
+import {selectDayStart} from '../session/selectors';
 
 export const selectOrders = createListSelector('order');
 
@@ -23,9 +22,8 @@ export const selectOrdersOfDate = createSelector(
 );
 
 export const selectBoardColumns = createSelector(
-  [selectOrders, selectStore, selectDateArgument],
-  (orders, store, businessDate) =>
-    buildBoardColumns(orders, getDayStart(businessDate, store)),
+  [selectOrders, selectDayStart],
+  buildBoardColumns,
 );
 
 export const selectTypicalWaitMinutes = createSelector(

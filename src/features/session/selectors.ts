@@ -1,4 +1,6 @@
+import {getDayStart} from '../../domain/time';
 import type {Device, Store} from '../../domain/types';
+import {createSelector, selectDateArgument} from '../createSelector';
 import {selectRequiredRecord} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 
@@ -11,3 +13,8 @@ export function selectStore(state: RootState): Store {
 export function selectDevice(state: RootState): Device {
   return selectRequiredRecord(state, 'device', state.session.current?.deviceId);
 }
+
+export const selectDayStart = createSelector(
+  [selectDateArgument, selectStore],
+  getDayStart,
+);

@@ -1,6 +1,6 @@
 import {moveOnBoard} from '../../domain/orders/board';
-import {getDayEnd} from '../../domain/production/leftovers';
 import {listClosingOrders} from '../../domain/shifts/closingOrders';
+import {getDayEnd} from '../../domain/time';
 import {createSelector, selectDateArgument} from '../createSelector';
 import {selectOrders} from '../orders/selectors';
 import {selectRequiredRecord} from '../records/selectors';

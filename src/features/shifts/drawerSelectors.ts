@@ -5,13 +5,12 @@ import {
   listCashActivity,
   summarizeCash,
 } from '../../domain/shifts/drawer';
-import {getDayStart} from '../../domain/time';
 import type {CashMovement, DrawerSession} from '../../domain/types';
 import {createSelector} from '../createSelector';
 import {selectOrders} from '../orders/selectors';
 import {createListSelector, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
-import {selectDevice, selectStore} from '../session/selectors';
+import {selectDayStart, selectDevice} from '../session/selectors';
 
 export interface Drawer {
   session: DrawerSession;
@@ -66,11 +65,7 @@ export const selectDrawers = createSelector(
 
 /** The drawers that are open, or were closed since `businessDate` began. */
 export const selectClosingDrawers = createSelector(
-  [
-    selectDrawers,
-    (state: RootState, businessDate: string) =>
-      getDayStart(businessDate, selectStore(state)),
-  ],
+  [selectDrawers, selectDayStart],
   (drawers, dayStart) =>
     drawers.filter(
       ({session}) => session.closedAt === null || session.closedAt >= dayStart,

@@ -1,6 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
-  getDayEnd,
   getLeftoverEntryId,
   type Leftover,
 } from '../../domain/production/leftovers';
@@ -8,7 +7,7 @@ import {
   calculateOnHand,
   type StockMovement,
 } from '../../domain/production/stock';
-import {getDayStart} from '../../domain/time';
+import {getDayEnd, getDayStart} from '../../domain/time';
 import {createSelector, selectDateArgument} from '../createSelector';
 import {selectBakedItems} from '../menu/selectors';
 import {selectTable} from '../records/selectors';

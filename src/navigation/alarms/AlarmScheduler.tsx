@@ -1,12 +1,12 @@
 import {useEffect, useRef} from 'react';
 import {showToast} from '../../components/overlays/toasts';
+import {countEndedTimers} from '../../domain/production/timers';
 import {
   selectAcknowledgedTimerIds,
   selectAlarmTimers,
   selectHasRequestedNotifications,
 } from '../../features/alarms/selectors';
 import {getDeliveryCutoff, reconcileAlarms} from '../../features/alarms/thunks';
-import {countEndedTimers} from '../../features/alarms/timers';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
 import {useClockValue} from '../../hooks/useClockValue';
 import {useForegroundCount} from '../../hooks/useForegroundCount';

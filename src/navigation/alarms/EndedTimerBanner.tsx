@@ -1,16 +1,16 @@
 import type {RefObject} from 'react';
 import {canOpenSection, type Section} from '../../domain/permissions';
 import {
-  selectAcknowledgedTimerIds,
-  selectAlarmTimers,
-} from '../../features/alarms/selectors';
-import {acknowledgeTimer} from '../../features/alarms/thunks';
-import {
   countEndedTimers,
   listUnhandledTimers,
   type Timer,
   TIMER_KINDS,
-} from '../../features/alarms/timers';
+} from '../../domain/production/timers';
+import {
+  selectAcknowledgedTimerIds,
+  selectAlarmTimers,
+} from '../../features/alarms/selectors';
+import {acknowledgeTimer} from '../../features/alarms/thunks';
 import {
   selectCurrentStaff,
   selectIsLocked,

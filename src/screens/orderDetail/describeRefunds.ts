@@ -1,5 +1,6 @@
 import {groupBy, sumBy} from '../../domain/collections';
 import {formatMoney} from '../../domain/money';
+import {calculateChargeCents, type Charge} from '../../domain/orders/payments';
 import type {RefundDraft} from '../../domain/orders/refunds';
 import type {Currency, Payment} from '../../domain/types';
 
@@ -10,13 +11,10 @@ const DESTINATIONS: Record<Payment['method'], string> = {
 };
 
 export function formatAmountWithTips(
-  rows: Pick<Payment, 'amountCents' | 'tipCents'>[],
+  rows: Charge[],
   currency: Currency,
 ): string {
-  return formatMoney(
-    sumBy(rows, row => row.amountCents + row.tipCents),
-    currency,
-  );
+  return formatMoney(sumBy(rows, calculateChargeCents), currency);
 }
 
 /** Says how the money goes back: "$4.00 on the card terminal and $4.71 in cash". */

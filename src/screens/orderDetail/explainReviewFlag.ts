@@ -1,10 +1,11 @@
 import {calculateShortfall} from '../../domain/orders/corrections';
+import {calculateChargeCents, type Charge} from '../../domain/orders/payments';
 import {
   draftExcessReversals,
   findOutstandingRefund,
 } from '../../domain/orders/refunds';
 import {joinDetails} from '../../domain/text';
-import type {Currency, Order, Payment} from '../../domain/types';
+import type {Currency, Order} from '../../domain/types';
 import {formatAmountWithTips} from './describeRefunds';
 
 type ReviewFlag = Order['reviewFlags'][number];
@@ -47,10 +48,7 @@ const EXPLANATIONS: Record<ReviewFlag, Explanation> = {
   },
 };
 
-function listUnsettledAmounts(
-  order: Order,
-  flag: ReviewFlag,
-): Pick<Payment, 'amountCents' | 'tipCents'>[] {
+function listUnsettledAmounts(order: Order, flag: ReviewFlag): Charge[] {
   switch (flag) {
     case 'overpaid':
       return draftExcessReversals(order);
@@ -72,9 +70,7 @@ export function explainReviewFlag(
 ): Explanation {
   const {title, message} = EXPLANATIONS[flag];
   const amounts = listUnsettledAmounts(order, flag);
-  const hasAmount = amounts.some(
-    ({amountCents, tipCents}) => amountCents + tipCents > 0,
-  );
+  const hasAmount = amounts.some(amount => calculateChargeCents(amount) > 0);
   return {
     title: joinDetails(
       title,

@@ -1,4 +1,4 @@
-import {isBakeHot} from '../../domain/pickupScreen';
+import {isBakeHot} from '../../domain/orders/pickupEntries';
 import {getDayStart} from '../../domain/time';
 import type {MenuItem} from '../../domain/types';
 import {selectBakedItems} from '../../features/menu/selectors';

@@ -5,9 +5,9 @@ import {
   isHot,
   isLowStock,
 } from '../../domain/production/availability';
-import {selectDayStart} from '../../features/cart/warnings';
 import {selectUnfinishedBakes} from '../../features/production/selectors';
 import {selectRecord} from '../../features/records/selectors';
+import {selectDayStart} from '../../features/session/selectors';
 import {getOnHand, selectItemMovements} from '../../features/stock/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useClockValue} from '../../hooks/useClockValue';

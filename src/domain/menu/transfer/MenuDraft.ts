@@ -1,8 +1,8 @@
-import {groupBy} from '../../collections';
-import {isEqual} from '../../edits';
+import {groupBy, isEqual} from '../../collections';
+import {tagRecords} from '../../tagRecords';
 import {normalizeText} from '../../text';
 import type {TypedRecord} from '../../types';
-import {getNextSortOrder, tagRecords} from '../records';
+import {getNextSortOrder} from '../sortOrders';
 import {getSkipReason} from './cells';
 import type {Menu, MenuRow, SkippedRow} from './types';
 

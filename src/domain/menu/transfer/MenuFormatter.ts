@@ -1,9 +1,9 @@
 import {groupBy} from '../../collections';
 import type {
+  Formula,
   MenuItem,
   ModifierGroup,
   ModifierOption,
-  Recipe,
 } from '../../types';
 import {formatList} from './cells';
 import {
@@ -73,7 +73,7 @@ export class MenuFormatter {
   }
 }
 
-export function formatRecipe(recipe: Omit<Recipe, 'id' | 'deletedAt'>): Cells {
+export function formatRecipe(recipe: Formula): Cells {
   return {
     [RECIPE_HEADERS.ingredients]: formatList(
       recipe.ingredients.map(({name, bakersPct}) => `${name} ${bakersPct}%`),

@@ -1,5 +1,5 @@
-import {groupBy} from '../../collections';
-import {setIncluded} from '../../edits';
+import {groupBy, setIncluded} from '../../collections';
+import {findByName} from '../../names';
 import {normalizeText} from '../../text';
 import type {ModifierGroup, ModifierOption} from '../../types';
 import {
@@ -7,11 +7,7 @@ import {
   MAX_ITEM_COUNT,
   MAX_OPTION_COUNT,
 } from '../groupForm';
-import {
-  createModifierGroup,
-  createModifierOption,
-  findByName,
-} from '../records';
+import {createModifierGroup, createModifierOption} from '../records';
 import {listMatchingItems} from './applyItemRows';
 import {quoteCell, RowError} from './cells';
 import {GROUP_COLUMNS} from './columns';

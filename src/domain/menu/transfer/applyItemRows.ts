@@ -1,6 +1,5 @@
-import {sortBy} from '../../collections';
-import {isEqual} from '../../edits';
-import {createId} from '../../ids';
+import {isEqual, sortBy} from '../../collections';
+import {createRecipe} from '../../production/recipe';
 import type {Category, MenuItem, Recipe} from '../../types';
 import {suggestIllustration} from '../illustrations';
 import {createCategory, createMenuItem} from '../records';
@@ -46,10 +45,7 @@ function ensureRecipe(
       'You have a different recipe with this name, and it stays as it is.',
     );
   }
-  return (
-    recipe ??
-    draft.recipes.putRecord({id: createId(), ...fields, deletedAt: null})
-  );
+  return recipe ?? draft.recipes.putRecord(createRecipe(fields));
 }
 
 function buildNewItem(

@@ -1,12 +1,12 @@
 /** Reads Poppyseed's own format, and any other table whose columns the user has picked. */
 import {findColumnIndex} from '../../csv';
+import {summarizeNames} from '../../names';
 import {
   buildRecipeSchema,
   MAX_INGREDIENT_COUNT,
 } from '../../production/recipeSchema';
 import type {Currency, MenuItem} from '../../types';
 import {MAX_ITEM_NAME_LENGTH, MAX_NAME_LENGTH} from '../fieldSchemas';
-import {summarizeNames} from '../records';
 import {
   parseList,
   readAmount,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {applyRecords, EMPTY_MENU, importCsv} from '../../../../test/menuImport';
-import {findByName} from '../records';
+import {findByName} from '../../names';
 import {buildStarterMenu} from '../starterMenu';
 
 const STARTER_MENU = applyRecords(EMPTY_MENU, buildStarterMenu());

@@ -1,8 +1,8 @@
 import {sortBy} from '../../collections';
 import {formatMoney} from '../../money';
+import {summarizeNames} from '../../names';
 import {joinDetails} from '../../text';
 import type {Currency} from '../../types';
-import {summarizeNames} from '../records';
 import {applyGroupRows, linkItemsToGroups} from './applyGroupRows';
 import {applyItemRows} from './applyItemRows';
 import {type Cells, HEADERS, ITEM_COLUMNS, ROW_TYPE_COLUMN} from './columns';

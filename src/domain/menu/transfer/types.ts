@@ -1,6 +1,7 @@
 import type {CsvRow} from '../../csv';
 import type {
   Category,
+  Formula,
   MenuItem,
   ModifierGroup,
   ModifierOption,
@@ -37,7 +38,7 @@ interface RowContents {
     stockItemName: string;
     stockCategoryName: string;
   };
-  recipe: {fields: Omit<Recipe, 'id' | 'deletedAt'>};
+  recipe: {fields: Formula};
 }
 
 export type RowType = keyof RowContents;

@@ -4,9 +4,9 @@ import {Button} from '../../../components/Button';
 import {IntegerKeypad} from '../../../components/Keypad';
 import {Column, Grid, Row, ScrollColumn} from '../../../components/layout';
 import {SectionLabel} from '../../../components/Text';
-import {suggestCashAmounts} from '../../../domain/cash';
 import {formatCompactMoney} from '../../../domain/money';
 import {MAX_ORDER_TOTAL_CENTS} from '../../../domain/orders/cart';
+import {suggestCashAmounts} from '../../../domain/orders/cashSuggestions';
 import {
   calculateChargeCents,
   type Charge,

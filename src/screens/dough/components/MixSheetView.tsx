@@ -10,7 +10,7 @@ import {
   type MixRow,
   type MixSheet,
 } from '../../../domain/forecast/mixSheet';
-import {summarizeNames} from '../../../domain/menu/records';
+import {summarizeNames} from '../../../domain/names';
 import {selectForecasts} from '../../../features/forecast/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {MixCard} from './MixCard';

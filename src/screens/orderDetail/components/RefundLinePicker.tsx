@@ -2,6 +2,7 @@ import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {Stepper} from '../../../components/Stepper';
 import {listModifierNames} from '../../../domain/menu/modifiers';
+import {formatLineName} from '../../../domain/orders/labels';
 import {getRefundableQty} from '../../../domain/orders/refundAmounts';
 import {joinDetails} from '../../../domain/text';
 import type {Order} from '../../../domain/types';
@@ -26,7 +27,7 @@ export function RefundLinePicker({
           <ListRow
             key={line.id}
             leading={<ItemPicture itemId={line.itemId} size={36} />}
-            title={`${line.qty} × ${line.nameSnapshot}`}
+            title={formatLineName(line)}
             detail={joinDetails(
               refundableQty < line.qty &&
                 `${line.qty - refundableQty} already refunded`,

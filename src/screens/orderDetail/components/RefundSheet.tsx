@@ -12,6 +12,7 @@ import {Text} from '../../../components/Text';
 import {sumBy} from '../../../domain/collections';
 import {formatMoney} from '../../../domain/money';
 import {formatOrderNumber} from '../../../domain/orders/numbers';
+import {calculateChargeCents} from '../../../domain/orders/payments';
 import {hasOnlineDraft} from '../../../domain/orders/refunds';
 import type {Order} from '../../../domain/types';
 import {selectIsOffline} from '../../../features/syncStatus/selectors';
@@ -72,7 +73,7 @@ export function RefundSheet({order, onClose}: RefundSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {drafts.some(draft => draft.amountCents + draft.tipCents > 0) && (
+          {drafts.some(draft => calculateChargeCents(draft) > 0) && (
             <Text variant="caption" color="textMuted" align="center">
               Give back {describeRefunds(drafts, currency)}
               {tipCents > 0 &&

@@ -10,6 +10,7 @@ import {
   type CounterMethod,
 } from '../../../domain/orders/corrections';
 import {formatOrderNumber} from '../../../domain/orders/numbers';
+import {calculateChargeCents} from '../../../domain/orders/payments';
 import {
   draftExcessReversals,
   findOutstandingRefund,
@@ -55,7 +56,7 @@ export function ReviewActions({order}: {order: Order}) {
   const shortfall = calculateShortfall(order);
   if (
     order.reviewFlags.includes('over_refunded') &&
-    shortfall.amountCents + shortfall.tipCents > 0
+    calculateChargeCents(shortfall) > 0
   ) {
     return (
       <ShortfallActions

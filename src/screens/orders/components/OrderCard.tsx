@@ -11,7 +11,11 @@ import {Text} from '../../../components/Text';
 import {touchStyles} from '../../../components/Touchable';
 import {listModifierNames} from '../../../domain/menu/modifiers';
 import {getBoardMove, getWaitStart, isLate} from '../../../domain/orders/board';
-import {formatAllergy, ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
+import {
+  formatAllergy,
+  formatLineName,
+  ORDER_TYPE_LABELS,
+} from '../../../domain/orders/labels';
 import {
   describeProvisionalNumber,
   formatOrderNumber,
@@ -141,9 +145,7 @@ export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
 function CardLine({line}: {line: OrderLine}) {
   return (
     <Column gap="xxs">
-      <Text variant="heading">
-        {line.qty} × {line.nameSnapshot}
-      </Text>
+      <Text variant="heading">{formatLineName(line)}</Text>
       {line.modifiers.length > 0 && (
         <Text color="textMuted">
           {preventBreaksAfterNumbers(

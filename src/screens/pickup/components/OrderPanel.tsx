@@ -2,7 +2,7 @@ import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
 import {Column, Row} from '../../../components/layout';
 import {splitIntoChunks} from '../../../domain/collections';
-import type {PickupEntry} from '../../../domain/pickupScreen';
+import type {PickupEntry} from '../../../domain/orders/pickupEntries';
 import {SECOND_MS} from '../../../domain/time';
 import {useClockValue} from '../../../hooks/useClockValue';
 import {useTheme} from '../../../theme/ThemeProvider';

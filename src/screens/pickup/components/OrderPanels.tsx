@@ -4,7 +4,7 @@ import {Column, Row} from '../../../components/layout';
 import {
   listPickupEntries,
   sortLatestReadyFirst,
-} from '../../../domain/pickupScreen';
+} from '../../../domain/orders/pickupEntries';
 import {useBoardColumns} from '../../../hooks/useBoard';
 import {useDisplayScale} from '../useDisplayScale';
 import {DisplayText} from './DisplayText';

@@ -11,6 +11,7 @@ import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {MAX_LINE_QTY} from '../../../domain/orders/cart';
+import {formatLineName} from '../../../domain/orders/labels';
 import {calculateLineTotalCents} from '../../../domain/orders/totals';
 import type {OrderLine} from '../../../domain/types';
 import {selectCart} from '../../../features/cart/selectors';
@@ -52,7 +53,7 @@ const CartLine = memo(({line, isExpanded, onExpand}: CartLineProps) => {
   return (
     <Column style={isExpanded && [styles.expandedLine, cardStyles.selected]}>
       <Touchable
-        label={`${line.qty} × ${line.nameSnapshot}`}
+        label={formatLineName(line)}
         accessibilityHint={allergyWarning ?? undefined}
         aria-expanded={isExpanded}
         onPress={() => onExpand(isExpanded ? null : line.id)}
@@ -88,7 +89,7 @@ function LineControls({line}: {line: OrderLine}) {
   function editDiscount(): void {
     showDialog(close => (
       <DiscountSheet
-        targetName={`${line.qty} × ${line.nameSnapshot}`}
+        targetName={formatLineName(line)}
         baseCents={calculateLineTotalCents(line)}
         discount={line.discount}
         onChange={discount => dispatch(lineChanged({...line, discount}))}

@@ -11,7 +11,7 @@ import {
   calculateDueCents,
   calculatePaidCents,
 } from '../../../domain/orders/balances';
-import {ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
+import {formatLineName, ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
 import {
   describeProvisionalNumber,
   formatOrderNumber,
@@ -43,8 +43,8 @@ function getGroupTitle({
 }
 
 function summarizeLines({lines}: Order): string {
-  const [{qty, nameSnapshot}, ...otherLines] = lines;
-  return `${qty} × ${nameSnapshot}${otherLines.length > 0 ? ` and ${otherLines.length} more` : ''}`;
+  const [firstLine, ...otherLines] = lines;
+  return `${formatLineName(firstLine)}${otherLines.length > 0 ? ` and ${otherLines.length} more` : ''}`;
 }
 
 export function UnpaidOrdersSheet({

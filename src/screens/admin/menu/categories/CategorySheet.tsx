@@ -8,7 +8,8 @@ import {
   buildUniqueNameSchema,
   MAX_NAME_LENGTH,
 } from '../../../../domain/menu/fieldSchemas';
-import {createCategory, summarizeNames} from '../../../../domain/menu/records';
+import {createCategory} from '../../../../domain/menu/records';
+import {summarizeNames} from '../../../../domain/names';
 import type {Category} from '../../../../domain/types';
 import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
 import {appendMenuRecord} from '../../../../features/menu/thunks';

@@ -9,29 +9,29 @@ import {AddButton} from './AddButton';
 import {ListHeading} from './ListHeading';
 import {type NamedRecord, ReorderButton} from './ReorderButton';
 
-interface RecordListProps<Record> {
+interface RecordListProps<Entry> {
   type: MenuRecordType;
-  records: Record[];
+  records: Entry[];
   listName: string;
   addLabel: string;
   emptyState: ComponentProps<typeof EmptyState>;
-  getRowProps(record: Record): Partial<ComponentProps<typeof ListRow>>;
+  getRowProps(record: Entry): Partial<ComponentProps<typeof ListRow>>;
   /** `record` is undefined to add a new one. */
-  renderEditor(record: Record | undefined, close: () => void): ReactNode;
+  renderEditor(record: Entry | undefined, close: () => void): ReactNode;
 }
 
 /** A short list whose records can be added, edited and reordered. */
-export function RecordList<Record extends NamedRecord>({
+export function RecordList<Entry extends NamedRecord>({
   addLabel,
   emptyState,
   getRowProps,
   renderEditor,
   ...reorderProps
-}: RecordListProps<Record>) {
+}: RecordListProps<Entry>) {
   const showDialog = useDialog();
   const {records} = reorderProps;
 
-  function openEditor(record?: Record): void {
+  function openEditor(record?: Entry): void {
     showDialog(close => renderEditor(record, close));
   }
 

@@ -5,7 +5,7 @@ import {FormSheet} from '../../../../components/form/FormSheet';
 import {Divider, Row} from '../../../../components/layout';
 import {ListRow} from '../../../../components/ListRow';
 import {useDialog} from '../../../../components/overlays/dialogs';
-import {listIds} from '../../../../domain/edits';
+import {listIds} from '../../../../domain/collections';
 import {
   type MenuRecordType,
   reorderMenuRecords,

@@ -5,7 +5,7 @@ import {Icon} from '../../../../components/Icon';
 import {ItemPicture} from '../../../../components/illustrations/ItemPicture';
 import {ListRow} from '../../../../components/ListRow';
 import {Sheet} from '../../../../components/overlays/Sheet';
-import {listIds, setIncluded} from '../../../../domain/edits';
+import {listIds, setIncluded} from '../../../../domain/collections';
 import type {CategoryWithItems} from '../../../../domain/menu/categories';
 import type {MenuItem} from '../../../../domain/types';
 import {selectCategoriesWithItems} from '../../../../features/menu/selectors';

@@ -4,7 +4,7 @@ import {Field, useFieldStyles} from '../../../../components/form/Field';
 import {Icon} from '../../../../components/Icon';
 import {Text} from '../../../../components/Text';
 import {Touchable} from '../../../../components/Touchable';
-import {summarizeNames} from '../../../../domain/menu/records';
+import {summarizeNames} from '../../../../domain/names';
 import {selectMenuItems} from '../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import type {GroupSectionProps} from './GroupSectionProps';

@@ -13,8 +13,9 @@ import {
   pressControl,
   setOnline,
 } from '../../../../../test/userActions';
-import {createMenuItem, tagRecords} from '../../../../domain/menu/records';
+import {createMenuItem} from '../../../../domain/menu/records';
 import {buildStarterMenu} from '../../../../domain/menu/starterMenu';
+import {tagRecords} from '../../../../domain/tagRecords';
 
 test('the starter menu loads only on a tap', async () => {
   const {serverStore} = await launchSignedInApp({section: 'Admin', menu: []});

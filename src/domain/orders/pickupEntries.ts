@@ -1,14 +1,14 @@
-import {sortBy} from './collections';
+import {sortBy} from '../collections';
+import {HOT_DURATION_MIN} from '../production/availability';
+import {getFirstName, joinDetails} from '../text';
+import {getElapsedMs, MINUTE_MS} from '../time';
+import type {BakeBatch, Order} from '../types';
+import {getReadyTime} from './kitchen';
 import {
   describeProvisionalNumber,
   formatOrderNumber,
   hasNumber,
-} from './orders/numbers';
-import {getStateTime} from './orders/order';
-import {HOT_DURATION_MIN} from './production/availability';
-import {getFirstName, joinDetails} from './text';
-import {getElapsedMs, MINUTE_MS} from './time';
-import type {BakeBatch, Order} from './types';
+} from './numbers';
 
 /** All that customers see of an order. */
 export interface PickupEntry {
@@ -36,10 +36,7 @@ export function listPickupEntries(orders: Order[]): PickupEntry[] {
 }
 
 export function sortLatestReadyFirst(orders: Order[]): Order[] {
-  return sortBy(
-    orders,
-    order => order.kitchenReadyAt ?? getStateTime(order, 'ready') ?? '',
-  ).reverse();
+  return sortBy(orders, order => getReadyTime(order) ?? '').reverse();
 }
 
 export function isBakeHot({state, doneAt}: BakeBatch, now: string): boolean {

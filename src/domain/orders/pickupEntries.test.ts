@@ -1,5 +1,5 @@
-import {buildPaidOrder} from '../../test/builders';
-import {listPickupEntries} from './pickupScreen';
+import {buildPaidOrder} from '../../../test/builders';
+import {listPickupEntries} from './pickupEntries';
 
 test.each([
   ['Priya Raman', 'Priya'],

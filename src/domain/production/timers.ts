@@ -1,8 +1,8 @@
-import {sortBy} from '../../domain/collections';
-import type {Section} from '../../domain/permissions';
-import {formatBakeName, getBakeTimer} from '../../domain/production/bake';
-import {formatDoughName, getRetardWindow} from '../../domain/production/dough';
-import type {BakeBatch, DoughBatch} from '../../domain/types';
+import {sortBy} from '../collections';
+import type {Section} from '../permissions';
+import type {BakeBatch, DoughBatch} from '../types';
+import {formatBakeName, getBakeTimer} from './bake';
+import {formatDoughName, getRetardWindow} from './dough';
 
 /** Most urgent first: a boil spoils in seconds, a bake in minutes and dough in hours. */
 export const TIMER_KINDS = {

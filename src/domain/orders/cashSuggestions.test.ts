@@ -1,4 +1,4 @@
-import {suggestCashAmounts} from './cash';
+import {suggestCashAmounts} from './cashSuggestions';
 
 test('suggests the next three distinct round amounts', () => {
   expect(suggestCashAmounts(871, 'USD')).toEqual([900, 1000, 2000]);

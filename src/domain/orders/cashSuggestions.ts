@@ -1,6 +1,6 @@
-import {sortBy} from './collections';
-import {CURRENCIES} from './currencies';
-import type {Currency} from './types';
+import {sortBy} from '../collections';
+import {CURRENCIES} from '../currencies';
+import type {Currency} from '../types';
 
 const SUGGESTION_COUNT = 3;
 
