@@ -60,6 +60,10 @@ class Device(SyncedModel):
     name = models.CharField(max_length=40)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
     last_synced_at = models.DateTimeField(null=True, editable=False)
+    # The newest sync epoch that the device has entered. An older cursor proves no restore.
+    cursor_epoch = models.BigIntegerField(null=True, editable=False)
+    # When the device last proved that the database had been restored from a backup.
+    restore_granted_at = models.DateTimeField(null=True, editable=False)
     revoked_at = models.DateTimeField(null=True, blank=True)
 
     def __str__(self) -> str:

@@ -1,7 +1,8 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models.functions import Greatest
 from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
 
@@ -71,9 +72,11 @@ def revoke_devices_in_setup(*, user: User) -> None:
     user.devices.filter(store=None, revoked_at=None).update(revoked_at=timezone.now())
 
 
-def record_sync_time(*, device: Device) -> None:
-    """Set `last_synced_at`, with at most one write per SYNC_TIME_RESOLUTION."""
+def record_sync_time(*, device: Device) -> datetime:
+    """Set and return `last_synced_at`, with at most one write per SYNC_TIME_RESOLUTION."""
     now = timezone.now()
     if device.last_synced_at is None or now - device.last_synced_at >= SYNC_TIME_RESOLUTION:
         device.last_synced_at = now
-        device.save(update_fields=["last_synced_at"])
+        # A value that moved backward under concurrent pulls would look like a restore.
+        Device.objects.filter(id=device.id).update(last_synced_at=Greatest("last_synced_at", now))
+    return device.last_synced_at

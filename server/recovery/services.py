@@ -7,19 +7,37 @@ from uuid import UUID
 from rest_framework.exceptions import APIException, ValidationError
 
 from accounts.authentication import StoreScope
+from accounts.models import Device
 from payments.gateway import GatewayError, GatewayNotConfiguredError
+from recovery.grants import may_restore, renew_grant
 from recovery.online_payments import OnlinePaymentVerifier
 from recovery.record_types import RESTORED_RECORD_TYPES
+from stores.models import Store
 from sync.changes import Change, Record
 from sync.models import ChangeLogEntry
-from sync.push import ChangeOutcome, build_log_entry
+from sync.push import ChangeOutcome, build_log_entry, push_changes
 from sync.revisions import lock_store
 from sync.runs import apply_run, split_into_runs
 
 
-def restore_changes(*, scope: StoreScope, changes: list[Change]) -> list[ChangeOutcome]:
-    """Return the outcome of each change, except those that await the gateway."""
-    unique_changes = {change.id: change for change in changes}.values()
+def restore_changes(*, store: Store, device: Device, changes: list[Change]) -> list[ChangeOutcome]:
+    """Return the outcome of each change, except those that await the gateway.
+
+    A change that no restore explains is an ordinary push, so its roles are checked.
+    """
+    scope = StoreScope(store_id=store.id, device_id=device.id)
+    lost_changes: list[Change] = []
+    other_changes: list[Change] = []
+    for change in {change.id: change for change in changes}.values():
+        is_lost = may_restore(store=store, device=device, change=change)
+        (lost_changes if is_lost else other_changes).append(change)
+    outcomes = _merge_lost_changes(scope, lost_changes)
+    if len(outcomes) < len(lost_changes):
+        renew_grant(device=device)
+    return outcomes + push_changes(scope=scope, changes=other_changes, cursor=None)
+
+
+def _merge_lost_changes(scope: StoreScope, unique_changes: list[Change]) -> list[ChangeOutcome]:
     errors: dict[UUID, APIException] = {}
     records_by_change_id: dict[UUID, Record] = {}
     verifier = OnlinePaymentVerifier(scope.store_id)

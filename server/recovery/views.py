@@ -3,15 +3,12 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.authentication import get_store_scope
+from accounts.authentication import get_device, get_store
 from core.serializers import ErrorSerializer
 from recovery.services import restore_changes
-from sync.epochs import SINCE_PARAMETER, check_epoch
+from sync.epochs import SINCE_PARAMETER, accept_cursor
 from sync.schema import PUSH_REQUEST, PUSH_RESPONSE
-from sync.serializers import (
-    parse_changes,
-    serialize_outcome,
-)
+from sync.serializers import parse_changes, serialize_outcome
 
 
 class RestoreView(APIView):
@@ -26,7 +23,9 @@ class RestoreView(APIView):
 
         An order gets no result while the gateway has not answered for it. Send it again later.
         """
-        scope = get_store_scope(request)
-        check_epoch(request)
-        outcomes = restore_changes(scope=scope, changes=parse_changes(request.data))
+        store, device = get_store(request), get_device(request)
+        with accept_cursor(store=store, device=device, since=request.query_params.get("since")):
+            outcomes = restore_changes(
+                store=store, device=device, changes=parse_changes(request.data)
+            )
         return Response({"results": [serialize_outcome(outcome) for outcome in outcomes]})

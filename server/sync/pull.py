@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from stores.business_date import get_business_date, get_day_start
 from stores.models import Store
-from sync.cursor import Cursor, InvalidCursorError
+from sync.cursor import Cursor
 from sync.models import StoreRevision
 from sync.registry import RECORD_TYPES
 from sync.repository import load_records
@@ -31,8 +31,7 @@ def pull_records(*, store: Store, cursor: Cursor | None, limit: int) -> PullPage
     store_revision = StoreRevision.objects.get(store=store)
     head_revision, last_record = store_revision.revision, store_revision.last_pushed_record
     cursor = cursor or _create_first_cursor(store, head_revision)
-    if max(cursor.revision, cursor.snapshot_revision) > head_revision:
-        raise InvalidCursorError
+    cursor.check_revision(head_revision)
     if cursor.revision == head_revision:
         return PullPage(records=[], cursor=cursor, has_more=False, remaining_count=0)
 

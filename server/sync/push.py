@@ -10,6 +10,7 @@ from rest_framework.exceptions import APIException, ValidationError
 from accounts.authentication import StoreScope
 from core.errors import format_error_detail
 from sync.changes import Change, Record
+from sync.cursor import Cursor
 from sync.models import ChangeLogEntry, StoreRevision
 from sync.record_type import RecordType
 from sync.registry import RECORD_TYPES
@@ -28,20 +29,23 @@ class ChangeOutcome:
     record: Record | None
 
 
-def push_changes(*, scope: StoreScope, changes: list[Change]) -> list[ChangeOutcome]:
+def push_changes(
+    *, scope: StoreScope, changes: list[Change], cursor: Cursor | None
+) -> list[ChangeOutcome]:
     """Apply `changes`, whose records are not yet validated, in order and in one transaction.
 
     A change whose id is already in the log is not applied again and gets its logged outcome.
+    Raise InvalidCursorError, and save nothing, if `cursor` is ahead of the store's revision.
     """
     try:
-        return _push_in_transaction(scope, changes, merge_and_save)
+        return _push_in_transaction(scope, changes, cursor, merge_and_save)
     except (APIException, IntegrityError, DataError):
         # Saving rarely fails, so only this second attempt pays for savepoints.
-        return _push_in_transaction(scope, changes, apply_run)
+        return _push_in_transaction(scope, changes, cursor, apply_run)
 
 
 def _push_in_transaction(
-    scope: StoreScope, changes: list[Change], save_run: SaveRun
+    scope: StoreScope, changes: list[Change], cursor: Cursor | None, save_run: SaveRun
 ) -> list[ChangeOutcome]:
     unique_changes: dict[UUID, Change] = {}
     for change in changes:
@@ -49,6 +53,8 @@ def _push_in_transaction(
     valid_changes, errors = _validate_changes(list(unique_changes.values()))
 
     with lock_store(scope.store_id) as store_revision:
+        if cursor:
+            cursor.check_revision(store_revision.revision)
         earlier_entries = ChangeLogEntry.objects.filter(
             store_id=scope.store_id, change_id__in=unique_changes
         )

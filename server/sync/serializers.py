@@ -6,7 +6,6 @@ from core.fields import PastTimestampField
 from core.serializers import CamelCaseSerializer
 from core.views import validate_input
 from sync.changes import Change, Record
-from sync.cursor import encode_cursor
 from sync.pull import PullPage
 from sync.push import ChangeOutcome
 from sync.registry import RECORD_TYPES
@@ -65,10 +64,10 @@ def serialize_outcome(outcome: ChangeOutcome) -> dict[str, Any]:
     }
 
 
-def serialize_page(page: PullPage) -> dict[str, Any]:
+def serialize_page(page: PullPage, encoded_cursor: str) -> dict[str, Any]:
     return {
         "records": page.records,
-        "cursor": encode_cursor(page.cursor),
+        "cursor": encoded_cursor,
         "hasMore": page.has_more,
         "remainingCount": page.remaining_count,
     }

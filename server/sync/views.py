@@ -4,11 +4,9 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_device, get_store, get_store_scope
-from accounts.services import record_sync_time
 from core.serializers import ErrorSerializer
 from core.views import validate_input
-from sync.cursor import decode_cursor
-from sync.epochs import SINCE_PARAMETER, add_epoch, check_epoch, remove_epoch
+from sync.epochs import SINCE_PARAMETER, accept_cursor, issue_cursor
 from sync.pull import pull_records
 from sync.push import push_changes
 from sync.schema import PULL_PAGE, PUSH_REQUEST, PUSH_RESPONSE
@@ -28,16 +26,12 @@ class SyncView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Return one page of the records that changed after the cursor."""
-        store = get_store(request)
+        store, device = get_store(request), get_device(request)
         query = validate_input(PullQuerySerializer, request.query_params)
-        since = query.get("since")
-        cursor = decode_cursor(remove_epoch(request, since)) if since else None
-        page = pull_records(store=store, cursor=cursor, limit=query["limit"])
-        # A cycle pulls only after it has pushed its queue, so a pull marks the device as synced.
-        record_sync_time(device=get_device(request))
-        body = serialize_page(page)
-        body["cursor"] = add_epoch(request, body["cursor"])
-        return Response(body)
+        with accept_cursor(store=store, device=device, since=query.get("since")) as cursor:
+            page = pull_records(store=store, cursor=cursor, limit=query["limit"])
+        next_cursor = issue_cursor(store=store, device=device, cursor=page.cursor)
+        return Response(serialize_page(page, next_cursor))
 
     @extend_schema(
         operation_id="pushChanges",
@@ -47,7 +41,9 @@ class SyncView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Apply a queue of changes in order, and return one result per change."""
-        scope = get_store_scope(request)
-        check_epoch(request)
-        outcomes = push_changes(scope=scope, changes=parse_changes(request.data))
+        scope, since = get_store_scope(request), request.query_params.get("since")
+        with accept_cursor(
+            store=get_store(request), device=get_device(request), since=since
+        ) as cursor:
+            outcomes = push_changes(scope=scope, changes=parse_changes(request.data), cursor=cursor)
         return Response({"results": [serialize_outcome(outcome) for outcome in outcomes]})

@@ -64,7 +64,10 @@ async function startStoreWithBackup() {
 }
 
 /** Leaves every device offline. */
-async function restoreBackup(backup: Buffer): Promise<void> {
+async function restoreBackup(
+  backup: Buffer,
+  {startsEpoch}: {startsEpoch: boolean},
+): Promise<void> {
   apps.forEach(app => app.platform.setOnline(false));
   await Promise.all(apps.map(app => app.runSyncCycle()));
   execFileSync(
@@ -72,7 +75,9 @@ async function restoreBackup(backup: Buffer): Promise<void> {
     ['--clean', '--single-transaction', `--dbname=${server.databaseUrl}`],
     {input: backup},
   );
-  runPythonModule(server.databaseUrl, 'django', 'start_sync_epoch');
+  if (startsEpoch) {
+    runPythonModule(server.databaseUrl, 'django', 'start_sync_epoch');
+  }
   await server.restartApi();
 }
 
@@ -134,9 +139,9 @@ async function refundOrder(app: HeadlessApp, orderId: string): Promise<void> {
   );
 }
 
-test(
-  'a device brings back every record as it was, then pushes its new sale',
-  async () => {
+test.each([true, false])(
+  'a device brings back every record as it was, then pushes its new sale (start_sync_epoch: %s)',
+  async startsEpoch => {
     const {app, backup} = await startStoreWithBackup();
     await refundOrder(app, await sellForCash(app));
     await refundOrder(app, await sellOnline(app));
@@ -153,7 +158,7 @@ test(
     await app.syncOrThrow();
     const expectedRecords = await fetchServerRecords(app);
 
-    await restoreBackup(backup);
+    await restoreBackup(backup, {startsEpoch});
     app.unlockAs('cashier');
     const newOrderId = await sellForCash(app);
     await reconnectDevice(app);
@@ -176,7 +181,7 @@ test(
     const orderId = await sellForCash(laterApp);
     await laterApp.syncOrThrow();
     const expectedOrder = getOrder(laterApp, orderId);
-    await restoreBackup(backup);
+    await restoreBackup(backup, {startsEpoch: true});
     await reconnectDevice(app);
     laterApp.platform.setOnline(true);
     await laterApp.runSyncCycle();

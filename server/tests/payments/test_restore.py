@@ -1,12 +1,21 @@
 """Online payments and refunds after a restore from backup."""
 
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from orders.models import Order, OrderEvent, Payment, Refund
 from tests.builders import build_paid_order, refund_order, transition_order
 from tests.clients import get_rejection
 from tests.payments.actions import capture_without_webhook, get_statuses, read_order, start_refund
-from tests.recovery.actions import restore_record, send_restore
+from tests.recovery.actions import (
+    fetch_cursor,
+    notice_restore,
+    post_restore,
+    restore_record,
+    send_restore,
+)
 
 NOT_COVERED = (400, "The payments do not cover the order's total.")
 
@@ -81,3 +90,18 @@ def test_gateway_fault_postpones_only_the_online_order(device_client, paid_order
         results = send_restore(device_client, "order", [build_paid_order(number=2), paid_order])
 
     assert [result["confirmed"]["record"]["number"] for result in results] == [2]
+
+
+def test_postponed_order_outlasts_the_grant_lifetime(
+    device_client, paid_order, inject_fault, set_server_time
+):
+    delete_orders()
+    notice_restore(device_client)
+    set_server_time((timezone.now() + timedelta(days=30)).isoformat())
+    with inject_fault():
+        assert post_restore(device_client, "order", [paid_order]) == []
+    fetch_cursor(device_client)
+
+    [result] = post_restore(device_client, "order", [paid_order])
+
+    assert result["confirmed"]["record"] == paid_order

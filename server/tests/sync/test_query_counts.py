@@ -77,7 +77,7 @@ def test_pull_of_200_sales_takes_at_most_22_queries(
 def test_pull_of_the_last_pushed_sale_takes_2_queries(
     device_client, build_sale_change, django_assert_num_queries
 ):
-    cursor = pull_page(device_client)["cursor"]
+    cursor = pull_page(device_client, since=pull_page(device_client)["cursor"])["cursor"]
     push_changes(device_client, [build_sale_change()])
 
     with django_assert_num_queries(2):
