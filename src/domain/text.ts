@@ -31,10 +31,15 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** iOS keyboards type a curly apostrophe, and Android keyboards a straight one. */
+function normalizeSearchText(text: string): string {
+  return normalizeText(text).replaceAll('’', "'");
+}
+
 /** Whether every word of `query` occurs in `text`, ignoring case and accents. */
 export function matchesQuery(text: string, query: string): boolean {
-  const normalizedText = normalizeText(text);
-  return normalizeText(query)
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(query)
     .split(/\s+/)
     .every(word => normalizedText.includes(word));
 }
