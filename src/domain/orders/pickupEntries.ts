@@ -1,8 +1,6 @@
 import {sortBy} from '../collections';
-import {HOT_DURATION_MIN} from '../production/availability';
 import {getFirstName, joinDetails} from '../text';
-import {getElapsedMs, MINUTE_MS} from '../time';
-import type {BakeBatch, Order} from '../types';
+import type {Order} from '../types';
 import {getReadyTime} from './kitchen';
 import {
   describeProvisionalNumber,
@@ -37,12 +35,4 @@ export function listPickupEntries(orders: Order[]): PickupEntry[] {
 
 export function sortLatestReadyFirst(orders: Order[]): Order[] {
   return sortBy(orders, order => getReadyTime(order) ?? '').reverse();
-}
-
-export function isBakeHot({state, doneAt}: BakeBatch, now: string): boolean {
-  return (
-    state === 'done' &&
-    doneAt !== null &&
-    getElapsedMs(doneAt, now) < HOT_DURATION_MIN * MINUTE_MS
-  );
 }

@@ -94,6 +94,15 @@ test('a bake that has sold out is not offered', async () => {
   expect(screen.queryByText('Hot now')).toBeNull();
 });
 
+test('a bake that was wholly lost in the oven does not make older stock hot', async () => {
+  await launchPickupScreen([
+    buildDoneBakeRecord(12, '06:00'),
+    buildDoneBakeRecord(12, '08:50', 12),
+  ]);
+
+  expect(screen.queryByText('Hot now')).toBeNull();
+});
+
 test('an outage shows a badge in place of the staff’s banner and toast', async () => {
   const {platform} = await launchPickupScreen();
 

@@ -1,9 +1,8 @@
-import {isBakeHot} from '../../domain/orders/pickupEntries';
-import {getDayStart} from '../../domain/time';
+import {listIds} from '../../domain/collections';
+import {isHot} from '../../domain/production/availability';
 import type {MenuItem} from '../../domain/types';
 import {selectBakedItems} from '../../features/menu/selectors';
-import {selectBakeBatches} from '../../features/production/selectors';
-import {selectStore} from '../../features/session/selectors';
+import {selectDayStart} from '../../features/session/selectors';
 import {getOnHand, selectItemMovements} from '../../features/stock/selectors';
 import {selectIsSoldOut} from '../../features/soldOut/selectors';
 import {useAppSelector, useGetState} from '../../hooks/redux';
@@ -14,27 +13,20 @@ import {useClockValue} from '../../hooks/useClockValue';
 export function useHotItems(): MenuItem[] {
   const getState = useGetState();
   const items = useAppSelector(selectBakedItems);
-  const bakes = useAppSelector(selectBakeBatches);
   const businessDate = useBusinessDate();
-  const dayStart = getDayStart(businessDate, useAppSelector(selectStore));
+  const dayStart = useAppSelector(state => selectDayStart(state, businessDate));
 
-  function isAvailable(item: MenuItem, now: string): boolean {
+  function isHotAndAvailable(item: MenuItem, now: string): boolean {
+    const movements = selectItemMovements(getState(), item.id);
     return (
-      getOnHand(selectItemMovements(getState(), item.id), dayStart, now) > 0 &&
+      isHot(movements, now) &&
+      getOnHand(movements, dayStart, now) > 0 &&
       !selectIsSoldOut(getState(), item, businessDate)
     );
   }
 
-  const hotItemIds = useClockValue(now => {
-    const hotBakes = bakes.filter(bake => isBakeHot(bake, now));
-    return items
-      .filter(
-        item =>
-          hotBakes.some(({itemId}) => itemId === item.id) &&
-          isAvailable(item, now),
-      )
-      .map(({id}) => id)
-      .join();
-  });
+  const hotItemIds = useClockValue(now =>
+    listIds(items.filter(item => isHotAndAvailable(item, now))).join(),
+  );
   return items.filter(({id}) => hotItemIds.includes(id));
 }
