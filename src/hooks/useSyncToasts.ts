@@ -5,6 +5,7 @@ import {
   selectRejectedEntries,
 } from '../features/syncStatus/selectors';
 import {useAppSelector} from './redux';
+import {useOnIncrease} from './useOnIncrease';
 
 /** Announces the start and end of a sync failure, and each newly rejected change. */
 export function useSyncToasts(): void {
@@ -33,15 +34,11 @@ export function useSyncToasts(): void {
   const latestReason = useAppSelector(
     state => selectRejectedEntries(state).at(-1)?.rejectionReason,
   );
-  const previousRejectedCount = useRef(rejectedCount);
-  useEffect(() => {
-    if (latestReason && rejectedCount > previousRejectedCount.current) {
-      showToast({
-        tone: 'danger',
-        title: 'A change did not sync',
-        message: latestReason,
-      });
-    }
-    previousRejectedCount.current = rejectedCount;
-  }, [rejectedCount, latestReason]);
+  useOnIncrease(rejectedCount, () =>
+    showToast({
+      tone: 'danger',
+      title: 'A change did not sync',
+      message: latestReason ?? undefined,
+    }),
+  );
 }

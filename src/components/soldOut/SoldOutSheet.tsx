@@ -9,7 +9,7 @@ import {
 } from '../../features/soldOut/selectors';
 import {setSoldOut} from '../../features/soldOut/thunks';
 import {useAppDispatch, useAppSelector, useGetState} from '../../hooks/redux';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRunAction} from '../../hooks/useAsyncAction';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {EmptyState} from '../EmptyState';
 import {SearchField} from '../form/SearchField';
@@ -80,7 +80,7 @@ interface SoldOutRowProps {
 
 function SoldOutRow({sellable, groupName, businessDate}: SoldOutRowProps) {
   const dispatch = useAppDispatch();
-  const {runAction} = useAsyncAction('Not saved');
+  const runAction = useRunAction('Not saved');
   const isSoldOut = useAppSelector(state =>
     selectIsSoldOut(state, sellable, businessDate),
   );

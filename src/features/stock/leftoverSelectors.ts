@@ -1,4 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
+import {sumBy} from '../../domain/collections';
 import {
   getLeftoverEntryId,
   type Leftover,
@@ -48,3 +49,10 @@ export const selectLeftovers = createSelector(
       );
   },
 );
+
+export function selectLeftoverQty(
+  state: RootState,
+  businessDate: string,
+): number {
+  return sumBy(selectLeftovers(state, businessDate), leftover => leftover.qty);
+}

@@ -1,9 +1,8 @@
 import type {IconName} from '../../components/Icon';
-import {sumBy} from '../../domain/collections';
 import {formatCount, joinDetails} from '../../domain/text';
 import {selectClosingOrders} from '../../features/shifts/closingOrders';
 import {selectDrawerSessions} from '../../features/shifts/drawerSelectors';
-import {selectLeftovers} from '../../features/stock/leftoverSelectors';
+import {selectLeftoverQty} from '../../features/stock/leftoverSelectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useOpenTimeEntries} from '../../hooks/useOpenTimeEntries';
 
@@ -34,7 +33,7 @@ export function useClosingSteps(businessDate: string): {
     state => selectClosingOrders(state, businessDate).length,
   );
   const leftoverQty = useAppSelector(state =>
-    sumBy(selectLeftovers(state, businessDate), leftover => leftover.qty),
+    selectLeftoverQty(state, businessDate),
   );
   const openDrawerCount = useAppSelector(selectDrawerSessions).filter(
     session => session.state === 'open',

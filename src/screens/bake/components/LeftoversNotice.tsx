@@ -2,16 +2,15 @@ import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {LeftoversSheet} from '../../../components/stock/LeftoversSheet';
-import {sumBy} from '../../../domain/collections';
 import {addDays} from '../../../domain/time';
-import {selectLeftovers} from '../../../features/stock/leftoverSelectors';
+import {selectLeftoverQty} from '../../../features/stock/leftoverSelectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
 
 export function LeftoversNotice() {
   const yesterday = addDays(useBusinessDate(), -1);
   const leftoverQty = useAppSelector(state =>
-    sumBy(selectLeftovers(state, yesterday), leftover => leftover.qty),
+    selectLeftoverQty(state, yesterday),
   );
   const showDialog = useDialog();
 

@@ -5,7 +5,7 @@ import {Field} from '../../../../components/form/Field';
 import {Row} from '../../../../components/layout';
 import {selectIsOffline} from '../../../../features/syncStatus/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
-import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useRunAction} from '../../../../hooks/useAsyncAction';
 import type {PhotoSource} from '../../../../platform/types';
 import type {PhotoUpload} from './usePhotoUpload';
 
@@ -21,7 +21,7 @@ export function PhotoButtons({
   uploadPhoto,
 }: PhotoUpload) {
   const isOffline = useAppSelector(selectIsOffline);
-  const {runAction} = useAsyncAction('Could not open the settings');
+  const runAction = useRunAction('Could not open the settings');
   return (
     <>
       <Field
