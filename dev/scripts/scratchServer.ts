@@ -40,8 +40,6 @@ function buildApiCommand(port: number): string[] {
     '--log-level=warning',
     // createAccount blocks the event loop, so Node would reuse a connection closed meanwhile.
     '--timeout-keep-alive=600',
-    // With Redis, uvicorn can otherwise wait forever to shut down.
-    '--timeout-graceful-shutdown=3',
   ];
 }
 

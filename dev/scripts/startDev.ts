@@ -53,7 +53,7 @@ function startServices() {
     [
       {
         name: 'api',
-        command: `poetry -C server run uvicorn config.asgi:application --reload --host ${API_HOST} --port ${API_PORT} --log-level warning --timeout-graceful-shutdown 3`,
+        command: `poetry -C server run uvicorn config.asgi:application --reload --host ${API_HOST} --port ${API_PORT} --log-level warning`,
         env: serverEnvironment,
       },
       {

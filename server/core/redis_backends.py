@@ -16,6 +16,7 @@ logger = logging.getLogger(__name__)
 
 RETRY_DELAY_SECONDS = 10
 GROUP_SEND_TIMEOUT_SECONDS = 1
+MEMBERSHIP_TIMEOUT_SECONDS = 15
 
 Result = TypeVar("Result")
 
@@ -63,7 +64,16 @@ class FailoverCache(BaseCache):
 
 
 class TimeLimitedChannelLayer(RedisChannelLayer):  # type: ignore[misc]
-    """The socket timeout that consumers need is longer than a device waits for its push."""
+    """Times out each group operation, because the connections have no socket timeout."""
+
+    async def group_add(self, group: str, channel: str) -> None:
+        async with asyncio.timeout(MEMBERSHIP_TIMEOUT_SECONDS):
+            await super().group_add(group, channel)
+
+    async def group_discard(self, group: str, channel: str) -> None:
+        async with asyncio.timeout(MEMBERSHIP_TIMEOUT_SECONDS):
+            await super().group_discard(group, channel)
 
     async def group_send(self, group: str, message: dict[str, Any]) -> None:
-        await asyncio.wait_for(super().group_send(group, message), GROUP_SEND_TIMEOUT_SECONDS)
+        async with asyncio.timeout(GROUP_SEND_TIMEOUT_SECONDS):
+            await super().group_send(group, message)

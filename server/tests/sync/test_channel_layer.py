@@ -6,16 +6,36 @@ import pytest
 from config import settings as production
 from core.redis_backends import TimeLimitedChannelLayer
 from sync.revisions import get_group_name
+from tests.concurrency import TIMEOUT_SECONDS
+
+pytestmark = pytest.mark.skipif(not production.REDIS_URL, reason="REDIS_URL is not set")
 
 
-@pytest.mark.skipif(not production.REDIS_URL, reason="REDIS_URL is not set")
-async def test_400_sockets_can_unsubscribe_at_once():
-    layer = TimeLimitedChannelLayer(**production.CHANNEL_LAYERS["default"]["CONFIG"])
+@pytest.fixture
+async def layer():
+    channel_layer = TimeLimitedChannelLayer(**production.CHANNEL_LAYERS["default"]["CONFIG"])
+    yield channel_layer
+    await channel_layer.close_pools()
 
+
+async def test_400_sockets_can_unsubscribe_at_once(layer):
     results = await asyncio.gather(
         *(layer.group_discard(get_group_name(uuid4()), "socket") for _ in range(400)),
         return_exceptions=True,
     )
-    await layer.close_pools()
 
     assert results == [None] * 400
+
+
+async def test_receive_ends_when_cancelled_at_any_step(layer):
+    """A consumer awaits its cancelled receive task, and uvicorn's shutdown awaits the consumer."""
+    for step_count in range(100):
+        receive_task = asyncio.create_task(layer.receive(await layer.new_channel()))
+        for _ in range(step_count):
+            await asyncio.sleep(0)
+
+        receive_task.cancel()
+
+        # If the first cancellation is lost, the timeout cancels again and raises TimeoutError.
+        with pytest.raises(asyncio.CancelledError):
+            await asyncio.wait_for(receive_task, TIMEOUT_SECONDS)
