@@ -17,10 +17,10 @@ def issue_tokens(device: Device) -> dict[str, str]:
 
 def get_active_device(device_id: str) -> Device:
     """Return the device, or raise AuthenticationFailed if it or its account has lost access."""
-    device = filter_active_devices().select_related("user", "store").filter(id=device_id).first()
-    if device is None:
-        raise AuthenticationFailed("This device has been signed out. Sign in again.")
-    return device
+    try:
+        return filter_active_devices().select_related("user", "store").get(id=device_id)
+    except Device.DoesNotExist as error:
+        raise AuthenticationFailed("This device has been signed out. Sign in again.") from error
 
 
 def authenticate_token(encoded_token: str, token_class: type[Token]) -> Device:

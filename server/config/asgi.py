@@ -1,9 +1,13 @@
+import gc
 import os
 from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path
+
+# At the default of 700, garbage collection takes a seventh of a large push or pull.
+gc.set_threshold(10_000)
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 http_application = get_asgi_application()

@@ -48,12 +48,13 @@ MIDDLEWARE = [
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
-    "core.middleware.add_server_time",
-    "core.middleware.add_default_cache_control",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # These are synchronous, so Django runs all middleware above them without switching threads.
+    "core.middleware.add_server_time",
+    "core.middleware.add_default_cache_control",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -92,10 +93,11 @@ CACHES: dict[str, Any] = {
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "core.redis_backends.TimeLimitedChannelLayer",
-        # socket_timeout must exceed the layer's 5 s blocking read, or idle consumers crash.
+        # With a socket_timeout, redis-py writes inside asyncio.wait_for, which on Python 3.11 can
+        # swallow a cancellation. A closed socket's consumer would then block shutdown forever.
         # Each socket that is opening or closing takes a connection; the default limit is 100.
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 1000}],
+            "hosts": [{"address": REDIS_URL, "socket_timeout": None, "max_connections": 1000}],
         },
     },
 }

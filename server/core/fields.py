@@ -13,6 +13,10 @@ def format_timestamp(value: datetime) -> str:
 class TimestampField(serializers.DateTimeField):
     """A point in time that may be in the future, such as a deadline."""
 
+    def __init__(self, **kwargs: Any) -> None:
+        # Otherwise DRF looks up the current time zone, which is always UTC, for each value.
+        super().__init__(default_timezone=UTC, **kwargs)
+
     def to_representation(self, value: datetime) -> str:
         return format_timestamp(value)
 
