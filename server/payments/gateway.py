@@ -1,6 +1,8 @@
 """The client for the payment gateway's HTTP contract, which docs/payments.md describes."""
 
 import logging
+from functools import cache
+from ssl import SSLContext
 from typing import Any
 from urllib.parse import quote
 from uuid import UUID
@@ -114,6 +116,12 @@ def _get_payment_path(provider_ref: str) -> str:
     return f"payments/{quote(provider_ref, safe='')}"
 
 
+@cache
+def _get_ssl_context() -> SSLContext:
+    """Loading the CA certificates takes longer than the rest of a request."""
+    return httpx.create_ssl_context()
+
+
 def _send_request(
     method: str,
     path: str,
@@ -130,7 +138,9 @@ def _send_request(
         headers["Idempotency-Key"] = str(idempotency_key)
     try:
         with httpx.Client(
-            base_url=settings.PAYMENT_GATEWAY_URL, timeout=settings.PAYMENT_GATEWAY_TIMEOUT_SECONDS
+            base_url=settings.PAYMENT_GATEWAY_URL,
+            timeout=settings.PAYMENT_GATEWAY_TIMEOUT_SECONDS,
+            verify=_get_ssl_context(),
         ) as client:
             response = client.request(method, path, json=body, headers=headers)
         return validate_input(response_serializer, response.raise_for_status().json())
