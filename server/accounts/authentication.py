@@ -48,12 +48,11 @@ def get_device(request: Request) -> Device:
 
 
 def get_store_scope(request: Request) -> StoreScope:
-    """The only source of a store id for a view; no route takes one from the client."""
     return StoreScope(store_id=get_store(request).id, device_id=get_device(request).id)
 
 
 def get_store(request: Request) -> Store:
-    """Return the device's store, which authentication has already loaded."""
+    """The only source of a view's store; no signed-in route takes one from the client."""
     store = get_device(request).store
     if store is None:
         raise PermissionDenied("Set up your store first.")

@@ -13,8 +13,9 @@ def calculate_percentage_cents(*, cents: int, milli_pct: int) -> int:
     return divide_rounding_half_up(cents * milli_pct, HUNDRED_PERCENT_MILLI_PCT)
 
 
-def calculate_tax_cents(*, taxable_cents: int, tax_rate_pct: Decimal) -> int:
-    return calculate_percentage_cents(cents=taxable_cents, milli_pct=int(tax_rate_pct * 1000))
+def apply_rate(*, cents: int, rate_pct: Decimal) -> int:
+    """Return `rate_pct` percent of `cents`, rounded half up. The rate has up to three decimals."""
+    return calculate_percentage_cents(cents=cents, milli_pct=int(rate_pct * 1000))
 
 
 def allocate_cents(cents: int, weights: list[int]) -> list[int]:

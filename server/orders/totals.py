@@ -1,7 +1,7 @@
 """Recomputes an order's totals from the prices, discounts and tax rate that it was sold at."""
 
 from catalog.models import DiscountKind, TaxClass
-from core.money import allocate_cents, calculate_percentage_cents, calculate_tax_cents
+from core.money import allocate_cents, apply_rate, calculate_percentage_cents
 from orders.models import OrderType
 from sync.changes import Record
 
@@ -20,9 +20,7 @@ def has_correct_totals(order: Record) -> bool:
         cents if is_line_taxable(line, order["type"]) else 0
         for line, cents in zip(lines, net_amounts, strict=True)
     ]
-    tax_cents = calculate_tax_cents(
-        taxable_cents=sum(taxable_amounts), tax_rate_pct=order["tax_rate_pct"]
-    )
+    tax_cents = apply_rate(cents=sum(taxable_amounts), rate_pct=order["tax_rate_pct"])
     discounts = [gross - net for gross, net in zip(gross_amounts, net_amounts, strict=True)]
     return bool(
         order["subtotal_cents"] == sum(gross_amounts)

@@ -26,7 +26,8 @@ from orders.rows import add_row, get_row, has_row, replace_row
 from orders.services import update_order
 from payments import gateway
 from stores.models import StaffMember
-from sync.changes import PushContext, Record
+from stores.selectors import filter_active_managers
+from sync.changes import Record
 
 
 def start_refund(*, scope: StoreScope, payment: Payment, refund: Record) -> Record:
@@ -55,7 +56,8 @@ def _add_refund(order: Record, refund: Record) -> Record:
     # First, because refusing a retry would tell the device that a stored refund did not happen.
     if has_row(order, "refunds", refund["id"]):
         return order
-    if refund["approved_by_id"] not in PushContext(order["store_id"]).manager_ids:
+    managers = filter_active_managers().filter(store_id=order["store_id"])
+    if not managers.filter(id=refund["approved_by_id"]).exists():
         raise PermissionDenied("A manager must approve a refund.")
     # The cashier may have been deactivated since the device last synced.
     cashier = StaffMember.objects.filter(store_id=order["store_id"], id=refund["staff_id"])

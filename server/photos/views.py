@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.core.files.storage import default_storage
@@ -14,22 +13,13 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_store_scope
 from core.serializers import ErrorSerializer
-from core.throttling import RateLimit
 from core.views import PublicView, validate_input
 from photos.serializers import PhotoUploadSerializer, UploadedPhotoSerializer
 from photos.services import create_photo, delete_unused_photos, get_storage_path
+from photos.throttling import PhotoUploadRateLimit
 
 # The content at a key never changes.
 CACHE_CONTROL = "public, max-age=31536000, immutable"
-
-
-class PhotoUploadRateLimit(RateLimit):
-    scope = "photo_upload"
-    message = "Too many photos were added in the last hour. Try again later."
-    retry_after_seconds = 3600
-
-    def get_cache_key(self, request: Any, view: Any) -> str:
-        return f"rate:photo_upload:{request.user.id}"
 
 
 class PhotosView(APIView):

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from django.db.models import F, Q, QuerySet
 
-from core.money import calculate_percentage_cents
+from core.money import apply_rate
 from reports.selectors import get_sales_totals
 from royalties.models import Charge, Percentages, Rate, Statement
 from royalties.weeks import get_week_end
@@ -63,5 +63,5 @@ def _calculate_charge(store_id: UUID, week_start: date, percentages: Percentages
 
 def _calculate_fee_cents(net_sales_cents: int, rate_pct: Decimal) -> int:
     """Round half away from zero, so that a refund credits exactly what its sale was charged."""
-    cents = calculate_percentage_cents(cents=abs(net_sales_cents), milli_pct=int(rate_pct * 1000))
+    cents = apply_rate(cents=abs(net_sales_cents), rate_pct=rate_pct)
     return -cents if net_sales_cents < 0 else cents

@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
+from core.currencies import CURRENCY_CODES
 from core.fields import TimestampField
 from core.serializers import CamelCaseSerializer
-from stores.models import CURRENCY_CODES
 
 
 class RoyaltyChargeSerializer(CamelCaseSerializer):

@@ -4,12 +4,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.authentication import get_store_scope
+from accounts.authentication import get_store
 from core.serializers import ErrorSerializer
 from royalties.selectors import calculate_week_charge, query_statements
 from royalties.serializers import RoyaltiesSerializer
 from royalties.weeks import get_week_start
-from stores.models import Store
 
 
 class RoyaltiesView(APIView):
@@ -18,7 +17,7 @@ class RoyaltiesView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Return the current week's fees so far, and the issued statements, newest first."""
-        store = Store.objects.get(id=get_store_scope(request).store_id)
+        store = get_store(request)
         week_start = get_week_start(store, timezone.now())
         royalties = {
             "current_week": calculate_week_charge(store_id=store.id, week_start=week_start),

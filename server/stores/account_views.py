@@ -1,37 +1,23 @@
 """The routes that reach beyond the device's store. A device's token alone opens none of them."""
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_device, get_store_scope
 from accounts.grants import verify_grant
-from accounts.serializers import GrantSerializer, StoreSummarySerializer
-from core.serializers import CamelCaseSerializer, ErrorSerializer
+from core.serializers import ErrorSerializer
 from core.views import validate_input
-from reports.serializers import ReportQuerySerializer, SalesTotalsSerializer
+from stores.account_serializers import (
+    AdditionalStoreSerializer,
+    ComparisonRequestSerializer,
+    StoreSalesSerializer,
+)
 from stores.comparison import list_store_sales
-from stores.serializers import StoreSerializer, StoreSetupResultSerializer
+from stores.serializers import StoreSetupResultSerializer
 from stores.services import add_store
-
-
-class AdditionalStoreSerializer(GrantSerializer):
-    store = StoreSerializer()
-    copies_menu = serializers.BooleanField(
-        help_text="Copies the menu, modifier groups, discounts and recipes of the device's store."
-    )
-
-
-class ComparisonRequestSerializer(GrantSerializer, ReportQuerySerializer):
-    pass
-
-
-class StoreSalesSerializer(CamelCaseSerializer):
-    store = StoreSummarySerializer()
-    totals = SalesTotalsSerializer()
-    average_ticket_cents = serializers.IntegerField()
 
 
 class AccountStoresView(APIView):

@@ -5,9 +5,9 @@ from django.core.validators import MaxValueValidator, MinValueValidator, RegexVa
 from django.db import models
 from django.utils import timezone
 
+from core.currencies import CURRENCY_CODES
 from core.models import StoreRecord, SyncedModel
 
-CURRENCY_CODES = ["USD", "CAD", "MXN", "GBP", "EUR", "CHF", "ILS", "AUD", "NZD", "JPY"]
 # Algorithm, iteration count, hex salt and hex digest.
 PIN_HASH_PATTERN = r"^pbkdf2_sha256\$[1-9]\d{0,4}\$[0-9a-f]{32}\$[0-9a-f]{64}$"
 

@@ -62,6 +62,11 @@ def new_account(db):
 
 
 @pytest.fixture
+def admin_user(db):
+    return UserFactory(is_staff=True, is_superuser=True)
+
+
+@pytest.fixture
 def setup_client(new_account):
     """A device that is signed in but has no store yet."""
     return create_token_client(sign_in(new_account.email).json()["token"])

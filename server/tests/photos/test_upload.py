@@ -3,7 +3,7 @@ from PIL import ExifTags, Image
 from rest_framework.test import APIClient
 
 from photos.models import Photo
-from photos.views import PhotoUploadRateLimit
+from photos.throttling import PhotoUploadRateLimit
 from tests.builders import generate_id
 from tests.photos.uploads import build_image, fetch_photo, open_photo, post_photo, upload_photo
 

@@ -2,16 +2,10 @@ import pytest
 from pytest_django.asserts import assertContains
 
 from royalties.models import Statement
-from tests.factories import UserFactory
 
 pytestmark = pytest.mark.usefixtures("default_rate")
 
 STATEMENTS_PATH = "/admin/royalties/statement/"
-
-
-@pytest.fixture
-def admin_user(db):
-    return UserFactory(is_staff=True, is_superuser=True)
 
 
 @pytest.fixture
