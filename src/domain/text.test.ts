@@ -62,3 +62,7 @@ test('joins each number to the word after it with a no-break space', () => {
     '10\u00a0Whole wheat, 2\u00a0Poppy',
   );
 });
+
+test('cleanText drops half of an emoji, for which the server would reject the sale', () => {
+  expect(cleanText('\udd6f Well done 🥯 \ud83e')).toBe('Well done 🥯');
+});

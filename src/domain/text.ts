@@ -58,9 +58,17 @@ export function getFirstName(name: string): string {
   return name.trim().split(/\s+/)[0];
 }
 
-/** Trims `text` and replaces its control characters, which pasting can bring in, with spaces. */
+/**
+ * Trims `text` and replaces with spaces what the server rejects: control characters, which pasting
+ * can bring in, and a lone surrogate, which a length limit can leave of an emoji.
+ */
 export function cleanText(text: string): string {
-  return text.replace(/[^ -~\u00a0-\uffff]/g, ' ').trim();
+  return text
+    .replace(
+      /([\ud800-\udbff][\udc00-\udfff])|[^ -~\u00a0-\ud7ff\ue000-\uffff]/g,
+      (_match, surrogatePair = ' ') => surrogatePair,
+    )
+    .trim();
 }
 
 /** Keeps "2 Poppy" or "8 oz" on one line by putting a no-break space after each number. */
