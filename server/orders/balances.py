@@ -66,13 +66,13 @@ def is_overpaid(order: Record) -> bool:
 
 def _calculate_surplus_refund_cents(order: Record) -> int:
     """Return the part of the sale refunds that exceeds the value of their lines."""
-    refunded_cents = sum_amounts(list_refunds(order, kind=RefundKind.SALE))
-    return max(0, refunded_cents - calculate_refunded_value(order).amount_cents)
+    refunds = list_refunds(order, kind=RefundKind.SALE)
+    return max(0, sum_amounts(refunds) - calculate_refunded_value(order, refunds).amount_cents)
 
 
-def calculate_refunded_value(order: Record) -> RefundedValue:
-    """Return the value of the refunded units. A unit that was refunded twice counts once."""
-    refunded_qtys = _count_refunded_units(order)
+def calculate_refunded_value(order: Record, refunds: list[Record]) -> RefundedValue:
+    """Return the value of the units in `refunds`. A unit that was refunded twice counts once."""
+    refunded_qtys = _count_refunded_units(refunds)
     net_cents = tax_cents = taxable_cents = 0
     for line in order["lines"]:
         qty = min(line["qty"], refunded_qtys[str(line["id"])])
@@ -85,9 +85,9 @@ def calculate_refunded_value(order: Record) -> RefundedValue:
     return RefundedValue(net_cents + tax_cents, tax_cents, taxable_cents)
 
 
-def _count_refunded_units(order: Record) -> Counter[str]:
+def _count_refunded_units(refunds: list[Record]) -> Counter[str]:
     refunded_qtys: Counter[str] = Counter()
-    for refund in list_refunds(order, kind=RefundKind.SALE):
+    for refund in refunds:
         for refunded_line in refund["lines"]:
             refunded_qtys[refunded_line["line_id"]] += refunded_line["qty"]
     return refunded_qtys
@@ -110,7 +110,7 @@ def is_sale_over_refunded(order: Record) -> bool:
     return (
         sum_amounts(sale_refunds) > order["total_cents"]
         or sum_amounts(sale_refunds, "tax_cents") > order["tax_cents"]
-        or not _count_refunded_units(order) <= sold_qtys
+        or not _count_refunded_units(sale_refunds) <= sold_qtys
     )
 
 

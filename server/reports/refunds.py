@@ -5,8 +5,9 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from orders.balances import calculate_refunded_value, list_refunds, sum_amounts
-from orders.models import Refund, RefundKind
+from core.money import allocate_cents
+from orders.balances import RefundedValue, calculate_refunded_value, list_refunds, sum_amounts
+from orders.models import Refund, RefundKind, RefundStatus
 from orders.selectors import ORDER_RECORD_TYPE
 from reports.types import ReportScope
 from sync.changes import Record
@@ -64,10 +65,37 @@ def _is_in_scope(refund: Record, scope: ReportScope) -> bool:
 
 def _calculate_running_total(order: Record, refunds: list[Record]) -> _RunningTotal:
     """Sum `refunds`. Several may hold a duplicate, so they are capped at their lines' value."""
-    value = calculate_refunded_value({**order, "refunds": refunds})
+    lower, upper = _calculate_value_range(order, refunds)
     amount_cents = sum_amounts(refunds)
     tax_cents = sum_amounts(refunds, "tax_cents")
-    if len(refunds) > 1 and amount_cents >= value.amount_cents:
-        amount_cents, tax_cents = value.amount_cents, value.tax_cents
+    if len(refunds) > 1 and amount_cents >= upper.amount_cents:
+        amount_cents, tax_cents = upper.amount_cents, upper.tax_cents
     net_cents = amount_cents - tax_cents
-    return _RunningTotal(net_cents, min(net_cents, value.taxable_cents), tax_cents)
+    return _RunningTotal(net_cents, _interpolate_taxable_cents(net_cents, lower, upper), tax_cents)
+
+
+def _calculate_value_range(
+    order: Record, refunds: list[Record]
+) -> tuple[RefundedValue, RefundedValue]:
+    """Return the value of the refunded lines without and with those covered only in part.
+
+    Those are the newest lines or, if the first row of a split refund has failed, that row's.
+    """
+    value = calculate_refunded_value(order, refunds)
+    refunds_with_lines = [refund for refund in refunds if refund["lines"]]
+    if sum_amounts(refunds) <= value.amount_cents or len(refunds_with_lines) == len(refunds):
+        return calculate_refunded_value(order, refunds_with_lines[:-1]), value
+    failed_refunds = [row for row in order["refunds"] if row["status"] == RefundStatus.FAILED]
+    return value, calculate_refunded_value(order, refunds + failed_refunds)
+
+
+def _interpolate_taxable_cents(net_cents: int, lower: RefundedValue, upper: RefundedValue) -> int:
+    """Lines that are refunded in part count as taxable in proportion, like their tax."""
+    lower_net_cents = lower.amount_cents - lower.tax_cents
+    range_cents = upper.amount_cents - upper.tax_cents - lower_net_cents
+    taxable_range_cents = upper.taxable_cents - lower.taxable_cents
+    share_cents, _ = allocate_cents(
+        min(range_cents, max(0, net_cents - lower_net_cents)),
+        [taxable_range_cents, range_cents - taxable_range_cents],
+    )
+    return min(net_cents, lower.taxable_cents + share_cents)

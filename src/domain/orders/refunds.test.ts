@@ -91,6 +91,19 @@ test('a free item of an online sale is refunded without the gateway', () => {
   ]);
 });
 
+test('a row’s tax fits its amount when reversals have left less than the tax', () => {
+  const sale = buildSale({});
+  const [row] = refundLines(sale).refunds;
+  const order = applyDrafts(sale, [
+    {...row, kind: 'reversal', amountCents: 821, taxCents: 0, lines: []},
+  ]);
+
+  expect(refundLines(order).refunds[1]).toMatchObject({
+    amountCents: 50,
+    taxCents: 4,
+  });
+});
+
 test('repeating an online refund from the same version gives the same id', () => {
   const order = buildSale({method: 'online'});
 

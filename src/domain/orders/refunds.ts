@@ -1,5 +1,5 @@
 /** Builds refund rows. A row returns money from exactly one payment. */
-import {sortBy} from '../collections';
+import {sortBy, sumNumbers} from '../collections';
 import {createId, deriveId} from '../ids';
 import type {ActionContext, Order, Payment, Refund} from '../types';
 import {allocateCents} from './allocation';
@@ -84,7 +84,9 @@ export function draftSaleRefunds(
     tipCents,
     balances.map(balance => balance.tipCents),
   );
-  const taxes = allocateCents(taxCents, amounts);
+  // After excessive reversals the payments cover only a part, and so only that part's tax.
+  const uncoveredCents = amountCents - sumNumbers(amounts);
+  const taxes = allocateCents(taxCents, [...amounts, uncoveredCents]);
   const drafts = balances.map((balance, index): RefundDraft => ({
     ...balance,
     kind: 'sale',
@@ -157,6 +159,20 @@ export function findOutstandingRefund(order: Order): Refund | undefined {
         .slice(index + 1)
         .map(getDraftKey)
         .includes(getDraftKey(refund)),
+  );
+}
+
+/**
+ * Returns the rows that a split refund still lacks. The server stores its online row first,
+ * and then the response can be lost, or the device's own write can fail.
+ */
+export function draftUnfinishedRefunds(order: Order): RefundDraft[] {
+  const lastRefund = listRefunds(order, 'sale').at(-1);
+  if (lastRefund?.method !== 'online' || findOutstandingRefund(order)) {
+    return [];
+  }
+  return draftSaleRefunds(order, [], lastRefund.reason).filter(
+    draft => calculateChargeCents(draft) > 0,
   );
 }
 

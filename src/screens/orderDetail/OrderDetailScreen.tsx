@@ -26,6 +26,7 @@ import {OrderHistory} from './components/OrderHistory';
 import {OrderItems} from './components/OrderItems';
 import {OrderPayments} from './components/OrderPayments';
 import {OrderReview} from './components/OrderReview';
+import {UnfinishedRefund} from './components/UnfinishedRefund';
 
 export function OrderDetailScreen({
   navigation,
@@ -78,6 +79,7 @@ export function OrderDetailScreen({
               <OrderReview order={order} />
             </Card>
           )}
+          <UnfinishedRefund order={order} />
           <OrderItems order={order} />
         </Column>
         <Column gap="lg">

@@ -19,7 +19,9 @@ export function OrderActions({order}: {order: Order}) {
   const closeSheet = () => setOpenSheet(null);
   const move = getBoardMove(order);
   const isOpen = order.state === 'open';
-  const canRefund = isRefundable(order);
+  // A failed refund is settled first: another one would be reduced by its other rows.
+  const canRefund =
+    isRefundable(order) && !order.reviewFlags.includes('refund_failed');
   return (
     <>
       <Grid columnCount={isMedium ? 2 : 1} gap={isMedium ? 'lg' : 'sm'}>

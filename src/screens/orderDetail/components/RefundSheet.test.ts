@@ -165,4 +165,43 @@ describe('an online payment', () => {
       reviewedById: managerId,
     });
   });
+
+  test('whose refund failed takes no other refund, which would absorb the cash part', async () => {
+    const sale = buildSale(
+      {method: 'online', amountCents: 400},
+      {amountCents: 471},
+    );
+
+    await launchOrderDetail(
+      failPendingRefunds(
+        refundLines(sale, [{lineId: sale.lines[0].id, qty: 1}]),
+      ),
+    );
+
+    expect(getButton('Try again')).toBeEnabled();
+    expect(screen.queryByText('Refund')).toBeNull();
+  });
+
+  test('offers the cash part of a refund that was interrupted after its online part', async () => {
+    const sale = buildSale(
+      {method: 'online', amountCents: 400},
+      {amountCents: 471},
+    );
+    const {refunds} = refundLines(sale, [{lineId: sale.lines[0].id, qty: 1}]);
+    const {getServerOrder} = await launchOrderDetail({
+      ...sale,
+      refunds: refunds.slice(0, 1),
+    });
+
+    await pressButton('Return $0.36');
+    await pressButton('Return it');
+
+    expect(screen.queryByText('Refund not finished')).toBeNull();
+    expect(getServerOrder()).toMatchObject({
+      refunds: [
+        {amountCents: 400},
+        {method: 'cash', amountCents: 36, taxCents: 3, reason: 'Quality'},
+      ],
+    });
+  });
 });
