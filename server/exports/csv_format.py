@@ -5,6 +5,7 @@ import re
 from collections.abc import Iterable, Sequence
 from datetime import date, datetime
 from decimal import Decimal
+from functools import lru_cache
 from typing import IO
 
 ENCODING = "utf-8-sig"
@@ -31,7 +32,7 @@ def format_cell(cell: Cell) -> str:
     if isinstance(cell, str):
         return _escape_text(cell)
     if isinstance(cell, datetime):
-        return f"{cell:%Y-%m-%d %H:%M}"
+        return cell.replace(tzinfo=None).isoformat(" ", "minutes")
     return str(cell)
 
 
@@ -40,6 +41,8 @@ def format_phone(phone: str | None) -> str | None:
     return phone and re.sub(r"^(\d+)(\d{3})(\d{4})$", r"\1 \2 \3", phone)
 
 
+# Most cells repeat: labels, staff names, the currency.
+@lru_cache(maxsize=1024)
 def _escape_text(text: str) -> str:
     single_line = WHITESPACE_PATTERN.sub(" ", text).strip()
     if NUMERIC_TEXT_PATTERN.fullmatch(single_line):

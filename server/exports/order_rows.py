@@ -4,16 +4,30 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Exists, F, OuterRef, Sum, TextField, Value
+from django.db.models.functions import Concat
 
 from core.currencies import convert_to_major_units
 from exports.csv_format import Row, format_phone
 from exports.selectors import get_staff_names
-from orders.balances import list_received_payments, list_refunds, sum_amounts
-from orders.models import Order, OrderState, OrderType, PaymentMethod, RefundKind
+from orders.balances import RECEIVED_STATUSES, list_refunds
+from orders.models import (
+    OrderLine,
+    OrderType,
+    Payment,
+    PaymentMethod,
+    Refund,
+    RefundKind,
+    RefundStatus,
+)
 from orders.selectors import ORDER_RECORD_TYPE
 from reports.refunds import SalesReduction, list_sales_reductions
+from reports.sales import filter_sales
 from reports.types import ReportScope
 from stores.models import Store
 from sync.changes import Record
@@ -86,38 +100,54 @@ def build_order_rows(store: Store, business_date: date) -> Iterator[Row]:
 
 @read_snapshot()
 def _list_entries(store_id: UUID, business_date: date) -> list[Entry]:
-    sales = Order.objects.filter(store_id=store_id, paid_date=business_date)
-    sale_ids = list(sales.values_list("id", flat=True))
+    scope = ReportScope(store_id, business_date, business_date)
     reductions_by_order_id = defaultdict(list)
-    for reduction in list_sales_reductions(ReportScope(store_id, business_date, business_date)):
+    for reduction in list_sales_reductions(scope):
         reductions_by_order_id[reduction.order_id].append(reduction)
-    orders = load_records(ORDER_RECORD_TYPE, store_id, [*sale_ids, *reductions_by_order_id])
-    entries = [_build_sale_entry(orders[order_id]) for order_id in sale_ids] + [
+    orders = load_records(ORDER_RECORD_TYPE, store_id, reductions_by_order_id)
+    entries = [_build_sale_entry(sale) for sale in _query_sales(scope)] + [
         _build_refund_entry(orders[order_id], reductions)
         for order_id, reductions in reductions_by_order_id.items()
     ]
     return sorted(entries, key=lambda entry: (entry.occurred_at, entry.order["number"]))
 
 
-def _build_sale_entry(order: Record) -> Entry:
-    paid_times = (event["at"] for event in order["events"] if event["to_state"] == OrderState.PAID)
-    payments = list_received_payments(order)
+def _query_sales(scope: ReportScope) -> Iterable[Record]:
+    """Select only what a row shows. Loading whole orders takes several times as long."""
+    lines = OrderLine.objects.filter(order=OuterRef("id")).order_by("position")
+    line_text = Concat("qty", Value(" × "), "name_snapshot", output_field=TextField())
+    whole_reversals = (
+        Refund.objects.filter(payment=OuterRef("id"), kind=RefundKind.REVERSAL)
+        .exclude(status=RefundStatus.FAILED)
+        .values("payment")
+        .annotate(reversed_cents=Sum("amount_cents"))
+        .filter(reversed_cents__gte=OuterRef("amount_cents"))
+    )
+    kept_payments = Payment.objects.filter(
+        ~Exists(whole_reversals), order=OuterRef("id"), status__in=RECEIVED_STATUSES
+    ).order_by("position")
+    sales: Iterable[Any] = filter_sales(scope).values(
+        *("business_date", "number", "type", "customer_name", "customer_phone", "created_by"),
+        *("subtotal_cents", "discount_cents", "tax_cents"),
+        occurred_at=F("paid_at"),
+        line_texts=ArraySubquery(lines.values(text=line_text)),
+        methods=ArraySubquery(kept_payments.values("method")),
+    )
+    return sales
+
+
+def _build_sale_entry(sale: Record) -> Entry:
     return Entry(
         label="Sale",
-        order=order,
-        occurred_at=next(paid_times, order["created_at"]),
-        staff_id=order["created_by"],
-        details=", ".join(f"{line['qty']} × {line['name_snapshot']}" for line in order["lines"]),
-        methods=[payment["method"] for payment in payments if not _is_reversed(order, payment)],
-        gross_cents=order["subtotal_cents"],
-        discount_cents=-order["discount_cents"],
-        tax_cents=order["tax_cents"],
+        order=sale,
+        occurred_at=sale["occurred_at"],
+        staff_id=sale["created_by"],
+        details=", ".join(sale["line_texts"]),
+        methods=sale["methods"],
+        gross_cents=sale["subtotal_cents"],
+        discount_cents=-sale["discount_cents"],
+        tax_cents=sale["tax_cents"],
     )
-
-
-def _is_reversed(order: Record, payment: Record) -> bool:
-    reversals = list_refunds(order, kind=RefundKind.REVERSAL, payment_id=payment["id"])
-    return bool(reversals and sum_amounts(reversals) >= payment["amount_cents"])
 
 
 def _build_refund_entry(order: Record, reductions: list[SalesReduction]) -> Entry:

@@ -11,7 +11,7 @@ from exports.csv_format import Row
 from exports.models import ExportKind
 from exports.order_rows import ORDER_HEADER, build_order_rows
 from exports.selectors import get_staff_names
-from reports.selectors import get_item_sales, get_period_report
+from reports.selectors import get_item_sales, get_tax_report
 from shifts.selectors import iterate_worked_entries
 from stores.models import Store
 
@@ -50,7 +50,7 @@ def _build_item_sales_rows(store: Store, business_date: date) -> Iterator[Row]:
 
 
 def _build_tax_rows(store: Store, business_date: date) -> Iterator[Row]:
-    report = get_period_report(store_id=store.id, start_date=business_date, end_date=business_date)
+    report = get_tax_report(store_id=store.id, start_date=business_date, end_date=business_date)
     totals = report.totals
     amounts = (
         totals.gross_cents,

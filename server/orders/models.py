@@ -7,12 +7,14 @@ the change that created its item or cashier was rejected.
 from decimal import Decimal
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
 from catalog.models import Allergen, TaxClass
 from core.models import StoreRecord
 from core.money import MAX_PRICE_CENTS
+from orders.search_keys import NAME_KEY, PHONE_KEY
 
 
 class OrderState(models.TextChoices):
@@ -110,6 +112,18 @@ class Order(StoreRecord):
             models.Index(fields=["store", "updated_at"], name="order_updated_at"),
             models.Index(fields=["store", "paid_date"], name="order_paid_date"),
             models.Index(fields=["store"], condition=IS_UNSETTLED, name="order_unsettled"),
+            GinIndex(
+                models.F("store"),
+                OpClass(NAME_KEY, name="gin_trgm_ops"),
+                condition=models.Q(customer_name__isnull=False),
+                name="order_customer_name",
+            ),
+            GinIndex(
+                models.F("store"),
+                OpClass(PHONE_KEY, name="gin_trgm_ops"),
+                condition=models.Q(customer_phone__isnull=False),
+                name="order_customer_phone",
+            ),
         ]
         constraints = [
             models.UniqueConstraint(

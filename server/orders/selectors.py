@@ -3,11 +3,13 @@ import unicodedata
 from datetime import date
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, Subquery
+from django.db.models import OuterRef, Q, Subquery, Value
+from django.db.models.lookups import Contains
 from rest_framework.exceptions import NotFound
 
 from orders.models import OrderEvent, OrderState
 from orders.record_types import OrderRecordType
+from orders.search_keys import NAME_KEY, PHONE_KEY, fold_name
 from sync.changes import Record
 from sync.repository import RecordsById, load_records
 from sync.snapshots import read_snapshot
@@ -47,16 +49,15 @@ def _load_orders(store_id: UUID, ids: list[UUID]) -> RecordsById:
 
 def _build_search_filter(query: str) -> Q:
     """Match a number ("146", "#146"), a provisional number ("L3"), a phone number or a name."""
-    # Otherwise unaccent would turn a full-width percent sign into a wildcard, after escaping.
     query = unicodedata.normalize("NFKC", query)
-    condition = Q(*(Q(customer_name__unaccent__icontains=word) for word in query.split()))
+    condition = Q(*(Contains(NAME_KEY, fold_name(Value(word))) for word in query.split()))
     if match := re.fullmatch(r"#?([0-9]{1,9})", query):
         condition |= Q(number=int(match[1]))
     if match := re.fullmatch(r"[Ll]([0-9]{1,9})", query):
         condition |= Q(provisional_number=int(match[1]))
     digits = re.findall(r"[0-9]", query)[-MAX_PHONE_QUERY_DIGITS:]
     if len(digits) >= MIN_PHONE_QUERY_DIGITS and not re.search(r"[#A-Za-z]", query):
-        condition |= Q(customer_phone__regex=r"\D*".join(digits))
+        condition |= Q(Contains(PHONE_KEY, "".join(digits)))
     return condition
 
 

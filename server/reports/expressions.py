@@ -10,8 +10,10 @@ class Median(Aggregate):
 class ModifierCents(Func):
     """The sum of the price deltas in an order line's `modifiers`."""
 
+    # Most lines have none, and the comparison is much cheaper than the subquery.
     template = (
-        "(SELECT coalesce(sum((modifier->>'price_delta_cents')::integer), 0)"
-        " FROM jsonb_array_elements(%(expressions)s) AS modifier)"
+        "CASE WHEN %(expressions)s = '[]' THEN 0"
+        " ELSE (SELECT sum((modifier->>'price_delta_cents')::integer)"
+        " FROM jsonb_array_elements(%(expressions)s) AS modifier) END"
     )
     output_field = BigIntegerField()

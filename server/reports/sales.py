@@ -25,7 +25,7 @@ MINUTE = timedelta(minutes=1)
 LINE_GROSS_CENTS = (F("unit_price_cents") + ModifierCents("modifiers")) * F("qty")
 
 
-def _filter_sales(scope: ReportScope) -> QuerySet[Order]:
+def filter_sales(scope: ReportScope) -> QuerySet[Order]:
     orders = Order.objects.filter(store_id=scope.store_id, paid_date__range=scope.date_range).alias(
         paid_at=Coalesce(query_state_time(OrderState.PAID), "created_at")
     )
@@ -33,14 +33,14 @@ def _filter_sales(scope: ReportScope) -> QuerySet[Order]:
 
 
 def _filter_sold_lines(scope: ReportScope) -> QuerySet[OrderLine]:
-    order_ids = ArraySubquery(_filter_sales(scope).values("id"))
+    order_ids = ArraySubquery(filter_sales(scope).values("id"))
     return OrderLine.objects.filter(EqualsAny(F("order_id"), order_ids))
 
 
 def list_day_sales(scope: ReportScope, reductions: list[SalesReduction]) -> list[DaySales]:
     """Return the dates that have a sale or a refund, in order."""
     rows: Iterable[Any] = (
-        _filter_sales(scope)
+        filter_sales(scope)
         .values_list("paid_date")
         .annotate(Sum("subtotal_cents"), Sum("discount_cents"), Count("id"), Sum("tax_cents"))
     )
@@ -84,7 +84,7 @@ def list_hour_sales(scope: ReportScope) -> list[HourSales]:
     """Return the hours of the store's clock that have a sale, from 0 to 23."""
     time_zone = ZoneInfo(Store.objects.get(id=scope.store_id).time_zone)
     rows = (
-        _filter_sales(scope)
+        filter_sales(scope)
         .values(hour=ExtractHour("paid_at", tzinfo=time_zone))
         .annotate(gross_cents=Sum("subtotal_cents"), order_count=Count("id"))
         .order_by("hour")
@@ -108,7 +108,7 @@ def list_item_sales(scope: ReportScope, item_names: dict[UUID, str]) -> list[Ite
 
 def sum_taxable_sales(scope: ReportScope) -> int:
     """Return the taxable lines' total after discounts and before refunds."""
-    dine_in_orders = _filter_sales(scope).filter(type=OrderType.DINE_IN)
+    dine_in_orders = filter_sales(scope).filter(type=OrderType.DINE_IN)
     is_prepared = Q(modifiers__contains=[{"is_preparation": True}]) | Q(order__in=dine_in_orders)
     lines = _filter_sold_lines(scope).filter(
         Q(tax_class=TaxClass.TAXABLE) | Q(is_prepared, tax_class=TaxClass.TAXABLE_IF_PREPARED)
@@ -119,13 +119,15 @@ def sum_taxable_sales(scope: ReportScope) -> int:
 
 def get_typical_wait_minutes(scope: ReportScope) -> int | None:
     """Return the median wait of unscheduled orders until ready, or None if none became ready."""
-    median_wait: timedelta | None = (
-        _filter_sales(scope)
-        .annotate(
-            started_at=Coalesce("kitchen_at", "paid_at"),
-            ready_at=Coalesce("kitchen_ready_at", query_state_time(OrderState.READY)),
-        )
-        .filter(due_at=None, ready_at__isnull=False)
-        .aggregate(wait=Median(Greatest(F("ready_at") - F("started_at"), Value(timedelta()))))
-    )["wait"]
+    ready_at = Coalesce("kitchen_ready_at", query_state_time(OrderState.READY))
+    waits = (
+        filter_sales(scope)
+        .filter(due_at=None)
+        .values("id", wait=ready_at - Coalesce("kitchen_at", "paid_at"))
+        # Keeps PostgreSQL from running the subqueries again for each use of `wait`.
+        .distinct()
+    )
+    median_wait: timedelta | None = waits.aggregate(
+        median=Median(Greatest("wait", Value(timedelta())), filter=Q(wait__isnull=False))
+    )["median"]
     return None if median_wait is None else (median_wait + MINUTE / 2) // MINUTE

@@ -1,10 +1,11 @@
 """Reports over a range of business dates. `start_date` and `end_date` are both inclusive."""
 
+from dataclasses import replace
 from datetime import date, datetime
 from uuid import UUID
 
 from catalog.models import MenuItem
-from reports.refunds import list_sales_reductions
+from reports.refunds import SalesReduction, list_sales_reductions
 from reports.sales import (
     get_typical_wait_minutes,
     list_day_sales,
@@ -14,7 +15,16 @@ from reports.sales import (
     sum_taxable_sales,
 )
 from reports.tenders import sum_tenders_and_cash
-from reports.types import ItemSales, PeriodReport, ReportScope, SalesTotals, SalesTrend
+from reports.types import (
+    DaySales,
+    ItemSales,
+    PeriodReport,
+    ReportScope,
+    SalesTotals,
+    SalesTrend,
+    TaxReport,
+    TenderTotal,
+)
 from reports.waste import list_product_waste
 from sync.snapshots import read_snapshot
 
@@ -25,7 +35,7 @@ def get_sales_totals(
 ) -> SalesTotals:
     """Return the totals, without the sales and refunds after `until`."""
     scope = ReportScope(store_id, start_date, end_date, until)
-    return sum_day_sales(list_day_sales(scope, list_sales_reductions(scope)))
+    return sum_day_sales(_list_net_day_sales(scope))
 
 
 @read_snapshot()
@@ -34,13 +44,13 @@ def get_sales_trend(
 ) -> SalesTrend:
     """Return the totals up to `until`, with the days and hours of the whole range."""
     scope = ReportScope(store_id, start_date, end_date)
-    return SalesTrend(
-        totals=get_sales_totals(
-            store_id=store_id, start_date=start_date, end_date=end_date, until=until
-        ),
-        days=list_day_sales(scope, list_sales_reductions(scope)),
-        hours=list_hour_sales(scope),
-    )
+    days = _list_net_day_sales(scope)
+    counted_days = _list_net_day_sales(replace(scope, until=until)) if until else days
+    return SalesTrend(totals=sum_day_sales(counted_days), days=days, hours=list_hour_sales(scope))
+
+
+def _list_net_day_sales(scope: ReportScope) -> list[DaySales]:
+    return list_day_sales(scope, list_sales_reductions(scope))
 
 
 def _get_item_names(store_id: UUID) -> dict[UUID, str]:
@@ -53,23 +63,43 @@ def get_item_sales(*, store_id: UUID, start_date: date, end_date: date) -> list[
 
 
 @read_snapshot()
+def get_tax_report(*, store_id: UUID, start_date: date, end_date: date) -> TaxReport:
+    scope = ReportScope(store_id, start_date, end_date)
+    reductions = list_sales_reductions(scope)
+    totals = sum_day_sales(list_day_sales(scope, reductions))
+    tenders, _ = sum_tenders_and_cash(scope)
+    return _build_tax_report(scope, totals, reductions, tenders)
+
+
+def _build_tax_report(
+    scope: ReportScope,
+    totals: SalesTotals,
+    reductions: list[SalesReduction],
+    tenders: list[TenderTotal],
+) -> TaxReport:
+    taxable_cents = sum_taxable_sales(scope) - sum(row.taxable_cents for row in reductions)
+    return TaxReport(
+        totals=totals,
+        taxable_cents=taxable_cents,
+        exempt_cents=totals.net_cents - taxable_cents,
+        tip_cents=sum(tender.tip_cents for tender in tenders),
+    )
+
+
+@read_snapshot()
 def get_period_report(*, store_id: UUID, start_date: date, end_date: date) -> PeriodReport:
     scope = ReportScope(store_id, start_date, end_date)
     item_names = _get_item_names(store_id)
     reductions = list_sales_reductions(scope)
     days = list_day_sales(scope, reductions)
     totals = sum_day_sales(days)
-    taxable_cents = sum_taxable_sales(scope) - sum(row.taxable_cents for row in reductions)
     tenders, cash = sum_tenders_and_cash(scope)
     return PeriodReport(
-        totals=totals,
+        **vars(_build_tax_report(scope, totals, reductions, tenders)),
         days=days,
         hours=list_hour_sales(scope),
         average_ticket_cents=totals.average_ticket_cents,
         refunded_order_count=len({(row.order_id, row.date) for row in reductions if row.net_cents}),
-        taxable_cents=taxable_cents,
-        exempt_cents=totals.net_cents - taxable_cents,
-        tip_cents=sum(tender.tip_cents for tender in tenders),
         typical_wait_minutes=get_typical_wait_minutes(scope),
         tenders=tenders,
         cash=cash,

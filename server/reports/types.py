@@ -95,6 +95,14 @@ class ProductWaste:
 
 
 @dataclass(frozen=True)
+class TaxReport:
+    totals: SalesTotals
+    taxable_cents: int
+    exempt_cents: int
+    tip_cents: int
+
+
+@dataclass(frozen=True)
 class SalesTrend:
     totals: SalesTotals
     days: list[DaySales]
@@ -102,12 +110,9 @@ class SalesTrend:
 
 
 @dataclass(frozen=True)
-class PeriodReport(SalesTrend):
+class PeriodReport(SalesTrend, TaxReport):
     average_ticket_cents: int
     refunded_order_count: int
-    taxable_cents: int
-    exempt_cents: int
-    tip_cents: int
     typical_wait_minutes: int | None
     tenders: list[TenderTotal]
     cash: CashTotals

@@ -94,6 +94,14 @@ def test_corrected_tender_replaces_the_wrong_one(export_rows, save_order, add_re
     assert list_values(export_rows(), "Tender") == ["Card"]
 
 
+def test_partly_reversed_tender_is_listed(export_rows, save_order, add_refund):
+    order = save_order(pay_order(build_order_of_871()))
+    reversed_order = add_refund(order, 371, kind="reversal")
+    save_order(add_payment(reversed_order, 371, method="card", tenderedCents=None))
+
+    assert list_values(export_rows(), "Tender") == ["Cash, Card"]
+
+
 @pytest.mark.parametrize("kind", ["orders", "tax"])
 def test_columns_add_up_to_the_report(export_rows, two_days_of_sales, store, kind):
     totals = get_period_report(
