@@ -1,7 +1,7 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import {DEMO_STAFF} from '../../dev/seed/logins';
 import type {Section} from '../../src/domain/permissions';
-import type {Role, Schemas} from '../../src/domain/types';
+import type {Order, Role, Schemas} from '../../src/domain/types';
 
 export function getButton(
   scope: Page | Locator,
@@ -50,4 +50,17 @@ export async function unlockAs(page: Page, role: Role) {
 
 export async function openSection(page: Page, section: Section) {
   await page.getByRole('tab', {name: section}).click();
+}
+
+/** Presses "Show QR code", and returns the URL that the code holds. */
+export async function showQrCode(page: Page): Promise<string> {
+  const creation = page.waitForResponse(
+    response =>
+      response.url().endsWith('/payments') &&
+      response.request().method() === 'POST',
+  );
+  await pressButton(page, 'Show QR code');
+  const {record}: {record: Order} = await (await creation).json();
+  await expect(page.getByLabel('Payment QR code')).toBeVisible();
+  return record.payments.at(-1)!.qrPayload!;
 }

@@ -1,5 +1,6 @@
 import {readMailedCode} from '../../support/mail';
 import {test} from '../support/fixtures';
+import {allowFailures} from '../support/networkSteps';
 import {SHARED_ACCOUNT} from '../support/seedSharedStore';
 import {
   fillFields,
@@ -41,6 +42,7 @@ test('inviting a manager', async ({captureScenes, demoAccount}) => {
       'I have an invitation',
     ],
     join: [fillMailedCode, 'Continue', waitForText('Join Court Street')],
+    joinErrors: 'Accept invitation',
   });
 });
 
@@ -51,6 +53,11 @@ test('forgotten credentials', async ({captureScenes, newAccount}) => {
       fillFields({'Your e-mail': newAccount.email}),
     ],
     newPassword: ['Send code', waitForText('Check your e-mail')],
+    wrongCode: [
+      allowFailures('/auth'),
+      fillFields({Code: '00000000', 'New password': 'toasted-sesame'}),
+      'Change password',
+    ],
     resetPin: [
       restartApp(),
       signInTo(SHARED_ACCOUNT),

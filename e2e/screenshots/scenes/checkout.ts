@@ -1,6 +1,21 @@
+import {PAYMENT_TIMEOUT_MS} from '../../../src/domain/orders/onlinePayments';
+import {showQrCode} from '../../support/actions';
+import type {Device} from '../support/Device';
 import {test} from '../support/fixtures';
-import {failRequests, goOffline} from '../support/networkSteps';
-import {runOnPhone, startAs, waitForText} from '../support/steps';
+import {
+  failRequests,
+  goOffline,
+  goOnline,
+  refuseRequests,
+} from '../support/networkSteps';
+import {applyOrderScenario} from '../support/orderSteps';
+import {
+  fillFields,
+  restartApp,
+  runOnPhone,
+  startAs,
+  waitForText,
+} from '../support/steps';
 
 const RING_UP = [
   'Drinks',
@@ -11,11 +26,20 @@ const RING_UP = [
 ];
 const OPEN_BILL = runOnPhone('Order, discount, split and tip');
 
+async function declineQrPayment({page}: Device) {
+  await page.request.post(await showQrCode(page), {form: {status: 'failed'}});
+}
+
+function expireQrCode({page}: Device) {
+  return page.clock.setSystemTime(Date.now() + PAYMENT_TIMEOUT_MS);
+}
+
 test('each way to pay', async ({captureScenes, demoAccount}) => {
   await captureScenes({
     cash: [startAs('cashier', demoAccount), 'Register', RING_UP, ...'2000'],
     bill: OPEN_BILL,
     tip: 'Tip',
+    tipWarning: [...'2000'],
     card: ['Close', 'Card', /^20%/],
     online: 'Online / QR',
     qrCode: ['Show QR code', waitForText('Cancel QR payment')],
@@ -26,10 +50,99 @@ test('each way to pay', async ({captureScenes, demoAccount}) => {
       failRequests('/payments'),
       'Show QR code',
     ],
-    complete: ['Pay with cash', '$20', waitForText('Sale complete')],
+    cashWithTip: 'Pay with cash',
+    complete: ['$20', waitForText('Sale complete')],
     split: ['New order', RING_UP, OPEN_BILL, 'Split'],
     splitOffline: ['2 ways', goOffline(), waitForText(/^Offline –/)],
-    partPaid: ['$10', waitForText('Part paid')],
+    splitError: [OPEN_BILL, 'Split', ...'2000'],
+    partPaid: ['Close', '$10', waitForText('Part paid')],
     completeOffline: ['Next payment', 'Exact', waitForText('Sale complete')],
+  });
+});
+
+test('a QR payment that fails', async ({captureScenes, demoAccount}) => {
+  await captureScenes({
+    qrDeclined: [
+      startAs('cashier', demoAccount),
+      'Register',
+      RING_UP,
+      'Online / QR',
+      declineQrPayment,
+      waitForText('Payment not completed'),
+    ],
+    onlineNotSetUp: [
+      refuseRequests('/payments$', 409, {
+        code: 'payments_not_set_up',
+        message: 'Online payments are not set up for this store.',
+      }),
+      'Try again',
+      waitForText('Online / QR is not set up'),
+    ],
+    onlineOffline: [
+      'Pay with cash',
+      waitForText('Exact'),
+      'Online / QR',
+      goOffline(),
+      waitForText('Online / QR needs a connection'),
+    ],
+    qrOffline: [
+      goOnline,
+      'Show QR code',
+      waitForText('Cancel QR payment'),
+      goOffline(),
+      waitForText('This payment can’t be confirmed yet'),
+    ],
+    qrCancelConfirmation: ['Cancel QR payment', waitForText('Switch anyway')],
+    qrExpired: [
+      'Keep waiting',
+      expireQrCode,
+      waitForText('Payment not completed'),
+    ],
+  });
+});
+
+test('orders that take no payment', async ({captureScenes, demoAccount}) => {
+  await captureScenes({
+    nothingDue: [
+      startAs('manager', demoAccount),
+      'Register',
+      RING_UP,
+      OPEN_BILL,
+      'Discount',
+      'Custom discount',
+      ...'100',
+      'Apply discount',
+    ],
+    balance: [
+      'Back',
+      applyOrderScenario(demoAccount, 'Iris', 'partlyPaid'),
+      /^Unpaid/,
+      waitForText('Partly paid'),
+      / Iris$/,
+    ],
+    paidElsewhere: [
+      applyOrderScenario(demoAccount, 'Iris', 'cash'),
+      waitForText('is already paid'),
+    ],
+  });
+});
+
+test('a receipt that does not print', async ({captureScenes, demoAccount}) => {
+  await captureScenes({
+    printError: [
+      restartApp('printer=notSent'),
+      startAs('manager', demoAccount),
+      'Admin',
+      'Printers',
+      'Add printer',
+      fillFields({Name: 'Counter', Address: 'printer.test'}),
+      'Save',
+      'Register',
+      RING_UP,
+      '$20',
+      'Print receipt',
+      waitForText('did not print'),
+    ],
+    lastSale: ['Dismiss', 'New order'],
   });
 });

@@ -1,10 +1,11 @@
 import {createId} from '../../../src/domain/ids';
 import {buildTrackingUrl} from '../../../src/domain/orders/tracking';
-import type {OrderState} from '../../../src/domain/types';
+import type {Order} from '../../../src/domain/types';
 import {selectOrders} from '../../../src/features/orders/selectors';
 import {test} from '../support/fixtures';
-import {runHeadless} from '../support/headless';
+import {addStarterMenu, runHeadless} from '../support/headless';
 import {goOffline} from '../support/networkSteps';
+import {addPaidOrders} from '../support/orderSteps';
 import {SHARED_ACCOUNT} from '../support/seedSharedStore';
 import {startAs, type Step, waitForText} from '../support/steps';
 
@@ -17,19 +18,42 @@ test('the pickup screen', async ({captureScenes}) => {
   });
 });
 
+test('an empty and a full pickup screen', async ({
+  captureScenes,
+  newAccount,
+}) => {
+  await addStarterMenu(newAccount);
+  await captureScenes({
+    pickupEmpty: [
+      startAs('manager', newAccount),
+      'Admin',
+      'Pickup screen',
+      'Start on this device',
+    ],
+    pickupFull: [addPaidOrders(newAccount, 16), waitForText(/^\d of 2$/)],
+  });
+});
+
 test('the tracking page', async ({captureScenes, serverUrl}) => {
   const orders = await runHeadless(SHARED_ACCOUNT, app =>
     selectOrders(app.getState()),
   );
-  function openTrackingPage(state: OrderState): Step {
-    const {id} = orders.findLast(order => order.state === state)!;
+  function openTrackingPage(isMatch: (order: Order) => boolean): Step {
+    const {id} = orders.findLast(isMatch)!;
     return ({page}) => page.goto(buildTrackingUrl(serverUrl, id));
   }
   await captureScenes({
     trackingWaiting: ({page}) =>
       page.goto(buildTrackingUrl(serverUrl, createId())),
-    trackingPaid: openTrackingPage('paid'),
-    trackingReady: openTrackingPage('ready'),
-    trackingRefunded: openTrackingPage('refunded'),
+    trackingHeld: openTrackingPage(
+      ({state, kitchenAt}) => state === 'open' && !kitchenAt,
+    ),
+    trackingScheduled: openTrackingPage(({dueAt}) => dueAt !== null),
+    trackingPaid: openTrackingPage(({state}) => state === 'paid'),
+    trackingPreparing: openTrackingPage(({state}) => state === 'in_progress'),
+    trackingReady: openTrackingPage(({state}) => state === 'ready'),
+    trackingCompleted: openTrackingPage(({state}) => state === 'completed'),
+    trackingVoided: openTrackingPage(({state}) => state === 'voided'),
+    trackingRefunded: openTrackingPage(({state}) => state === 'refunded'),
   });
 });

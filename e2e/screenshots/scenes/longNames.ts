@@ -14,7 +14,8 @@ test('long names', async ({captureScenes, demoAccount}) => {
   await lengthenNames(demoAccount);
   await captureScenes({
     staffSwitch: [signInTo(demoAccount), waitForText('Who’s working?')],
-    home: unlockAs('manager'),
+    pin: /^Dana/,
+    home: ['Close', unlockAs('manager')],
     register: 'Register',
     modifiers: [/^Everything/, /^Scallion/],
     cart: [
@@ -24,7 +25,8 @@ test('long names', async ({captureScenes, demoAccount}) => {
       fillFields({Name: 'Wolfeschlegelsteinhausenbergerdorff Family Reunion'}),
       'Save',
     ],
-    checkout: /^Charge/,
+    unpaid: ['Order options', 'Hold order', /^Unpaid/],
+    checkout: [/Wolfe/, /^Charge/],
     receipt: ['$20', waitForText('Sale complete')],
     board: ['New order', 'Orders', waitForText(/^Wolfe/), scrollToEnd],
     orderSearch: [
@@ -32,7 +34,8 @@ test('long names', async ({captureScenes, demoAccount}) => {
       fillFields({'Number, name or phone': 'Wolfe'}),
     ],
     orderDetail: /Wolfe/,
-    bake: ['Back', 'Back', 'Bake'],
+    refund: ['Refund', 'Choose items'],
+    bake: ['Whole order', 'Close', 'Back', 'Back', 'Bake'],
     bakeBatch: 'Start bake batch',
     dough: ['Close', 'Dough'],
     reports: ['Home', 'Reports', /^All \d+: Sales by item/],

@@ -31,7 +31,12 @@ test('a rejected change', async ({captureScenes}) => {
       'Save',
       waitForText('1 change needs review'),
     ],
-    rejectedChange: '1 change needs review',
+    rejectedChange: [
+      '1 change needs review',
+      waitForText('Send again'),
+      scrollToEnd,
+    ],
+    dismissConfirmation: 'Dismiss',
   });
 });
 

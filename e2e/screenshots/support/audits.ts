@@ -66,19 +66,24 @@ export function findClippedText(page: Page): Promise<string[]> {
       }
 
       function isTruncatedLabel(text: Element): boolean {
-        return (
-          text.textContent.length <= maxLength &&
-          getComputedStyle(text).overflowX !== 'visible' &&
-          (text.scrollWidth > text.clientWidth ||
-            text.scrollHeight > text.clientHeight * 1.2)
-        );
+        // scrollWidth is rounded, and a fraction of a pixel causes an ellipsis.
+        const range = new Range();
+        range.selectNodeContents(text);
+        const {overflowY, whiteSpace} = getComputedStyle(text);
+        const isTruncated =
+          whiteSpace === 'nowrap'
+            ? range.getBoundingClientRect().width >
+              text.getBoundingClientRect().width + 0.05
+            : overflowY !== 'visible' &&
+              text.scrollHeight > text.clientHeight * 1.2;
+        return isTruncated && text.textContent.length <= maxLength;
       }
 
       function hasSplitWord(text: Element): boolean {
         return [...text.childNodes]
           .filter(node => node instanceof Text)
           .some(node =>
-            [...node.data.matchAll(/[\p{L}\p{N}$.,:]+/gu)].some(
+            [...node.data.matchAll(/[\p{L}\p{N}$.,:@]+/gu)].some(
               ({0: word, index}) => {
                 const range = new Range();
                 range.setStart(node, index);

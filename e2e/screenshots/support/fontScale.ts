@@ -7,12 +7,19 @@ import type {Page} from '@playwright/test';
 export function setFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(scale => {
     document.documentElement.style.setProperty('--font-scale', `${scale}`);
+    // The tracking page is sized in rem.
+    document.documentElement.style.fontSize = `${scale * 100}%`;
     for (const text of document.querySelectorAll<HTMLElement>(
       '[data-adjusts-font-size=true]',
     )) {
+      const range = new Range();
+      range.selectNodeContents(text);
       for (let percent = 100; percent >= 50; percent -= 2) {
         text.style.setProperty('--fit-scale', `${percent / 100}`);
-        if (text.scrollWidth <= text.clientWidth) {
+        if (
+          range.getBoundingClientRect().width <=
+          text.getBoundingClientRect().width + 0.05
+        ) {
           break;
         }
       }

@@ -1,6 +1,8 @@
 import {HeadlessApp} from '../../../dev/headless/HeadlessApp';
 import {MemoryPlatform} from '../../../dev/headless/MemoryPlatform';
+import {buildStoreSetup} from '../../../dev/seed/storeSetup';
 import {createId} from '../../../src/domain/ids';
+import {buildStarterMenu} from '../../../src/domain/menu/starterMenu';
 import type {Schemas, TypedRecord} from '../../../src/domain/types';
 import {selectUnfinishedBakes} from '../../../src/features/production/selectors';
 import {selectTable} from '../../../src/features/records/selectors';
@@ -15,7 +17,7 @@ const SUFFIXES = [
   ['recipe', 'name', ', slow fermented with barley malt syrup'],
 ] as const;
 
-/** Runs `action` on a headless device that is signed in to `account`, and syncs its changes. */
+/** Runs `action` on a headless device in the store of `account`, created if missing, and syncs its changes. */
 export async function runHeadless<Result>(
   account: Schemas['Credentials'],
   action: (app: HeadlessApp) => Result | Promise<Result>,
@@ -24,13 +26,19 @@ export async function runHeadless<Result>(
     new MemoryPlatform(process.env.VITE_SERVER_URL!),
   );
   try {
-    await app.signIn(account);
+    await app.signIn(account, buildStoreSetup());
     const result = await action(app);
     await app.syncOrThrow();
     return result;
   } finally {
     app.stop();
   }
+}
+
+export function addStarterMenu(account: Schemas['Credentials']): Promise<void> {
+  return runHeadless(account, app =>
+    app.dispatch(saveRecords(() => buildStarterMenu())),
+  );
 }
 
 /** Gives the account's store, staff, menu and recipes long names. */

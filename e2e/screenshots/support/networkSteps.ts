@@ -1,4 +1,5 @@
 import type {Route} from '@playwright/test';
+import type {Schemas} from '../../../src/domain/types';
 import type {Device} from './Device';
 import type {Step} from './steps';
 
@@ -33,6 +34,29 @@ export function stallRequests(path: string): Step {
 
 export function failRequests(path: string): Step {
   return interceptRequests(path, route => route.fulfill({status: 500}));
+}
+
+export function refuseRequests(
+  path: string,
+  status: number,
+  error: Schemas['Error'],
+): Step {
+  return interceptRequests(path, route =>
+    route.fulfill({
+      status,
+      json: error,
+      headers: {
+        'Server-Time': new Date().toISOString(),
+        'Access-Control-Expose-Headers': 'Server-Time',
+      },
+    }),
+  );
+}
+
+/** Ends every interception. */
+export async function goOnline({page}: Device): Promise<void> {
+  await page.unrouteAll();
+  await page.evaluate(() => dispatchEvent(new Event('online')));
 }
 
 export function goOffline(): Step {

@@ -17,6 +17,13 @@ function getTopLayer({page}: Device) {
   return page.locator('#root, [role=dialog]').last();
 }
 
+function getControl(device: Device, label: string | RegExp) {
+  return getTopLayer(device)
+    .getByLabel(label, {exact: true})
+    .and(device.page.locator(CONTROL_SELECTOR))
+    .first();
+}
+
 export async function runStep(device: Device, step: Step): Promise<void> {
   if (Array.isArray(step)) {
     for (const nestedStep of step) {
@@ -25,12 +32,12 @@ export async function runStep(device: Device, step: Step): Promise<void> {
   } else if (typeof step === 'function') {
     await step(device);
   } else {
-    await getTopLayer(device)
-      .getByLabel(step, {exact: true})
-      .and(device.page.locator(CONTROL_SELECTOR))
-      .first()
-      .click();
+    await getControl(device, step).click();
   }
+}
+
+export function longPressControl(label: string): Step {
+  return device => getControl(device, label).click({delay: 1000});
 }
 
 export function runOnPhone(...steps: Step[]): Step {
