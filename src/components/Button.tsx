@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   fill: {flex: 1, paddingHorizontal: spacing.xs},
-  label: {flexShrink: 1},
+  label: {flexShrink: 1, marginVertical: spacing.xs},
 });

@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
+import {preventBreaksAfterNumbers} from '../domain/text';
 import {spacing} from '../theme/tokens';
 import {useCardStyles} from './Card';
 import {Icon} from './Icon';
@@ -21,8 +22,8 @@ interface ListRowProps extends Pick<
 > {
   title: string;
   detail?: string;
-  /** Limits the text to two lines in all, for lists whose rows have one height. */
-  truncate?: boolean;
+  /** True limits the text to two lines in all, for rows of one height. "detail" limits only that, to one. */
+  truncate?: boolean | 'detail';
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Makes the row a control. Unless it has another `role`, it also gets a chevron. */
@@ -39,20 +40,21 @@ export function ListRow({
   ...controlProps
 }: ListRowProps) {
   const lineCount = detail ? 1 : 2;
-  const numberOfLines = truncate ? lineCount : undefined;
   const content = (
     <>
       {leading}
       <Column fill gap="xxs">
-        <Text variant="bodyStrong" numberOfLines={numberOfLines}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={truncate === true ? lineCount : undefined}>
           {title}
         </Text>
         {detail ? (
           <Text
             variant="caption"
             color="textMuted"
-            numberOfLines={numberOfLines}>
-            {detail}
+            numberOfLines={truncate ? 1 : undefined}>
+            {preventBreaksAfterNumbers(detail)}
           </Text>
         ) : null}
       </Column>

@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {preventBreaksAfterNumbers} from '../domain/text';
 import {useGutter, useIsWide} from '../hooks/useIsWide';
 import {sizes} from '../theme/tokens';
 import {IconButton} from './Button';
@@ -15,16 +16,22 @@ export interface HeaderProps {
 }
 
 export function Header({title, subtitle, leading, actions}: HeaderProps) {
+  // A single word that does not fit shrinks, since it could only wrap mid-word.
+  const isOneWord = !title.includes(' ');
   return (
     <Row style={styles.header}>
       {leading}
       <Column fill gap="xxs">
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={isOneWord ? 1 : 2}
+          adjustsFontSizeToFit={isOneWord}>
           {title}
         </Text>
         {subtitle ? (
           <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {subtitle}
+            {preventBreaksAfterNumbers(subtitle)}
           </Text>
         ) : null}
       </Column>

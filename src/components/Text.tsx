@@ -9,6 +9,12 @@ import {createThemedStyles} from '../theme/createThemedStyles';
 import {type ColorName, type TextVariant, typography} from '../theme/tokens';
 
 export const MAX_FONT_SCALE = 1.5;
+/** Large type grows less than body text, as in the system's own text styles. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  statValue: 1.1,
+  title: 1.2,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -34,7 +40,7 @@ export const Text = memo(
     const colorStyles = useColorStyles();
     return (
       <NativeText
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
         style={[
           styles[variant],
           colorStyles[color],

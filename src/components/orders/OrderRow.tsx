@@ -22,7 +22,7 @@ interface OrderRowProps {
 export function OrderRow({order, detail, value, onPress}: OrderRowProps) {
   return (
     <ListRow
-      truncate
+      truncate="detail"
       title={formatOrderTitle(order)}
       detail={joinDetails(
         describeProvisionalNumber(order),

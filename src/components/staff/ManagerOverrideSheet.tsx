@@ -58,15 +58,17 @@ export function ManagerOverrideSheet({
           />
         )
       }>
-      <ChipRow
-        label="Manager"
-        choices={managers.map(({id, displayName}) => ({
-          value: id,
-          label: displayName,
-        }))}
-        value={manager.id}
-        onChange={setSelectedId}
-      />
+      {managers.length > 1 && (
+        <ChipRow
+          label="Manager"
+          choices={managers.map(({id, displayName}) => ({
+            value: id,
+            label: displayName,
+          }))}
+          value={manager.id}
+          onChange={setSelectedId}
+        />
+      )}
       <PinEntry
         key={manager.id}
         staffId={manager.id}

@@ -100,7 +100,6 @@ test('trying again after a decline creates a new payment', async () => {
   await advanceTime(0);
 
   await pressButton('Try again');
-  await pressButton('Show QR code');
 
   expect(queryQrCode()).toBeOnTheScreen();
   expect(server.payments.listPayments()).toMatchObject([
@@ -167,7 +166,6 @@ test('a retry after a lost response shows the first payment', async () => {
   await showQrCode();
 
   await pressButton('Try again');
-  await pressButton('Show QR code');
 
   expect(queryQrCode()).toBeOnTheScreen();
   expect(server.payments.listPayments()).toHaveLength(1);

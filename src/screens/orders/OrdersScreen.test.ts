@@ -56,6 +56,12 @@ test('an order from another device appears by itself', async () => {
   expect(getButton('Start #1')).toHaveTextContent(/1 × Coffee/);
 });
 
+test('a phone opens on the first column that has an order', async () => {
+  await launchPhoneBoard({...buildKitchenOrder(), kitchenState: 'ready'});
+
+  expect(getButton('Hand off #1')).toBeOnTheScreen();
+});
+
 test('a long press opens the detail without moving the order', async () => {
   const {serverStore} = await launchPhoneBoard(buildPaidOrder());
 
@@ -157,7 +163,7 @@ test('To make adds up orders that are not ready, with the bagels inside dozens',
   await pressButton('To make');
 
   expect(screen.getByLabelText('26 Bagel')).toBeOnTheScreen();
-  expect(screen.getByText('24 inside other items')).toBeOnTheScreen();
+  expect(screen.getByText('24 for other items')).toBeOnTheScreen();
   expect(screen.getByLabelText('2 Dozen')).toBeOnTheScreen();
 });
 

@@ -77,6 +77,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
         <Notice
           tone="neutral"
           icon="time-outline"
+          isCompact={!isWide}
           title={`No updates from other devices since ${formatTime(failure.since, timeZone)}`}
         />
       )}
@@ -144,8 +145,13 @@ function MediumBoard({columns}: {columns: BoardColumns}) {
   );
 }
 
+/** Opens on the first column that has an unfinished order. */
 function NarrowBoard({columns}: {columns: BoardColumns}) {
-  const [visibleState, setVisibleState] = useState<BoardState>('paid');
+  const [visibleState, setVisibleState] = useState<BoardState>(
+    BOARD_STATES.find(
+      state => state !== 'completed' && columns[state].length > 0,
+    ) ?? 'paid',
+  );
   const segments = BOARD_STATES.map((state): Segment<BoardState> => ({
     value: state,
     label: `${ORDER_STATE_LABELS[state]} ${columns[state].length}`,

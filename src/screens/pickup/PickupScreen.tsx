@@ -35,7 +35,7 @@ export function PickupScreen() {
 
   return (
     <Column fill style={{gap: spacing.md * scale, padding: spacing.xl * scale}}>
-      <Row>
+      <Row style={{gap: spacing.md * scale}}>
         <Logo size={52 * scale} />
         <DisplayText fill role="heading" size={30}>
           {storeName}

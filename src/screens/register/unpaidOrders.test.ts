@@ -38,7 +38,7 @@ async function launchWithHeldOrder() {
 
 async function openHeldOrder() {
   await pressButton(/^Unpaid/);
-  await pressButton('#1 · Priya');
+  await pressButton('#1 Priya');
 }
 
 function payOneDollar(order: Order): Order {

@@ -30,7 +30,7 @@ p{color:var(--muted)}
 
 .icon{width:5.5rem;padding:1.375rem;border-radius:1.625rem;background:var(--tint);fill:none;stroke:var(--accent);stroke-linecap:round;stroke-linejoin:round;stroke-width:2}
 
-.pickup{display:inline-block;margin-top:1rem;padding:.5rem 1rem;border-radius:.875rem;background:var(--tint);color:var(--accent);font-weight:700}
+.pickup{display:inline-block;margin-top:1rem;padding:.5rem 1rem;border-radius:.875rem;background:var(--tint);color:var(--accent);font-weight:700;text-wrap:balance}
 
 .steps ol{display:flex;gap:.375rem;margin-top:1.75rem;list-style:none}
 

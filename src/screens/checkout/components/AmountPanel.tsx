@@ -38,7 +38,9 @@ export function AmountPanel({label, cents, tone}: AmountPanelProps) {
         isShort && {paddingVertical: spacing.sm},
         frameStyle,
       ]}>
-      <Text variant="label" color={palette?.text ?? 'textMuted'}>
+      <Text
+        variant={isWide ? 'label' : 'badge'}
+        color={palette?.text ?? 'textMuted'}>
         {label}
       </Text>
       <Text

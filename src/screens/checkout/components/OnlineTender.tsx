@@ -46,16 +46,13 @@ export function OnlineTender({
   }
 
   async function startPayment(): Promise<void> {
+    setShownPayment(undefined);
+    setStartFailure(undefined);
     setIsStarting(true);
     await dispatch(startOnlinePayment(target, charge)).catch(error =>
       setStartFailure(describeStartFailure(error)),
     );
     setIsStarting(false);
-  }
-
-  function clearFailure(): void {
-    setShownPayment(undefined);
-    setStartFailure(undefined);
   }
 
   if (shownPayment && (activePayment || isCancelling)) {
@@ -83,7 +80,7 @@ export function OnlineTender({
           <Button
             variant="secondary"
             label="Try again"
-            onPress={clearFailure}
+            onPress={startPayment}
           />
         )}
       </EmptyState>

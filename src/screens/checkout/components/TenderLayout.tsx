@@ -55,7 +55,12 @@ export function TenderLayout({
         isWide ? (
           <SyncBadge />
         ) : (
-          <Text variant="statValue" tabular>
+          <Text
+            variant="statValue"
+            tabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.headerAmount}>
             {formatMoney(chargeCents, currency)}
           </Text>
         )
@@ -83,6 +88,7 @@ export function TenderLayout({
 }
 
 const styles = StyleSheet.create({
+  headerAmount: {maxWidth: '38%'},
   wideBody: {flexDirection: 'row'},
   tenderCard: {padding: spacing.xl},
   sideBill: {width: '35%'},

@@ -37,14 +37,20 @@ function TipChip({label, cents, isSelected, onPress}: TipChipProps) {
         styles.chip,
         isSelected && [cardStyles.selected, styles.selectedChip],
       ]}>
-      <Text variant="bodyStrong" color={isSelected ? 'primaryText' : 'text'}>
+      <Text
+        variant="bodyStrong"
+        color={isSelected ? 'primaryText' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit>
         {label}
       </Text>
       {amount && (
         <Text
           variant="caption"
           color={isSelected ? 'primaryText' : 'textMuted'}
-          tabular>
+          tabular
+          numberOfLines={1}
+          adjustsFontSizeToFit>
           {amount}
         </Text>
       )}
@@ -57,7 +63,7 @@ export function TipChips({tip, baseCents, setTip, editTip}: TipState) {
   return (
     <Column gap="sm">
       <SectionLabel>Tip</SectionLabel>
-      <Row wrap role="radiogroup" aria-label="Tip" gap="sm" align="stretch">
+      <Row role="radiogroup" aria-label="Tip" gap="sm" align="stretch">
         <TipChip
           label="None"
           isSelected={customCents === 0}
@@ -73,7 +79,7 @@ export function TipChips({tip, baseCents, setTip, editTip}: TipState) {
           />
         ))}
         <TipChip
-          label="Custom"
+          label="Other"
           cents={customCents || undefined}
           isSelected={Boolean(customCents)}
           onPress={editTip}
@@ -85,12 +91,12 @@ export function TipChips({tip, baseCents, setTip, editTip}: TipState) {
 
 const useStyles = createThemedStyles(colors => ({
   chip: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.minTouchTarget,
     minHeight: sizes.primaryButtonHeight,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.control,
   },
   selectedChip: {backgroundColor: colors.primaryTint},

@@ -10,6 +10,7 @@ import {Touchable} from '../../../components/Touchable';
 import {canOpenSection} from '../../../domain/permissions';
 import {selectCurrentStaff} from '../../../features/staff/selectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useIsMedium} from '../../../hooks/useIsWide';
 import {useAppNavigation} from '../../../navigation/routes';
 import {spacing} from '../../../theme/tokens';
 
@@ -24,7 +25,7 @@ export function QuickActions({isInHeader}: {isInHeader?: boolean}) {
   const {role} = useAppSelector(selectCurrentStaff);
   const [isSoldOutOpen, setIsSoldOutOpen] = useState(false);
   const hasDrawer = canOpenSection(role, 'Register');
-  // A lone tile would stretch across the screen.
+  // A lone tile would stretch across a tablet's screen.
   const Action = isInHeader || !hasDrawer ? ActionButton : ActionTile;
   return (
     <>
@@ -57,7 +58,7 @@ export function QuickActions({isInHeader}: {isInHeader?: boolean}) {
 }
 
 function ActionButton(props: ActionProps) {
-  return <Button variant="secondary" {...props} />;
+  return <Button variant="secondary" fill={!useIsMedium()} {...props} />;
 }
 
 function ActionTile({label, icon, onPress}: ActionProps) {

@@ -6,6 +6,7 @@ import {formatLineName} from '../../../domain/orders/labels';
 import {getRefundableQty} from '../../../domain/orders/refundAmounts';
 import {joinDetails} from '../../../domain/text';
 import type {Order} from '../../../domain/types';
+import {useIsMedium} from '../../../hooks/useIsWide';
 
 interface RefundLinePickerProps {
   order: Order;
@@ -19,6 +20,8 @@ export function RefundLinePicker({
   qtysByLineId,
   onChange,
 }: RefundLinePickerProps) {
+  // A phone has no room for a name between a picture and a stepper.
+  const showsPictures = useIsMedium() || !qtysByLineId;
   return (
     <ListGroup>
       {order.lines.map(line => {
@@ -26,7 +29,9 @@ export function RefundLinePicker({
         return (
           <ListRow
             key={line.id}
-            leading={<ItemPicture itemId={line.itemId} size={36} />}
+            leading={
+              showsPictures && <ItemPicture itemId={line.itemId} size={36} />
+            }
             title={formatLineName(line)}
             detail={joinDetails(
               refundableQty < line.qty &&

@@ -67,7 +67,11 @@ export function SearchFooter({
         <EmptyState
           picture={<IconTile icon="search" size={72} />}
           title={query ? `No order matches “${query}”` : 'No orders yet'}
-          message="Search by a number such as 146 or L3, a name, or at least four digits of a phone number."
+          message={
+            query
+              ? 'Search by a number such as 146 or L3, a name, or at least four digits of a phone number.'
+              : 'Every order is listed here once it is rung up.'
+          }
         />
       );
   }

@@ -14,7 +14,6 @@ export function BoardListButtons({fill}: {fill?: boolean}) {
   return (
     <>
       <Button
-        fill={fill}
         variant="secondary"
         icon="list"
         label="To make"

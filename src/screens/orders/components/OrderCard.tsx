@@ -167,6 +167,7 @@ const useStyles = createThemedStyles(colors => ({
   lateCard: {borderColor: colors.warning, backgroundColor: colors.warningTint},
   header: {
     minHeight: 52,
+    paddingVertical: spacing.xs,
     paddingHorizontal: 14,
     backgroundColor: colors.surfaceRaised,
   },

@@ -21,7 +21,11 @@ export function ToMakeSheet({onClose}: {onClose(): void}) {
   return (
     <Sheet
       title="To make"
-      subtitle={`${formatCount(orders.length, 'order')} not ready yet`}
+      subtitle={
+        orders.length > 0
+          ? `${formatCount(orders.length, 'order')} not ready yet`
+          : undefined
+      }
       onClose={onClose}>
       <TotalsGroup
         title="Baked goods"
@@ -53,7 +57,7 @@ function TotalsGroup({title, totals}: {title: string; totals: ItemTotal[]}) {
           key={itemId}
           leading={<ItemPicture itemId={itemId} size={40} />}
           title={name}
-          detail={optionQty > 0 ? `${optionQty} inside other items` : undefined}
+          detail={optionQty > 0 ? `${optionQty} for other items` : undefined}
           trailing={
             <Text variant="title" tabular aria-label={`${qty} ${name}`}>
               {qty}

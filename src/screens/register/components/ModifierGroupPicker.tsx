@@ -1,5 +1,4 @@
 import {Badge} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
 import {Column, Grid, Row} from '../../../components/layout';
 import {SectionLabel} from '../../../components/Text';
 import {
@@ -7,7 +6,6 @@ import {
   countGroupChoices,
   countOptionChoices,
   describeGroupRule,
-  fillGroup,
   isGroupSatisfied,
   removeChoice,
 } from '../../../domain/menu/modifiers';
@@ -36,9 +34,6 @@ export function ModifierGroupPicker({
   const businessDate = useBusinessDate();
   const freeCount = group.maxSelect - countGroupChoices(selection, group);
   const isRadioGroup = group.minSelect === 1 && group.maxSelect === 1;
-  const lastChosenOption = group.options.find(
-    ({id}) => id === selection.at(-1)?.optionId,
-  );
 
   function pressOption(option: ModifierOption): void {
     const togglesOff =
@@ -83,21 +78,6 @@ export function ModifierGroupPicker({
           );
         })}
       </Grid>
-      {group.allowRepeats && (
-        <Button
-          variant="tinted"
-          label={
-            lastChosenOption && freeCount > 0
-              ? `Fill the other ${freeCount} with ${lastChosenOption.name}`
-              : 'Fill the rest'
-          }
-          disabled={!lastChosenOption || freeCount <= 0}
-          onPress={() =>
-            lastChosenOption &&
-            onChange(fillGroup(selection, group, lastChosenOption))
-          }
-        />
-      )}
     </Column>
   );
 }

@@ -26,6 +26,7 @@ import {
 import {selectItemModifierGroups} from '../../../features/menu/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
+import {FillGroupButton} from './FillGroupButton';
 import {ModifierGroupPicker} from './ModifierGroupPicker';
 
 /** A longer list would be truncated in the header, so it goes in the footer. */
@@ -70,6 +71,7 @@ export function ModifierSheet({
     modifiers: normalizeSelection(selection, groups),
     note: cleanText(note) || null,
   };
+  const repeatingGroups = groups.filter(group => group.allowRepeats);
   const problem = findProblem(line, groups);
   const allergens = useAppSelector(
     state => selectLineAllergens(state, line),
@@ -108,6 +110,13 @@ export function ModifierSheet({
               {problem}
             </Text>
           ) : null}
+          {repeatingGroups.length > 0 && (
+            <FillGroupButton
+              groups={repeatingGroups}
+              selection={selection}
+              onChange={setSelection}
+            />
+          )}
           <Row>
             <Stepper
               label="quantity"

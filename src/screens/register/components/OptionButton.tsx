@@ -71,6 +71,14 @@ export function OptionButton({
             style={isSoldOut && styles.soldOutName}>
             {option.name}
           </Text>
+          {price ? (
+            <Text
+              variant="caption"
+              color={isChosen ? 'primaryText' : 'textMuted'}
+              tabular>
+              {price}
+            </Text>
+          ) : null}
           {stockLabel ? (
             <Text
               variant="badge"
@@ -82,11 +90,6 @@ export function OptionButton({
         {isChosen && !showsCount && (
           <Icon name="checkmark-circle" color="primaryText" />
         )}
-        {!isChosen && price ? (
-          <Text variant="caption" color="textMuted" tabular>
-            {price}
-          </Text>
-        ) : null}
       </Touchable>
       {showsCount && (
         <IconButton

@@ -15,6 +15,7 @@ import {formatLineName, ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
 import {
   describeProvisionalNumber,
   formatOrderNumber,
+  formatOrderTitle,
 } from '../../../domain/orders/numbers';
 import {formatPickupTime} from '../../../domain/orders/pickupTimes';
 import {joinDetails} from '../../../domain/text';
@@ -108,8 +109,8 @@ function UnpaidOrderRow({order, onChoose}: UnpaidOrderRowProps) {
         <ListRow
           role="button"
           title={joinDetails(
-            number,
-            order.customerName ?? ORDER_TYPE_LABELS[order.type],
+            formatOrderTitle(order),
+            !order.customerName && ORDER_TYPE_LABELS[order.type],
           )}
           detail={`${summarizeLines(order)}\n${joinDetails(time, describeProvisionalNumber(order))}`}
           trailing={

@@ -11,7 +11,7 @@ import {formatAllergens} from '../../../domain/menu/allergens';
 import {isCustomerMissing} from '../../../domain/orders/cart';
 import {ORDER_TYPE_LABELS} from '../../../domain/orders/labels';
 import {formatPickupTime} from '../../../domain/orders/pickupTimes';
-import {joinDetails} from '../../../domain/text';
+import {joinDetails, preventBreaksAfterNumbers} from '../../../domain/text';
 import type {OrderType} from '../../../domain/types';
 import {selectCart} from '../../../features/cart/selectors';
 import {orderTypeChanged} from '../../../features/cart/slice';
@@ -60,7 +60,7 @@ function DetailButton({
         color={color}
         numberOfLines={numberOfLines}
         style={styles.detailText}>
-        {text}
+        {preventBreaksAfterNumbers(text)}
       </Text>
     </Touchable>
   );
