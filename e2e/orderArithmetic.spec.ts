@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {HeadlessApp} from '../dev/headless/HeadlessApp';
 import {MemoryPlatform} from '../dev/headless/MemoryPlatform';
 import {buildStoreSetup} from '../dev/seed/storeSetup';
+import {splitIntoChunks} from '../src/domain/collections';
 import {createId} from '../src/domain/ids';
 import {createOrder} from '../src/domain/orders/order';
 import {payWithCash} from '../src/domain/orders/payments';
@@ -109,8 +110,10 @@ async function pushOrders(
   orders: Order[],
 ): Promise<ChangeResult[]> {
   const results: ChangeResult[] = [];
-  for (let index = 0; index < orders.length; index += MAX_PUSH_SIZE) {
-    const changes = orders.slice(index, index + MAX_PUSH_SIZE).map(buildChange);
+  for (const changes of splitIntoChunks(
+    orders.map(buildChange),
+    MAX_PUSH_SIZE,
+  )) {
     results.push(...(await postChanges(api, changes)).results);
   }
   return results;

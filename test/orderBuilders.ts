@@ -15,7 +15,7 @@ import {
 } from '../src/domain/orders/refunds';
 import {tagRecords} from '../src/domain/tagRecords';
 import type {Order, Payment, TypedRecord} from '../src/domain/types';
-import {BAGEL, buildCart, buildContext} from './builders';
+import {BAGEL, buildCart, buildContext, COFFEE} from './builders';
 
 /** A held order of two bagels at 400: tax 71, total 871. */
 export function buildOpenOrder(fields: Partial<Cart> = {}): Order {
@@ -60,8 +60,20 @@ export function buildSale(...paymentFields: Partial<Payment>[]): Order {
   return addTestPayments(buildOpenOrder(), ...paymentFields);
 }
 
-export function applyDrafts(order: Order, drafts: RefundDraft[]): Order {
-  const context = buildContext();
+/** A taxable line at 400 and an exempt one at 2400: tax 36, total 2836. */
+export function buildMixedSale(...paymentFields: Partial<Payment>[]): Order {
+  const lines = [
+    createLine({...COFFEE, priceCents: 400}),
+    createLine({...BAGEL, priceCents: 2400, taxClass: 'exempt'}),
+  ];
+  return addTestPayments(buildOpenOrder({lines}), ...paymentFields);
+}
+
+export function applyDrafts(
+  order: Order,
+  drafts: RefundDraft[],
+  context = buildContext(),
+): Order {
   return addRefunds(
     order,
     drafts.map(draft => createRefund(order, draft, context.staffId, context)),

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {createId} from '../../src/domain/ids';
 import {createOrder} from '../../src/domain/orders/order';
 import {
   createBakeBatch,
@@ -9,10 +8,14 @@ import {
 import {createWasteEntry} from '../../src/domain/production/stockEntries';
 import {getPeriod, listDates} from '../../src/domain/reports/periods';
 import {
+  createCashMovement,
+  createDrawerSession,
+} from '../../src/domain/shifts/drawerRecords';
+import {
   addMilliseconds,
+  DAY_MS,
   getBusinessDate,
   getDayStart,
-  MINUTE_MS,
   SECOND_MS,
 } from '../../src/domain/time';
 import type {ActionContext, Order, TypedRecord} from '../../src/domain/types';
@@ -25,7 +28,6 @@ import {ORDER_SCENARIOS} from './orderScenarios';
 export const WEEK = getPeriod('week', '2025-11-02');
 export const CALENDAR = {timeZone: 'America/New_York', dayStartHour: 4};
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const ORDER_COUNT = 450;
 const SEED = 871;
 
@@ -68,7 +70,6 @@ function buildDayRecords(
   context: ActionContext,
   dayIndex: number,
 ): TypedRecord[] {
-  const {now, businessDate, deviceId, staffId} = context;
   const bake = moveToOven(
     createBakeBatch({...BAGEL, ovenMinutes: 16}, {qty: 48}, context),
     context,
@@ -79,34 +80,18 @@ function buildDayRecords(
       type: 'stockCount',
       record: createWasteEntry(BAGEL.id, 3, 'stale', context),
     },
-    {
-      type: 'drawerSession',
-      record: {
-        id: createId(),
-        deviceId,
-        businessDate,
-        state: 'open',
-        floatCents: 20_000,
-        openedAt: now,
-        openedById: staffId,
-        countedCents: null,
-        closedAt: null,
-        closedById: null,
-      },
-    },
+    {type: 'drawerSession', record: createDrawerSession(20_000, context)},
     {
       type: 'cashMovement',
-      record: {
-        id: createId(),
-        deviceId,
-        businessDate,
-        staffId,
-        kind: dayIndex % 2 === 0 ? 'paid_out' : 'paid_in',
-        amountCents: 1200,
-        reason: 'Milk',
-        approvedById: staffId,
-        createdAt: now,
-      },
+      record: createCashMovement(
+        {
+          kind: dayIndex % 2 === 0 ? 'paid_out' : 'paid_in',
+          amountCents: 1200,
+          reason: 'Milk',
+          approvedById: context.staffId,
+        },
+        context,
+      ),
     },
   ];
 }

@@ -14,15 +14,13 @@ import {
 } from '../../src/domain/orders/payments';
 import {listRefundableLines} from '../../src/domain/orders/refundAmounts';
 import {
-  addRefunds,
-  createRefund,
   draftExcessReversals,
   draftSaleRefunds,
-  type RefundDraft,
 } from '../../src/domain/orders/refunds';
 import type {ActionContext, Order} from '../../src/domain/types';
+import {applyDrafts} from '../../test/orderBuilders';
 
-export interface ScenarioContexts {
+interface ScenarioContexts {
   start: ActionContext;
   minutesLater: ActionContext;
   nextDay: ActionContext;
@@ -56,18 +54,6 @@ function payThirdInCash(order: Order, context: ActionContext): Order {
     amountCents: Math.ceil(order.totalCents / 3),
     tenderedCents: order.totalCents + 2000,
   });
-}
-
-function applyDrafts(
-  order: Order,
-  drafts: RefundDraft[],
-  context: ActionContext,
-): Order {
-  return addRefunds(
-    order,
-    drafts.map(draft => createRefund(order, draft, context.staffId, context)),
-    context,
-  );
 }
 
 function refundRemainder(order: Order, context: ActionContext): Order {

@@ -36,5 +36,10 @@ def add_payment(order, amount_cents, /, **overrides):
     return order | {"payments": [*order["payments"], build_payment(amount_cents, **overrides)]}
 
 
+def build_refunded_lines(order, qty):
+    """Return the `lines` of a refund of `qty` units of the order's first line."""
+    return [{"lineId": order["lines"][0]["id"], "qty": qty}]
+
+
 def list_values(rows, field):
     return [row[field] for row in rows]

@@ -1,6 +1,6 @@
 from tests.accounts.actions import INVITEE_EMAIL, WRONG_CODE, fetch_grant
 from tests.builders import PIN_HASH, build_store
-from tests.core.test_malformed_input import assert_each_field_is_handled, for_each_edge_value
+from tests.edge_values import assert_each_field_is_handled, for_each_edge_value
 from tests.factories import PASSWORD
 
 

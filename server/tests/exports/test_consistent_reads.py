@@ -10,13 +10,13 @@ from orders.models import Refund, RefundStatus
 from reports.refunds import list_sales_reductions
 from tests.builders import BUSINESS_DATE, pay_order
 from tests.concurrency import run_concurrently
-from tests.order_builders import build_order_of_871
+from tests.order_builders import build_order_of_871, build_refunded_lines
 
 
 @pytest.mark.django_db(transaction=True)
 def test_day_keeps_its_version_while_a_refund_fails(store, save_order, add_refund, monkeypatch):
     order = save_order(pay_order(build_order_of_871()))
-    lines = [{"lineId": order["lines"][0]["id"], "qty": 1}]
+    lines = build_refunded_lines(order, qty=1)
     save_order(add_refund(order, 436, taxCents=36, lines=lines))
     Refund.objects.update(status=RefundStatus.PENDING)
 

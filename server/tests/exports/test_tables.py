@@ -17,6 +17,7 @@ from tests.order_builders import (
     add_payment,
     build_discounted_order,
     build_order_of_871,
+    build_refunded_lines,
     list_values,
 )
 from tests.shift_builders import build_time_entry
@@ -32,7 +33,7 @@ def two_days_of_sales(save_order, add_refund):
     save_order(build_open_order())
     save_order(transition_order(build_open_order(), "voided"))
     save_order(build_paid_order(businessDate=NEXT_DATE))
-    lines = [{"lineId": order["lines"][0]["id"], "qty": 1}]
+    lines = build_refunded_lines(order, qty=1)
     save_order(
         add_refund(
             order, 436, taxCents=36, lines=lines, businessDate=NEXT_DATE, createdAt=LATER_TIMESTAMP

@@ -6,7 +6,7 @@ import pytest
 from forecasts.backtest import backtest_item, print_scores
 from forecasts.method import Observation
 from forecasts.sales_file import read_sales_file
-from tests.forecasts.test_method import MONDAY, build_history
+from tests.forecasts.builders import MONDAY, build_history
 
 HEADER = "date,item,quantity\n"
 

@@ -1,18 +1,14 @@
 from dataclasses import replace
-from datetime import date, timedelta
+from datetime import date
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from forecasts.method import Observation, fit_demand_model, fit_model_before
+from forecasts.method import fit_demand_model, fit_model_before
+from tests.forecasts.builders import MONDAY, build_history
 
-MONDAY = date(2026, 1, 5)
 SATURDAY = date(2026, 1, 10)
-
-
-def build_history(quantities):
-    return [Observation(MONDAY + timedelta(index), qty) for index, qty in enumerate(quantities)]
 
 
 def test_13_days_give_no_model():

@@ -9,8 +9,8 @@ from tests.builders import (
     pay_order,
 )
 from tests.clients import pull_records
+from tests.marks import in_either_order
 from tests.order_builders import build_order_of_871, list_values
-from tests.orders.marks import in_either_order
 
 QUEUED = {"kitchenState": "queued", "kitchenAt": TIMESTAMP}
 DUE_AT = "2099-01-20T15:00:00.000Z"

@@ -15,7 +15,7 @@ from tests.builders import (
     transition_order,
 )
 from tests.clients import pull_page, pull_records, push_changes
-from tests.orders.marks import in_either_order
+from tests.marks import in_either_order
 
 
 @pytest.fixture(params=["one push", "separate pushes"])

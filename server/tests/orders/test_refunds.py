@@ -2,7 +2,7 @@ import pytest
 
 from tests.builders import build_order_line, edit_order, generate_id, pay_order, transition_order
 from tests.clients import get_rejection, push_record
-from tests.order_builders import build_order_of_871, list_values
+from tests.order_builders import build_order_of_871, build_refunded_lines, list_values
 
 
 @pytest.fixture
@@ -13,7 +13,7 @@ def paid_order(save_order):
 @pytest.fixture
 def refund_one_unit(add_refund):
     def refund_unit(order, amount_cents):
-        lines = [{"lineId": order["lines"][0]["id"], "qty": 1}]
+        lines = build_refunded_lines(order, qty=1)
         return add_refund(order, amount_cents, taxCents=amount_cents - 400, lines=lines)
 
     return refund_unit
@@ -56,7 +56,7 @@ def test_refunds_by_two_offline_devices_are_kept_and_flagged(save_order, paid_or
 
 
 def test_refunding_more_units_than_were_sold_is_flagged(save_order, paid_order, add_refund):
-    lines = [{"lineId": paid_order["lines"][0]["id"], "qty": 3}]
+    lines = build_refunded_lines(paid_order, qty=3)
 
     assert save_order(add_refund(paid_order, 436, lines=lines))["reviewFlags"] == ["over_refunded"]
 

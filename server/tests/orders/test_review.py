@@ -10,8 +10,13 @@ from tests.builders import (
     transition_order,
 )
 from tests.clients import pull_records
-from tests.order_builders import add_payment, build_discounted_order, build_order_of_871
-from tests.orders.marks import in_either_order
+from tests.marks import in_either_order
+from tests.order_builders import (
+    add_payment,
+    build_discounted_order,
+    build_order_of_871,
+    build_refunded_lines,
+)
 
 
 @pytest.fixture(autouse=True)
@@ -69,7 +74,7 @@ def test_review_does_not_clear_overpaid(save_order, overpaid, review_order):
 
 
 def test_sale_refund_does_not_clear_overpaid(save_order, overpaid, add_refund):
-    lines = [{"lineId": overpaid["lines"][0]["id"], "qty": 2}]
+    lines = build_refunded_lines(overpaid, qty=2)
 
     assert save_order(add_refund(overpaid, 871, lines=lines))["reviewFlags"] == ["overpaid"]
 
@@ -79,7 +84,7 @@ def test_collecting_a_duplicate_refund_is_no_overpayment(
     save_order, add_refund, review_order, collected_cents, expected_flags
 ):
     paid = pay_order(build_order_of_871())
-    lines = [{"lineId": paid["lines"][0]["id"], "qty": 2}]
+    lines = build_refunded_lines(paid, qty=2)
     order = save_order(add_refund(paid, 871, lines=lines), add_refund(paid, 871, lines=lines))
 
     order = save_order(review_order(add_payment(order, collected_cents)))

@@ -2,8 +2,8 @@ import pytest
 
 from tests.builders import pay_order, transition_order
 from tests.clients import get_rejection, push_record
+from tests.marks import in_either_order
 from tests.order_builders import add_payment, build_order_of_871, list_values
-from tests.orders.marks import in_either_order
 
 CARD = {"method": "card", "tenderedCents": None}
 

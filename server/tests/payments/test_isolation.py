@@ -1,7 +1,7 @@
 import pytest
 
 from tests.clients import save_record
-from tests.order_builders import build_order_of_871
+from tests.order_builders import build_order_of_871, build_refunded_lines
 from tests.payments.actions import (
     cancel_payment,
     fetch_order,
@@ -71,6 +71,6 @@ def test_refund_never_stores_an_id_of_another_store(
 
 
 def test_refund_of_a_line_of_another_store_is_refused(device_client, paid_order, foreign_order):
-    lines = [{"lineId": foreign_order["lines"][0]["id"], "qty": 1}]
+    lines = build_refunded_lines(foreign_order, qty=1)
 
     assert start_refund(device_client, paid_order, 100, lines=lines).status_code == 409

@@ -2,6 +2,7 @@ import pytest
 
 from tests.builders import LATER_TIMESTAMP, TIMESTAMP, build_change, generate_id
 from tests.clients import get_rejection, pull_records, push_changes, push_record, save_record
+from tests.marks import in_either_order
 from tests.production_builders import (
     build_bake_batch,
     build_dough_batch,
@@ -70,8 +71,8 @@ def test_stale_start_does_not_restart_a_timer(device_client, state, start_field,
 
 
 @for_each_timer
-@pytest.mark.parametrize("order", [list, reversed])
-def test_extended_timer_stays_extended(device_client, state, start_field, deadline_field, order):
+@in_either_order
+def test_extended_timer_stays_extended(device_client, state, start_field, deadline_field, arrange):
     running = {
         "state": state,
         start_field: build_timestamp("07:00"),
@@ -79,7 +80,7 @@ def test_extended_timer_stays_extended(device_client, state, start_field, deadli
     }
     extended = running | {deadline_field: build_timestamp("07:16")}
 
-    merged = merge_versions(device_client, *order([running, extended]))
+    merged = merge_versions(device_client, *arrange([running, extended]))
 
     assert merged[deadline_field] == "2026-01-16T07:16:00.000Z"
 

@@ -3,10 +3,10 @@ import pytest
 from tests.builders import LATER_TIMESTAMP, TIMESTAMP
 from tests.clients import get_rejection, push_record, save_record
 from tests.factories import StaffMemberFactory
+from tests.marks import in_either_order
 from tests.production_builders import build_dough_batch, build_timestamp
 
 APPROVAL_REJECTION = (403, "A manager must approve marking dough ready early.")
-in_both_orders = pytest.mark.parametrize("order", [list, reversed])
 
 
 def merge_versions(client, versions):
@@ -26,30 +26,30 @@ def build_ready_dough(ready_time, **overrides):
     )
 
 
-@in_both_orders
-def test_furthest_state_wins(device_client, order):
+@in_either_order
+def test_furthest_state_wins(device_client, arrange):
     proofing = {"state": "bulk_proof", "bulkProofAt": LATER_TIMESTAMP}
     retarding = {"state": "retarding", "retardStartAt": TIMESTAMP}
 
-    merged = merge_versions(device_client, order([proofing, retarding]))
+    merged = merge_versions(device_client, arrange([proofing, retarding]))
 
     assert (merged["state"], merged["retardStartAt"]) == ("retarding", TIMESTAMP)
 
 
-@in_both_orders
-def test_used_wins_over_discarded(device_client, order):
+@in_either_order
+def test_used_wins_over_discarded(device_client, arrange):
     used = {"state": "used", "usedAt": TIMESTAMP}
     discarded = {"state": "discarded", "discardedAt": LATER_TIMESTAMP, "discardReason": "Dropped"}
 
-    assert merge_versions(device_client, order([used, discarded]))["state"] == "used"
+    assert merge_versions(device_client, arrange([used, discarded]))["state"] == "used"
 
 
-@in_both_orders
-def test_earliest_shaping_keeps_its_time_and_piece_count(device_client, order):
+@in_either_order
+def test_earliest_shaping_keeps_its_time_and_piece_count(device_client, arrange):
     first = {"state": "shaped", "shapedAt": TIMESTAMP, "expectedPieces": 140}
     second = {"state": "shaped", "shapedAt": LATER_TIMESTAMP, "expectedPieces": 145}
 
-    merged = merge_versions(device_client, order([first, second]))
+    merged = merge_versions(device_client, arrange([first, second]))
 
     assert (merged["shapedAt"], merged["expectedPieces"]) == (TIMESTAMP, 140)
 

@@ -11,6 +11,7 @@ from tests.builders import (
     pay_order,
     refund_order,
 )
+from tests.marks import in_either_order
 from tests.order_builders import build_order_of_871
 from tests.recovery.actions import restore_record, send_restore
 
@@ -54,13 +55,13 @@ def test_unreviewed_flag_comes_back(restore_order, save_order):
     assert restored["reviewFlags"] == ["discarded_lines"]
 
 
-@pytest.mark.parametrize("step", [1, -1], ids=["review last", "review first"])
-def test_reviewed_flag_stays_cleared(restore_order, review_order, step):
+@in_either_order
+def test_reviewed_flag_stays_cleared(restore_order, review_order, arrange):
     flagged = refund_order(build_paid_order(number=1), 100)
     flagged["refunds"][0]["tipCents"] = 50
     versions = [flagged | {"reviewFlags": ["over_refunded"]}, review_order(flagged)]
 
-    *_, restored = map(restore_order, versions[::step])
+    *_, restored = map(restore_order, arrange(versions))
 
     assert restored["reviewFlags"] == []
 

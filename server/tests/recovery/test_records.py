@@ -10,7 +10,7 @@ from tests.builders import (
     build_menu_item,
 )
 from tests.clients import get_rejection, pull_records, save_record
-from tests.core.test_malformed_input import EDGE_VALUES
+from tests.edge_values import EDGE_VALUES
 from tests.json_paths import list_paths, replace_value
 from tests.production_builders import build_bake_batch, build_dough_batch, build_recipe
 from tests.recovery.actions import restore_record, send_restore

@@ -2,7 +2,7 @@ import pytest
 
 from orders.models import Refund
 from tests.builders import pay_order
-from tests.order_builders import add_payment, build_order_of_871
+from tests.order_builders import add_payment, build_order_of_871, build_refunded_lines
 from tests.reports.requests import NEXT_DATE, fetch_report
 
 
@@ -13,7 +13,7 @@ def sale():
 
 @pytest.fixture
 def refund_one_unit(sale, add_refund):
-    lines = [{"lineId": sale["lines"][0]["id"], "qty": 1}]
+    lines = build_refunded_lines(sale, qty=1)
     return lambda **overrides: add_refund(sale, 436, taxCents=36, lines=lines, **overrides)
 
 
@@ -46,7 +46,7 @@ def test_refund_beyond_the_units_sold_lowers_only_cash(device_client, save_order
 def test_duplicate_refund_that_was_collected_back_lowers_sales_once(
     device_client, save_order, sale, add_refund
 ):
-    lines = [{"lineId": sale["lines"][0]["id"], "qty": 2}]
+    lines = build_refunded_lines(sale, qty=2)
     merged = save_order(*(add_refund(sale, 871, taxCents=71, lines=lines) for _ in range(2)))
     save_order(add_payment(merged, 871))
 

@@ -7,7 +7,7 @@ from royalties.tasks import issue_statements
 from tests.builders import pay_order
 from tests.concurrency import run_concurrently
 from tests.factories import StoreFactory
-from tests.order_builders import build_discounted_order, list_values
+from tests.order_builders import build_discounted_order, build_refunded_lines, list_values
 
 pytestmark = pytest.mark.usefixtures("default_rate")
 
@@ -87,7 +87,7 @@ def test_late_sale_is_adjusted_once_at_the_rate_of_its_own_week(save_sale, issue
 def test_late_refund_is_a_credit(save_sale, save_order, add_refund, issue_on):
     order = save_sale("2026-01-16", 10_000)
     issue_on("2026-01-19")
-    lines = [{"lineId": order["lines"][0]["id"], "qty": 1}]
+    lines = build_refunded_lines(order, qty=1)
     save_order(add_refund(order, 10_888, taxCents=888, lines=lines))
 
     assert list_values(issue_on("2026-01-26"), "totalCents") == [-700, 700]
@@ -95,7 +95,7 @@ def test_late_refund_is_a_credit(save_sale, save_order, add_refund, issue_on):
 
 def test_refund_in_the_next_week_returns_a_rounded_fee(save_sale, save_order, add_refund, issue_on):
     order = save_sale("2026-01-16", 250)
-    lines = [{"lineId": order["lines"][0]["id"], "qty": 1}]
+    lines = build_refunded_lines(order, qty=1)
     save_order(add_refund(order, 272, taxCents=22, lines=lines, businessDate="2026-01-19"))
 
     assert list_charge_values(issue_on("2026-01-26"), "royaltyCents") == [-13, 13]

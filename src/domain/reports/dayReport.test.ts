@@ -16,6 +16,7 @@ import {
 import {
   addTestPayments,
   applyDrafts,
+  buildMixedSale,
   buildOpenOrder,
   buildSale,
   failPendingRefunds,
@@ -23,7 +24,6 @@ import {
   refundOnTwoDevices,
 } from '../../../test/orderBuilders';
 import {buildReportRecords} from '../../../test/reportBuilders';
-import {createLine} from '../orders/cart';
 import {collectShortfall, correctTender} from '../orders/corrections';
 import {createCustomDiscount} from '../orders/discounts';
 import {moveOrder} from '../orders/order';
@@ -43,15 +43,6 @@ function buildReport(orders: Order[], date = TODAY) {
 function getNetTaxAndCash(order: Order, date = TODAY) {
   const {totals, cash} = buildReport([order], date);
   return [totals.netCents, totals.taxCents, cash.expectedCents];
-}
-
-/** A taxable line at 400 and an exempt one at 2400: tax 36, total 2836. */
-function buildMixedSale() {
-  const lines = [
-    createLine({...COFFEE, priceCents: 400}),
-    createLine({...BAGEL, priceCents: 2400, taxClass: 'exempt'}),
-  ];
-  return addTestPayments(buildOpenOrder({lines}), {});
 }
 
 test('net sales are gross less discounts and refunds without their tax', () => {
@@ -125,7 +116,7 @@ test('collecting a duplicate refund back restores only the cash', () => {
 });
 
 test('a refund netted against a duplicate lowers sales by its whole value', () => {
-  const sale = buildMixedSale();
+  const sale = buildMixedSale({});
   const order = refundOnTwoDevices(sale, [{lineId: sale.lines[0].id, qty: 1}]);
 
   expect(getNetTaxAndCash(refundLines(order))).toEqual([0, 0, 0]);
@@ -161,7 +152,7 @@ test('a corrected tender moves its amount and tip to the other method', () => {
 });
 
 test('refunding an exempt line lowers only exempt sales', () => {
-  const sale = buildMixedSale();
+  const sale = buildMixedSale({});
   const order = refundLines(sale, [{lineId: sale.lines[1].id, qty: 1}]);
 
   expect(buildReport([sale])).toMatchObject({

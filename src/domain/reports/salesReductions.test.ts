@@ -1,16 +1,13 @@
 /** A refund that spans several payments, while one of its online rows has failed. */
 import {TODAY} from '../../../test/bakeBuilders';
-import {BAGEL, COFFEE} from '../../../test/builders';
 import {
-  addTestPayments,
   applyDrafts,
-  buildOpenOrder,
+  buildMixedSale,
   buildSale,
   refundLines,
 } from '../../../test/orderBuilders';
 import {buildReportRecords} from '../../../test/reportBuilders';
-import {createLine} from '../orders/cart';
-import type {Order, Payment} from '../types';
+import type {Order} from '../types';
 import {buildDayReport, calculateNonSalesCents} from './dayReport';
 
 function getFigures(order: Order) {
@@ -30,15 +27,6 @@ function failRefund(order: Order, failedIndex: number): Order {
       index === failedIndex ? {...refund, status: 'failed'} : refund,
     ),
   };
-}
-
-/** A taxable line at 400 and an exempt one at 2400: tax 36, total 2836. */
-function buildMixedSale(...payments: Partial<Payment>[]): Order {
-  const lines = [
-    createLine({...COFFEE, priceCents: 400}),
-    createLine({...BAGEL, priceCents: 2400, taxClass: 'exempt'}),
-  ];
-  return addTestPayments(buildOpenOrder({lines}), ...payments);
 }
 
 test('the cash row lowers taxable sales', () => {
