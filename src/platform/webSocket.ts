@@ -1,9 +1,22 @@
 import type {Socket, SocketHandlers} from './types';
 
+const KEEPALIVE_INTERVAL_MS = 15_000;
+
 export function openWebSocket(url: string, handlers: SocketHandlers): Socket {
   const socket = new WebSocket(url);
-  socket.onopen = handlers.onOpen;
+  let keepaliveInterval: ReturnType<typeof setInterval> | undefined;
+  socket.onopen = () => {
+    handlers.onOpen();
+    // A connection that the server dropped during an outage stays half-open until a write fails.
+    keepaliveInterval = setInterval(
+      () => socket.send('keepalive'),
+      KEEPALIVE_INTERVAL_MS,
+    );
+  };
   socket.onmessage = handlers.onMessage;
-  socket.onclose = handlers.onClose;
+  socket.onclose = () => {
+    clearInterval(keepaliveInterval);
+    handlers.onClose();
+  };
   return socket;
 }
