@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {Role as AccessibilityRole} from 'react-native';
 import type {MemoryPlatform} from '../dev/headless/MemoryPlatform';
 import {DEMO_STAFF} from '../dev/seed/logins';
@@ -42,15 +42,6 @@ export async function fillField(label: string, text: string) {
 export async function enterPin(pin: string) {
   await pressDigits(pin);
   await pressButton('Enter');
-}
-
-/** For an override above a sheet that has its own keypad. */
-export async function enterOverridePin(pin: string) {
-  const overrideSheet = within(screen.getByLabelText('Manager approval'));
-  for (const name of [...pin, 'Enter']) {
-    fireEvent.press(overrideSheet.getByRole('button', {name}));
-    await advanceTime(0);
-  }
 }
 
 export async function unlockAs(role: Role) {

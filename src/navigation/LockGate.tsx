@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, Platform, StyleSheet} from 'react-native';
 import {Column} from '../components/layout';
-import {SheetVisibilityContext} from '../components/overlays/Sheet';
+import {ModalVisibilityContext} from '../components/overlays/ModalLayer';
 import {SyncFailureBanner} from '../components/sync/SyncFailureBanner';
 import {
   selectHasCurrentStaff,
@@ -30,11 +30,11 @@ export function LockGate() {
     <Column fill>
       <SyncFailureBanner />
       {hasCurrentStaff && (
-        <SheetVisibilityContext value={!isLocked}>
-          <Column fill style={isLocked && styles.hidden}>
+        <ModalVisibilityContext value={!isLocked}>
+          <Column fill aria-hidden={isLocked} style={isLocked && styles.hidden}>
             <RootNavigator />
           </Column>
-        </SheetVisibilityContext>
+        </ModalVisibilityContext>
       )}
       {isLocked && <EndedTimerBanner />}
       {isLocked && <StaffSwitchScreen />}
@@ -42,4 +42,10 @@ export function LockGate() {
   );
 }
 
-const styles = StyleSheet.create({hidden: {display: 'none'}});
+const styles = StyleSheet.create({
+  // iOS destroys the views below `display: 'none'`, and the native stack can report that as a pop.
+  hidden:
+    Platform.OS === 'ios'
+      ? {...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none'}
+      : {display: 'none'},
+});

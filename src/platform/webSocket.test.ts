@@ -18,7 +18,11 @@ test('sends a keepalive every 15 seconds after the first message', () => {
 
   jest.advanceTimersByTime(30_000);
 
-  expect(socket.send.mock.calls).toEqual([['token'], ['keepalive'], ['keepalive']]);
+  expect(socket.send.mock.calls).toEqual([
+    ['token'],
+    ['keepalive'],
+    ['keepalive'],
+  ]);
 });
 
 test('a closed connection is reported and sends no keepalive', () => {

@@ -1,6 +1,6 @@
-import {useState} from 'react';
 import type {ChoiceProps} from '../choices';
 import {Icon} from '../Icon';
+import {useDialog} from '../overlays/dialogs';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {ChoiceSheet} from './ChoiceSheet';
@@ -16,23 +16,25 @@ export function SelectField<Value extends string | number>({
   ...choiceProps
 }: SelectFieldProps<Value>) {
   const fieldStyles = useFieldStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  const showDialog = useDialog();
   const {label, choices, value} = choiceProps;
   const selectedLabel = choices.find(choice => choice.value === value)?.label;
+
+  function openChoices(): void {
+    showDialog(close => <ChoiceSheet {...choiceProps} onClose={close} />);
+  }
+
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable
         label={`${label}: ${selectedLabel ?? placeholder}`}
-        onPress={() => setIsOpen(true)}
+        onPress={openChoices}
         style={[fieldStyles.box, !!error && fieldStyles.invalidBox]}>
         <Text fill color={selectedLabel ? 'text' : 'textMuted'}>
           {selectedLabel ?? placeholder}
         </Text>
         <Icon name="chevron-down" color="textMuted" />
       </Touchable>
-      {isOpen && (
-        <ChoiceSheet {...choiceProps} onClose={() => setIsOpen(false)} />
-      )}
     </Field>
   );
 }

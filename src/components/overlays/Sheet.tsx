@@ -1,12 +1,5 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  useContext,
-  useEffect,
-} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {type PropsWithChildren, type ReactNode, useEffect} from 'react';
+import {KeyboardAvoidingView, Pressable, StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -21,18 +14,12 @@ import {ErrorBoundary} from '../ErrorBoundary';
 import {Column, ScrollColumn} from '../layout';
 import {RecoveryView} from '../RecoveryView';
 import {Header, type HeaderProps} from '../Screen';
-import {DialogOutlet} from './dialogs';
+import {ModalLayer} from './ModalLayer';
 import {ToastHost} from './toasts';
 
 const DIALOG_WIDTHS = {narrow: 420, regular: 560, wide: 720};
 /** A bottom sheet spans any window up to this width. */
 const MAX_PHONE_WIDTH = 480;
-
-/**
- * While false, the sheets below it are hidden, so that none covers the lock screen.
- * Their children unmount, so state that must survive belongs in the sheet's parent.
- */
-export const SheetVisibilityContext = createContext(true);
 
 export interface SheetProps extends Omit<HeaderProps, 'actions'> {
   onClose(): void;
@@ -49,35 +36,26 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  if (!useContext(SheetVisibilityContext)) {
-    return null;
-  }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={props.onClose}>
-      {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.scrim, isWide && styles.centeredScrim]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => props.onClose()}
-            style={StyleSheet.absoluteFill}
-          />
-          <SheetPanel {...props} />
-        </KeyboardAvoidingView>
-        <ToastHost />
-      </GestureHandlerRootView>
-      <DialogOutlet />
-    </Modal>
+    <ModalLayer label={props.title} onClose={props.onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[
+          styles.scrim,
+          isWide && styles.centeredScrim,
+          {paddingLeft: insets.left, paddingRight: insets.right},
+        ]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => props.onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <SheetPanel {...props} />
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </ModalLayer>
   );
 }
 

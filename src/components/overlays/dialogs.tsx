@@ -7,6 +7,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import {Keyboard} from 'react-native';
 import {createId} from '../../domain/ids';
 import {ErrorBoundary} from '../ErrorBoundary';
 import {showToast} from './toasts';
@@ -27,11 +28,12 @@ export function DialogProvider({children}: PropsWithChildren) {
   );
 }
 
-/**
- * A place where a dialog can mount. Each Sheet has one, because iOS presents a
- * second native modal only from inside the first.
- */
-export function DialogOutlet() {
+function DialogOutlet() {
+  return useDialogOutlet();
+}
+
+/** Returns the dialog that the caller must render. A new dialog goes to the outlet that mounted last. */
+export function useDialogOutlet(): ReactNode {
   const outletStack = useContext(OutletStackContext);
   const [dialog, setDialog] = useState<ReactNode>(null);
   useEffect(() => {
@@ -69,6 +71,8 @@ export function useDialog() {
   return useCallback(
     <Result,>(renderDialog: DialogRenderer<Result>) =>
       new Promise<Result | undefined>(resolve => {
+        // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
+        Keyboard.dismiss();
         const setDialog = outletStack[outletStack.length - 1];
         let dialogResult: Result | undefined;
         setDialog(

@@ -12,7 +12,7 @@ import {restartApp} from '../../../test/renderApp';
 import {getStaffMember} from '../../../test/sessionActions';
 import {
   advanceTime,
-  enterOverridePin,
+  enterPin,
   getButton,
   openSection,
   pressButton,
@@ -71,7 +71,7 @@ describe('a new batch', () => {
 
     await pressButton('Start now');
     expect(serverStore.listRecords('bakeBatch')).toEqual([]);
-    await enterOverridePin('1111');
+    await enterPin('1111');
 
     expect(serverStore.listRecords('bakeBatch')).toMatchObject([
       {

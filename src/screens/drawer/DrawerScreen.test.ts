@@ -6,7 +6,7 @@ import {addRecordsRemotely, saveTotalCount} from '../../../test/shiftActions';
 import {buildDrawerSession} from '../../../test/shiftBuilders';
 import {
   advanceTime,
-  enterOverridePin,
+  enterPin,
   fillField,
   pressButton,
   pressControl,
@@ -78,7 +78,7 @@ test('a paid-out by a cashier records the approving manager', async () => {
 
   await submitMovement('Paid out');
   expect(serverStore.listRecords('cashMovement')).toEqual([]);
-  await enterOverridePin('1111');
+  await enterPin('1111');
 
   expect(screen.getByText('−$12.00')).toBeOnTheScreen();
   expect(serverStore.listRecords('cashMovement')).toMatchObject([

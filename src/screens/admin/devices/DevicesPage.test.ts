@@ -6,7 +6,6 @@ import {
 import {CREDENTIALS} from '../../../../test/fakeServer/FakeServer';
 import {mockRoute} from '../../../../test/fakeServer/mockRoute';
 import {launchApp, launchSignedInApp} from '../../../../test/renderApp';
-import {pressConfirmation} from '../../../../test/pressConfirmation';
 import {sellItem} from '../../../../test/sync/harness';
 import {
   advanceTime,
@@ -81,7 +80,7 @@ test('a revoked device syncs its sale only after it signs in again', async () =>
   await pressButton('Device 2');
   await pressButton('Revoke Device 2');
 
-  await pressConfirmation('Revoke');
+  await pressButton('Revoke');
   await setOnline(otherDevice.platform, true);
 
   expect(screen.getByText('1 signed in')).toBeOnTheScreen();

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildRefusal} from '../../../../test/fakeServer/FakeServer';
 import {mockRoute} from '../../../../test/fakeServer/mockRoute';
-import {pressConfirmation} from '../../../../test/pressConfirmation';
 import {launchSignedInApp} from '../../../../test/renderApp';
 import {
   editStaffRemotely,
@@ -111,7 +110,7 @@ test('withdrawal waits for a confirmation by name', async () => {
   ).toBeOnTheScreen();
   expect(server.invitations.openInvitations).toHaveLength(1);
 
-  await pressConfirmation('Withdraw');
+  await pressButton('Withdraw');
   expect(screen.queryByRole('button', {name: EMAIL})).toBeNull();
 });
 

@@ -6,6 +6,7 @@ import {Field} from '../../../components/form/Field';
 import {SelectField} from '../../../components/form/SelectField';
 import {SwitchRow} from '../../../components/form/SwitchRow';
 import {Row} from '../../../components/layout';
+import {useDialog} from '../../../components/overlays/dialogs';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {formatRelativeDate} from '../../../domain/dateLabels';
 import {describeDayHours} from '../../../domain/openingHours';
@@ -110,9 +111,29 @@ interface DayFieldProps {
 /** Chips for the next few days, and a list for the later ones. */
 function DayField({today, date, onChange}: DayFieldProps) {
   const {openingHours} = useAppSelector(selectStore);
-  const [isListOpen, setIsListOpen] = useState(false);
+  const showDialog = useDialog();
   const listDates = (length: number) =>
     Array.from({length}, (_, index) => addDays(today, index));
+
+  function openDayList(): void {
+    const choices = listDates(SCHEDULABLE_DAY_COUNT)
+      .slice(CHIP_DAY_COUNT)
+      .map(value => ({
+        value,
+        label: formatRelativeDate(value, today),
+        detail: describeDayHours(openingHours, value),
+      }));
+    showDialog(close => (
+      <ChoiceSheet
+        label="Pickup day"
+        choices={choices}
+        value={date}
+        onChange={onChange}
+        onClose={close}
+      />
+    ));
+  }
+
   return (
     <Field label="Day">
       <Row role="radiogroup" aria-label="Day" gap="sm" wrap>
@@ -124,27 +145,8 @@ function DayField({today, date, onChange}: DayFieldProps) {
             onPress={() => onChange(chipDate)}
           />
         ))}
-        <Chip
-          label="Later…"
-          selected={false}
-          onPress={() => setIsListOpen(true)}
-        />
+        <Chip label="Later…" selected={false} onPress={openDayList} />
       </Row>
-      {isListOpen && (
-        <ChoiceSheet
-          label="Pickup day"
-          choices={listDates(SCHEDULABLE_DAY_COUNT)
-            .slice(CHIP_DAY_COUNT)
-            .map(value => ({
-              value,
-              label: formatRelativeDate(value, today),
-              detail: describeDayHours(openingHours, value),
-            }))}
-          value={date}
-          onChange={onChange}
-          onClose={() => setIsListOpen(false)}
-        />
-      )}
     </Field>
   );
 }

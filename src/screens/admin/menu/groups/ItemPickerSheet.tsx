@@ -11,24 +11,17 @@ import type {MenuItem} from '../../../../domain/types';
 import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import {ItemSectionList} from '../components/ItemSectionList';
-
-interface ItemPickerSheetProps {
-  /** May include deleted items, which `selectedCount` omits. */
-  itemIds: string[];
-  selectedCount: number;
-  onChange(itemIds: string[]): void;
-  onClose(): void;
-}
+import type {GroupSectionProps} from './GroupSectionProps';
+import {useServedItems} from './useServedItems';
 
 export function ItemPickerSheet({
-  itemIds,
-  selectedCount,
-  onChange,
+  control,
   onClose,
-}: ItemPickerSheetProps) {
+}: GroupSectionProps & {onClose(): void}) {
   const categories = useAppSelector(selectCategoriesWithItems);
   const [query, setQuery] = useState('');
-  const selectedIds = new Set(itemIds);
+  const {field, selectedIds, items: selectedItems} = useServedItems(control);
+  const {value: itemIds, onChange} = field;
 
   function renderCategoryAction({name, items}: CategoryWithItems) {
     const isSelected = items.every(({id}) => selectedIds.has(id));
@@ -70,7 +63,7 @@ export function ItemPickerSheet({
     <Sheet
       holdsList
       title="Offered on"
-      subtitle={`${selectedCount} selected`}
+      subtitle={`${selectedItems.length} selected`}
       onClose={onClose}
       footer={<Button size="large" label="Done" onPress={onClose} />}>
       <SearchField label="Search items" query={query} onChange={setQuery} />

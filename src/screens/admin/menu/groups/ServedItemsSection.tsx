@@ -1,29 +1,28 @@
-import {useState} from 'react';
-import {useController} from 'react-hook-form';
 import {Field, useFieldStyles} from '../../../../components/form/Field';
 import {Icon} from '../../../../components/Icon';
+import {useDialog} from '../../../../components/overlays/dialogs';
 import {Text} from '../../../../components/Text';
 import {Touchable} from '../../../../components/Touchable';
 import {summarizeNames} from '../../../../domain/names';
-import {selectMenuItems} from '../../../../features/menu/selectors';
-import {useAppSelector} from '../../../../hooks/redux';
 import type {GroupSectionProps} from './GroupSectionProps';
 import {ItemPickerSheet} from './ItemPickerSheet';
+import {useServedItems} from './useServedItems';
 
 export function ServedItemsSection({control}: GroupSectionProps) {
   const fieldStyles = useFieldStyles();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const {field, fieldState} = useController({control, name: 'itemIds'});
-  const selectedIds = new Set(field.value);
-  const items = useAppSelector(selectMenuItems).filter(({id}) =>
-    selectedIds.has(id),
-  );
+  const showDialog = useDialog();
+  const {items, fieldState} = useServedItems(control);
   const summary = summarizeNames(items) || 'No items yet';
+
+  function openPicker(): void {
+    showDialog(close => <ItemPickerSheet control={control} onClose={close} />);
+  }
+
   return (
     <Field label="Offered on" error={fieldState.error?.message}>
       <Touchable
         label={`Offered on: ${summary}`}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         style={fieldStyles.box}>
         <Text
           fill
@@ -33,14 +32,6 @@ export function ServedItemsSection({control}: GroupSectionProps) {
         </Text>
         <Icon name="chevron-down" color="textMuted" />
       </Touchable>
-      {isPickerOpen && (
-        <ItemPickerSheet
-          itemIds={field.value}
-          selectedCount={items.length}
-          onChange={field.onChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </Field>
   );
 }

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {trackSystemPicker} from '../../../../components/overlays/systemPickers';
 import {useRuntime} from '../../../../hooks/useRuntime';
 import {PhotoError, type PhotoErrorKind} from '../../../../platform/errors';
 import type {PhotoSource} from '../../../../platform/types';
@@ -37,7 +38,7 @@ export function usePhotoUpload(
     setUploadError(null);
     setActiveSource(source);
     try {
-      const photo = await platform.pickPhoto(source);
+      const photo = await trackSystemPicker(platform.pickPhoto(source));
       if (photo) {
         onUploaded((await postPhoto(api, photo)).key);
       }

@@ -3,6 +3,7 @@ import {IconTile} from '../../../../components/IconTile';
 import {ListGroup, ListRow} from '../../../../components/ListRow';
 import {useDialog} from '../../../../components/overlays/dialogs';
 import {Sheet} from '../../../../components/overlays/Sheet';
+import {trackSystemPicker} from '../../../../components/overlays/systemPickers';
 import {showToast} from '../../../../components/overlays/toasts';
 import {formatMenuCsv} from '../../../../domain/menu/transfer/exportMenu';
 import {selectMenu} from '../../../../features/menu/transfer';
@@ -54,13 +55,11 @@ function TransferSheet({
 
   async function exportMenu(): Promise<void> {
     const name = `menu-${businessDate}.csv`;
-    if (
-      await files.saveTextFile({
-        name,
-        text: formatMenuCsv(menu, currency),
-        mimeType: 'text/csv',
-      })
-    ) {
+    const text = formatMenuCsv(menu, currency);
+    const isSaved = await trackSystemPicker(
+      files.saveTextFile({name, text, mimeType: 'text/csv'}),
+    );
+    if (isSaved) {
       showToast({tone: 'success', title: 'Menu exported', message: name});
       onClose();
     }

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {trackSystemPicker} from '../../../../components/overlays/systemPickers';
 import {CsvError, NOT_UTF8_MESSAGE} from '../../../../domain/csv';
 import {
   FILE_TOO_LARGE_MESSAGE,
@@ -38,7 +39,9 @@ export function useMenuFilePicker(onPicked: (file: PickedFile) => void) {
     setErrorMessage(null);
     setIsReading(true);
     try {
-      const file = await files.pickTextFile({maxBytes: MAX_MENU_FILE_BYTES});
+      const file = await trackSystemPicker(
+        files.pickTextFile({maxBytes: MAX_MENU_FILE_BYTES}),
+      );
       if (file) {
         onPicked({name: file.name, table: parseMenuTable(file.text)});
       }
