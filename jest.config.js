@@ -35,6 +35,7 @@ module.exports = {
     },
   ],
   testTimeout: 60_000,
-  // Each screen test loads the whole app, so a worker's heap grows until it is replaced.
+  // Each screen test file loads the whole app. Jest reports a leak for any worker that takes
+  // over 500 ms to exit, which one with a large heap can.
   workerIdleMemoryLimit: '1GB',
 };
