@@ -54,6 +54,23 @@ describe('pickTextFile', () => {
     expect(await files.pickTextFile({maxBytes: 5})).toBeNull();
   });
 
+  test('reads a file whose metadata the provider refuses', async () => {
+    nativeModule.pick.mockResolvedValueOnce([
+      {
+        uri: 'content://drive/1',
+        name: null,
+        size: null,
+        error: 'Could not read file metadata',
+      },
+    ]);
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('Café'));
+
+    expect(await files.pickTextFile({maxBytes: 5})).toEqual({
+      name: 'Untitled',
+      text: 'Café',
+    });
+  });
+
   test('rejects a file above maxBytes without reading it', async () => {
     const readFile = mockPickedFile();
 
@@ -150,6 +167,23 @@ describe('saveTextFile on iOS', () => {
       expect.objectContaining({sourceUris: ['file:///app%20cache/menu.csv']}),
     );
   });
+
+  test('returns false when the user cancels', async () => {
+    nativeModule.writeDocuments.mockRejectedValueOnce(CANCELLATION);
+
+    expect(await files.saveTextFile(MENU_FILE)).toBe(false);
+  });
+
+  test.each(['ASYNC_OP_IN_PROGRESS', 'NULL_PRESENTER'])(
+    'rejects with writeFailed on the picker error %s',
+    async code => {
+      nativeModule.writeDocuments.mockRejectedValueOnce({code});
+
+      await expect(files.saveTextFile(MENU_FILE)).rejects.toMatchObject({
+        kind: 'writeFailed',
+      });
+    },
+  );
 
   test('rejects with writeFailed when the cache cannot be written', async () => {
     jest

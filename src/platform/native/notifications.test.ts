@@ -12,6 +12,8 @@ const INEXACT = {android: {alarm: 0}};
 // Values of Notifee's AlarmType.
 const SET_AND_ALLOW_WHILE_IDLE = 1;
 const SET_ALARM_CLOCK = 4;
+// A value of Notifee's NotificationType.
+const PENDING_AND_DISPLAYED = 0;
 
 /** Loads the adapter over Notifee's real JavaScript, which reads the platform on import. */
 function loadAdapter(operatingSystem: 'android' | 'ios', settings = {}) {
@@ -209,6 +211,37 @@ test('in the foreground on iOS, a new order has only a sound', async () => {
     sound: 'default',
     foregroundPresentationOptions: {sound: true, alert: false, banner: false},
   });
+});
+
+test('on Android 7, which has no channels, an alarm carries its own sound', async () => {
+  const {notifications, nativeModule} = loadAdapter('android');
+  nativeModule.ANDROID_API_LEVEL = 24;
+
+  await notifications.scheduleAlarm(ALARM);
+
+  expect(nativeModule.createChannel).not.toHaveBeenCalled();
+  expect(
+    nativeModule.createTriggerNotification.mock.calls[0][0].android,
+  ).toMatchObject({sound: 'timer_alarm', importance: 4});
+});
+
+test('cancelling removes an alarm whether it is pending or displayed', async () => {
+  const {notifications, nativeModule} = loadAdapter('android');
+
+  await notifications.cancelAlarm('oven:1');
+
+  expect(nativeModule.cancelAllNotificationsWithIds.mock.calls).toEqual([
+    [['oven:1'], PENDING_AND_DISPLAYED, undefined],
+  ]);
+});
+
+test('a native display error rejects the order sound', async () => {
+  const {notifications, nativeModule} = loadAdapter('ios');
+  nativeModule.displayNotification.mockRejectedValue(
+    new Error('Notifications are not allowed for this application'),
+  );
+
+  await expect(notifications.playOrderSound()).rejects.toThrow('not allowed');
 });
 
 test('a native scheduling error rejects', async () => {

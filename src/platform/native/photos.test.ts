@@ -65,6 +65,7 @@ test.each<[ImagePickerResponse, string]>([
   [{errorCode: 'permission'}, 'permissionDenied'],
   [{errorCode: 'camera_unavailable'}, 'noCamera'],
   [{errorCode: 'others', errorMessage: 'Activity error'}, 'readFailed'],
+  [{errorCode: 'others'}, 'readFailed'],
   [{assets: []}, 'readFailed'],
   [{assets: [{type: 'image/jpeg'}]}, 'readFailed'],
 ])('rejects the response %j with %s', async (response, expected) => {
