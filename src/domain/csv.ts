@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import {groupBy, sortBy} from './collections';
+import {formatQty} from './text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;
@@ -108,7 +109,7 @@ function checkIsText(text: string): void {
 function checkCount(count: number, maxCount: number, noun: string): void {
   if (count > maxCount) {
     throw new CsvError(
-      `This file has more than ${maxCount.toLocaleString('en-US')} ${noun}. Split it into smaller files.`,
+      `This file has more than ${formatQty(maxCount)} ${noun}. Split it into smaller files.`,
     );
   }
 }
