@@ -1,5 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {joinDetails} from '../domain/text';
+import {useIosAnnouncement} from '../hooks/useIosAnnouncement';
 import {useTheme} from '../theme/ThemeProvider';
 import {radii, spacing, type Tone, tones} from '../theme/tokens';
 import {Icon, type IconName} from './Icon';
@@ -33,6 +35,7 @@ export function Notice({
 }: NoticeProps) {
   const {colors} = useTheme();
   const {text, tint} = tones[tone];
+  useIosAnnouncement(tone === 'danger' && joinDetails(title, message));
   return (
     <Row
       aria-live="polite"

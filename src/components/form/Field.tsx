@@ -1,4 +1,5 @@
 import type {PropsWithChildren} from 'react';
+import {useIosAnnouncement} from '../../hooks/useIosAnnouncement';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {radii, spacing} from '../../theme/tokens';
 import {Icon} from '../Icon';
@@ -19,6 +20,7 @@ export function Field({
   error,
   children,
 }: PropsWithChildren<FieldProps>) {
+  useIosAnnouncement(error);
   return (
     <Column gap="sm">
       {label ? (

@@ -2,6 +2,8 @@ import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {joinDetails} from '../../domain/text';
+import {useIosAnnouncement} from '../../hooks/useIosAnnouncement';
 import {describeError} from '../../services/errors';
 import {useTheme} from '../../theme/ThemeProvider';
 import {
@@ -42,6 +44,7 @@ export function showErrorToast(title: string, error: unknown): void {
 function ToastCard({tone, title, message}: ToastContent) {
   const cardStyles = useCardStyles();
   const {colors} = useTheme();
+  useIosAnnouncement(joinDetails(title, message));
   return (
     <Row
       accessible
