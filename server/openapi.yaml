@@ -916,6 +916,12 @@ paths:
       description: Apply a queue of changes in order, and return one result per change.
       parameters:
       - in: query
+        name: isLastBatch
+        schema:
+          type: boolean
+          default: false
+        description: Whether the device would pull next. If so, it may get a page.
+      - in: query
         name: since
         schema:
           type: string
@@ -3372,6 +3378,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ConfirmedRecord'
+        startCheckpoint:
+          type: string
+          description: Opaque. Equals the endCheckpoint of the page that this one
+            directly follows.
+        endCheckpoint:
+          type: string
         cursor:
           type: string
         hasMore:
@@ -3381,9 +3393,11 @@ components:
           description: An estimate, for progress bars.
       required:
       - cursor
+      - endCheckpoint
       - hasMore
       - records
       - remainingCount
+      - startCheckpoint
     PushRequest:
       type: object
       properties:
@@ -3401,6 +3415,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ChangeResult'
+        page:
+          allOf:
+          - $ref: '#/components/schemas/PullPage'
+          description: Replaces the next pull, if the results hold every change since
+            the cursor.
       required:
       - results
     Recipe:

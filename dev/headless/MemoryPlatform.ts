@@ -26,7 +26,7 @@ export const nodeTransport: Transport = {
   openSocket: (url, {onOpen, onMessage, onClose}) =>
     new WebSocket(url)
       .on('open', onOpen)
-      .on('message', onMessage)
+      .on('message', data => onMessage(String(data)))
       .on('close', onClose)
       // Each error is followed by a close event.
       .on('error', () => {}),

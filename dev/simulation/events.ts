@@ -27,6 +27,19 @@ async function serveDevicesConcurrently({
   await Promise.all(devices.map(device => device.serveRequests()));
 }
 
+/** `device` is idle while the others push, so only its socket can bring it their changes. */
+async function deliverLiveUpdates({
+  device,
+  devices,
+}: EventContext): Promise<void> {
+  await device.deliverSocketEvents();
+  await device.serveRequests();
+  for (const sender of devices.filter(other => other !== device)) {
+    await sender.serveRequests();
+    await device.deliverSocketEvents();
+  }
+}
+
 async function deliverLatePushes({device}: EventContext): Promise<void> {
   await device.network.deliverLatePushes();
 }
@@ -111,6 +124,7 @@ async function expireSession({device, run}: EventContext): Promise<void> {
 export const DAILY_EVENT_RATES: [StoreEvent, number][] = [
   [serveDevice, 60],
   [serveDevicesConcurrently, 3],
+  [deliverLiveUpdates, 12],
   [deliverLatePushes, 12],
   [startOutage, 16],
   [endOutage, 24],

@@ -23,9 +23,12 @@ def get_active_device(device_id: str) -> Device:
         raise AuthenticationFailed("This device has been signed out. Sign in again.") from error
 
 
-def authenticate_token(encoded_token: str, token_class: type[Token]) -> Device:
+def decode_token(encoded_token: str, token_class: type[Token]) -> Token:
     try:
-        token = token_class(encoded_token)  # type: ignore[arg-type]  # simplejwt mistypes it.
+        return token_class(encoded_token)  # type: ignore[arg-type]  # simplejwt mistypes it.
     except TokenError as error:
         raise AuthenticationFailed("Your sign-in has expired. Sign in again.") from error
-    return get_active_device(token[DEVICE_CLAIM])
+
+
+def authenticate_token(encoded_token: str, token_class: type[Token]) -> Device:
+    return get_active_device(decode_token(encoded_token, token_class)[DEVICE_CLAIM])

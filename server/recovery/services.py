@@ -15,7 +15,8 @@ from recovery.record_types import RESTORED_RECORD_TYPES
 from stores.models import Store
 from sync.changes import Change, Record
 from sync.models import ChangeLogEntry
-from sync.push import ChangeOutcome, build_log_entry, push_changes
+from sync.outcomes import ChangeOutcome, build_log_entry
+from sync.push import push_changes
 from sync.revisions import lock_store
 from sync.runs import apply_run, split_into_runs
 
@@ -34,7 +35,8 @@ def restore_changes(*, store: Store, device: Device, changes: list[Change]) -> l
     outcomes = _merge_lost_changes(scope, lost_changes)
     if len(outcomes) < len(lost_changes):
         renew_grant(device=device)
-    return outcomes + push_changes(scope=scope, changes=other_changes, cursor=None)
+    result = push_changes(store=store, device=device, changes=other_changes, cursor=None)
+    return outcomes + result.outcomes
 
 
 def _merge_lost_changes(scope: StoreScope, unique_changes: list[Change]) -> list[ChangeOutcome]:

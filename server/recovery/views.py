@@ -7,7 +7,7 @@ from accounts.authentication import get_device, get_store
 from core.serializers import ErrorSerializer
 from recovery.services import restore_changes
 from sync.epochs import SINCE_PARAMETER, accept_cursor
-from sync.schema import PUSH_REQUEST, PUSH_RESPONSE
+from sync.schema import PUSH_REQUEST, PushResponseSerializer
 from sync.serializers import parse_changes, serialize_outcome
 
 
@@ -16,7 +16,7 @@ class RestoreView(APIView):
         operation_id="restoreRecords",
         parameters=[SINCE_PARAMETER],
         request=PUSH_REQUEST,
-        responses={200: PUSH_RESPONSE, "4XX": ErrorSerializer},
+        responses={200: PushResponseSerializer, "4XX": ErrorSerializer},
     )
     def post(self, request: Request) -> Response:
         """Merge records that the server confirmed before its database was restored.

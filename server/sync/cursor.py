@@ -24,9 +24,9 @@ class Cursor:
     # The last revision that the device has received.
     revision: int
     # The store's revision when the first pull began. Up to it, only the working set is sent.
-    snapshot_revision: int
+    snapshot_revision: int = 0
     # The start of that working set's time window, in seconds since the Unix epoch.
-    window_start_seconds: int
+    window_start_seconds: int = 0
 
     def check_revision(self, head_revision: int) -> None:
         """Raise InvalidCursorError if the cursor is ahead of the store's counter."""

@@ -8,8 +8,6 @@ class StoreRevision(models.Model):
         "stores.Store", on_delete=models.PROTECT, primary_key=True, related_name="+"
     )
     revision = models.BigIntegerField()
-    # The last pushed record in wire format, with its revision. Most pulls need only this one.
-    last_pushed_record = models.JSONField(null=True, default=None)
 
     def allocate(self) -> int:
         """Return the next revision. `lock_store` saves the counter."""

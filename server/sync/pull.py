@@ -1,5 +1,5 @@
 from collections import defaultdict
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -12,37 +12,25 @@ from stores.business_date import get_business_date, get_day_start
 from stores.models import Store
 from sync.cursor import Cursor
 from sync.models import StoreRevision
+from sync.pages import Page
 from sync.registry import RECORD_TYPES
 from sync.repository import load_records
 from sync.snapshots import read_snapshot
 
 
-@dataclass(frozen=True)
-class PullPage:
-    # Confirmed records, in wire format.
-    records: list[dict[str, Any]]
-    cursor: Cursor
-    has_more: bool
-    remaining_count: int
-
-
-def pull_records(*, store: Store, cursor: Cursor | None, limit: int) -> PullPage:
+def pull_records(*, store: Store, cursor: Cursor | None, limit: int) -> Page:
     """Return up to `limit` records changed after `cursor`; without one, start the working set."""
-    store_revision = StoreRevision.objects.get(store=store)
-    head_revision, last_record = store_revision.revision, store_revision.last_pushed_record
+    head_revision = StoreRevision.objects.get(store_id=store.id).revision
     cursor = cursor or _create_first_cursor(store, head_revision)
     cursor.check_revision(head_revision)
     if cursor.revision == head_revision:
-        return PullPage(records=[], cursor=cursor, has_more=False, remaining_count=0)
+        return Page(records=[], start_revision=head_revision, cursor=cursor)
 
     if cursor.revision < cursor.snapshot_revision:
         end_revision = cursor.snapshot_revision
         window_start = datetime.fromtimestamp(
             cursor.window_start_seconds, ZoneInfo(store.time_zone)
         )
-    elif last_record and cursor.revision + 1 == last_record["revision"] == head_revision:
-        head_cursor = replace(cursor, revision=head_revision)
-        return PullPage([last_record], head_cursor, has_more=False, remaining_count=0)
     else:
         end_revision, window_start = head_revision, None
 
@@ -50,8 +38,9 @@ def pull_records(*, store: Store, cursor: Cursor | None, limit: int) -> PullPage
     page_keys = list(changed_keys.order_by("revision")[:limit])
     is_full_page = len(page_keys) == limit
     reached_revision = page_keys[-1]["revision"] if is_full_page else end_revision
-    return PullPage(
+    return Page(
         records=_load_page(store.id, page_keys),
+        start_revision=cursor.revision,
         cursor=replace(cursor, revision=reached_revision),
         has_more=reached_revision < head_revision,
         remaining_count=max(0, changed_keys.count() - limit) if is_full_page else 0,

@@ -71,15 +71,22 @@ _CHANGE_RESULT = PolymorphicProxySerializer(
 PUSH_REQUEST = inline_serializer(
     "PushRequest", {"changes": serializers.ListField(child=_CHANGE, max_length=MAX_PUSH_SIZE)}
 )
-PUSH_RESPONSE = inline_serializer(
-    "PushResponse", {"results": serializers.ListField(child=_CHANGE_RESULT)}
-)
-PULL_PAGE = inline_serializer(
-    "PullPage",
-    {
-        "records": serializers.ListField(child=describe_confirmed_record()),
-        "cursor": serializers.CharField(),
-        "hasMore": serializers.BooleanField(),
-        "remainingCount": serializers.IntegerField(help_text="An estimate, for progress bars."),
-    },
-)
+
+
+class PullPageSerializer(CamelCaseSerializer):
+    records = serializers.ListField(child=describe_confirmed_record())
+    start_checkpoint = serializers.CharField(
+        help_text="Opaque. Equals the endCheckpoint of the page that this one directly follows."
+    )
+    end_checkpoint = serializers.CharField()
+    cursor = serializers.CharField()
+    has_more = serializers.BooleanField()
+    remaining_count = serializers.IntegerField(help_text="An estimate, for progress bars.")
+
+
+class PushResponseSerializer(CamelCaseSerializer):
+    results = serializers.ListField(child=_CHANGE_RESULT)
+    page = PullPageSerializer(
+        required=False,
+        help_text="Replaces the next pull, if the results hold every change since the cursor.",
+    )

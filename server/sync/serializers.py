@@ -6,8 +6,7 @@ from core.fields import PastTimestampField
 from core.serializers import CamelCaseSerializer
 from core.views import validate_input
 from sync.changes import Change, Record
-from sync.pull import PullPage
-from sync.push import ChangeOutcome
+from sync.outcomes import ChangeOutcome
 from sync.registry import RECORD_TYPES
 
 MAX_PUSH_SIZE = 200
@@ -29,6 +28,12 @@ class PushEnvelopeSerializer(CamelCaseSerializer):
     changes: serializers.ListSerializer[Any] = serializers.ListSerializer(
         child=ChangeEnvelopeSerializer(),
         max_length=MAX_PUSH_SIZE,
+    )
+
+
+class PushQuerySerializer(CamelCaseSerializer):
+    is_last_batch = serializers.BooleanField(
+        default=False, help_text="Whether the device would pull next. If so, it may get a page."
     )
 
 
@@ -60,14 +65,5 @@ def serialize_outcome(outcome: ChangeOutcome) -> dict[str, Any]:
     return {
         "changeId": entry.change_id,
         "outcome": "applied",
-        "confirmed": serialize_confirmed_record(entry.record_type, outcome.record),
-    }
-
-
-def serialize_page(page: PullPage, encoded_cursor: str) -> dict[str, Any]:
-    return {
-        "records": page.records,
-        "cursor": encoded_cursor,
-        "hasMore": page.has_more,
-        "remainingCount": page.remaining_count,
+        "confirmed": outcome.confirmed_record,
     }

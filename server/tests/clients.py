@@ -1,6 +1,7 @@
 """An authenticated API client, and the sync requests that a device makes."""
 
 import json
+from urllib.parse import urlencode
 
 from rest_framework.test import APIClient
 
@@ -28,11 +29,16 @@ def post_json(client, path, body, **options):
     return client.post(path, encoded_body, content_type="application/json", **options)
 
 
+def send_push(client, changes, **query):
+    """Return the response's body."""
+    response = post_json(client, f"/sync?{urlencode(query)}", {"changes": changes})
+    assert response.status_code == 200, response.content
+    return response.json()
+
+
 def push_changes(client, changes):
     """Return one result per change."""
-    response = post_json(client, "/sync", {"changes": changes})
-    assert response.status_code == 200, response.content
-    return response.json()["results"]
+    return send_push(client, changes)["results"]
 
 
 def push_record(client, record_type, record, /, **change_overrides):

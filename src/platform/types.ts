@@ -64,7 +64,7 @@ export interface Notifications {
 
 export interface SocketHandlers {
   onOpen(): void;
-  onMessage(): void;
+  onMessage(message: string): void;
   /** Also called if the connection fails to open. */
   onClose(): void;
 }

@@ -1,16 +1,22 @@
 import {openWebSocket} from './webSocket';
 
 function openConnection() {
-  const socket = {send: jest.fn(), onopen: () => {}, onclose: () => {}};
+  const socket = {
+    send: jest.fn(),
+    onopen: () => {},
+    onmessage: (_event: {data: string}) => {},
+    onclose: () => {},
+  };
   Object.assign(globalThis, {WebSocket: jest.fn(() => socket)});
+  const onMessage = jest.fn();
   const onClose = jest.fn();
   openWebSocket('ws://server.test/sync/socket', {
     onOpen: () => socket.send('token'),
-    onMessage: jest.fn(),
+    onMessage,
     onClose,
   });
   socket.onopen();
-  return {socket, onClose};
+  return {socket, onMessage, onClose};
 }
 
 test('sends a keepalive every 15 seconds after the first message', () => {
@@ -23,6 +29,14 @@ test('sends a keepalive every 15 seconds after the first message', () => {
     ['keepalive'],
     ['keepalive'],
   ]);
+});
+
+test('passes on the text of a message', () => {
+  const {socket, onMessage} = openConnection();
+
+  socket.onmessage({data: 'pull'});
+
+  expect(onMessage.mock.calls).toEqual([['pull']]);
 });
 
 test('a closed connection is reported and sends no keepalive', () => {

@@ -13,7 +13,7 @@ export function openWebSocket(url: string, handlers: SocketHandlers): Socket {
       KEEPALIVE_INTERVAL_MS,
     );
   };
-  socket.onmessage = handlers.onMessage;
+  socket.onmessage = ({data}) => handlers.onMessage(data);
   socket.onclose = () => {
     clearInterval(keepaliveInterval);
     handlers.onClose();

@@ -13,6 +13,8 @@ export interface PushOptions {
   kind?: ChangeKind;
   /** Lets a server that was restored from a backup refuse the request. */
   cursor?: string | null;
+  /** Lets the response carry a page in place of the next pull. */
+  isLastBatch?: boolean;
   signal?: AbortSignal;
 }
 
@@ -23,12 +25,12 @@ export function isInvalidCursor(error: unknown): boolean {
 export function postChanges(
   api: ApiClient,
   changes: Change[],
-  {kind = 'edit', cursor, signal}: PushOptions = {},
+  {kind = 'edit', cursor, isLastBatch, signal}: PushOptions = {},
 ): Promise<Schemas['PushResponse']> {
   return api.sendRequest({
     method: 'POST',
     url: PUSH_URLS[kind],
-    params: {since: cursor},
+    params: {since: cursor, isLastBatch},
     data: {changes} satisfies Schemas['PushRequest'],
     signal,
   });

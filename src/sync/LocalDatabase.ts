@@ -28,6 +28,8 @@ export class LocalDatabase {
   private readonly cache: RecordCache;
   private readonly queue: ChangeQueue;
   private lastWrite: Promise<unknown> = Promise.resolve();
+  /** The `endCheckpoint` of the last page stored. It is not persisted, because each launch pulls. */
+  private checkpoint: string | null = null;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -107,18 +109,22 @@ export class LocalDatabase {
     });
   }
 
-  applyPullPage({
-    records,
-    cursor,
-    hasMore,
-  }: Schemas['PullPage']): Promise<void> {
-    return this.runWrite(() =>
-      this.cache.writeRecords(records, {
-        cursor,
-        hasCompletedFirstPull:
-          this.cache.position.hasCompletedFirstPull || !hasMore,
-      }),
-    );
+  applyPullPage(page: Schemas['PullPage']): Promise<void> {
+    return this.runWrite(() => this.writePage(page));
+  }
+
+  /** Stores `page` if it directly follows the last one. Returns whether the device is at its end. */
+  async applyLivePage(page: Schemas['PullPage']): Promise<boolean> {
+    let isAtEnd = false;
+    await this.runWrite(async () => {
+      const records =
+        page.startCheckpoint === this.checkpoint
+          ? await this.writePage(page)
+          : [];
+      isAtEnd = page.endCheckpoint === this.checkpoint;
+      return records;
+    });
+    return isAtEnd;
   }
 
   cacheRecords(records: ConfirmedRecord[]): Promise<void> {
@@ -169,6 +175,21 @@ export class LocalDatabase {
 
   async waitForWrites(): Promise<void> {
     await this.lastWrite;
+  }
+
+  private async writePage({
+    records,
+    cursor,
+    hasMore,
+    endCheckpoint,
+  }: Schemas['PullPage']): Promise<ConfirmedRecord[]> {
+    const newerRecords = await this.cache.writeRecords(records, {
+      cursor,
+      hasCompletedFirstPull:
+        this.cache.position.hasCompletedFirstPull || !hasMore,
+    });
+    this.checkpoint = endCheckpoint;
+    return newerRecords;
   }
 
   /** Runs `write` after all earlier writes, then reports the records that it returns. */

@@ -1,6 +1,8 @@
+import type {Schemas} from '../domain/types';
 import type {ApiClient} from '../services/ApiClient';
 import {TimeoutError} from '../services/errors';
 import {
+  type ChangeKind,
   fetchPullPage,
   isInvalidCursor,
   MAX_PULL_SIZE,
@@ -49,6 +51,19 @@ export class SyncEngine {
     return this.activeRun;
   }
 
+  /** Stores a page from the socket between cycles, or else runs a cycle. It never rejects. */
+  async receivePage(page: Schemas['PullPage']): Promise<void> {
+    await this.activeRun;
+    // After a failure, only a cycle can tell whether the server was restored meanwhile.
+    const isStored =
+      this.failureCount === 0 &&
+      !this.signal.aborted &&
+      (await this.database.applyLivePage(page).catch(() => false));
+    if (!isStored) {
+      await this.requestSync();
+    }
+  }
+
   private async runRequestedCycles(): Promise<void> {
     clearTimeout(this.timer);
     while (this.isCycleRequested && !this.signal.aborted) {
@@ -89,12 +104,16 @@ export class SyncEngine {
 
   private async exchangeRecords(): Promise<void> {
     const {api, database, listener, signal, sizeDivisor} = this;
-    for (const kind of ['restore', 'edit'] as const) {
-      await pushWaitingChanges(api, database, {
+    const pushChanges = (kind: ChangeKind) =>
+      pushWaitingChanges(api, database, {
         kind,
         batchSize: Math.ceil(MAX_PUSH_SIZE / sizeDivisor),
         signal,
       });
+    await pushChanges('restore');
+    const isUpToDate = await pushChanges('edit');
+    if (isUpToDate) {
+      return;
     }
     await pullRecords(api, database, {
       pageSize: Math.ceil(MAX_PULL_SIZE / sizeDivisor),

@@ -1,12 +1,16 @@
 import type {Platform, Socket} from '../platform/types';
 import type {TokenStore} from '../services/TokenStore';
 import {calculateBackoffMs} from './backoff';
+import type {SyncEngine} from './SyncEngine';
+
+// Any other message is a PullPage as JSON.
+export const PULL_MESSAGE = 'pull';
 
 interface LiveUpdateOptions {
   serverUrl: string;
   openSocket: Platform['openSocket'];
   tokenStore: TokenStore;
-  requestSync(): void;
+  engine: SyncEngine;
   signal: AbortSignal;
 }
 
@@ -14,12 +18,12 @@ export function getSocketUrl(serverUrl: string): string {
   return `${serverUrl.replace(/^http/, 'ws')}/sync/socket`;
 }
 
-/** Keeps a socket open until `signal` aborts, and requests a sync on each of its messages. */
+/** Keeps a socket open until `signal` aborts, and passes its messages to `engine`. */
 export function subscribeToLiveUpdates({
   serverUrl,
   openSocket,
   tokenStore,
-  requestSync,
+  engine,
   signal,
 }: LiveUpdateOptions): void {
   let socket: Socket;
@@ -30,9 +34,13 @@ export function subscribeToLiveUpdates({
     socket = openSocket(getSocketUrl(serverUrl), {
       // The token goes in a message because URLs end up in logs.
       onOpen: () => socket.send(tokenStore.getTokens()?.token ?? ''),
-      onMessage() {
+      onMessage(message) {
         failureCount = 0;
-        requestSync();
+        if (message === PULL_MESSAGE) {
+          engine.requestSync();
+        } else {
+          engine.receivePage(JSON.parse(message));
+        }
       },
       onClose() {
         if (signal.aborted) {
@@ -41,7 +49,7 @@ export function subscribeToLiveUpdates({
         failureCount += 1;
         if (failureCount === 1) {
           // The cycle detects an outage at once, or refreshes an expired token.
-          requestSync();
+          engine.requestSync();
         }
         reconnectTimer = setTimeout(
           connectSocket,

@@ -1,5 +1,6 @@
 import {type Backend, startFakeBackend, startRealBackend} from './backends';
 import {ContractClient, type ContractTest} from './ContractClient';
+import {defineLiveUpdateTests} from './liveUpdateTests';
 import {defineMergeTests} from './mergeTests';
 import {definePullTests} from './pullTests';
 import {definePushTests} from './pushTests';
@@ -35,4 +36,5 @@ describe.each([
   describe('push', () => definePushTests(testWithStore));
   describe('merge', () => defineMergeTests(testWithStore));
   describe('pull', () => definePullTests(testWithStore));
+  describe('live updates', () => defineLiveUpdateTests(testWithStore));
 });

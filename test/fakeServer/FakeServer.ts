@@ -3,6 +3,7 @@ import type {Transport} from '../../dev/headless/MemoryPlatform';
 import {createId} from '../../src/domain/ids';
 import type {Schemas} from '../../src/domain/types';
 import {MAX_PULL_SIZE, MAX_PUSH_SIZE} from '../../src/services/syncApi';
+import {PULL_MESSAGE} from '../../src/sync/liveUpdates';
 import {FakeStore} from './FakeStore';
 import {FakeInvitations} from './invitationRoutes';
 import {FakePayments} from './paymentRoutes';
@@ -72,7 +73,7 @@ export class FakeServer implements Transport {
     'POST /sync': request => this.handlePush(request, 'pushChanges'),
     'POST /sync/restore': request => this.handlePush(request, 'restoreChanges'),
     'GET /sync': ({params, deviceId}) => {
-      this.syncTimesByDeviceId.set(deviceId, new Date().toISOString());
+      this.recordSyncTime(deviceId);
       return this.pullPage(params.since, params.limit);
     },
     'GET /devices': () => [200, this.listDevices()],
@@ -149,20 +150,32 @@ export class FakeServer implements Transport {
   ) => {
     const changeListeners = this.store?.changeListeners;
     let isOpen = true;
+    let socketToken = '';
+    const isAuthorized = () =>
+      this.activeDeviceIds.has(this.deviceIdsByToken.get(socketToken) ?? '');
     function closeSocket() {
       if (isOpen) {
         isOpen = false;
-        changeListeners?.delete(onMessage);
+        changeListeners?.delete(sendMessage);
         onClose();
+      }
+    }
+    function sendMessage(page?: Schemas['PullPage']) {
+      if (!page) {
+        onMessage(PULL_MESSAGE);
+      } else if (isAuthorized()) {
+        onMessage(JSON.stringify(page));
+      } else {
+        closeSocket();
       }
     }
     Promise.resolve().then(onOpen);
     return {
       send: token => {
-        const deviceId = this.deviceIdsByToken.get(token) ?? '';
-        if (isOpen && changeListeners && this.activeDeviceIds.has(deviceId)) {
-          changeListeners.add(onMessage);
-          onMessage();
+        socketToken = token;
+        if (isOpen && changeListeners && isAuthorized()) {
+          changeListeners.add(sendMessage);
+          sendMessage();
         } else {
           closeSocket();
         }
@@ -172,7 +185,7 @@ export class FakeServer implements Transport {
   };
 
   private handlePush(
-    {body, params}: FakeRequest,
+    {body, params, deviceId}: FakeRequest,
     method: 'pushChanges' | 'restoreChanges',
   ): FakeResponse {
     const {changes}: Schemas['PushRequest'] = body;
@@ -182,9 +195,24 @@ export class FakeServer implements Transport {
     if (!this.store.isCurrentEpoch(params.since)) {
       return INVALID_CURSOR;
     }
-    return changes.length > MAX_PUSH_SIZE
-      ? buildRefusal(400, 'There are too many changes.', 'invalid')
-      : [200, {results: this.store[method](changes)}];
+    if (changes.length > MAX_PUSH_SIZE) {
+      return buildRefusal(400, 'There are too many changes.', 'invalid');
+    }
+    const replacesPull =
+      method === 'pushChanges' &&
+      params.isLastBatch &&
+      this.store.pullPage(params.since, 1)?.records.length === 0;
+    const results = this.store[method](changes);
+    if (!replacesPull) {
+      return [200, {results}];
+    }
+    this.recordSyncTime(deviceId);
+    const page = {...this.store.pullPage(params.since, Infinity), records: []};
+    return [200, {results, page}];
+  }
+
+  private recordSyncTime(deviceId: string) {
+    this.syncTimesByDeviceId.set(deviceId, new Date().toISOString());
   }
 
   private pullPage(since: string | null, limit: number): FakeResponse {

@@ -33,7 +33,8 @@ interface Rejection {
 export class FakeStore {
   /** Returns the reason to reject `change` with, or null to apply it. */
   findRejectionReason: (change: Change) => string | null = () => null;
-  readonly changeListeners = new Set<() => void>();
+  /** Called with a page after a push, and without one after any other change. */
+  readonly changeListeners = new Set<(page?: Schemas['PullPage']) => void>();
 
   readonly epoch = createId();
   private revision = 0;
@@ -81,17 +82,22 @@ export class FakeStore {
 
   pushChanges(changes: Change[]): ChangeResult[] {
     const now = new Date().toISOString();
+    const startCursor = this.encodeCursor(this.revision);
     for (const change of changes) {
       if (!this.rejectionsByChangeId.has(change.id)) {
         const rejection = this.findRejection(change);
         this.rejectionsByChangeId.set(change.id, rejection);
         if (rejection === null) {
-          this.addRecords(
-            [change],
+          this.saveRecord(
+            change,
             change.timestamp < now ? change.timestamp : now,
           );
         }
       }
+    }
+    const page = this.pullPage(startCursor, Infinity)!;
+    if (page.records.length > 0) {
+      this.changeListeners.forEach(notify => notify(page));
     }
     return changes.map(change => {
       const rejection = this.rejectionsByChangeId.get(change.id);
@@ -142,12 +148,19 @@ export class FakeStore {
     );
     const records = changed.slice(0, limit);
     const hasMore = changed.length > limit;
+    const endRevision = hasMore ? records[limit - 1].revision : this.revision;
     return {
       records,
-      cursor: `${hasMore ? records[limit - 1].revision : this.revision}.${snapshotRevision}.${this.epoch}`,
+      startCheckpoint: this.encodeCursor(sinceRevision),
+      endCheckpoint: this.encodeCursor(endRevision),
+      cursor: this.encodeCursor(endRevision, snapshotRevision),
       hasMore,
       remainingCount: changed.length - records.length,
     };
+  }
+
+  private encodeCursor(revision: number, snapshotRevision = 0): string {
+    return `${revision}.${snapshotRevision}.${this.epoch}`;
   }
 
   private buildAppliedResult(change: Change): ChangeResult {

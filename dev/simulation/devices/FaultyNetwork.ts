@@ -8,6 +8,7 @@ import {setImmediate as flushMicrotasks} from 'node:timers/promises';
 import type {Transport} from '../../headless/MemoryPlatform';
 import type {Environment} from '../Environment';
 import {AppProcess} from './AppProcess';
+import {FaultySocket} from './FaultySocket';
 
 const FAULT_PROBABILITY = 0.25;
 const MAX_WRITES_BEFORE_KILL = 10;
@@ -47,6 +48,7 @@ export class FaultyNetwork implements Transport {
   private readonly pendingRequests: PendingRequest[] = [];
   /** Pushes that will reach the server after the device has stopped waiting for them. */
   private readonly latePushes: InternalAxiosRequestConfig[] = [];
+  private socket: FaultySocket | null = null;
 
   constructor(private readonly environment: Environment) {}
 
@@ -61,8 +63,16 @@ export class FaultyNetwork implements Transport {
       }
     });
 
-  // A socket message only starts a cycle, and would do so at an unreproducible time.
-  readonly openSocket = () => ({send() {}, close() {}});
+  readonly openSocket: Transport['openSocket'] = (url, handlers) => {
+    this.socket = new FaultySocket(url, handlers, this.environment);
+    return this.socket;
+  };
+
+  async deliverSocketEvents(): Promise<void> {
+    if (!(await this.socket?.deliverEvents())) {
+      this.socket = null;
+    }
+  }
 
   hasPendingRequest(): boolean {
     return this.pendingRequests.length > 0;
@@ -87,8 +97,10 @@ export class FaultyNetwork implements Transport {
     return true;
   }
 
-  /** Discards the requests of a killed app. Its pushes may still arrive. */
+  /** Discards the requests and the socket of a killed app. Its pushes may still arrive. */
   abandonRequests(): void {
+    this.socket?.close();
+    this.socket = null;
     this.pendingRequests
       .splice(0)
       .forEach(({config}) => this.deferPush(config));

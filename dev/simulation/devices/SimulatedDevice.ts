@@ -164,6 +164,12 @@ export class SimulatedDevice {
     await this.relaunchIfKilled();
   }
 
+  async deliverSocketEvents(): Promise<void> {
+    await this.runDueTimers();
+    await this.network.deliverSocketEvents();
+    await this.relaunchIfKilled();
+  }
+
   async runSyncCycle(): Promise<void> {
     await this.runThunk(requestSync());
   }

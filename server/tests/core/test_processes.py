@@ -1,5 +1,6 @@
 """What only real server processes show."""
 
+import json
 import socket
 
 import pytest
@@ -20,7 +21,7 @@ def push_sale(api, token):
 
 
 @pytest.mark.skipif(not settings.REDIS_URL, reason="REDIS_URL is not set")
-def test_push_to_one_process_notifies_a_socket_on_another(device_client, second_device_client):
+def test_push_to_one_process_reaches_a_socket_on_another(device_client, second_device_client):
     with run_api_process() as push_api, run_api_process() as socket_api:
         socket_url = socket_api.base_url.copy_with(scheme="ws", path="/sync/socket")
         with connect(str(socket_url), open_timeout=TIMEOUT_SECONDS, proxy=None) as websocket:
@@ -30,7 +31,9 @@ def test_push_to_one_process_notifies_a_socket_on_another(device_client, second_
 
             push_sale(push_api, device_client.tokens["token"])
 
-            assert websocket.recv(TIMEOUT_SECONDS) == "pull"
+            [confirmed] = json.loads(websocket.recv(TIMEOUT_SECONDS))["records"]
+
+    assert (confirmed["type"], confirmed["record"]["number"]) == ("order", 1)
 
 
 @pytest.fixture(params=["refuses connections", "never answers"])

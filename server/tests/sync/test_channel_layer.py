@@ -5,7 +5,7 @@ import pytest
 
 from config import settings as production
 from core.redis_backends import TimeLimitedChannelLayer
-from sync.revisions import get_group_name
+from sync.notifications import get_group_name
 from tests.concurrency import TIMEOUT_SECONDS
 
 pytestmark = pytest.mark.skipif(not production.REDIS_URL, reason="REDIS_URL is not set")

@@ -59,7 +59,14 @@ def test_pull_without_new_changes_is_empty(device_client):
 
     page = pull_page(device_client, since=cursor)
 
-    assert page == {"records": [], "cursor": cursor, "hasMore": False, "remainingCount": 0}
+    assert page == {
+        "records": [],
+        "startCheckpoint": "0-3",
+        "endCheckpoint": "0-3",
+        "cursor": cursor,
+        "hasMore": False,
+        "remainingCount": 0,
+    }
 
 
 def test_record_edited_twice_is_pulled_once(device_client, category):

@@ -57,7 +57,7 @@ export function openStore(
       serverUrl: api.serverUrl,
       openSocket: platform.openSocket,
       tokenStore,
-      requestSync,
+      engine,
       signal,
     });
     requestSync();
