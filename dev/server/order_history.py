@@ -1,7 +1,8 @@
 """Generates order history in SQL, for benchmarks. Usage: order_history.py EMAIL DAY_COUNT
 
 The history ends the day before yesterday, so a first pull includes none of it. An order has two
-lines, one payment, three events and a change log entry. One in 100 has a line refunded.
+lines, one payment, three events and a change log entry. One in 100 has a line refunded. Each day
+also has bakes and time entries.
 """
 
 import sys
@@ -33,10 +34,11 @@ def main() -> None:
                 "start_date": yesterday - timedelta(days=day_count),
                 "day_count": day_count,
                 "orders_per_day": ORDERS_PER_DAY,
-                "last_revision": store_revision.revision,
+                "first_revision": store_revision.allocate(),
             }
             cursor.execute(SQL_PATH.read_text(), params)
-            store_revision.revision += day_count * ORDERS_PER_DAY
+            cursor.execute("SELECT nextval('next_revision')")
+            [store_revision.revision] = cursor.fetchone()
         # Otherwise autovacuum would do this during a measurement.
         cursor.execute("VACUUM ANALYZE")
 

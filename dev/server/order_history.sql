@@ -1,4 +1,17 @@
 -- See order_history.py. Each order is a taxable item with a spread at 150, and an exempt one at 250.
+CREATE TEMPORARY SEQUENCE next_revision START %(first_revision)s;
+
+CREATE TEMPORARY TABLE history_day AS
+SELECT business_date, (business_date + time '11:00') AT TIME ZONE 'UTC' AS opened_at
+FROM
+  generate_series(0, %(day_count)s - 1) AS day_index,
+  LATERAL (SELECT %(start_date)s + day_index AS business_date) AS derived;
+
+CREATE TEMPORARY TABLE menu AS
+SELECT array_agg(id) AS item_ids, array_agg(id) FILTER (WHERE baked_product) AS baked_item_ids
+FROM catalog_menuitem
+WHERE store_id = %(store_id)s;
+
 CREATE TEMPORARY TABLE sale AS
 SELECT
   gen_random_uuid() AS id,
@@ -8,18 +21,22 @@ SELECT
   md5('device')::uuid AS device_id,
   number,
   business_date,
-  %(last_revision)s + day_index * %(orders_per_day)s + number AS revision,
+  nextval('next_revision') AS revision,
+  item_id,
+  baked_item_id,
   price_cents,
   round((price_cents + 150) * 0.08875)::integer AS tax_cents,
   CASE mod(number, 3) WHEN 0 THEN 'cash' ELSE 'card' END AS method,
-  (business_date + time '11:00') AT TIME ZONE 'UTC'
-    + interval '9 hours' * number / %(orders_per_day)s AS paid_at
-FROM
-  generate_series(0, %(day_count)s - 1) AS day_index,
-  generate_series(1, %(orders_per_day)s) AS number,
-  LATERAL (
-    SELECT %(start_date)s + day_index AS business_date, 250 + 25 * mod(number, 30) AS price_cents
-  ) AS derived
+  opened_at + interval '9 hours' * number / %(orders_per_day)s AS paid_at
+FROM history_day, (
+  SELECT
+    number,
+    250 + 25 * mod(number, 30) AS price_cents,
+    item_ids[1 + mod(number, cardinality(item_ids))] AS item_id,
+    baked_item_ids[1 + mod(number, cardinality(baked_item_ids))] AS baked_item_id
+  FROM menu, generate_series(1, %(orders_per_day)s) AS number
+  ORDER BY number
+) AS daily_sale
 ORDER BY business_date, number;
 
 INSERT INTO orders_order (
@@ -51,14 +68,14 @@ SELECT sale.id, 1, 0, line.*
 FROM sale, LATERAL (
   VALUES
     (
-      line_id, 0, md5('item' || price_cents)::uuid, 'Sandwich ' || price_cents, price_cents,
+      line_id, 0, item_id, 'Sandwich ' || price_cents, price_cents,
       jsonb_build_array(jsonb_build_object(
         'option_id', md5('option')::uuid, 'name', 'Cream cheese', 'price_delta_cents', 150,
         'is_preparation', true, 'stock_item_id', NULL
       )),
       'taxable_if_prepared', tax_cents
     ),
-    (gen_random_uuid(), 1, md5('bagel')::uuid, 'Plain bagel', 250, '[]', 'taxable_if_prepared', 0)
+    (gen_random_uuid(), 1, baked_item_id, 'Plain bagel', 250, '[]', 'taxable_if_prepared', 0)
 ) AS line;
 
 INSERT INTO orders_payment (
@@ -90,5 +107,24 @@ SELECT
   business_date, staff_id, staff_id, device_id, paid_at + interval '10 minutes'
 FROM sale
 WHERE mod(number, 100) = 0;
+
+-- Each baked item is baked once a day, and two pieces are lost.
+INSERT INTO production_bakebatch (
+  id, store_id, revision, updated_at, item_id, qty, lost_qty, state, business_date, staff_id,
+  boil_seconds, oven_minutes, created_at, done_at
+)
+SELECT
+  gen_random_uuid(), %(store_id)s, nextval('next_revision'), opened_at, item_id, 200, 2, 'done',
+  business_date, md5('staff')::uuid, 60, 18, opened_at, opened_at
+FROM history_day, menu, unnest(baked_item_ids) AS item_id;
+
+-- One shift a day for each 10 items, so that shifts scale with the store's size.
+INSERT INTO shifts_timeentry (
+  id, store_id, revision, updated_at, staff_id, business_date, clock_in_at, clock_out_at
+)
+SELECT
+  gen_random_uuid(), %(store_id)s, nextval('next_revision'), opened_at,
+  md5('staff' || staff_number)::uuid, business_date, opened_at, opened_at + interval '8 hours'
+FROM history_day, menu, generate_series(1, cardinality(item_ids) / 10) AS staff_number;
 
 DROP TABLE sale;
