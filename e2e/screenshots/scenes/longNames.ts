@@ -35,7 +35,7 @@ test('long names', async ({captureScenes, demoAccount}) => {
     ],
     orderDetail: /Wolfe/,
     refund: ['Refund', 'Choose items'],
-    bake: ['Whole order', 'Close', 'Back', 'Back', 'Bake'],
+    bake: ['Whole order', 'Close', runOnPhone('Back'), 'Back', 'Bake'],
     bakeBatch: 'Start bake batch',
     dough: ['Close', 'Dough'],
     reports: ['Home', 'Reports', /^All \d+: Sales by item/],

@@ -30,7 +30,9 @@ test('the board and order details', async ({captureScenes}) => {
 test('finding an order', async ({captureScenes}) => {
   await captureScenes({
     search: [startAs('manager'), 'Orders', 'Find an order'],
+    searchDetail: / Gabe$/,
     searchEmpty: [
+      runOnPhone('Back'),
       fillFields({'Number, name or phone': 'Zebulon'}),
       waitForText('No order matches'),
     ],

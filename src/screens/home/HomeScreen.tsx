@@ -18,7 +18,7 @@ import {appLocked} from '../../features/staff/slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {useClockValue} from '../../hooks/useClockValue';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsMedium, useIsWide} from '../../hooks/useIsWide';
 import {FirstStepsCard} from './components/FirstStepsCard';
 import {QuickActions} from './components/QuickActions';
 import {SectionTiles} from './components/SectionTiles';
@@ -65,10 +65,12 @@ function HomeContent() {
     getGreeting(convertToLocalTime(now, store.timeZone).hour()),
   );
   const openingStatus = useClockValue(now => describeOpeningStatus(store, now));
-  const hasSeveralTileRows = useTileLayout().rows.length > 1;
+  const {rows} = useTileLayout();
+  // A lone tile would stretch across a tablet's screen.
+  const isTileBesideLists = isWide && rows.flat().length === 1;
   const hasHeaderActions =
     useWindowDimensions().width >= HEADER_ACTIONS_MIN_WINDOW_WIDTH;
-  const SwitchButton = isWide ? Button : IconButton;
+  const SwitchButton = useIsMedium() ? Button : IconButton;
 
   return (
     <Screen
@@ -93,7 +95,7 @@ function HomeContent() {
         staff.role === 'manager' && <FirstStepsCard hasMenu={hasMenu} />
       )}
       {!hasHeaderActions && <QuickActions />}
-      {isWide && hasSeveralTileRows ? (
+      {isWide && rows.length > 1 ? (
         <Row gap="lg" align="stretch" style={styles.wideBody}>
           <Column fill gap="lg">
             <SectionTiles />
@@ -104,8 +106,8 @@ function HomeContent() {
         </Row>
       ) : (
         <>
-          <SectionTiles />
-          <ListCards />
+          {!isTileBesideLists && <SectionTiles />}
+          <ListCards>{isTileBesideLists && <SectionTiles />}</ListCards>
         </>
       )}
     </Screen>

@@ -27,7 +27,7 @@ export function useOrderAttentionItems(): AttentionItem[] {
     icon: 'flag-outline',
     tone: 'danger',
     title: `${formatCount(flaggedCount, 'order needs', 'orders need')} review`,
-    detail: 'Waiting for a manager to settle',
+    detail: 'Tap to settle',
     onPress: () => navigation.navigate('NeedsReview'),
   };
   const lateItems = lateOrders

@@ -21,7 +21,7 @@ const DEBOUNCE_MS = 300;
 const LAST_WEEK = '2026-01-09T14:00:00.000Z';
 
 /** Today has Priya and Marco. Last week's three orders are only on the server, in pages of two. */
-async function launchSearch() {
+async function launchSearch(layout: 'phone' | 'tablet' = 'phone') {
   const server = createServerWithStore({
     records: buildOrderRecords(
       buildPaidOrder({customerName: 'Priya', customerPhone: '(718) 555-0123'}),
@@ -40,7 +40,7 @@ async function launchSearch() {
   attachOrderRoutes(server, 2);
   const device = await startHeadlessDevice(server);
   device.stop();
-  await launchApp(device.platform, 'phone');
+  await launchApp(device.platform, layout);
   await unlockAs('manager');
   await openSection('Orders');
   await pressButton('Find an order');
@@ -77,6 +77,16 @@ test('says that nothing matches only after the server has answered', async () =>
 
   await advanceTime(DEBOUNCE_MS);
   expect(screen.getByText('No order matches “Zed”')).toBeOnTheScreen();
+});
+
+test('a tablet shows the chosen order beside the results', async () => {
+  await launchSearch('tablet');
+
+  await pressButton('#2 Marco');
+  await pressButton('#1 Priya');
+
+  expect(screen.getByText(/^Order #/)).toHaveTextContent('Order #1');
+  expect(listResults()).toEqual(['#2 Marco', '#1 Priya']);
 });
 
 test('older orders load page by page', async () => {

@@ -36,6 +36,7 @@ import {EmptyBoard} from './components/EmptyBoard';
 
 export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
   const isWide = useIsWide();
+  const isMedium = useIsMedium();
   const businessDate = useBusinessDate();
   const columns = useBoardColumns();
   const waitMinutes = useAppSelector(state =>
@@ -46,7 +47,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
   useFocusEffect(useRuntime().platform.keepScreenAwake);
 
   const openCount = listOpenOrders(columns).length;
-  const TabbedBoard = useIsMedium() ? MediumBoard : NarrowBoard;
+  const TabbedBoard = isMedium ? MediumBoard : NarrowBoard;
   const Board = isWide ? WideBoard : TabbedBoard;
   return (
     <Screen
@@ -58,7 +59,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
       actions={
         <>
           <SyncBadge />
-          {isWide && <BoardListButtons />}
+          {isMedium && <BoardListButtons />}
           <IconButton
             icon="search"
             label="Find an order"
@@ -67,7 +68,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
         </>
       }
       footer={
-        !isWide && (
+        !isMedium && (
           <Row gap="sm">
             <BoardListButtons fill />
           </Row>
@@ -77,7 +78,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
         <Notice
           tone="neutral"
           icon="time-outline"
-          isCompact={!isWide}
+          isCompact={!isMedium}
           title={`No updates from other devices since ${formatTime(failure.since, timeZone)}`}
         />
       )}

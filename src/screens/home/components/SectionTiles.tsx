@@ -27,7 +27,9 @@ export function SectionTiles() {
       key={sections[0]}
       gap={isWide ? 'lg' : 'md'}
       align="stretch"
-      style={isWide && rows.length > 1 && styles.grow}>
+      style={
+        isWide && (rows.length > 1 || sections.length === 1) && styles.grow
+      }>
       {sections.map(section => {
         const Tile = SECTION_TILES[section];
         return (

@@ -1,4 +1,4 @@
-import {Fragment} from 'react';
+import {Fragment, type PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Column, Divider, Grid} from '../../../components/layout';
@@ -31,10 +31,14 @@ export function SideCard() {
   );
 }
 
-/** The side card's lists at full height, for below the tiles. */
-export function ListCards() {
+/** The side card's lists at full height, for below the tiles. `children` get a column before them. */
+export function ListCards({children}: PropsWithChildren) {
+  const cellCount = LISTS.length + (children ? 1 : 0);
   return (
-    <Grid columnCount={useIsMedium() ? 2 : 1} gap={useIsWide() ? 'lg' : 'md'}>
+    <Grid
+      columnCount={useIsMedium() ? cellCount : 1}
+      gap={useIsWide() ? 'lg' : 'md'}>
+      {children}
       {LISTS.map(({title, List}) => (
         <Card key={title} gap="xs" style={styles.listCard}>
           <SectionLabel>{title}</SectionLabel>

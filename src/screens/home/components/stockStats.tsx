@@ -12,7 +12,9 @@ export function OnHandStat() {
       icon="basket-outline"
       tone="warning"
       value={String(sumBy(rows, row => row.onHand))}
-      detail={`${plannedQty || 'No'} more on the way`}
+      detail={
+        plannedQty > 0 ? `${plannedQty} more on the way` : 'None on the way'
+      }
     />
   );
 }

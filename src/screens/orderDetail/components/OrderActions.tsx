@@ -5,14 +5,17 @@ import {ReceiptSheet} from '../../../components/orders/ReceiptSheet';
 import {getBoardMove} from '../../../domain/orders/board';
 import {isRefundable} from '../../../domain/orders/refundAmounts';
 import type {Order} from '../../../domain/types';
-import {useIsMedium} from '../../../hooks/useIsWide';
 import {useAdvanceOrder} from '../../orders/useAdvanceOrder';
 import {useOpenCheckout} from '../../orders/useOpenCheckout';
 import {RefundSheet} from './RefundSheet';
 import {VoidButton} from './VoidButton';
 
-export function OrderActions({order}: {order: Order}) {
-  const isMedium = useIsMedium();
+interface OrderActionsProps {
+  order: Order;
+  columnCount: 1 | 2;
+}
+
+export function OrderActions({order, columnCount}: OrderActionsProps) {
   const advanceOrder = useAdvanceOrder();
   const openCheckout = useOpenCheckout();
   const [openSheet, setOpenSheet] = useState<'receipt' | 'refund' | null>(null);
@@ -24,7 +27,7 @@ export function OrderActions({order}: {order: Order}) {
     isRefundable(order) && !order.reviewFlags.includes('refund_failed');
   return (
     <>
-      <Grid columnCount={isMedium ? 2 : 1} gap={isMedium ? 'lg' : 'sm'}>
+      <Grid columnCount={columnCount} gap={columnCount > 1 ? 'lg' : 'sm'}>
         <Row gap="sm">
           <Button
             fill

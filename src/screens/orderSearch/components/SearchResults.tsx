@@ -17,15 +17,19 @@ import {selectStore} from '../../../features/session/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useRunAction} from '../../../hooks/useAsyncAction';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
-import {useAppNavigation} from '../../../navigation/routes';
 import {spacing} from '../../../theme/tokens';
 import {useOlderOrders} from '../useOlderOrders';
 import {SearchFooter} from './SearchFooter';
 
-export function SearchResults({query}: {query: string}) {
+interface SearchResultsProps {
+  query: string;
+  selectedId: string | null;
+  onOpen(orderId: string): void;
+}
+
+export function SearchResults({query, selectedId, onOpen}: SearchResultsProps) {
   const cardStyles = useCardStyles();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const today = useBusinessDate();
   const {currency, timeZone} = useAppSelector(selectStore);
   const localOrdersById = useAppSelector(state => selectTable(state, 'order'));
@@ -52,7 +56,7 @@ export function SearchResults({query}: {query: string}) {
     if (remoteRecord) {
       await dispatch(cacheConfirmedRecords([remoteRecord]));
     }
-    navigation.navigate('OrderDetail', {orderId});
+    onOpen(orderId);
   }
 
   return (
@@ -69,7 +73,12 @@ export function SearchResults({query}: {query: string}) {
         </Column>
       )}
       renderItem={({item: order}) => (
-        <Column style={[cardStyles.card, styles.card]}>
+        <Column
+          style={[
+            cardStyles.card,
+            styles.card,
+            order.id === selectedId && cardStyles.selected,
+          ]}>
           <OrderRow
             order={order}
             detail={formatTime(order.createdAt, timeZone)}

@@ -15,7 +15,7 @@ import type {
   ModifierOption,
 } from '../../../domain/types';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsMedium} from '../../../hooks/useIsWide';
 import {OptionButton} from './OptionButton';
 
 interface ModifierGroupPickerProps {
@@ -30,7 +30,7 @@ export function ModifierGroupPicker({
   selection,
   onChange,
 }: ModifierGroupPickerProps) {
-  const isWide = useIsWide();
+  const isMedium = useIsMedium();
   const businessDate = useBusinessDate();
   const freeCount = group.maxSelect - countGroupChoices(selection, group);
   const isRadioGroup = group.minSelect === 1 && group.maxSelect === 1;
@@ -55,7 +55,7 @@ export function ModifierGroupPicker({
         </Column>
         <RuleBadge group={group} selection={selection} />
       </Row>
-      <Grid columnCount={isWide ? 3 : 2} gap="sm">
+      <Grid columnCount={isMedium ? 3 : 2} gap="sm">
         {group.options.map(option => {
           const choiceCount = countOptionChoices(selection, option.id);
           return (

@@ -4,7 +4,7 @@ import {useDialog} from '../../../components/overlays/dialogs';
 import {joinDetails} from '../../../domain/text';
 import {selectUnpaidOrders} from '../../../features/cart/selectors';
 import {useAppSelector} from '../../../hooks/redux';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsMedium} from '../../../hooks/useIsWide';
 import {useAppNavigation} from '../../../navigation/routes';
 import {spacing} from '../../../theme/tokens';
 import {useOpenUnpaidOrder} from '../cartActions';
@@ -12,7 +12,7 @@ import {CountBubble} from './CountBubble';
 import {type UnpaidOrderChoice, UnpaidOrdersSheet} from './UnpaidOrdersSheet';
 
 export function UnpaidOrdersButton() {
-  const isWide = useIsWide();
+  const isMedium = useIsMedium();
   const navigation = useAppNavigation();
   const showDialog = useDialog();
   const openUnpaidOrder = useOpenUnpaidOrder();
@@ -35,7 +35,7 @@ export function UnpaidOrdersButton() {
     label: joinDetails('Unpaid', orderCount > 0 && String(orderCount)),
     onPress: chooseOrder,
   } as const;
-  return isWide ? (
+  return isMedium ? (
     <Button {...buttonProps} />
   ) : (
     <Column>
