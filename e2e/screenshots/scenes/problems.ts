@@ -65,11 +65,12 @@ test('recovering from a crash', async ({captureScenes}) => {
   await captureScenes({
     crash: [
       startAs('manager'),
-      'Orders',
-      'Find an order',
+      'Register',
       breakTextSearch,
-      fillFields({'Number, name or phone': 'Iris'}),
+      'Search',
       waitForText('Something went wrong here'),
     ],
+    crashAgain: ['Try again', 'Search', waitForText('This still won’t open')],
+    clearCartConfirmation: 'Clear the order in progress',
   });
 });

@@ -70,7 +70,16 @@ test('selling out', async ({captureScenes, demoAccount}) => {
     ],
     soldOut: 'Mark sold out',
     onSaleConfirmation: 'Plain',
-    soldOutOption: ['Cancel', 'Sandwiches', 'Egg and cheese'],
+    soldOutOption: ['Close', 'Sandwiches', 'Egg and cheese'],
+    cartWarnings: [
+      'Close',
+      /^Unpaid/,
+      / Gabe$/,
+      'Bagels',
+      'Onion',
+      /^Add ·/,
+      OPEN_CART,
+    ],
   });
 });
 

@@ -5,6 +5,7 @@ import {createId} from '../ids';
 import type {Order, OrderLine} from '../types';
 import {calculatePaidCents} from './balances';
 import {type Cart, createCart} from './cart';
+import {listPendingPayments} from './onlinePayments';
 
 export function convertOrderToCart(order: Order): Cart {
   return {
@@ -24,6 +25,11 @@ export function convertOrderToCart(order: Order): Cart {
 /** An order's lines are fixed once it has received money. */
 export function isOrderEditable(order: Order): boolean {
   return order.state === 'open' && calculatePaidCents(order) === 0;
+}
+
+/** An order whose QR code can still be paid stays in Checkout. */
+export function canResumeOrder(order: Order): boolean {
+  return isOrderEditable(order) && listPendingPayments(order).length === 0;
 }
 
 export function hasSameContent(cart: Cart, otherCart: Cart): boolean {

@@ -1,4 +1,5 @@
 /** What a cashier should know about the cart before charging. No warning blocks a sale. */
+import {isEqual} from '../../domain/collections';
 import {formatAllergens, listLineAllergens} from '../../domain/menu/allergens';
 import {getKitchenTime} from '../../domain/orders/kitchen';
 import {countStockUse} from '../../domain/production/stock';
@@ -46,6 +47,16 @@ export function selectAllergyWarning(
   return conflicts.length > 0
     ? `Allergy: contains ${formatAllergens(conflicts)}`
     : null;
+}
+
+/** Whether the cart changes the lines of an order that the kitchen has begun. Its card does not move back. */
+export function selectChangesStartedOrder(state: RootState): boolean {
+  const order = selectSavedCartOrder(state);
+  return (
+    (order?.kitchenState === 'in_progress' ||
+      order?.kitchenState === 'ready') &&
+    !isEqual(selectCart(state).lines, state.cart.base?.lines)
+  );
 }
 
 /** A scheduled order uses stock only once it reaches the kitchen. */

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {buildPaidOrder} from '../../../test/builders';
 import {launchOrderDetail} from '../../../test/orderActions';
 import {
   addTestPayments,
@@ -35,6 +36,25 @@ test('shows the lines, each payment and the history', async () => {
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+describe('Edit order', () => {
+  test('opens an unpaid order in the Register', async () => {
+    await launchOrderDetail(buildOpenOrder(), 'cashier');
+
+    await pressButton('Edit order');
+
+    expect(screen.getByText('Order #1 · 2 items')).toBeVisible();
+  });
+
+  test.each([
+    ['on a paid order', buildPaidOrder, 'cashier'],
+    ['to the kitchen', buildOpenOrder, 'kitchen'],
+  ] as const)('is not offered %s', async (_, buildOrder, role) => {
+    await launchOrderDetail(buildOrder(), role);
+
+    expect(screen.queryByLabelText('Edit order')).toBeNull();
+  });
 });
 
 test('Reprint shows the receipt', async () => {

@@ -5,8 +5,7 @@ import {
   useConfirm,
 } from '../../components/overlays/useConfirm';
 import {findExceededLimit, isCustomerMissing} from '../../domain/orders/cart';
-import {listPendingPayments} from '../../domain/orders/onlinePayments';
-import {isOrderEditable} from '../../domain/orders/resumedCart';
+import {canResumeOrder} from '../../domain/orders/resumedCart';
 import type {Order} from '../../domain/types';
 import {
   selectCart,
@@ -161,7 +160,7 @@ export function useOpenUnpaidOrder(): (order: Order) => Promise<void> {
     if (order.id === selectCart(getState()).orderId) {
       return;
     }
-    if (!isOrderEditable(order) || listPendingPayments(order).length > 0) {
+    if (!canResumeOrder(order)) {
       navigation.navigate('Checkout', {orderId: order.id});
     } else {
       await runAction(() => replaceCart(order.id));

@@ -15,6 +15,7 @@ import {
 } from '../../../test/userActions';
 import {createId} from '../../domain/ids';
 import {addLine, createLine} from '../../domain/orders/cart';
+import {sendToKitchen} from '../../domain/orders/kitchen';
 import {createOrder, editOrder, moveOrder} from '../../domain/orders/order';
 import {addPayment, payWithCash} from '../../domain/orders/payments';
 import {convertOrderToCart} from '../../domain/orders/resumedCart';
@@ -148,6 +149,20 @@ test('an order in the kitchen keeps its arrival time when it is edited', async (
       lines: [{qty: 2}],
     },
   ]);
+});
+
+test('changing an order that the kitchen has started shows a warning', async () => {
+  const {updateRemotely} = await launchWithHeldOrder();
+  await updateRemotely(order => ({
+    ...sendToKitchen(order, 30, buildContext()),
+    kitchenState: 'ready',
+  }));
+  await openHeldOrder();
+  expect(screen.queryByText('Tell the kitchen what changed')).toBeNull();
+
+  await pressButton('Coffee');
+
+  expect(screen.getByText('Tell the kitchen what changed')).toBeOnTheScreen();
 });
 
 test('closing a resumed order without saving leaves it as it was', async () => {

@@ -10,6 +10,7 @@ import {calculateDueCents} from '../../../domain/orders/balances';
 import {getRefundableQty} from '../../../domain/orders/refundAmounts';
 import type {Order} from '../../../domain/types';
 import {useCurrency} from '../../../hooks/useCurrency';
+import {EditOrderButton} from './EditOrderButton';
 
 export function OrderItems({order}: {order: Order}) {
   const currency = useCurrency();
@@ -39,6 +40,7 @@ export function OrderItems({order}: {order: Order}) {
             value={formatMoney(dueCents, currency)}
           />
         )}
+        <EditOrderButton order={order} />
       </Card>
     </Column>
   );

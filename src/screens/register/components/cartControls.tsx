@@ -3,9 +3,10 @@ import {StyleSheet} from 'react-native';
 import {listChoices} from '../../../components/choices';
 import {Icon, type IconName} from '../../../components/Icon';
 import {Column} from '../../../components/layout';
+import {Notice} from '../../../components/Notice';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {Text} from '../../../components/Text';
+import {MAX_FONT_SCALE, Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatAllergens} from '../../../domain/menu/allergens';
 import {isCustomerMissing} from '../../../domain/orders/cart';
@@ -15,6 +16,7 @@ import {joinDetails, preventBreaksAfterNumbers} from '../../../domain/text';
 import type {OrderType} from '../../../domain/types';
 import {selectCart} from '../../../features/cart/selectors';
 import {orderTypeChanged} from '../../../features/cart/slice';
+import {selectChangesStartedOrder} from '../../../features/cart/warnings';
 import {selectStore} from '../../../features/session/selectors';
 import {
   useAppDispatch,
@@ -59,6 +61,7 @@ function DetailButton({
         variant="bodyStrong"
         color={color}
         numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={numberOfLines ? 1.15 : MAX_FONT_SCALE}
         style={styles.detailText}>
         {preventBreaksAfterNumbers(text)}
       </Text>
@@ -102,7 +105,7 @@ function PickupTimeButton({dueAt}: {dueAt: string}) {
   );
 }
 
-/** The order type, with the pickup time and the allergies if the order has them. */
+/** The order type, with any pickup time, allergies and warning about the kitchen. */
 export function CartOptions() {
   const dispatch = useAppDispatch();
   const getState = useGetState();
@@ -113,6 +116,7 @@ export function CartOptions() {
   const allergies = useAppSelector(state =>
     formatAllergens(selectCart(state).allergies),
   );
+  const changesStartedOrder = useAppSelector(selectChangesStartedOrder);
 
   function changeOrderType(nextType: OrderType): void {
     dispatch(orderTypeChanged(nextType));
@@ -138,6 +142,13 @@ export function CartOptions() {
           onPress={editAllergies}
         />
       ) : null}
+      {changesStartedOrder && (
+        <Notice
+          tone="warning"
+          title="Tell the kitchen what changed"
+          message="They have already started this order."
+        />
+      )}
     </Column>
   );
 }
