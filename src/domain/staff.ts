@@ -1,10 +1,8 @@
-import {z} from 'zod';
 import {createId} from './ids';
-import {hashPin, isValidPin} from './pin';
+import {hashPin} from './pin';
 import {normalizeText} from './text';
 import {getTimestampAfter} from './time';
 import type {Role, StaffMember} from './types';
-import {buildRequiredTextSchema} from './validation';
 
 export const ROLE_LABELS: Record<Role, string> = {
   manager: 'Manager',
@@ -12,17 +10,6 @@ export const ROLE_LABELS: Record<Role, string> = {
   kitchen: 'Kitchen',
   baker: 'Baker',
 };
-
-export const staffNameSchema = buildRequiredTextSchema(60, 'Enter a name.');
-
-const INVALID_PIN_MESSAGE = 'Use 4 to 6 digits.';
-export const pinSchema = z.string().refine(isValidPin, INVALID_PIN_MESSAGE);
-export const optionalPinSchema = z
-  .string()
-  .refine(pin => pin === '' || isValidPin(pin), INVALID_PIN_MESSAGE);
-
-export const NAME_TAKEN_MESSAGE =
-  'Someone already has this name. Add a last name or an initial.';
 
 /** Whether an active member of `staff` has `displayName`, ignoring case, accents and spacing. */
 export function isNameTaken(

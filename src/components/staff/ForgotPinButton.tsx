@@ -1,7 +1,7 @@
 import {FormProvider} from 'react-hook-form';
 import {z} from 'zod';
 import {passwordSchema} from '../../domain/credentials';
-import {pinSchema} from '../../domain/staff';
+import {pinSchema} from '../../domain/staffForm';
 import type {StaffMember} from '../../domain/types';
 import {selectActiveManagers} from '../../features/staff/selectors';
 import {resetPin} from '../../features/staff/thunks';

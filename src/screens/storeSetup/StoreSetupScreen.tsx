@@ -22,7 +22,7 @@ import {WelcomeScreen} from '../../components/WelcomeScreen';
 import {createId} from '../../domain/ids';
 import {DEFAULT_OPENING_HOURS} from '../../domain/openingHours';
 import {hashPin} from '../../domain/pin';
-import {pinSchema, staffNameSchema} from '../../domain/staff';
+import {pinSchema, staffNameSchema} from '../../domain/staffForm';
 import {
   DEFAULT_STORE_SETTINGS,
   openingHoursSchema,

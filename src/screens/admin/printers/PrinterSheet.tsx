@@ -8,10 +8,8 @@ import {
 import {FormSheet} from '../../../components/form/FormSheet';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {useConfirm} from '../../../components/overlays/useConfirm';
-import {
-  printerSchema,
-  type PrinterSettings,
-} from '../../../domain/printing/printers';
+import {type PrinterSettings} from '../../../domain/printing/printers';
+import {printerSchema} from '../../../domain/printing/printerForm';
 import {
   printerRemoved,
   printerSaved,

@@ -7,10 +7,10 @@ import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {createId} from '../../../domain/ids';
 import {
-  DEFAULT_PRINTER_PORT,
   formatPrinterAddress,
   type PrinterSettings,
 } from '../../../domain/printing/printers';
+import {DEFAULT_PRINTER_PORT} from '../../../domain/printing/printerForm';
 import {joinDetails} from '../../../domain/text';
 import {selectPrinters} from '../../../features/printing/selectors';
 import {useAppSelector} from '../../../hooks/redux';

@@ -7,11 +7,8 @@ import {SelectField} from '../../../components/form/SelectField';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {IconTile} from '../../../components/IconTile';
 import {buildEmailSchema} from '../../../domain/credentials';
-import {
-  isNameTaken,
-  NAME_TAKEN_MESSAGE,
-  staffNameSchema,
-} from '../../../domain/staff';
+import {isNameTaken} from '../../../domain/staff';
+import {NAME_TAKEN_MESSAGE, staffNameSchema} from '../../../domain/staffForm';
 import type {StaffMember} from '../../../domain/types';
 import {
   selectActiveManagers,

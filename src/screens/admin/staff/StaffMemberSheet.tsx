@@ -20,13 +20,15 @@ import {
   createStaffMember,
   editStaffMember,
   isNameTaken,
+  ROLE_LABELS,
+  type StaffEdit,
+} from '../../../domain/staff';
+import {
   NAME_TAKEN_MESSAGE,
   optionalPinSchema,
   pinSchema,
-  ROLE_LABELS,
-  type StaffEdit,
   staffNameSchema,
-} from '../../../domain/staff';
+} from '../../../domain/staffForm';
 import type {Role, StaffMember} from '../../../domain/types';
 import {saveRecords, updateRecord} from '../../../features/records/thunks';
 import {

@@ -11,7 +11,7 @@ import {
 import {Text} from '../../../components/Text';
 import {newPasswordSchema, passwordSchema} from '../../../domain/credentials';
 import {hashPin} from '../../../domain/pin';
-import {pinSchema} from '../../../domain/staff';
+import {pinSchema} from '../../../domain/staffForm';
 import type {Schemas} from '../../../domain/types';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {postInvitationAcceptance} from '../../../services/authApi';

@@ -1,4 +1,4 @@
-import {parsePrinterAddress} from './printers';
+import {parsePrinterAddress} from './printerForm';
 
 test.each([
   [' 192.168.1.50 ', '192.168.1.50', null],
