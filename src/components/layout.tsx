@@ -5,6 +5,7 @@ import {
   StyleSheet,
   View,
   type ViewProps,
+  type ViewStyle,
 } from 'react-native';
 import {mapValues, splitIntoChunks} from '../domain/collections';
 import {useTheme} from '../theme/ThemeProvider';
@@ -18,43 +19,36 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({
-  gap = 'none',
-  align,
-  justify,
-  fill,
-  style,
-  ...props
-}: StackProps) {
-  return (
-    <View
-      style={[
-        gapStyles[gap],
-        align && alignStyles[align],
-        justify && justifyStyles[justify],
-        fill && styles.fill,
-        style,
-      ]}
-      {...props}
-    />
-  );
+/** Converts the layout props to a style that follows `baseStyle`. */
+function buildViewProps(
+  {gap = 'none', align, justify, fill, style, ...props}: StackProps,
+  baseStyle?: ViewStyle,
+): ViewProps {
+  return {
+    ...props,
+    style: [
+      baseStyle,
+      gapStyles[gap],
+      align && alignStyles[align],
+      justify && justifyStyles[justify],
+      fill && styles.fill,
+      style,
+    ],
+  };
+}
+
+export function Column(props: StackProps) {
+  return <View {...buildViewProps(props)} />;
 }
 
 export function Row({
   gap = 'md',
   align = 'center',
   wrap,
-  style,
   ...props
 }: StackProps & {wrap?: boolean}) {
-  return (
-    <Column
-      gap={gap}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, style]}
-      {...props}
-    />
-  );
+  const baseStyle = wrap ? styles.wrappingRow : styles.row;
+  return <View {...buildViewProps({gap, align, ...props}, baseStyle)} />;
 }
 
 interface GridProps {
@@ -136,7 +130,7 @@ const justifyStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  wrap: {flexWrap: 'wrap'},
+  wrappingRow: {flexDirection: 'row', flexWrap: 'wrap'},
   fill: {flex: 1},
   grow: {flexGrow: 1},
   divider: {height: 1},

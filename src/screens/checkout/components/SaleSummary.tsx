@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useDeferredValue, useEffect} from 'react';
+import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -25,10 +25,13 @@ import {selectStore} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {useOrderPrintProblems} from '../../../hooks/usePrintJobs';
+import {useHasElapsed} from '../useHasElapsed';
 import {PaymentResult} from './PaymentResult';
 
 // Long enough to read the order number to the customer.
 const AUTO_RETURN_DELAY_MS = 2000;
+// The cashier is waiting for the change. By this time the order usually has its number too.
+const RECEIPT_DELAY_MS = 150;
 
 interface SaleSummaryProps {
   order: Order;
@@ -52,8 +55,7 @@ export function SaleSummary({
   const needsCashier =
     calculateChangeCents(finalPayment) > 0 || problems.length > 0;
   const returnsAutomatically = isFocused && !needsCashier && hasNumber(order);
-  // The cashier is waiting for the change, so the receipt renders after it.
-  const showsReceipt = useDeferredValue(true, false);
+  const showsReceipt = useHasElapsed(RECEIPT_DELAY_MS);
 
   useEffect(() => {
     if (returnsAutomatically) {

@@ -30,29 +30,39 @@ function SaveUnpaidButton({disabled}: {disabled: boolean}) {
   ) : null;
 }
 
+function CartTotalsSummary() {
+  return <TotalsSummary totals={useAppSelector(selectCartTotals)} />;
+}
+
 export function CartTotals() {
   return (
     <Column gap="md">
       <Divider />
-      <TotalsSummary totals={useAppSelector(selectCartTotals)} />
+      <CartTotalsSummary />
     </Column>
   );
 }
 
-export function CartFooter() {
+function ChargeButton({disabled}: {disabled: boolean}) {
   const currency = useCurrency();
   const {totalCents} = useAppSelector(selectCartTotals);
-  const isEmpty = useAppSelector(state => selectCartUnitCount(state) === 0);
   const startCheckout = useStartCheckout();
+  return (
+    <Button
+      size="large"
+      label={`Charge ${formatMoney(totalCents, currency)}`}
+      disabled={disabled}
+      onPress={startCheckout}
+    />
+  );
+}
+
+export function CartFooter() {
+  const isEmpty = useAppSelector(state => selectCartUnitCount(state) === 0);
   return (
     <Column gap="sm">
       <SaveUnpaidButton disabled={isEmpty} />
-      <Button
-        size="large"
-        label={`Charge ${formatMoney(totalCents, currency)}`}
-        disabled={isEmpty}
-        onPress={startCheckout}
-      />
+      <ChargeButton disabled={isEmpty} />
     </Column>
   );
 }

@@ -10,7 +10,7 @@ import {
   selectCartTitle,
   selectCartUnitCount,
 } from '../../../features/cart/selectors';
-import {useAppSelector} from '../../../hooks/redux';
+import {useAppSelector, useGetState} from '../../../hooks/redux';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {sizes, spacing} from '../../../theme/tokens';
 import {CartOptions, CustomerButton} from './cartControls';
@@ -53,18 +53,21 @@ function CartHeader() {
 
 function CartBody() {
   const styles = useStyles();
-  const lineCount = useAppSelector(state => selectCart(state).lines.length);
+  const getState = useGetState();
+  const getLineCount = () => selectCart(getState()).lines.length;
+  const isEmpty = useAppSelector(state => selectCartUnitCount(state) === 0);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const previousLineCountRef = useRef(lineCount);
+  const previousLineCountRef = useRef(getLineCount());
 
   function scrollToNewLine(): void {
+    const lineCount = getLineCount();
     if (lineCount > previousLineCountRef.current) {
       scrollRef.current?.scrollToEnd({animated: false});
     }
     previousLineCountRef.current = lineCount;
   }
 
-  return lineCount === 0 ? (
+  return isEmpty ? (
     <EmptyState
       picture={<IconTile icon="basket-outline" tone="neutral" size={64} />}
       title="Nothing yet"

@@ -1,9 +1,9 @@
-import {memo} from 'react';
+import {memo, type PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
 import {Badge, type BadgeProps} from '../../../components/Badge';
 import {useCardStyles} from '../../../components/Card';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
-import {Column, Row, Spacer} from '../../../components/layout';
+import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatMoney} from '../../../domain/money';
@@ -28,28 +28,17 @@ interface ItemTileProps {
 
 export const ItemTile = memo(
   ({item, businessDate, pictureSize, onPress}: ItemTileProps) => {
-    const cardStyles = useCardStyles();
     const price = formatMoney(item.priceCents, useCurrency());
-    const cartQty = useAppSelector(state => selectCartItemQty(state, item.id));
     const {isSoldOut, toggleSoldOut} = useSoldOutToggle(item, businessDate);
     const stockBadge = useStockBadge(item.id, businessDate);
     const badge = isSoldOut ? SOLD_OUT_BADGE : stockBadge;
     const isUnavailable = isSoldOut || stockBadge?.level === 'none';
     return (
-      <Touchable
-        label={item.name}
-        accessibilityHint={joinDetails(
-          price,
-          badge?.label,
-          cartQty > 0 && `${cartQty} in the cart`,
-        )}
+      <TileButton
+        item={item}
+        hint={joinDetails(price, badge?.label)}
         onPress={isSoldOut ? toggleSoldOut : () => onPress(item)}
-        onLongPress={toggleSoldOut}
-        style={[
-          cardStyles.card,
-          styles.tile,
-          cartQty > 0 && cardStyles.selected,
-        ]}>
+        onLongPress={toggleSoldOut}>
         <Column
           align="center"
           justify="center"
@@ -62,21 +51,50 @@ export const ItemTile = memo(
         <Text variant="heading" numberOfLines={3}>
           {preventBreaksAfterNumbers(item.name)}
         </Text>
-        <Spacer />
         <Row gap="xs" justify="space-between" wrap style={styles.priceRow}>
           <Text color="textMuted" tabular>
             {price}
           </Text>
           {badge && <Badge {...badge} />}
         </Row>
-        <CountBubble count={cartQty} inset={10} />
-      </Touchable>
+      </TileButton>
     );
   },
 );
 
+interface TileButtonProps {
+  item: MenuItem;
+  hint: string;
+  onPress(): void;
+  onLongPress(): void;
+}
+
+/** Holds all that depends on the cart, so that a tap does not render `children` again. */
+function TileButton({
+  item,
+  hint,
+  children,
+  ...handlers
+}: PropsWithChildren<TileButtonProps>) {
+  const cardStyles = useCardStyles();
+  const cartQty = useAppSelector(state => selectCartItemQty(state, item.id));
+  return (
+    <Touchable
+      label={item.name}
+      accessibilityHint={joinDetails(
+        hint,
+        cartQty > 0 && `${cartQty} in the cart`,
+      )}
+      {...handlers}
+      style={[cardStyles.card, styles.tile, cartQty > 0 && cardStyles.selected]}>
+      {children}
+      <CountBubble count={cartQty} inset={10} />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, gap: spacing.xxs, padding: 14},
   unavailablePicture: {opacity: 0.35},
-  priceRow: {minHeight: 24},
+  priceRow: {minHeight: 26, marginTop: 'auto', paddingTop: spacing.xxs},
 });
