@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Metro implements `import()` itself, and Jest needs it converted to `require`.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -68,6 +68,7 @@ test('a day runs offline from float to close, and another device sees the result
 
   await register.reload();
   await unlockAs(register, 'manager');
+  await openSection(register, 'Home');
   await pressButton(register, 'Close day');
   await pressButton(register, /^Hand off \d+ paid orders/);
   await pressButton(register, 'Hand off');

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -36,20 +35,18 @@ export function App({platform}: {platform: Platform}) {
   }, [reduxStore, rehydration, runtime]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <RuntimeContext value={runtime}>
-          <ReduxProvider store={reduxStore}>
-            <ThemeProvider>
-              <AppFrame>
-                <RootBoundary>
-                  <SessionGate />
-                </RootBoundary>
-              </AppFrame>
-            </ThemeProvider>
-          </ReduxProvider>
-        </RuntimeContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <RuntimeContext value={runtime}>
+        <ReduxProvider store={reduxStore}>
+          <ThemeProvider>
+            <AppFrame>
+              <RootBoundary>
+                <SessionGate />
+              </RootBoundary>
+            </AppFrame>
+          </ThemeProvider>
+        </ReduxProvider>
+      </RuntimeContext>
+    </SafeAreaProvider>
   );
 }

@@ -4,6 +4,8 @@ import type {MemoryPlatform} from '../dev/headless/MemoryPlatform';
 import {App} from '../src/App';
 import type {Section} from '../src/domain/permissions';
 import type {Role} from '../src/domain/types';
+// Loaded here so that transforming it does not count toward the first test's timeout.
+import '../src/navigation/deferredExports';
 import {
   createServerWithStore,
   type ServerOptions,

@@ -1,7 +1,7 @@
 import getPort from 'get-port';
 import {rmSync} from 'node:fs';
 import path from 'node:path';
-import {build, type InlineConfig, preview} from 'vite';
+import type {InlineConfig} from 'vite';
 
 const HOST = '127.0.0.1';
 
@@ -15,6 +15,8 @@ export async function startPreviewServer(
   serverUrl: string,
   configOverrides: InlineConfig = {},
 ): Promise<PreviewServer> {
+  // With a static import, tsx rewrites a function whose source Vite copies into the bundle.
+  const {build, preview} = await import('vite');
   process.env.VITE_SERVER_URL = serverUrl;
   const port = await getPort({host: HOST});
   // Each build embeds its own `serverUrl`, so two servers cannot share a directory.

@@ -27,7 +27,10 @@ function createRootReducer(storage: KeyValueStorage) {
     records: recordsReducer,
     stockLedger: stockLedgerReducer,
     syncStatus: syncStatusSlice.reducer,
-    staff: staffSlice.reducer,
+    staff: persistReducer(
+      {key: 'staff', whitelist: ['currentStaffId'], ...persistOptions},
+      staffSlice.reducer,
+    ),
     printing: printingSlice.reducer,
     cart: persistReducer({key: 'cart', ...persistOptions}, cartSlice.reducer),
     preferences: persistReducer(
@@ -37,7 +40,7 @@ function createRootReducer(storage: KeyValueStorage) {
   });
 }
 
-/** Creates the Redux store. `rehydration` resolves once the cart and preferences are loaded. */
+/** Creates the Redux store. `rehydration` resolves once the persisted slices are loaded. */
 export function createReduxStore(runtime: Runtime) {
   const reduxStore = configureStore({
     reducer: createRootReducer(runtime.platform.storage),

@@ -1,23 +1,19 @@
-import {useEffect} from 'react';
+import {Suspense, useEffect} from 'react';
 import {Keyboard, Platform, StyleSheet} from 'react-native';
 import {Column} from '../components/layout';
-import {ModalVisibilityContext} from '../components/overlays/ModalLayer';
 import {SyncFailureBanner} from '../components/sync/SyncFailureBanner';
-import {
-  selectHasCurrentStaff,
-  selectIsLocked,
-} from '../features/staff/selectors';
+import {selectIsLocked} from '../features/staff/selectors';
 import {useAppSelector} from '../hooks/redux';
 import {useDrawerFailureToast} from '../hooks/useDrawerFailureToast';
 import {useSyncToasts} from '../hooks/useSyncToasts';
 import {StaffSwitchScreen} from '../screens/staffSwitch/StaffSwitchScreen';
+import {StartingScreen} from '../screens/startup/StartingScreen';
 import {EndedTimerBanner} from './alarms/EndedTimerBanner';
-import {RootNavigator} from './RootNavigator';
+import {LazyStaffScreens} from './lazyComponents';
 
 /** Shows the staff switch while locked. The screens stay mounted, so no edit is lost. */
 export function LockGate() {
   const isLocked = useAppSelector(selectIsLocked);
-  const hasCurrentStaff = useAppSelector(selectHasCurrentStaff);
   useSyncToasts();
   useDrawerFailureToast();
   useEffect(() => {
@@ -29,13 +25,11 @@ export function LockGate() {
   return (
     <Column fill>
       <SyncFailureBanner />
-      {hasCurrentStaff && (
-        <ModalVisibilityContext value={!isLocked}>
-          <Column fill aria-hidden={isLocked} style={isLocked && styles.hidden}>
-            <RootNavigator />
-          </Column>
-        </ModalVisibilityContext>
-      )}
+      <Column fill aria-hidden={isLocked} style={isLocked && styles.hidden}>
+        <Suspense fallback={!isLocked && <StartingScreen />}>
+          <LazyStaffScreens />
+        </Suspense>
+      </Column>
       {isLocked && <EndedTimerBanner />}
       {isLocked && <StaffSwitchScreen />}
     </Column>

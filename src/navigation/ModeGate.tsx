@@ -1,5 +1,5 @@
 import {useAppSelector} from '../hooks/redux';
-import {PickupScreen} from '../screens/pickup/PickupScreen';
+import {LazyPickupScreen} from './lazyComponents';
 import {LockGate} from './LockGate';
 import {PrintScheduler} from './PrintScheduler';
 
@@ -11,7 +11,7 @@ export function ModeGate() {
   return (
     <>
       <PrintScheduler />
-      {isPickupScreenOn ? <PickupScreen /> : <LockGate />}
+      {isPickupScreenOn ? <LazyPickupScreen /> : <LockGate />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type {NavigationAction, NavigationState} from '@react-navigation/native';
-import {type PropsWithChildren, useRef} from 'react';
+import {type PropsWithChildren, useCallback, useRef} from 'react';
 import {Banner} from '../components/Banner';
 import {Column, Row} from '../components/layout';
 import {DialogProvider} from '../components/overlays/dialogs';
@@ -20,7 +20,7 @@ import {useIdleLock} from './useIdleLock';
 interface NavigationShellProps {
   state: NavigationState;
   navigation: {
-    dispatch(action: NavigationAction): void;
+    dispatch(buildAction: (state: NavigationState) => NavigationAction): void;
     navigate(name: 'NeedsReview'): void;
   };
 }
@@ -48,9 +48,13 @@ export function NavigationShell({
     lastTouchMs.current = Date.now();
   }
 
-  function openSection(nextSection: Section): void {
-    navigation.dispatch(buildOpenSectionAction(nextSection, state.routes));
-  }
+  const openSection = useCallback(
+    (nextSection: Section) =>
+      navigation.dispatch(({routes}) =>
+        buildOpenSectionAction(nextSection, routes),
+      ),
+    [navigation],
+  );
 
   return (
     <Row

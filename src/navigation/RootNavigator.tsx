@@ -1,9 +1,10 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {type ComponentProps, type ComponentType, useRef} from 'react';
-import {canOpenSection, type Section} from '../domain/permissions';
+import {type ComponentProps, type ComponentType, memo} from 'react';
+import {canOpenSection} from '../domain/permissions';
+import {sectionOpened} from '../features/preferences/slice';
 import {selectCurrentStaff, selectIsLocked} from '../features/staff/selectors';
-import {useAppSelector, useGetState} from '../hooks/redux';
+import {useAppDispatch, useAppSelector, useGetState} from '../hooks/redux';
 import {ScreenBoundary} from '../screens/recovery/ScreenBoundary';
 import {useTheme} from '../theme/ThemeProvider';
 import {NavigationShell} from './NavigationShell';
@@ -24,11 +25,12 @@ function renderScreenBoundary(props: ComponentProps<typeof ScreenBoundary>) {
 }
 
 /** Registers only the screens of the current role, so no other can be reached or stay open. */
-export function RootNavigator() {
+export const RootNavigator = memo(() => {
   const {colors, scheme} = useTheme();
+  const dispatch = useAppDispatch();
   const getState = useGetState();
   const {id: staffId, role} = useAppSelector(selectCurrentStaff);
-  const lastSection = useRef<Section>('Home');
+  const {initialSection} = getState().preferences;
   const routeNames = (Object.keys(SCREENS) as RouteName[]).filter(name =>
     canOpenSection(role, SCREENS[name].section),
   );
@@ -37,13 +39,13 @@ export function RootNavigator() {
     <NavigationContainer
       key={`${staffId} ${role}`}
       initialState={{
-        routes: [...new Set(['Home', lastSection.current])].map(name => ({
+        routes: [...new Set(['Home', initialSection])].map(name => ({
           name,
         })),
       }}
       onStateChange={state => {
         const routeName = state?.routes[state.index].name ?? 'Home';
-        lastSection.current = SCREENS[routeName as RouteName].section;
+        dispatch(sectionOpened(SCREENS[routeName as RouteName].section));
       }}
       theme={{
         ...DefaultTheme,
@@ -75,4 +77,4 @@ export function RootNavigator() {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

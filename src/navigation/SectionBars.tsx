@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {Logo} from '../components/illustrations/Logo';
@@ -32,7 +33,7 @@ interface SectionBarProps {
   onSelect(section: Section): void;
 }
 
-export function Rail(props: SectionBarProps) {
+export const Rail = memo(({currentSection, onSelect}: SectionBarProps) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const staff = useAppSelector(selectCurrentStaff);
@@ -47,7 +48,12 @@ export function Rail(props: SectionBarProps) {
         gap="xs"
         showsVerticalScrollIndicator={false}>
         {SECTIONS_BY_ROLE[staff.role].map(section => (
-          <SectionTab key={section} section={section} {...props} />
+          <SectionTab
+            key={section}
+            section={section}
+            isSelected={section === currentSection}
+            onSelect={onSelect}
+          />
         ))}
       </ScrollColumn>
       <Touchable
@@ -61,7 +67,7 @@ export function Rail(props: SectionBarProps) {
       </Touchable>
     </Column>
   );
-}
+});
 
 export function BottomBar({currentSection, onSelect}: SectionBarProps) {
   const styles = useStyles();
@@ -88,7 +94,7 @@ export function BottomBar({currentSection, onSelect}: SectionBarProps) {
         <Column key={section} fill style={styles.bottomBarSlot}>
           <SectionTab
             section={section}
-            currentSection={selectedSection}
+            isSelected={section === selectedSection}
             onSelect={onSelect}
           />
         </Column>
@@ -97,13 +103,13 @@ export function BottomBar({currentSection, onSelect}: SectionBarProps) {
   );
 }
 
-function SectionTab({
-  section,
-  currentSection,
-  onSelect,
-}: SectionBarProps & {section: Section}) {
+interface SectionTabProps extends Pick<SectionBarProps, 'onSelect'> {
+  section: Section;
+  isSelected: boolean;
+}
+
+const SectionTab = memo(({section, isSelected, onSelect}: SectionTabProps) => {
   const styles = useStyles();
-  const isSelected = section === currentSection;
   const color = isSelected ? 'primaryText' : 'textMuted';
   const icon = SECTION_ICONS[section];
   return (
@@ -127,7 +133,7 @@ function SectionTab({
       </Text>
     </Touchable>
   );
-}
+});
 
 /** Draws a bar's background over AppFrame's bottom padding, with its items above it. */
 function extendUnderHomeIndicator(bottomInset: number) {

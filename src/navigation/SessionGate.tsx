@@ -1,24 +1,23 @@
-import type {ComponentType} from 'react';
+import {type ComponentType, Suspense} from 'react';
 import {DialogProvider} from '../components/overlays/dialogs';
 import type {SessionPhase} from '../features/session/slice';
 import {useAppSelector} from '../hooks/redux';
-import {SignInScreen} from '../screens/signIn/SignInScreen';
 import {FirstSyncScreen} from '../screens/startup/FirstSyncScreen';
 import {StartingScreen} from '../screens/startup/StartingScreen';
 import {
   StorageUnreadableScreen,
   UpdateRequiredScreen,
 } from '../screens/startup/startupErrorScreens';
-import {StoreSetupScreen} from '../screens/storeSetup/StoreSetupScreen';
 import {AlarmScheduler} from './alarms/AlarmScheduler';
+import {LazySignInScreen, LazyStoreSetupScreen} from './lazyComponents';
 import {ModeGate} from './ModeGate';
 
 const SCREENS_BY_PHASE: Record<SessionPhase, ComponentType> = {
   starting: StartingScreen,
   storageUnreadable: StorageUnreadableScreen,
   updateRequired: UpdateRequiredScreen,
-  signedOut: SignInScreen,
-  storeSetup: StoreSetupScreen,
+  signedOut: LazySignInScreen,
+  storeSetup: LazyStoreSetupScreen,
   firstSync: FirstSyncScreen,
   ready: ModeGate,
 };
@@ -31,7 +30,9 @@ export function SessionGate() {
       <AlarmScheduler />
       {/* The key closes any open dialog when the phase changes. */}
       <DialogProvider key={phase}>
-        <PhaseScreen />
+        <Suspense fallback={<StartingScreen />}>
+          <PhaseScreen />
+        </Suspense>
       </DialogProvider>
     </>
   );

@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {locksWhenIdle, type Section} from '../../domain/permissions';
 import type {PrinterSettings} from '../../domain/printing/printers';
 import type {NotificationChannel} from '../../platform/types';
 import {sessionEnded, sessionStarted} from '../session/slice';
@@ -15,6 +16,8 @@ interface PreferencesState {
   acknowledgedTimerIds: string[];
   printers: PrinterSettings[];
   isPickupScreenOn: boolean;
+  /** Where the app opens after a restart or a change of staff. */
+  initialSection: Section;
   lastServerUrl: string | null;
   lastEmail: string | null;
   lastStoreId: string | null;
@@ -28,6 +31,7 @@ const initialState: PreferencesState = {
   acknowledgedTimerIds: [],
   printers: [],
   isPickupScreenOn: false,
+  initialSection: 'Home',
   lastServerUrl: null,
   lastEmail: null,
   lastStoreId: null,
@@ -67,6 +71,9 @@ export const preferencesSlice = createSlice({
     pickupScreenToggled(state, action: PayloadAction<boolean>) {
       state.isPickupScreenOn = action.payload;
     },
+    sectionOpened(state, {payload: section}: PayloadAction<Section>) {
+      state.initialSection = locksWhenIdle(section) ? 'Home' : section;
+    },
     storeOpened(state, action: PayloadAction<string>) {
       state.lastStoreId = action.payload;
     },
@@ -80,6 +87,7 @@ export const preferencesSlice = createSlice({
       .addCase(sessionEnded, state => {
         state.biometricsManagerId = null;
         state.isPickupScreenOn = false;
+        state.initialSection = 'Home';
       }),
 });
 
@@ -92,5 +100,6 @@ export const {
   printerSaved,
   printerRemoved,
   pickupScreenToggled,
+  sectionOpened,
   storeOpened,
 } = preferencesSlice.actions;

@@ -5,7 +5,7 @@ import {sessionEnded} from '../session/slice';
 export type PinFailuresByStaffId = Partial<Record<string, PinFailures>>;
 
 interface StaffState {
-  /** Kept while the app is locked, so that screens under the lock keep their state. */
+  /** Outlives a lock and a restart, so that this person's screens are ready under the lock screen. */
   currentStaffId: string | null;
   isLocked: boolean;
   pinFailures: PinFailuresByStaffId;

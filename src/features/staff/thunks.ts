@@ -1,3 +1,4 @@
+import {isEqual} from '../../domain/collections';
 import {
   addPinFailure,
   getRemainingLockoutMs,
@@ -38,12 +39,12 @@ export function checkPin(
     }
     const {pinHash} = selectRequiredRecord(getState(), 'staffMember', staffId);
     const isCorrect = verifyPin(pin, pinHash);
-    await dispatch(
-      savePinFailures(
-        staffId,
-        isCorrect ? NO_PIN_FAILURES : addPinFailure(failures, clock.getNow()),
-      ),
-    );
+    if (!isCorrect) {
+      const nextFailures = addPinFailure(failures, clock.getNow());
+      await dispatch(savePinFailures(staffId, nextFailures));
+    } else if (!isEqual(failures, NO_PIN_FAILURES)) {
+      await dispatch(savePinFailures(staffId, NO_PIN_FAILURES));
+    }
     return isCorrect;
   };
 }

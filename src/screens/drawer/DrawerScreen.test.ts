@@ -8,6 +8,7 @@ import {
   advanceTime,
   enterPin,
   fillField,
+  openSection,
   pressButton,
   pressControl,
   pressDigits,
@@ -108,6 +109,7 @@ test('an offline paid-in and count survive a restart and then sync', async () =>
   await restartApp(platform);
   await unlockAs('cashier');
 
+  await openSection('Home');
   await pressButton('Cash drawer');
   await pressButton('Count and close');
   await saveTotalCount('21200');

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import {type PropsWithChildren, Suspense} from 'react';
 import {Button} from '../../components/Button';
 import {
   ErrorBoundary,
@@ -6,10 +6,13 @@ import {
 } from '../../components/ErrorBoundary';
 import {DialogProvider} from '../../components/overlays/dialogs';
 import {RecoveryView} from '../../components/RecoveryView';
-import {pickupScreenToggled} from '../../features/preferences/slice';
+import {
+  pickupScreenToggled,
+  sectionOpened,
+} from '../../features/preferences/slice';
 import {appLocked} from '../../features/staff/slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
-import {ClearCartButton} from './components/ClearCartButton';
+import {LazyClearCartButton} from '../../navigation/lazyComponents';
 
 /** Offers to reset the persisted state that a restart would bring back. */
 function ResetButton({onRetry}: FallbackProps) {
@@ -31,17 +34,25 @@ function ResetButton({onRetry}: FallbackProps) {
       onPress={leavePickupScreen}
     />
   ) : (
-    <ClearCartButton onCleared={onRetry} />
+    <Suspense>
+      <LazyClearCartButton onCleared={onRetry} />
+    </Suspense>
   );
 }
 
 /** Catches a crash outside the navigator's screens. The store and the sync engine live above it. */
 export function RootBoundary({children}: PropsWithChildren) {
   const dispatch = useAppDispatch();
+
+  function resetNavigation(): void {
+    // The idle timer has unmounted, so a manager would otherwise stay unlocked.
+    dispatch(appLocked());
+    dispatch(sectionOpened('Home'));
+  }
+
   return (
     <ErrorBoundary
-      // The idle timer has unmounted, so a manager would otherwise stay unlocked.
-      onError={() => dispatch(appLocked())}
+      onError={resetNavigation}
       renderFallback={props => (
         <DialogProvider>
           <RecoveryView {...props}>

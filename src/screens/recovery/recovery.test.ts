@@ -12,7 +12,7 @@ import {
 import * as screenModule from '../../components/Screen';
 import * as stepperModule from '../../components/Stepper';
 import * as sheetModule from '../../components/overlays/Sheet';
-import * as sectionBarsModule from '../../navigation/SectionBars';
+import * as soundsModule from '../../navigation/alarms/SectionSounds';
 
 const RECOVERY_TITLE = 'Something went wrong here';
 
@@ -89,7 +89,7 @@ test('a queued sale syncs while the whole app shows the recovery screen', async 
   await setOnline(platform, false);
   await pressButton(/^Charge/);
   await pressButton(/^Exact/);
-  jest.spyOn(sectionBarsModule, 'Rail').mockImplementation(throwError);
+  jest.spyOn(soundsModule, 'SectionSounds').mockImplementation(throwError);
   await openSection('Home');
 
   await setOnline(platform, true);
@@ -101,7 +101,7 @@ test('a queued sale syncs while the whole app shows the recovery screen', async 
 test('the cart survives a crash of the whole app', async () => {
   await launchWithCoffeeInCart();
   const fault = jest
-    .spyOn(sectionBarsModule, 'Rail')
+    .spyOn(soundsModule, 'SectionSounds')
     .mockImplementation(throwError);
   await openSection('Home');
   fault.mockRestore();
@@ -111,6 +111,21 @@ test('the cart survives a crash of the whole app', async () => {
   await openSection('Register');
 
   expect(getButton(/^Charge/)).toBeEnabled();
+});
+
+test('a section that crashes the whole app is not reopened', async () => {
+  await launchSignedInApp({section: 'Orders'});
+  jest
+    .spyOn(soundsModule, 'SectionSounds')
+    .mockImplementation(({section}) =>
+      section === 'Orders' ? throwError() : null,
+    );
+  await pressButton('Find an order');
+
+  await pressButton('Try again');
+  await unlockAs('manager');
+
+  expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
 });
 
 test('a stored cart that crashes the register can be cleared', async () => {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, Suspense, useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {useCardStyles} from '../../components/Card';
@@ -12,20 +12,36 @@ import {selectDevice, selectStore} from '../../features/session/selectors';
 import {selectActiveStaff} from '../../features/staff/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useOpenTimeEntries} from '../../hooks/useOpenTimeEntries';
+import {LazyPinPrompt} from '../../navigation/lazyComponents';
 import {spacing} from '../../theme/tokens';
-import {PinSheet} from './PinSheet';
 
 const TILE_WIDTH = 200;
 const MAX_COLUMN_COUNT = 4;
 
 export function StaffSwitchScreen() {
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedMember = useAppSelector(selectActiveStaff).find(
+    member => member.id === selectedId,
+  );
+  return (
+    <>
+      <StaffList onSelect={setSelectedId} />
+      <Suspense>
+        <LazyPinPrompt
+          member={selectedMember}
+          onClose={() => setSelectedId(null)}
+        />
+      </Suspense>
+    </>
+  );
+}
+
+const StaffList = memo(({onSelect}: {onSelect(staffId: string): void}) => {
   const cardStyles = useCardStyles();
   const store = useAppSelector(selectStore);
   const device = useAppSelector(selectDevice);
   const staff = useAppSelector(selectActiveStaff);
   const {running} = useOpenTimeEntries();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedMember = staff.find(member => member.id === selectedId);
   const fittingCount = Math.max(
     2,
     Math.floor(useWindowDimensions().width / TILE_WIDTH),
@@ -46,7 +62,7 @@ export function StaffSwitchScreen() {
           <Touchable
             key={member.id}
             label={member.displayName}
-            onPress={() => setSelectedId(member.id)}
+            onPress={() => onSelect(member.id)}
             style={[cardStyles.card, styles.tile]}>
             <StaffAvatar member={member} size={64} />
             <Column gap="xxs" style={styles.caption}>
@@ -63,12 +79,9 @@ export function StaffSwitchScreen() {
           </Touchable>
         ))}
       </Grid>
-      {selectedMember && (
-        <PinSheet member={selectedMember} onClose={() => setSelectedId(null)} />
-      )}
     </WelcomeScreen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   caption: {alignSelf: 'stretch'},

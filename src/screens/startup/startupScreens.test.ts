@@ -3,15 +3,16 @@ import {createPlatform, createServerWithStore} from '../../../test/devices';
 import {FakeServer} from '../../../test/fakeServer/FakeServer';
 import {launchApp} from '../../../test/renderApp';
 import {queryLockScreen, submitSignIn} from '../../../test/sessionActions';
-import {getButton, pressButton} from '../../../test/userActions';
+import {advanceTime, getButton, pressButton} from '../../../test/userActions';
 
-test('shows a skeleton while storage is loading', async () => {
+test('shows a skeleton once storage has been loading for 500 ms', async () => {
   const platform = createPlatform(new FakeServer());
   jest
     .spyOn(platform.secureStorage, 'readSecret')
     .mockReturnValue(new Promise(() => {}));
 
   await launchApp(platform);
+  await advanceTime(500);
 
   expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Column} from '../../../components/layout';
-import {useHasElapsed} from '../useHasElapsed';
+import {useHasElapsed} from '../../../hooks/useHasElapsed';
 
 // Android's double-tap timeout.
 const DOUBLE_TAP_TIMEOUT_MS = 300;

@@ -25,7 +25,7 @@ import {selectStore} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {useOrderPrintProblems} from '../../../hooks/usePrintJobs';
-import {useHasElapsed} from '../useHasElapsed';
+import {useHasElapsed} from '../../../hooks/useHasElapsed';
 import {PaymentResult} from './PaymentResult';
 
 // Long enough to read the order number to the customer.

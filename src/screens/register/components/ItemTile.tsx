@@ -86,7 +86,11 @@ function TileButton({
         cartQty > 0 && `${cartQty} in the cart`,
       )}
       {...handlers}
-      style={[cardStyles.card, styles.tile, cartQty > 0 && cardStyles.selected]}>
+      style={[
+        cardStyles.card,
+        styles.tile,
+        cartQty > 0 && cardStyles.selected,
+      ]}>
       {children}
       <CountBubble count={cartQty} inset={10} />
     </Touchable>
