@@ -8,6 +8,7 @@ import {
   fillField,
   openSection,
   pressButton,
+  pressControl,
   unlockAs,
 } from './userActions';
 
@@ -36,9 +37,18 @@ export async function enterWrongPins(attemptCount: number) {
   }
 }
 
-export async function renameDevice(name: string) {
+export async function openDevicePage() {
   await openSection('Admin');
   await pressButton('This device');
+}
+
+export async function toggleDeviceSwitch(label: string) {
+  await openDevicePage();
+  await pressControl('switch', label);
+}
+
+export async function renameDevice(name: string) {
+  await openDevicePage();
   await pressButton('Device name');
   await fillField('Name', name);
   await pressButton('Save');

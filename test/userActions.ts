@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import type {Role as AccessibilityRole} from 'react-native';
+import {AppState, type Role as AccessibilityRole} from 'react-native';
 import type {MemoryPlatform} from '../dev/headless/MemoryPlatform';
 import {DEMO_STAFF} from '../dev/seed/logins';
 import type {Section} from '../src/domain/permissions';
@@ -56,5 +56,15 @@ export function openSection(section: Section) {
 
 export async function setOnline(platform: MemoryPlatform, isOnline: boolean) {
   platform.setOnline(isOnline);
+  await advanceTime(0);
+}
+
+export async function returnFromBackground() {
+  const listeners = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = listeners.calls.filter(
+    (_call, index) =>
+      listeners.results[index].value.remove.mock.calls.length === 0,
+  );
+  act(() => activeCalls.forEach(([, listener]) => listener('active')));
   await advanceTime(0);
 }

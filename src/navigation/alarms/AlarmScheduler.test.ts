@@ -4,13 +4,16 @@ import {
   buildBoilingBake,
   buildOvenBake,
   buildRetardingDough,
-  openDevicePage,
-  returnFromBackground,
-  toggleDeviceSwitch,
-} from '../../../test/alarms';
+} from '../../../test/alarmBuilders';
 import {buildContext} from '../../../test/builders';
 import {launchSignedInApp, restartApp} from '../../../test/renderApp';
-import {advanceTime, pressButton, setOnline} from '../../../test/userActions';
+import {openDevicePage, toggleDeviceSwitch} from '../../../test/sessionActions';
+import {
+  advanceTime,
+  pressButton,
+  returnFromBackground,
+  setOnline,
+} from '../../../test/userActions';
 import {
   extendBakeTimer,
   finishBake,

@@ -3,8 +3,7 @@ import {
   buildBoilingBake,
   buildOvenBake,
   buildRetardingDough,
-  toggleDeviceSwitch,
-} from '../../../test/alarms';
+} from '../../../test/alarmBuilders';
 import {buildContext} from '../../../test/builders';
 import {launchCheckout} from '../../../test/checkoutActions';
 import {createPlatform, createServerWithStore} from '../../../test/devices';
@@ -13,7 +12,11 @@ import {
   launchSignedInApp,
   restartApp,
 } from '../../../test/renderApp';
-import {queryLockScreen, submitSignIn} from '../../../test/sessionActions';
+import {
+  queryLockScreen,
+  submitSignIn,
+  toggleDeviceSwitch,
+} from '../../../test/sessionActions';
 import {advanceTime, openSection, pressButton} from '../../../test/userActions';
 import {moveToOven} from '../../domain/production/bake';
 

@@ -1,4 +1,3 @@
-import {toggleDeviceSwitch} from '../../../test/alarms';
 import {
   buildCart,
   buildContext,
@@ -7,6 +6,7 @@ import {
 } from '../../../test/builders';
 import type {FakeStore} from '../../../test/fakeServer/FakeStore';
 import {launchSignedInApp} from '../../../test/renderApp';
+import {toggleDeviceSwitch} from '../../../test/sessionActions';
 import {advanceTime, openSection} from '../../../test/userActions';
 import {moveOnBoard} from '../../domain/orders/board';
 import {sendToKitchen} from '../../domain/orders/kitchen';

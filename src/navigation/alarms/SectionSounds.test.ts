@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {returnFromBackground, toggleDeviceSwitch} from '../../../test/alarms';
 import {launchSignedInApp, restartApp} from '../../../test/renderApp';
-import {openSection, pressButton, unlockAs} from '../../../test/userActions';
+import {toggleDeviceSwitch} from '../../../test/sessionActions';
+import {
+  openSection,
+  pressButton,
+  returnFromBackground,
+  unlockAs,
+} from '../../../test/userActions';
 import type {NotificationAccess} from '../../platform/types';
 
 async function launchBeforePrompt(promptResult: NotificationAccess) {

@@ -16,7 +16,7 @@ import {
 } from '../../../../test/userActions';
 import {darkColors} from '../../../theme/tokens';
 
-async function openDevicePage(
+async function launchDevicePage(
   sensor: MemoryPlatform['biometricSensor'] = 'accepts',
 ) {
   const app = await launchSignedInApp({section: 'Admin'});
@@ -40,7 +40,7 @@ test('a new device name reaches the server', async () => {
 });
 
 test('the theme survives a restart', async () => {
-  const {platform} = await openDevicePage();
+  const {platform} = await launchDevicePage();
   await pressControl('radio', 'Dark');
 
   await restartApp(platform);
@@ -49,7 +49,7 @@ test('the theme survives a restart', async () => {
 });
 
 test('biometrics stay off after a wrong PIN', async () => {
-  await openDevicePage();
+  await launchDevicePage();
 
   await pressControl('switch', 'Fingerprint or face');
   await enterWrongPins(1);
@@ -59,7 +59,7 @@ test('biometrics stay off after a wrong PIN', async () => {
 });
 
 test('biometrics turn on with the PIN, and off without it', async () => {
-  await openDevicePage();
+  await launchDevicePage();
 
   await pressControl('switch', 'Fingerprint or face');
   await enterPin('1111');
@@ -70,7 +70,7 @@ test('biometrics turn on with the PIN, and off without it', async () => {
 });
 
 test('biometrics cannot be enabled without a sensor', async () => {
-  await openDevicePage('absent');
+  await launchDevicePage('absent');
 
   expect(getBiometricsSwitch()).toBeDisabled();
 });

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {openDevicePage} from '../../../../test/alarms';
 import {launchSignedInApp} from '../../../../test/renderApp';
+import {openDevicePage} from '../../../../test/sessionActions';
 import {pressButton, pressControl} from '../../../../test/userActions';
 
 async function openWithoutPermission() {

@@ -1,5 +1,3 @@
-import {act} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 import {
   createBakeBatch,
   moveToOven,
@@ -8,12 +6,6 @@ import {
 import {createDoughBatch, moveDough} from '../src/domain/production/dough';
 import type {BakeBatch, DoughBatch} from '../src/domain/types';
 import {BAGEL, buildContext, getTimeMinutesAgo} from './builders';
-import {
-  advanceTime,
-  openSection,
-  pressButton,
-  pressControl,
-} from './userActions';
 
 function buildBake(): BakeBatch {
   return createBakeBatch(
@@ -62,24 +54,4 @@ export function buildRetardingDough(elapsedMinutes: number): {
     type: 'doughBatch',
     record: moveDough(dough, 'retarding', context, {expectedPieces: 140}),
   };
-}
-
-export async function returnFromBackground() {
-  const listeners = jest.mocked(AppState.addEventListener).mock;
-  const activeCalls = listeners.calls.filter(
-    (_call, index) =>
-      listeners.results[index].value.remove.mock.calls.length === 0,
-  );
-  act(() => activeCalls.forEach(([, listener]) => listener('active')));
-  await advanceTime(0);
-}
-
-export async function openDevicePage() {
-  await openSection('Admin');
-  await pressButton('This device');
-}
-
-export async function toggleDeviceSwitch(label: string) {
-  await openDevicePage();
-  await pressControl('switch', label);
 }
