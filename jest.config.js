@@ -35,7 +35,6 @@ module.exports = {
     },
   ],
   testTimeout: 60_000,
-  // Each screen test file loads the whole app. Jest reports a leak for any worker that takes
-  // over 500 ms to exit, which one with a large heap can.
+  // Each screen test loads the whole app, so a worker's heap grows until it is replaced.
   workerIdleMemoryLimit: '1GB',
 };

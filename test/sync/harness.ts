@@ -1,5 +1,5 @@
 import type {AxiosAdapter, InternalAxiosRequestConfig} from 'axios';
-import {HeadlessApp} from '../../dev/headless/HeadlessApp';
+import type {HeadlessApp} from '../../dev/headless/HeadlessApp';
 import {createLine} from '../../src/domain/orders/cart';
 import {formatOrderNumber} from '../../src/domain/orders/numbers';
 import type {Change, Order} from '../../src/domain/types';
@@ -15,6 +15,7 @@ import {COFFEE} from '../builders';
 import {
   createPlatform,
   createServerWithStore,
+  startHeadlessApp,
   startHeadlessDevice,
 } from '../devices';
 import type {FakeServer} from '../fakeServer/FakeServer';
@@ -45,7 +46,7 @@ export async function restartOffline(
   );
   platform.secret = app.platform.secret;
   platform.setOnline(false);
-  return HeadlessApp.start(platform);
+  return startHeadlessApp(platform);
 }
 
 export function setOnlineAndSync(

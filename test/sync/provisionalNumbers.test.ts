@@ -1,4 +1,4 @@
-import {HeadlessApp} from '../../dev/headless/HeadlessApp';
+import {startHeadlessApp} from '../devices';
 import {
   interceptRequests,
   listOrderNumbers,
@@ -48,7 +48,7 @@ test('numbers an unnumbered sale 1.5 s after a restart that gets no response', a
   const {app} = await sellWithoutResponse();
   app.stop();
 
-  const restarted = await HeadlessApp.start(app.platform);
+  const restarted = await startHeadlessApp(app.platform);
   await jest.advanceTimersByTimeAsync(1500);
 
   expect(listOrderNumbers(restarted)).toEqual(['L1']);

@@ -1,4 +1,3 @@
-import {HeadlessApp} from '../../dev/headless/HeadlessApp';
 import {advanceOrder} from '../../src/features/orders/thunks';
 import {selectTable} from '../../src/features/records/selectors';
 import {signIn} from '../../src/features/session/thunks';
@@ -6,6 +5,7 @@ import {buildPaidOrder} from '../builders';
 import {
   createPlatform,
   createServerWithStore,
+  startHeadlessApp,
   startHeadlessDevice,
 } from '../devices';
 import {CREDENTIALS} from '../fakeServer/FakeServer';
@@ -47,7 +47,7 @@ describe('paging', () => {
         ? Promise.reject(new Error('Network Error'))
         : forwardRequest(),
     );
-    const app = await HeadlessApp.start(createPlatform(server));
+    const app = await startHeadlessApp(createPlatform(server));
     await app.dispatch(signIn(app.platform.defaultServerUrl, CREDENTIALS));
     await flushTasks();
     expect(app.getState().syncStatus.pullProgress).toEqual({

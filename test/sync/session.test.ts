@@ -1,7 +1,7 @@
-import {HeadlessApp} from '../../dev/headless/HeadlessApp';
 import {buildStoreSetup} from '../../dev/seed/storeSetup';
 import {signOut} from '../../src/features/session/thunks';
 import {buildPaidOrder} from '../builders';
+import {startHeadlessApp} from '../devices';
 import {buildRefusal, CREDENTIALS} from '../fakeServer/FakeServer';
 import {
   countChanges,
@@ -117,7 +117,7 @@ test.each([
     app.stop();
     app.platform.secureStorage.readSecret = readSecret;
 
-    const restarted = await HeadlessApp.start(app.platform);
+    const restarted = await startHeadlessApp(app.platform);
     expect(restarted.getState().session.phase).toBe('signedOut');
 
     restarted.platform.setOnline(true);
@@ -134,7 +134,7 @@ test('resumes the session at the start after a failed keychain read', async () =
     .mockRejectedValueOnce(new Error('Keystore is locked'));
 
   const restarted = await restartOffline(
-    await HeadlessApp.start(app.platform),
+    await startHeadlessApp(app.platform),
     server,
   );
 

@@ -1,6 +1,6 @@
-import {HeadlessApp} from '../../dev/headless/HeadlessApp';
 import {readJson} from '../../src/services/storage';
 import {COFFEE} from '../builders';
+import {startHeadlessApp} from '../devices';
 import {
   listOrders,
   restartOffline,
@@ -67,7 +67,7 @@ test('does not open the store when its storage cannot be read', async () => {
     .spyOn(app.platform.storage, 'getMany')
     .mockRejectedValue(new Error('disk I/O error'));
 
-  const restarted = await HeadlessApp.start(app.platform);
+  const restarted = await startHeadlessApp(app.platform);
 
   expect(restarted.getState().session.phase).toBe('storageUnreadable');
 });
