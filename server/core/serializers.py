@@ -1,9 +1,12 @@
+from contextlib import suppress
 from functools import cached_property
 from typing import Any, ClassVar
 
+from django.core.exceptions import ValidationError as DjangoValidationError
 from django.db import models
 from inflection import camelize
 from rest_framework import serializers
+from rest_framework.fields import SkipField, empty
 
 from core.fields import PastTimestampField
 
@@ -56,6 +59,16 @@ class RecordSerializer(CamelCaseSerializer, serializers.ModelSerializer[Any]):
         """Leave uniqueness to the database constraints; each validator would cost a query."""
         return []
 
+    def to_internal_value(self, data: Any) -> Any:
+        """Run each field's validation directly. DRF's slower loop reports any error."""
+        if type(data) is dict and not self._has_field_methods:
+            with suppress(serializers.ValidationError, DjangoValidationError, SkipField):
+                return {
+                    field.source: field.run_validation(data.get(wire_name, empty))
+                    for wire_name, field in self._input_fields
+                }
+        return super().to_internal_value(data)
+
     def to_representation(self, instance: Any) -> dict[str, Any]:
         """Read a dictionary's values by key, in half the time of DRF's general lookup."""
         if not isinstance(instance, dict):
@@ -66,6 +79,14 @@ class RecordSerializer(CamelCaseSerializer, serializers.ModelSerializer[Any]):
             value = instance[source] if source in instance else field.get_attribute(instance)
             representation[wire_name] = None if value is None else field.to_representation(value)
         return representation
+
+    @cached_property
+    def _has_field_methods(self) -> bool:
+        return any(hasattr(self, f"validate_{wire_name}") for wire_name in self.fields)
+
+    @cached_property
+    def _input_fields(self) -> list[tuple[str, serializers.Field[Any, Any, Any, Any]]]:
+        return [(name, field) for name, field in self.fields.items() if not field.read_only]
 
     @cached_property
     def _output_fields(self) -> list[tuple[str, serializers.Field[Any, Any, Any, Any]]]:
