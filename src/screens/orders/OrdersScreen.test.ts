@@ -13,7 +13,7 @@ import {
   buildSale,
   refundLines,
 } from '../../../test/orderBuilders';
-import {launchSignedInApp} from '../../../test/renderApp';
+import {launchSignedInApp, switchLayout} from '../../../test/renderApp';
 import {
   advanceTime,
   getButton,
@@ -60,6 +60,15 @@ test('a phone opens on the first column that has an order', async () => {
   await launchPhoneBoard({...buildKitchenOrder(), kitchenState: 'ready'});
 
   expect(getButton('Hand off #1')).toBeOnTheScreen();
+});
+
+test('To make stays open through a rotation', async () => {
+  await launchPhoneBoard();
+  await pressButton('To make');
+
+  await switchLayout('tablet');
+
+  expect(screen.getByText('Nothing to make')).toBeOnTheScreen();
 });
 
 test('a long press opens the detail without moving the order', async () => {

@@ -31,8 +31,10 @@ import {useIsMedium, useIsWide} from '../../hooks/useIsWide';
 import {useRuntime} from '../../hooks/useRuntime';
 import type {ScreenProps} from '../../navigation/routes';
 import {BoardColumn} from './components/BoardColumn';
-import {BoardListButtons} from './components/BoardListButtons';
+import {type BoardList, BoardListButtons} from './components/BoardListButtons';
 import {EmptyBoard} from './components/EmptyBoard';
+import {ScheduledSheet} from './components/ScheduledSheet';
+import {ToMakeSheet} from './components/ToMakeSheet';
 
 export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
   const isWide = useIsWide();
@@ -44,8 +46,10 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
   );
   const failure = useAppSelector(state => state.syncStatus.failure);
   const {timeZone} = useAppSelector(selectStore);
+  const [openList, setOpenList] = useState<BoardList | null>(null);
   useFocusEffect(useRuntime().platform.keepScreenAwake);
 
+  const closeList = () => setOpenList(null);
   const openCount = listOpenOrders(columns).length;
   const TabbedBoard = isMedium ? MediumBoard : NarrowBoard;
   const Board = isWide ? WideBoard : TabbedBoard;
@@ -59,7 +63,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
       actions={
         <>
           <SyncBadge />
-          {isMedium && <BoardListButtons />}
+          {isMedium && <BoardListButtons onOpen={setOpenList} />}
           <IconButton
             icon="search"
             label="Find an order"
@@ -70,7 +74,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
       footer={
         !isMedium && (
           <Row gap="sm">
-            <BoardListButtons fill />
+            <BoardListButtons fill onOpen={setOpenList} />
           </Row>
         )
       }>
@@ -87,6 +91,8 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>) {
       ) : (
         <Board columns={columns} />
       )}
+      {openList === 'toMake' && <ToMakeSheet onClose={closeList} />}
+      {openList === 'scheduled' && <ScheduledSheet onClose={closeList} />}
     </Screen>
   );
 }

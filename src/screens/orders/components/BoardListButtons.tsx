@@ -1,23 +1,23 @@
-import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {joinDetails} from '../../../domain/text';
 import {useScheduledOrders} from '../../../hooks/useBoard';
-import {ScheduledSheet} from './ScheduledSheet';
-import {ToMakeSheet} from './ToMakeSheet';
 
-export function BoardListButtons({fill}: {fill?: boolean}) {
-  const [openSheet, setOpenSheet] = useState<'toMake' | 'scheduled' | null>(
-    null,
-  );
-  const scheduledOrders = useScheduledOrders();
-  const closeSheet = () => setOpenSheet(null);
+export type BoardList = 'toMake' | 'scheduled';
+
+interface BoardListButtonsProps {
+  fill?: boolean;
+  onOpen(list: BoardList): void;
+}
+
+export function BoardListButtons({fill, onOpen}: BoardListButtonsProps) {
+  const scheduledCount = useScheduledOrders().length;
   return (
     <>
       <Button
         variant="secondary"
         icon="list"
         label="To make"
-        onPress={() => setOpenSheet('toMake')}
+        onPress={() => onOpen('toMake')}
       />
       <Button
         fill={fill}
@@ -25,14 +25,10 @@ export function BoardListButtons({fill}: {fill?: boolean}) {
         icon="calendar-outline"
         label={joinDetails(
           'Scheduled',
-          scheduledOrders.length > 0 && String(scheduledOrders.length),
+          scheduledCount > 0 && String(scheduledCount),
         )}
-        onPress={() => setOpenSheet('scheduled')}
+        onPress={() => onOpen('scheduled')}
       />
-      {openSheet === 'toMake' && <ToMakeSheet onClose={closeSheet} />}
-      {openSheet === 'scheduled' && (
-        <ScheduledSheet orders={scheduledOrders} onClose={closeSheet} />
-      )}
     </>
   );
 }

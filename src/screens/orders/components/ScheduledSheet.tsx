@@ -9,19 +9,16 @@ import {formatMinutes, formatTime, getBusinessDate} from '../../../domain/time';
 import type {Order} from '../../../domain/types';
 import {selectStore} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useScheduledOrders} from '../../../hooks/useBoard';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
 import {useAppNavigation} from '../../../navigation/routes';
-
-interface ScheduledSheetProps {
-  orders: Order[];
-  onClose(): void;
-}
 
 function getDueTime(order: Order): string {
   return order.dueAt ?? order.createdAt;
 }
 
-export function ScheduledSheet({orders, onClose}: ScheduledSheetProps) {
+export function ScheduledSheet({onClose}: {onClose(): void}) {
+  const orders = useScheduledOrders();
   const navigation = useAppNavigation();
   const store = useAppSelector(selectStore);
   const today = useBusinessDate();
