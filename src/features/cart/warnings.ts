@@ -3,14 +3,14 @@ import {isEqual} from '../../domain/collections';
 import {formatAllergens, listLineAllergens} from '../../domain/menu/allergens';
 import {getKitchenTime} from '../../domain/orders/kitchen';
 import {countStockUse} from '../../domain/production/stock';
-import {addMilliseconds, MINUTE_MS} from '../../domain/time';
+import {addMilliseconds, getBusinessDate, MINUTE_MS} from '../../domain/time';
 import type {ActionContext, Allergen, OrderLine} from '../../domain/types';
 import {createSelector} from '../createSelector';
 import {selectModifierGroups} from '../menu/selectors';
 import {selectRecord, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 import {selectDayStart, selectStore} from '../session/selectors';
-import {selectIsSoldOut} from '../soldOut/selectors';
+import {selectIsSoldOut, type Sellable} from '../soldOut/selectors';
 import {getOnHand, selectItemMovements} from '../stock/selectors';
 import {selectCart, selectSavedCartOrder} from './selectors';
 
@@ -56,6 +56,20 @@ export function selectChangesStartedOrder(state: RootState): boolean {
     (order?.kitchenState === 'in_progress' ||
       order?.kitchenState === 'ready') &&
     !isEqual(selectCart(state).lines, state.cart.base?.lines)
+  );
+}
+
+/** A flag of `businessDate` does not apply to a cart that is due on a later day. */
+export function selectIsSoldOutForCart(
+  state: RootState,
+  sellable: Sellable,
+  businessDate: string,
+): boolean {
+  const {dueAt} = selectCart(state);
+  return (
+    selectIsSoldOut(state, sellable, businessDate) &&
+    (dueAt === null ||
+      getBusinessDate(dueAt, selectStore(state)) <= businessDate)
   );
 }
 

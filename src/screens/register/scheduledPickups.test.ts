@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {COFFEE} from '../../../test/builders';
 import {
   chooseOrderOption,
   launchRegister,
@@ -89,3 +90,27 @@ test('a closed day has times only outside opening hours', async () => {
   await chooseTime('5:00 AM');
   expect(getButton('Pickup · Sun, Jan 25 at 5:00 AM')).toBeOnTheScreen();
 });
+
+test.each([
+  ['Tomorrow', 'Coffee$3.00'],
+  ['Today', 'Coffee$3.00Sold out'],
+])(
+  'for a pickup %s, an item that is sold out today reads "%s"',
+  async (day, expectedText) => {
+    await launchRegister({
+      records: [
+        {
+          type: 'soldOutFlag',
+          record: {id: COFFEE.id, soldOutDate: '2026-01-16'},
+        },
+      ],
+    });
+
+    await pressButton('Coffee');
+    await pressButton('Order for a later day');
+    await pressControl('radio', day);
+    await chooseTime('11:30 AM');
+
+    expect(getButton('Coffee')).toHaveTextContent(expectedText);
+  },
+);

@@ -7,10 +7,10 @@ import type {MenuItem, OrderLine} from '../../domain/types';
 import {lineAdded} from '../../features/cart/slice';
 import {
   selectAllergyWarning,
+  selectIsSoldOutForCart,
   selectStockWarnings,
 } from '../../features/cart/warnings';
 import {selectItemModifierGroups} from '../../features/menu/selectors';
-import {selectIsSoldOut} from '../../features/soldOut/selectors';
 import {useAppDispatch, useGetState} from '../../hooks/redux';
 import {useRuntime} from '../../hooks/useRuntime';
 import {ModifierSheet} from './components/ModifierSheet';
@@ -57,7 +57,7 @@ export function useAddItem(businessDate: string): (item: MenuItem) => void {
       const state = getState();
       const groups = selectItemModifierGroups(state, item.id);
       const modifiers = getDefaultSelection(groups, option =>
-        selectIsSoldOut(state, option, businessDate),
+        selectIsSoldOutForCart(state, option, businessDate),
       );
       const line = createLine(item, {modifiers});
       const chosenLine =
