@@ -6,7 +6,7 @@ import {sizes} from '../theme/tokens';
 import {IconButton} from './Button';
 import {Column, Row, ScrollColumn} from './layout';
 import {MainAction} from './MainAction';
-import {Text} from './Text';
+import {limitLines, Text} from './Text';
 
 export interface HeaderProps {
   title: string;
@@ -16,17 +16,11 @@ export interface HeaderProps {
 }
 
 export function Header({title, subtitle, leading, actions}: HeaderProps) {
-  // A single word that does not fit shrinks, since it could only wrap mid-word.
-  const isOneWord = !title.includes(' ');
   return (
     <Row style={styles.header}>
       {leading}
       <Column fill gap="xxs">
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={isOneWord ? 1 : 2}
-          adjustsFontSizeToFit={isOneWord}>
+        <Text role="heading" variant="title" {...limitLines(title, 2)}>
           {title}
         </Text>
         {subtitle ? (

@@ -55,6 +55,13 @@ export const Text = memo(
   },
 );
 
+/** Returns the props that limit `text` to `lineCount` lines. A single word shrinks, since it could only wrap mid-word. */
+export function limitLines(text: string, lineCount: number): NativeTextProps {
+  return text.includes(' ')
+    ? {numberOfLines: lineCount}
+    : {numberOfLines: 1, adjustsFontSizeToFit: true};
+}
+
 export function SectionLabel({children}: {children: string}) {
   return (
     <Text role="heading" variant="label" color="textMuted">

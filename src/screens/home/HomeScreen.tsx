@@ -5,6 +5,7 @@ import {Column, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import {describeOpeningStatus} from '../../domain/openingHours';
+import {canOpenSection} from '../../domain/permissions';
 import {getFirstName} from '../../domain/text';
 import {convertToLocalTime, getBusinessDate} from '../../domain/time';
 import {selectMenuItems} from '../../features/menu/selectors';
@@ -57,6 +58,7 @@ export function HomeScreen() {
 function HomeContent() {
   const dispatch = useAppDispatch();
   const isWide = useIsWide();
+  const isMedium = useIsMedium();
   const store = useAppSelector(selectStore);
   const staff = useAppSelector(selectCurrentStaff);
   const hasMenu = useAppSelector(state => selectMenuItems(state).length > 0);
@@ -68,9 +70,11 @@ function HomeContent() {
   const {rows} = useTileLayout();
   // A lone tile would stretch across a tablet's screen.
   const isTileBesideLists = isWide && rows.flat().length === 1;
+  // A role without a drawer has one action, which any tablet's header has room for.
   const hasHeaderActions =
-    useWindowDimensions().width >= HEADER_ACTIONS_MIN_WINDOW_WIDTH;
-  const SwitchButton = useIsMedium() ? Button : IconButton;
+    useWindowDimensions().width >= HEADER_ACTIONS_MIN_WINDOW_WIDTH ||
+    (isMedium && !canOpenSection(staff.role, 'Register'));
+  const SwitchButton = isMedium ? Button : IconButton;
 
   return (
     <Screen

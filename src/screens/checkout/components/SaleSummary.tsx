@@ -93,7 +93,7 @@ export function SaleSummary({
             justify="center"
             style={styles.grow}>
             <PaymentResult payment={finalPayment} />
-            <Column gap="xxs">
+            <Column gap="xxs" style={styles.orderName}>
               <Text variant="statValue" align="center">
                 Order {formatOrderNumber(order)}
               </Text>
@@ -117,4 +117,7 @@ export function SaleSummary({
   );
 }
 
-const styles = StyleSheet.create({grow: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  grow: {flexGrow: 1},
+  orderName: {alignSelf: 'stretch'},
+});

@@ -25,7 +25,7 @@ export function QuickActions({isInHeader}: {isInHeader?: boolean}) {
   const {role} = useAppSelector(selectCurrentStaff);
   const [isSoldOutOpen, setIsSoldOutOpen] = useState(false);
   const hasDrawer = canOpenSection(role, 'Register');
-  // A lone tile would stretch across a tablet's screen.
+  // A lone action spans a phone's screen, which suits a button and not a tile.
   const Action = isInHeader || !hasDrawer ? ActionButton : ActionTile;
   return (
     <>

@@ -4,7 +4,7 @@ import {Badge, type BadgeProps} from '../../../components/Badge';
 import {useCardStyles} from '../../../components/Card';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {Column, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
+import {limitLines, Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatMoney} from '../../../domain/money';
 import {joinDetails, preventBreaksAfterNumbers} from '../../../domain/text';
@@ -48,7 +48,7 @@ export const ItemTile = memo(
           ]}>
           <ItemPicture itemId={item.id} size={pictureSize} />
         </Column>
-        <Text variant="heading" numberOfLines={3}>
+        <Text variant="heading" {...limitLines(item.name, 3)}>
           {preventBreaksAfterNumbers(item.name)}
         </Text>
         <Row gap="xs" justify="space-between" wrap style={styles.priceRow}>

@@ -72,6 +72,11 @@ export function ModifierSheet({
     note: cleanText(note) || null,
   };
   const repeatingGroups = groups.filter(group => group.allowRepeats);
+  // For a mixed dozen, the count and the fill button already say what is missing.
+  const isIncompleteMix =
+    groups.length === 1 &&
+    groups[0].allowRepeats &&
+    !isGroupSatisfied(selection, groups[0]);
   const problem = findProblem(line, groups);
   const allergens = useAppSelector(
     state => selectLineAllergens(state, line),
@@ -105,7 +110,7 @@ export function ModifierSheet({
           {allergyWarning ? (
             <Notice tone="danger" title={allergyWarning} />
           ) : null}
-          {problem ? (
+          {problem && !isIncompleteMix ? (
             <Text variant="caption" color="warningText" align="right">
               {problem}
             </Text>
