@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {IconName} from './Icon';
 
 export interface Choice<Value> {
@@ -5,6 +6,8 @@ export interface Choice<Value> {
   label: string;
   detail?: string;
   icon?: IconName;
+  /** Shown in place of `icon` in a `ChoiceSheet`. */
+  picture?: ReactNode;
 }
 
 /** The props shared by every single-choice control. */

@@ -35,7 +35,10 @@ export function ChoiceSheet<Value extends string | number>({
       title={choice.label}
       detail={choice.detail}
       truncate={isSearchable}
-      leading={choice.icon && <Icon name={choice.icon} color="textMuted" />}
+      leading={
+        choice.picture ??
+        (choice.icon && <Icon name={choice.icon} color="textMuted" />)
+      }
       trailing={
         choice.value === value ? (
           <Icon name="checkmark-circle" size={24} color="primaryText" />

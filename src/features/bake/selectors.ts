@@ -17,11 +17,13 @@ export const selectBakeSources = createSelector(
   listBakeSources,
 );
 
-/** In order of their start, so that a card keeps its position from boil to finish. */
+/** Boiling batches first, because their timers are the shortest. Extending a timer keeps the order. */
 export const selectRunningBakes = createSelector(
   [selectUnfinishedBakes],
   bakes =>
-    sortBy(bakes, bake => bake.startedAt ?? '').flatMap(bake => {
+    sortBy(bakes, bake =>
+      [Number(bake.state !== 'boiling'), bake.startedAt].join(),
+    ).flatMap(bake => {
       const timer = getBakeTimer(bake);
       return timer ? [{bake, timer}] : [];
     }),

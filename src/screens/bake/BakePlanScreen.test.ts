@@ -84,7 +84,7 @@ describe('waste', () => {
 
     await pressButton('Log waste');
     await selectChoice('Product', 'Plain');
-    await selectChoice('Reason', 'Dropped');
+    await pressControl('radio', 'Dropped');
     await pressDigits('3');
     await pressButton('Save waste');
 

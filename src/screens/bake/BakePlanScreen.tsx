@@ -1,18 +1,17 @@
 import {useFocusEffect} from '@react-navigation/native';
+import moment from 'moment-timezone';
 import {useCallback, useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
 import {Column, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {SyncBadge} from '../../components/sync/SyncBadge';
-import {convertToLocalTime, getDayStart} from '../../domain/time';
 import type {MenuItem} from '../../domain/types';
 import {selectBakedItems} from '../../features/menu/selectors';
-import {selectStore} from '../../features/session/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useBakePlan} from '../../hooks/useBakePlan';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
-import {useGutter, useIsWide} from '../../hooks/useIsWide';
+import {useGutter, useIsMedium, useIsWide} from '../../hooks/useIsWide';
 import {useRuntime} from '../../hooks/useRuntime';
 import {BakeBatchSheet} from './components/BakeBatchSheet';
 import {BatchList} from './components/BatchList';
@@ -37,11 +36,12 @@ type OpenSheet =
 export function BakePlanScreen() {
   const isWide = useIsWide();
   const isTable = useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
+  const ActionButton = useIsMedium() ? Button : IconButton;
   const bottomPadding = {paddingBottom: useGutter()};
-  const store = useAppSelector(selectStore);
+
   const items = useAppSelector(selectBakedItems);
   const rows = useBakePlan();
-  const dayStart = getDayStart(useBusinessDate(), store);
+  const subtitle = moment.utc(useBusinessDate()).format('dddd, MMMM D');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const openBatchSheet = useCallback(
     (item: MenuItem) => setSheet({name: 'batch', item}),
@@ -55,7 +55,7 @@ export function BakePlanScreen() {
 
   if (rows.length === 0) {
     return (
-      <Screen scroll title="Bake plan">
+      <Screen scroll title="Bake plan" subtitle={subtitle}>
         <BatchList />
         <EmptyBakePlan />
       </Screen>
@@ -63,7 +63,7 @@ export function BakePlanScreen() {
   }
 
   const closeSheet = () => setSheet(null);
-  const ActionButton = isWide ? Button : IconButton;
+
   const startButton = (
     <Button
       icon="add"
@@ -79,9 +79,7 @@ export function BakePlanScreen() {
     <>
       <Screen
         title="Bake plan"
-        subtitle={convertToLocalTime(dayStart, store.timeZone).format(
-          'dddd, MMMM D',
-        )}
+        subtitle={subtitle}
         actions={
           <>
             {isWide && <SyncBadge />}

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {expectLabel, expectText} from '../../../test/assertions';
-import {launchBakePlan} from '../../../test/bakeActions';
+import {launchBakePlan, selectChoice} from '../../../test/bakeActions';
+import {POPPY} from '../../../test/bakeBuilders';
 import {attachForecastRoutes} from '../../../test/fakeServer/forecastRoutes';
 import {
   buildDailyResult,
@@ -20,9 +21,9 @@ const RESULTS = [
 
 async function launchReports(
   results = RESULTS,
-  forecast = buildForecastRecord(),
+  forecasts = [buildForecastRecord()],
 ) {
-  const app = await launchBakePlan([forecast], {
+  const app = await launchBakePlan(forecasts, {
     role: 'manager',
     section: 'Reports',
     layout: 'tablet',
@@ -56,7 +57,7 @@ test('the last 7 days leave out older results', async () => {
 test('a product’s chart marks its sold-out days', async () => {
   await openBakeReport();
 
-  await pressControl('radio', 'Plain');
+  await selectChoice('Product', 'Plain');
 
   expectLabel('Jan 15: sold 100 · forecast 90 · sold out');
 });
@@ -71,10 +72,24 @@ test('one tap makes the suggestions the weekday pars', async () => {
   expectLabel('Plain: Par 190');
 });
 
+test('one confirmation takes the suggestions of every product', async () => {
+  await openBakeReport(RESULTS, [
+    buildForecastRecord(),
+    buildForecastRecord({item: POPPY}),
+  ]);
+
+  await pressButton('Use all suggested pars');
+  await pressButton('Use pars');
+
+  await openSection('Bake');
+  expectLabel('Plain: Par 190');
+  expectLabel('Poppy: Par 190');
+});
+
 test('under two weeks of history, it suggests no pars', async () => {
   await openBakeReport(
     [buildDailyResult({expectedQty: null})],
-    buildForecastRecord({historyDayCount: 1, days: []}),
+    [buildForecastRecord({historyDayCount: 1, days: []})],
   );
 
   expectText('No forecast yet');

@@ -10,7 +10,6 @@ export function BakeReportScreen() {
   const report = useServerData(fetchBakeReport);
   return (
     <Screen
-      scroll
       title="Bake report"
       subtitle="Forecast, waste and sell-outs"
       onBack={navigation.goBack}>

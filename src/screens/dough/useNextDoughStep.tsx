@@ -34,8 +34,8 @@ export function useNextDoughStep(dough: DoughBatch): NextDoughStep | null {
     const isConfirmed =
       !selectIsManagerUnlocked(getState()) ||
       (await confirm({
-        title: `Mark ${name} ready early?`,
-        message: `Its recipe asks for at least ${minimum}.`,
+        title: 'Mark it ready early?',
+        message: `${name} needs at least ${minimum}.`,
         confirmLabel: 'Approve',
       }));
     return isConfirmed

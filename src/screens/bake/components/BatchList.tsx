@@ -1,11 +1,15 @@
 import {ListGroup} from '../../../components/ListRow';
 import {useDialog} from '../../../components/overlays/dialogs';
+import {moveToOven} from '../../../domain/production/bake';
 import type {BakeBatch} from '../../../domain/types';
 import {
   selectPlannedBakes,
   selectRunningBakes,
 } from '../../../features/bake/selectors';
-import {useAppSelector} from '../../../hooks/redux';
+import {updateRecord} from '../../../features/records/thunks';
+import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {useRunAction} from '../../../hooks/useAsyncAction';
+import {waitForDoubleTapTimeout} from '../waitForDoubleTapTimeout';
 import {CardSection} from './CardSection';
 import {FinishBatchSheet} from './FinishBatchSheet';
 import {PlannedBatchRow} from './PlannedBatchRow';
@@ -15,6 +19,13 @@ export function BatchList() {
   const runningBakes = useAppSelector(selectRunningBakes);
   const plannedBakes = useAppSelector(selectPlannedBakes);
   const showDialog = useDialog();
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction('Batch not saved');
+
+  async function moveBakeToOven(bake: BakeBatch): Promise<void> {
+    await dispatch(updateRecord('bakeBatch', bake.id, moveToOven));
+    await waitForDoubleTapTimeout();
+  }
 
   function openFinishSheet(bake: BakeBatch): void {
     showDialog(close => <FinishBatchSheet bake={bake} onClose={close} />);
@@ -28,6 +39,7 @@ export function BatchList() {
               key={bake.id}
               bake={bake}
               timer={timer}
+              onMoveToOven={() => runAction(() => moveBakeToOven(bake))}
               onFinish={() => openFinishSheet(bake)}
             />
           ))}

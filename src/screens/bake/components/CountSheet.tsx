@@ -4,6 +4,7 @@ import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {IntegerKeypad} from '../../../components/Keypad';
 import {Row} from '../../../components/layout';
 import {EditSheet} from '../../../components/overlays/EditSheet';
+import {formatProductName} from '../../../domain/forecast/labels';
 import type {BakePlanRow} from '../../../domain/production/bakePlan';
 import {MAX_STOCK_QTY} from '../../../domain/production/stockEntries';
 import type {MenuItem} from '../../../domain/types';
@@ -47,7 +48,7 @@ export function CountSheet({items, rows, onClose}: CountSheetProps) {
 
   return (
     <EditSheet
-      title={`Count ${item.name}`}
+      title={`Count ${formatProductName(item)}`}
       subtitle={
         hasSeveralItems
           ? `Product ${itemIndex + 1} of ${items.length}`

@@ -1,12 +1,10 @@
-import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Illustration} from '../../../components/illustrations/Illustration';
 import {selectIsManagerUnlocked} from '../../../features/staff/selectors';
 import {useAppSelector} from '../../../hooks/redux';
-import {useAppNavigation} from '../../../navigation/routes';
+import {AdminPageButton} from '../../admin/AdminPageButton';
 
 export function EmptyBakePlan() {
-  const navigation = useAppNavigation();
   const isManager = useAppSelector(selectIsManagerUnlocked);
   return (
     <EmptyState
@@ -17,13 +15,7 @@ export function EmptyBakePlan() {
           ? 'Mark a menu item as baked and give it a par. It then shows here with how many to bake.'
           : 'Ask a manager to add baked products to the menu.'
       }>
-      {isManager && (
-        <Button
-          size="large"
-          label="Open Menu editor"
-          onPress={() => navigation.navigate('Admin', {page: 'menu'})}
-        />
-      )}
+      <AdminPageButton label="Open Menu editor" page="menu" />
     </EmptyState>
   );
 }

@@ -1,29 +1,24 @@
 import {useState} from 'react';
-import {WeekTable} from '../../../components/forecast/WeekTable';
 import {ListGroup, ListRow} from '../../../components/ListRow';
-import {Sheet} from '../../../components/overlays/Sheet';
-import {Text} from '../../../components/Text';
 import {sumBy} from '../../../domain/collections';
 import {
   explainMissingForecast,
   findDayForecast,
-  FORECAST_METHOD,
   suggestDayQty,
-  SUGGESTION_METHOD,
 } from '../../../domain/forecast/forecast';
 import {
   formatPieces,
   SHORT_WEEKDAY_NAMES,
 } from '../../../domain/forecast/labels';
-import {RUN_OUT_METHOD} from '../../../domain/forecast/runOut';
 import {addDays, getWeekdayIndex} from '../../../domain/time';
 import {
-  selectForecastsByItemId,
   selectForecasts,
+  selectForecastsByItemId,
 } from '../../../features/forecast/selectors';
 import {selectBakedItems} from '../../../features/menu/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
+import {ForecastSheet} from './ForecastSheet';
 
 export function ForecastGroup() {
   const today = useBusinessDate();
@@ -64,20 +59,13 @@ export function ForecastGroup() {
         />
       </ListGroup>
       {isSheetOpen && (
-        <Sheet
-          title="Next 7 days"
-          subtitle="Suggested pieces, without orders placed ahead"
-          onClose={() => setIsSheetOpen(false)}>
-          <WeekTable
-            dayLabels={dates.map(
-              date => SHORT_WEEKDAY_NAMES[getWeekdayIndex(date)],
-            )}
-            rows={rows}
-          />
-          <Text variant="caption" color="textMuted">
-            {`${FORECAST_METHOD} ${SUGGESTION_METHOD}\n\n${RUN_OUT_METHOD}`}
-          </Text>
-        </Sheet>
+        <ForecastSheet
+          dayLabels={dates.map(
+            date => SHORT_WEEKDAY_NAMES[getWeekdayIndex(date)],
+          )}
+          rows={rows}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

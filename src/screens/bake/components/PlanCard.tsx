@@ -1,51 +1,80 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
-import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
+import {radii, spacing} from '../../../theme/tokens';
 import {
+  CountButton,
   FIGURE_LABELS,
   FIGURE_NAMES,
   PlanFigure,
   type PlanRowProps,
   ProductLevel,
-  ScheduledDemandBadge,
+  ScheduledDemand,
   StartControl,
 } from './planRowParts';
 
+/** Five labels share a phone's width. */
+const MAX_LABEL_FONT_SCALE = 1.1;
+
 export const PlanCard = memo(
   ({row, scheduledDemand, onStart, onCount}: PlanRowProps) => {
+    const styles = useStyles();
     return (
       <Card padding="md" gap="sm" style={styles.grow}>
         <Row gap="sm">
           <ItemPicture itemId={row.item.id} size={40} />
           <ProductLevel row={row} />
-          <IconButton
-            variant="plain"
-            icon="clipboard-outline"
-            label={`Count ${row.item.name}`}
-            onPress={() => onCount(row.item)}
-          />
           <StartControl row={row} onStart={onStart} />
         </Row>
-        <Row gap="xs" align="stretch" justify="space-around">
-          {FIGURE_NAMES.map(name => (
-            <Column key={name} align="center">
-              <Column justify="center" style={styles.grow}>
-                <PlanFigure row={row} name={name} />
+        <Row gap="none" align="stretch">
+          {FIGURE_NAMES.map(name => {
+            const content = (
+              <>
+                <Row justify="center" style={styles.grow}>
+                  <PlanFigure row={row} name={name} />
+                </Row>
+                <Text
+                  aria-hidden
+                  variant="caption"
+                  color="textMuted"
+                  align="center"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+                  {FIGURE_LABELS[name]}
+                </Text>
+              </>
+            );
+            return name === 'onHand' ? (
+              <CountButton
+                key={name}
+                row={row}
+                onCount={onCount}
+                style={[styles.cell, styles.countButton]}>
+                {content}
+              </CountButton>
+            ) : (
+              <Column key={name} style={styles.cell}>
+                {content}
               </Column>
-              <Text aria-hidden variant="caption" color="textMuted">
-                {FIGURE_LABELS[name]}
-              </Text>
-            </Column>
-          ))}
+            );
+          })}
         </Row>
-        <ScheduledDemandBadge scheduledDemand={scheduledDemand} />
+        <ScheduledDemand scheduledDemand={scheduledDemand} />
       </Card>
     );
   },
 );
 
-const styles = StyleSheet.create({grow: {flexGrow: 1}});
+const useStyles = createThemedStyles(colors => ({
+  grow: {flexGrow: 1},
+  cell: {flex: 1, paddingVertical: spacing.xs},
+  countButton: {
+    flex: 1.3,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

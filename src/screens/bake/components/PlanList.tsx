@@ -1,10 +1,7 @@
 import {type ReactNode, useRef} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
-import {Column, Grid} from '../../../components/layout';
+import type {FlatList} from 'react-native';
+import {CardList} from '../../../components/CardList';
 import {SectionLabel} from '../../../components/Text';
-import {splitIntoChunks} from '../../../domain/collections';
-import type {BakePlanRow} from '../../../domain/production/bakePlan';
-import {spacing} from '../../../theme/tokens';
 import {useOnBatchStart} from '../useOnBatchStart';
 import {useScheduledDemand} from '../useScheduledDemand';
 import {useCardColumnCount} from './CardSection';
@@ -27,47 +24,26 @@ export function PlanList({rows, timers, footer, ...actions}: PlanListProps) {
     }
   });
   return (
-    <FlatList<BakePlanRow[]>
+    <CardList
       ref={list}
-      data={splitIntoChunks(rows, columnCount)}
-      keyExtractor={chunk => chunk[0].item.id}
-      renderItem={({item: chunk}) => (
-        <Grid columnCount={columnCount}>
-          {chunk.map(row => (
-            <PlanCard
-              key={row.item.id}
-              row={row}
-              scheduledDemand={describeDemand(row.item.id)}
-              {...actions}
-            />
-          ))}
-        </Grid>
+      entries={rows}
+      columnCount={columnCount}
+      getKey={row => row.item.id}
+      renderCard={row => (
+        <PlanCard
+          row={row}
+          scheduledDemand={describeDemand(row.item.id)}
+          {...actions}
+        />
       )}
-      ItemSeparatorComponent={CardSeparator}
-      ListHeaderComponent={
-        <Column gap="lg" style={styles.header}>
+      header={
+        <>
           {timers}
           <SectionLabel>Products</SectionLabel>
-        </Column>
+        </>
       }
-      ListFooterComponent={
-        footer ? (
-          <Column gap="lg" style={styles.footer}>
-            {footer}
-          </Column>
-        ) : null
-      }
+      footer={footer}
       {...PLAN_WINDOW_PROPS}
     />
   );
 }
-
-function CardSeparator() {
-  return <Column style={styles.separator} />;
-}
-
-const styles = StyleSheet.create({
-  header: {paddingBottom: spacing.sm},
-  separator: {height: spacing.md},
-  footer: {paddingTop: spacing.lg},
-});

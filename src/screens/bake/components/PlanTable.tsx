@@ -5,10 +5,10 @@ import {Icon} from '../../../components/Icon';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {Column, Divider, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
 import {sizes, spacing} from '../../../theme/tokens';
 import {useScheduledDemand} from '../useScheduledDemand';
 import {
+  CountButton,
   FIGURE_LABELS,
   FIGURE_NAMES,
   PLAN_WINDOW_PROPS,
@@ -16,7 +16,7 @@ import {
   type PlanProps,
   type PlanRowProps,
   ProductLevel,
-  ScheduledDemandBadge,
+  ScheduledDemand,
   StartControl,
 } from './planRowParts';
 
@@ -65,35 +65,33 @@ const PlanTableRow = memo(
     return (
       <>
         <Divider />
-        <Column gap="xs" style={styles.row}>
-          <Row gap="xs">
-            <Row fill>
-              {hasPicture && <ItemPicture itemId={row.item.id} size={44} />}
-              <ProductLevel row={row} />
-            </Row>
-            {FIGURE_NAMES.map(name =>
-              name === 'onHand' ? (
-                <Touchable
-                  key={name}
-                  label={`Count ${row.item.name}`}
-                  accessibilityHint={`${row.onHand} on hand`}
-                  onPress={() => onCount(row.item)}
-                  style={[styles.cell, columnStyles[name]]}>
-                  <Icon name="create-outline" size={16} color="textMuted" />
-                  <PlanFigure row={row} name={name} />
-                </Touchable>
-              ) : (
-                <Row key={name} style={[styles.cell, columnStyles[name]]}>
-                  <PlanFigure row={row} name={name} />
-                </Row>
-              ),
-            )}
-            <Column align="flex-end" style={styles.action}>
-              <StartControl row={row} onStart={onStart} />
-            </Column>
+        <Row gap="xs" style={styles.row}>
+          <Row fill>
+            {hasPicture && <ItemPicture itemId={row.item.id} size={44} />}
+            <ProductLevel row={row}>
+              <ScheduledDemand scheduledDemand={scheduledDemand} />
+            </ProductLevel>
           </Row>
-          <ScheduledDemandBadge scheduledDemand={scheduledDemand} />
-        </Column>
+          {FIGURE_NAMES.map(name =>
+            name === 'onHand' ? (
+              <CountButton
+                key={name}
+                row={row}
+                onCount={onCount}
+                style={[styles.cell, columnStyles[name]]}>
+                <Icon name="create-outline" size={16} color="textMuted" />
+                <PlanFigure row={row} name={name} />
+              </CountButton>
+            ) : (
+              <Row key={name} style={[styles.cell, columnStyles[name]]}>
+                <PlanFigure row={row} name={name} />
+              </Row>
+            ),
+          )}
+          <Column align="flex-end" style={styles.action}>
+            <StartControl row={row} onStart={onStart} />
+          </Column>
+        </Row>
       </>
     );
   },
@@ -101,10 +99,10 @@ const PlanTableRow = memo(
 
 const columnStyles = StyleSheet.create({
   par: {width: '7%'},
-  onHand: {width: '14%'},
-  plannedQty: {width: '13%'},
-  bakedQty: {width: '10%'},
-  toBakeQty: {width: '12%'},
+  onHand: {width: '12%', minWidth: 76},
+  plannedQty: {width: '12%', minWidth: 70},
+  bakedQty: {width: '9%', minWidth: 54},
+  toBakeQty: {width: '11%', minWidth: 66},
 });
 
 const styles = StyleSheet.create({
@@ -118,5 +116,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.minTouchTarget,
   },
-  action: {width: 84},
+  action: {width: 88},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {Field} from '../../../components/form/Field';
+import {listItemChoices} from '../../../components/form/itemChoices';
 import {SelectField} from '../../../components/form/SelectField';
 import {Column, Row} from '../../../components/layout';
 import type {MenuItem} from '../../../domain/types';
@@ -32,13 +33,12 @@ export function ProductQuantityFields({
         <Column fill>
           <SelectField
             label="Product"
-            choices={items.map(({name}, index) => ({
-              value: index,
-              label: name,
-            }))}
-            value={items.findIndex(({id}) => id === item?.id)}
+            choices={listItemChoices(items)}
+            value={item?.id ?? null}
             error={itemError}
-            onChange={index => onChangeItem(items[index])}
+            onChange={itemId =>
+              onChangeItem(items.find(({id}) => id === itemId)!)
+            }
           />
         </Column>
         <Column style={styles.quantity}>

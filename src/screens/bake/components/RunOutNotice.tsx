@@ -14,9 +14,7 @@ import {selectStore} from '../../../features/session/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import type {RunOutAlert} from '../../../hooks/useStockAlerts';
-
-/** The next product's alert takes this one's position, where a second tap would start it too. */
-const DOUBLE_TAP_MS = 600;
+import {waitForDoubleTapTimeout} from '../waitForDoubleTapTimeout';
 
 function describeRemedy({row, qty, plannedBake, source}: RunOutAlert): string {
   const action = formatStartAction(row.item, qty);
@@ -48,7 +46,7 @@ export function RunOutNotice({runOut}: {runOut: RunOutAlert}) {
       tone: 'success',
       title: `${formatBakeName(qty, row.item.name)} started`,
     });
-    await new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
+    await waitForDoubleTapTimeout();
   }
 
   return (

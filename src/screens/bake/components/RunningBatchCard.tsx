@@ -4,11 +4,7 @@ import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
-import {
-  type BakeTimer,
-  extendBakeTimer,
-  moveToOven,
-} from '../../../domain/production/bake';
+import {type BakeTimer, extendBakeTimer} from '../../../domain/production/bake';
 import {formatDoughName} from '../../../domain/production/dough';
 import type {BakeBatch} from '../../../domain/types';
 import {useClockValue} from '../../../hooks/useClockValue';
@@ -31,12 +27,14 @@ const OVEN_STEP = {
 interface RunningBatchCardProps {
   bake: BakeBatch;
   timer: BakeTimer;
+  onMoveToOven(): void;
   onFinish(): void;
 }
 
 export function RunningBatchCard({
   bake,
   timer,
+  onMoveToOven,
   onFinish,
 }: RunningBatchCardProps) {
   const styles = useStyles();
@@ -85,7 +83,7 @@ export function RunningBatchCard({
           variant={hasEnded ? 'primary' : 'tinted'}
           label={step.actionLabel}
           accessibilityLabel={`${step.actionLabel}: ${name}`}
-          onPress={isBoiling ? () => updateBake(moveToOven) : onFinish}
+          onPress={isBoiling ? onMoveToOven : onFinish}
         />
       </Row>
       <Column style={styles.cancelButton}>

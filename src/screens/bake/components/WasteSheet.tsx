@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
+import {ChipRow} from '../../../components/Chips';
 import {listChoices} from '../../../components/choices';
-import {SelectField} from '../../../components/form/SelectField';
+import {Field} from '../../../components/form/Field';
 import {IntegerKeypad} from '../../../components/Keypad';
 import {EditSheet} from '../../../components/overlays/EditSheet';
 import {showToast} from '../../../components/overlays/toasts';
@@ -15,6 +16,7 @@ import type {MenuItem} from '../../../domain/types';
 import {recordWaste} from '../../../features/stock/thunks';
 import {useAppDispatch} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {spacing} from '../../../theme/tokens';
 import {ProductQuantityFields} from './ProductQuantityFields';
 
 interface WasteSheetProps {
@@ -70,13 +72,17 @@ export function WasteSheet({rows, onClose}: WasteSheetProps) {
         }
         onChangeItem={setItem}
       />
-      <SelectField
+      <Field
         label="Reason"
-        choices={listChoices(WASTE_REASON_LABELS)}
-        value={reason}
-        error={isSubmitted && !reason ? 'Choose a reason.' : undefined}
-        onChange={setReason}
-      />
+        error={isSubmitted && !reason ? 'Choose a reason.' : undefined}>
+        <ChipRow
+          label="Reason"
+          choices={listChoices(WASTE_REASON_LABELS)}
+          value={reason}
+          onChange={setReason}
+          bleed={spacing.lg}
+        />
+      </Field>
       <IntegerKeypad value={qty} max={MAX_STOCK_QTY} onChange={setQty} />
     </EditSheet>
   );

@@ -1,12 +1,15 @@
+import type {PropsWithChildren} from 'react';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Column, Row} from '../../../components/layout';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
+import {Touchable, type TouchableProps} from '../../../components/Touchable';
 import {
   type BakePlanRow,
   getParFraction,
 } from '../../../domain/production/bakePlan';
+import {preventBreaksAfterNumbers} from '../../../domain/text';
 import type {MenuItem} from '../../../domain/types';
 
 export interface PlanActions {
@@ -51,6 +54,8 @@ export function PlanFigure({row, name}: {row: BakePlanRow; name: FigureName}) {
   return (
     <Text
       tabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
       aria-label={`${row.item.name}: ${FIGURE_LABELS[name]} ${value}`}
       variant={variant}
       color={value === 0 ? 'textMuted' : color}>
@@ -59,10 +64,30 @@ export function PlanFigure({row, name}: {row: BakePlanRow; name: FigureName}) {
   );
 }
 
-export function ProductLevel({row}: {row: BakePlanRow}) {
+/** Makes the on-hand figure in `children` open the product's count. */
+export function CountButton({
+  row,
+  onCount,
+  ...props
+}: Pick<PlanRowProps, 'row' | 'onCount'> &
+  Pick<TouchableProps, 'style' | 'children'>) {
   return (
-    <Column fill gap="sm">
-      <Row gap="sm" wrap>
+    <Touchable
+      label={`Count ${row.item.name}`}
+      accessibilityHint={`${row.onHand} on hand`}
+      onPress={() => onCount(row.item)}
+      {...props}
+    />
+  );
+}
+
+export function ProductLevel({
+  row,
+  children,
+}: PropsWithChildren<{row: BakePlanRow}>) {
+  return (
+    <Column fill gap="xs">
+      <Row gap="xs" wrap>
         <Text variant="bodyStrong" numberOfLines={2}>
           {row.item.name}
         </Text>
@@ -77,6 +102,7 @@ export function ProductLevel({row}: {row: BakePlanRow}) {
           color={row.isLow ? 'warning' : 'primary'}
         />
       )}
+      {children}
     </Column>
   );
 }
@@ -87,6 +113,9 @@ export function StartControl({
 }: Pick<PlanRowProps, 'row' | 'onStart'>) {
   if (row.par === 0) {
     return <Badge label="No par" />;
+  }
+  if (row.toBakeQty === 0 && row.plannedQty > row.runningQty) {
+    return <Badge tone="primary" label="Planned" />;
   }
   return row.toBakeQty > 0 ? (
     <Button
@@ -100,16 +129,12 @@ export function StartControl({
   );
 }
 
-export function ScheduledDemandBadge({
+export function ScheduledDemand({
   scheduledDemand,
 }: Pick<PlanRowProps, 'scheduledDemand'>) {
   return scheduledDemand ? (
-    <Row justify="flex-end">
-      <Badge
-        tone="primary"
-        icon="calendar-outline"
-        label={`Ordered ahead: ${scheduledDemand}`}
-      />
-    </Row>
+    <Text variant="caption" color="primaryText">
+      Ordered ahead: {preventBreaksAfterNumbers(scheduledDemand)}
+    </Text>
   ) : null;
 }

@@ -3,9 +3,9 @@ import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {FigureRow} from '../../../components/forecast/FigureRow';
-import {WeekTable} from '../../../components/forecast/WeekTable';
+import {WeekHeader, WeekRow} from '../../../components/forecast/WeekTable';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
-import {Divider, Row} from '../../../components/layout';
+import {Column, Divider, Row} from '../../../components/layout';
 import {showToast} from '../../../components/overlays/toasts';
 import {Text} from '../../../components/Text';
 import type {ResultSummary} from '../../../domain/forecast/bakeReport';
@@ -13,12 +13,15 @@ import {
   hasWeekdayPars,
   suggestWeekdayPars,
 } from '../../../domain/forecast/forecast';
-import {SHORT_WEEKDAY_NAMES} from '../../../domain/forecast/labels';
+import {
+  formatProductName,
+  SHORT_WEEKDAY_NAMES,
+} from '../../../domain/forecast/labels';
 import {getWeekdayPars} from '../../../domain/production/par';
 import {formatQty} from '../../../domain/text';
 import type {MenuItem} from '../../../domain/types';
 import {selectForecastsByItemId} from '../../../features/forecast/selectors';
-import {updateRecord} from '../../../features/records/thunks';
+import {saveWeekdayPars} from '../../../features/forecast/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
@@ -36,8 +39,8 @@ export function ProductCard({item, summary}: ProductCardProps) {
   return (
     <Card style={styles.card}>
       <Row gap="sm" style={styles.header}>
-        <ItemPicture itemId={item.id} size={40} />
-        <Text fill variant="heading" numberOfLines={2}>
+        <ItemPicture itemId={item.id} size={32} />
+        <Text fill variant="bodyStrong" numberOfLines={2}>
           {item.name}
         </Text>
         {suggestedPars && (
@@ -56,21 +59,21 @@ export function ProductCard({item, summary}: ProductCardProps) {
       {suggestedPars && (
         <>
           <Divider />
-          <WeekTable
-            dayLabels={SHORT_WEEKDAY_NAMES}
-            rows={[
-              {
-                label: 'Par now',
-                quantities: getWeekdayPars(item),
-                color: 'textMuted',
-              },
-              {
-                label: 'Suggested',
-                quantities: suggestedPars,
-                color: 'primaryText',
-              },
-            ]}
-          />
+          <Column gap="sm">
+            <WeekHeader dayLabels={SHORT_WEEKDAY_NAMES} />
+            <WeekRow
+              label="Par now"
+              dayLabels={SHORT_WEEKDAY_NAMES}
+              quantities={getWeekdayPars(item)}
+              color="textMuted"
+            />
+            <WeekRow
+              label="Suggested"
+              dayLabels={SHORT_WEEKDAY_NAMES}
+              quantities={suggestedPars}
+              color="primaryText"
+            />
+          </Column>
         </>
       )}
     </Card>
@@ -88,10 +91,11 @@ function ParControl({
   const {isRunning, runAction} = useAsyncAction('Pars not saved');
 
   async function savePars(): Promise<void> {
-    await dispatch(
-      updateRecord('menuItem', item.id, current => ({...current, weekdayPars})),
-    );
-    showToast({tone: 'success', title: `${item.name} has new pars`});
+    await dispatch(saveWeekdayPars(new Map([[item.id, weekdayPars]])));
+    showToast({
+      tone: 'success',
+      title: `${formatProductName(item)} has new pars`,
+    });
   }
 
   return hasWeekdayPars(item, weekdayPars) ? (

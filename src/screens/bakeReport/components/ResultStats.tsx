@@ -37,7 +37,7 @@ export function ResultStats({summary}: {summary: ResultSummary}) {
         icon="trending-down"
         tone="warning"
         value={formatQty(soldOutCount)}
-        detail="Times a product ran out"
+        detail="Times one ran out"
       />
     </Grid>
   );

@@ -34,8 +34,8 @@ export function MixCard({row, onMix}: MixCardProps) {
   const {recipe, toMixQty} = row;
   return (
     <Card style={styles.card}>
-      <Row gap="sm">
-        <Text fill variant="heading" numberOfLines={2}>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="heading" numberOfLines={2}>
           {recipe.name}
         </Text>
         {toMixQty > 0 ? (

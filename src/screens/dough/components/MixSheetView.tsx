@@ -33,13 +33,7 @@ export function MixSheetView({
   );
   return (
     <Column gap="md">
-      <Column gap="xs">
-        <SectionLabel>{`Mix for ${formatWeekday(date)}`}</SectionLabel>
-        <Text variant="caption" color="textMuted">
-          {MIX_SHEET_METHOD}
-        </Text>
-      </Column>
-      {missingReason && <Notice tone="neutral" {...missingReason} />}
+      <SectionLabel>{`Mix for ${formatWeekday(date)}`}</SectionLabel>
       {rows.length === 0 && (
         <Notice
           tone="success"
@@ -51,6 +45,10 @@ export function MixSheetView({
           <MixCard key={row.recipe.id} row={row} onMix={onMix} />
         ))}
       </Grid>
+      <Text variant="caption" color="textMuted">
+        {MIX_SHEET_METHOD}
+      </Text>
+      {missingReason && <Notice tone="neutral" {...missingReason} />}
       {itemsWithoutRecipe.length > 0 && (
         <Notice
           tone="neutral"
@@ -77,7 +75,7 @@ export function MixSheetNotice({mixSheet, onOpen}: MixSheetNoticeProps) {
       message={`${sumBy(rows, row => row.flourG) / 1000} kg of flour`}
       action={
         <Button
-          label="Mix sheet"
+          label="Open"
           accessibilityLabel="Open mix sheet"
           onPress={onOpen}
         />

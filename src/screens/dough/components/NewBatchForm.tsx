@@ -10,6 +10,7 @@ import {
   useConfirm,
 } from '../../../components/overlays/useConfirm';
 import {SegmentedControl} from '../../../components/SegmentedControl';
+import {formatPieces} from '../../../domain/forecast/labels';
 import {
   type BatchSize,
   type BatchUnit,
@@ -19,6 +20,7 @@ import {
   parseFlourG,
   stepBatchSize,
 } from '../../../domain/production/batchSize';
+import {calculateExpectedPieces} from '../../../domain/production/recipe';
 import {startDoughBatch} from '../../../features/dough/thunks';
 import {
   selectRecipes,
@@ -27,7 +29,7 @@ import {
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsMedium, useIsWide} from '../../../hooks/useIsWide';
 import {AmountField} from './AmountField';
 import {DockedPanel} from './DockedPanel';
 import {WeightTable} from './WeightTable';
@@ -56,6 +58,8 @@ export function NewBatchForm({
 }: NewBatchFormProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  // A phone needs the footer's height for the weights.
+  const isYieldInFooter = useIsMedium();
   const Container = useIsWide() ? DockedPanel : Sheet;
   const isKeyboardVisible = useIsKeyboardVisible();
   const {isRunning, runAction} = useAsyncAction('Batch not started');
@@ -69,6 +73,7 @@ export function NewBatchForm({
   const recipe = recipes.find(({id}) => id === recipeId) ?? recipes[0];
   const size = editedSize ?? createBatchSize('kg', initialFlourG);
   const flourG = parseFlourG(recipe, size);
+  const yieldCard = <YieldCard formula={recipe} flourG={flourG} />;
 
   async function startBatch(): Promise<void> {
     if (flourG !== null) {
@@ -87,11 +92,15 @@ export function NewBatchForm({
   return (
     <Container
       title="New batch"
-      subtitle="Weights update as you type"
+      subtitle={
+        isYieldInFooter || flourG === null
+          ? 'Weights update as you type'
+          : `Makes ${formatPieces(calculateExpectedPieces(recipe, flourG))}`
+      }
       onClose={requestClose}
       footer={
         <>
-          {!isKeyboardVisible && <YieldCard formula={recipe} flourG={flourG} />}
+          {isYieldInFooter && !isKeyboardVisible && yieldCard}
           <Button
             size="large"
             label="Start batch"
@@ -127,6 +136,7 @@ export function NewBatchForm({
         />
       </Column>
       <WeightTable formula={recipe} flourG={flourG} />
+      {!isYieldInFooter && yieldCard}
     </Container>
   );
 }

@@ -1,14 +1,10 @@
-import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Illustration} from '../../../components/illustrations/Illustration';
 import {selectIsManagerUnlocked} from '../../../features/staff/selectors';
-import {appLocked} from '../../../features/staff/slice';
-import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
-import {useAppNavigation} from '../../../navigation/routes';
+import {useAppSelector} from '../../../hooks/redux';
+import {AdminPageButton} from '../../admin/AdminPageButton';
 
 export function EmptyMenu() {
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const isManager = useAppSelector(selectIsManagerUnlocked);
   return (
     <EmptyState
@@ -19,19 +15,7 @@ export function EmptyMenu() {
           ? 'The chain’s starter menu takes one tap.'
           : 'A manager adds them in the Menu editor.'
       }>
-      {isManager ? (
-        <Button
-          size="large"
-          label="Open Menu editor"
-          onPress={() => navigation.navigate('Admin', {page: 'menu'})}
-        />
-      ) : (
-        <Button
-          size="large"
-          label="Switch to a manager"
-          onPress={() => dispatch(appLocked())}
-        />
-      )}
+      <AdminPageButton label="Open Menu editor" page="menu" />
     </EmptyState>
   );
 }
