@@ -39,7 +39,9 @@ export function DateField({
         label={`${label}: ${dateText}`}
         onPress={chooseDate}
         style={[fieldStyles.box, isInvalid && fieldStyles.invalidBox]}>
-        <Text fill>{dateText}</Text>
+        <Text fill numberOfLines={1} adjustsFontSizeToFit>
+          {dateText}
+        </Text>
         <Icon name="calendar-outline" size={18} color="textMuted" />
       </Touchable>
     </Field>

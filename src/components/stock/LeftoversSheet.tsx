@@ -1,17 +1,23 @@
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
 import {sumBy} from '../../domain/collections';
 import type {LeftoverDecision} from '../../domain/production/leftovers';
-import {joinDetails} from '../../domain/text';
+import {formatQty, joinDetails} from '../../domain/text';
 import {selectLeftovers} from '../../features/stock/leftoverSelectors';
 import {resolveLeftovers} from '../../features/stock/thunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useIsMedium} from '../../hooks/useIsWide';
+import {spacing} from '../../theme/tokens';
 import {Button} from '../Button';
 import {listChoices} from '../choices';
-import {Column, Divider} from '../layout';
+import {Illustration} from '../illustrations/Illustration';
+import {ItemPicture} from '../illustrations/ItemPicture';
+import {Column, Divider, Row} from '../layout';
 import {ListRow} from '../ListRow';
 import {EditSheet} from '../overlays/EditSheet';
 import {SegmentedControl} from '../SegmentedControl';
+import {Text} from '../Text';
 
 const DECISION_CHOICES = listChoices<LeftoverDecision>({
   carryOver: 'Carry over',
@@ -55,10 +61,11 @@ export function LeftoversSheet({
 
   return (
     <EditSheet
+      holdsList
       title={title}
       subtitle={joinDetails(
-        `${carriedQty} to carry over`,
-        `${wastedQty} to waste`,
+        `${formatQty(carriedQty)} to carry over`,
+        `${formatQty(wastedQty)} to waste`,
       )}
       isDirty={wastedQty > 0}
       onClose={onClose}
@@ -70,14 +77,12 @@ export function LeftoversSheet({
           onPress={() => runAction(saveDecisions)}
         />
       }>
-      <Column>
-        {leftovers.length === 0 && (
-          <ListRow title="Nothing is left to decide" />
-        )}
+      <Column fill>
         {leftovers.length > 1 && (
           <>
             <DecisionRow
               name="All products"
+              picture={<Illustration name="dozen" size={40} />}
               qty={totalQty}
               decision={
                 DECISION_CHOICES.find(({value}) => sumQty(value) === totalQty)
@@ -94,17 +99,24 @@ export function LeftoversSheet({
             <Divider />
           </>
         )}
-        {leftovers.map(({item, qty}) => (
-          <DecisionRow
-            key={item.id}
-            name={item.name}
-            qty={qty}
-            decision={getDecision(item.id)}
-            onChange={decision =>
-              setDecisions({...decisions, [item.id]: decision})
-            }
-          />
-        ))}
+        <FlatList
+          data={leftovers}
+          keyExtractor={({item}) => item.id}
+          initialNumToRender={12}
+          windowSize={5}
+          ListEmptyComponent={<ListRow title="Nothing is left to decide" />}
+          renderItem={({item: {item, qty}}) => (
+            <DecisionRow
+              name={item.name}
+              picture={<ItemPicture itemId={item.id} size={40} />}
+              qty={qty}
+              decision={getDecision(item.id)}
+              onChange={decision =>
+                setDecisions({...decisions, [item.id]: decision})
+              }
+            />
+          )}
+        />
       </Column>
     </EditSheet>
   );
@@ -112,24 +124,42 @@ export function LeftoversSheet({
 
 interface DecisionRowProps {
   name: string;
+  /** Omitted on a phone, where the name needs the width. */
+  picture: ReactNode;
   qty: number;
   decision: LeftoverDecision | null;
   onChange(decision: LeftoverDecision): void;
 }
 
-function DecisionRow({name, qty, decision, onChange}: DecisionRowProps) {
+function DecisionRow({
+  name,
+  picture,
+  qty,
+  decision,
+  onChange,
+}: DecisionRowProps) {
+  const isMedium = useIsMedium();
   return (
-    <ListRow
-      title={name}
-      detail={`${qty} left`}
-      trailing={
-        <SegmentedControl
-          label={`${name} leftovers`}
-          choices={DECISION_CHOICES}
-          value={decision}
-          onChange={onChange}
-        />
-      }
-    />
+    <Row wrap gap="sm" justify="flex-end" style={styles.row}>
+      {isMedium && picture}
+      <Column gap="xxs" style={styles.name}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="caption" color="textMuted">
+          {formatQty(qty)} left
+        </Text>
+      </Column>
+      <SegmentedControl
+        label={`${name} leftovers`}
+        choices={DECISION_CHOICES}
+        value={decision}
+        onChange={onChange}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.sm},
+  // A long name takes the whole line, and the control wraps below it.
+  name: {flexGrow: 1, flexShrink: 1},
+});

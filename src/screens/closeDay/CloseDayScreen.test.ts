@@ -78,7 +78,7 @@ test('the summary leads back to a skipped step, and then shows its result', asyn
   await launchCloseDay({...buildPaidOrder(), state: 'completed'});
   await pressControl('radio', /^Summary/);
 
-  await pressButton('Review drawer');
+  await pressButton('Drawer');
   await pressButton('Removed device');
   await saveTotalCount('19900');
   await pressButton('Done');

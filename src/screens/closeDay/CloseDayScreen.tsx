@@ -1,6 +1,7 @@
 import {type ComponentType, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Column, ScrollColumn} from '../../components/layout';
+import {MainAction} from '../../components/MainAction';
 import {Screen} from '../../components/Screen';
 import {formatShiftDate} from '../../domain/shifts/hours';
 import {joinDetails} from '../../domain/text';
@@ -61,25 +62,27 @@ export function CloseDayScreen({navigation}: ScreenProps<'CloseDay'>) {
               onSelectStep={setStepName}
             />
           </ScrollColumn>
-          {nextStep ? (
-            <Button
-              size="large"
-              variant={
-                blockingSteps.includes(steps[stepIndex])
-                  ? 'secondary'
-                  : 'primary'
-              }
-              label={`Next: ${nextStep.name}`}
-              onPress={() => setStepName(nextStep.name)}
-            />
-          ) : (
-            <Button
-              size="large"
-              variant={blockingSteps.length > 0 ? 'secondary' : 'primary'}
-              label={blockingSteps.length > 0 ? 'Finish later' : 'Finish'}
-              onPress={navigation.goBack}
-            />
-          )}
+          <MainAction>
+            {nextStep ? (
+              <Button
+                size="large"
+                variant={
+                  blockingSteps.includes(steps[stepIndex])
+                    ? 'secondary'
+                    : 'primary'
+                }
+                label={`Next: ${nextStep.name}`}
+                onPress={() => setStepName(nextStep.name)}
+              />
+            ) : (
+              <Button
+                size="large"
+                variant={blockingSteps.length > 0 ? 'secondary' : 'primary'}
+                label={blockingSteps.length > 0 ? 'Finish later' : 'Finish'}
+                onPress={navigation.goBack}
+              />
+            )}
+          </MainAction>
         </Column>
       </Column>
     </Screen>

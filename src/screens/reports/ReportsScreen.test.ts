@@ -133,6 +133,22 @@ test('names a stale device only on dates that it may hold records of', async () 
   expect(screen.queryByText(/Patio/)).toBeNull();
 });
 
+test('counts the stale devices when there are more than two', async () => {
+  const {server} = await launchHome();
+  server.routes['GET /devices'] = () => [
+    200,
+    ['Patio', 'Kitchen', 'Van'].map(name => ({
+      id: createId(),
+      name,
+      lastSyncedAt: getTimestamp('07:15'),
+    })),
+  ];
+
+  await openSection('Reports');
+
+  expectText('3 devices have not synced lately. See All devices in Admin.');
+});
+
 test('counts a sale that is waiting to sync, and says so', async () => {
   const {device} = await startDevice();
   device.platform.setOnline(false);

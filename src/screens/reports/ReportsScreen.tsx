@@ -9,18 +9,18 @@ import {joinDetails} from '../../domain/text';
 import {selectStore} from '../../features/session/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
+import {useIsMedium} from '../../hooks/useIsWide';
 import {PeriodControls} from './components/PeriodControls';
 import {ReportBody, ReportSkeleton} from './components/ReportBody';
 import {BakeReportButton, CloseDayButton} from './components/routeButtons';
 import {ExportSheet} from './export/ExportSheet';
 import {useReport} from './useReport';
-import {useReportLayout} from './useReportLayout';
 import {useSyncWarnings} from './useSyncWarnings';
 
 export function ReportsScreen() {
   const store = useAppSelector(selectStore);
   const today = useBusinessDate();
-  const isLarge = useReportLayout() === 'large';
+  const isMedium = useIsMedium();
   const [kind, setKind] = useState<PeriodKind>('day');
   // Null follows today, so a screen that stays open overnight moves on with it.
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -30,18 +30,6 @@ export function ReportsScreen() {
   const report = useReport(period);
   const {warnings, areAllDevicesSynced} = useSyncWarnings(period);
 
-  const controls = (
-    <PeriodControls
-      period={period}
-      date={date}
-      onChangeKind={setKind}
-      onChangeDate={nextDate =>
-        setChosenDate(
-          getPeriod(kind, nextDate).endDate >= today ? null : nextDate,
-        )
-      }
-    />
-  );
   return (
     <Screen
       scroll
@@ -52,25 +40,34 @@ export function ReportsScreen() {
       )}
       actions={
         <>
-          {isLarge && controls}
+          {isMedium && <BakeReportButton />}
           <Button
             label="Export"
             icon="download-outline"
             variant="tinted"
             onPress={() => setIsExportOpen(true)}
           />
-          {isLarge && <CloseDayButton />}
+          {isMedium && <CloseDayButton />}
         </>
       }
       footer={
-        !isLarge && (
-          <Row justify="flex-end">
+        !isMedium && (
+          <Row>
             <BakeReportButton />
             <CloseDayButton />
           </Row>
         )
       }>
-      {!isLarge && controls}
+      <PeriodControls
+        period={period}
+        date={date}
+        onChangeKind={setKind}
+        onChangeDate={nextDate =>
+          setChosenDate(
+            getPeriod(kind, nextDate).endDate >= today ? null : nextDate,
+          )
+        }
+      />
       {report.data && warnings.length > 0 && (
         <Notice
           tone="warning"
@@ -85,11 +82,7 @@ export function ReportsScreen() {
         skeleton={<ReportSkeleton />}>
         {data => <ReportBody report={data} period={period} />}
       </ServerDataView>
-      {isLarge && (
-        <Row justify="flex-end">
-          <BakeReportButton />
-        </Row>
-      )}
+
       {isExportOpen && (
         <ExportSheet
           startDate={period.startDate}

@@ -2,6 +2,7 @@ import {isPeriodOnDevice, type Period} from '../../domain/reports/periods';
 import {isDeviceStale} from '../../domain/reports/staleDevices';
 import {formatCount} from '../../domain/text';
 import {formatDateTime} from '../../domain/time';
+import type {Schemas} from '../../domain/types';
 import {selectDevice, selectStore} from '../../features/session/selectors';
 import {
   selectIsOffline,
@@ -13,6 +14,8 @@ import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {usePolledServerData} from '../../hooks/usePolledServerData';
 import {useRuntime} from '../../hooks/useRuntime';
 import {fetchDevices} from '../../services/devicesApi';
+
+const MAX_DESCRIBED_DEVICE_COUNT = 2;
 
 interface SyncWarnings {
   /** One sentence for each reason why the report may be incomplete. */
@@ -36,6 +39,22 @@ function useOwnDeviceWarnings(period: Period): string[] {
   ].filter(warning => warning !== false);
 }
 
+function describeStaleDevices(
+  devices: Schemas['SignedInDevice'][],
+  timeZone: string,
+): string[] {
+  if (devices.length > MAX_DESCRIBED_DEVICE_COUNT) {
+    return [
+      `${devices.length} devices have not synced lately. See All devices in Admin.`,
+    ];
+  }
+  return devices.map(({name, lastSyncedAt}) =>
+    lastSyncedAt
+      ? `${name} last synced ${formatDateTime(lastSyncedAt, timeZone)}.`
+      : `${name} has never synced.`,
+  );
+}
+
 export function useSyncWarnings(period: Period): SyncWarnings {
   const {clock} = useRuntime();
   const store = useAppSelector(selectStore);
@@ -49,11 +68,7 @@ export function useSyncWarnings(period: Period): SyncWarnings {
   );
   const warnings = [
     ...useOwnDeviceWarnings(period),
-    ...staleDevices.map(({name, lastSyncedAt}) =>
-      lastSyncedAt
-        ? `${name} last synced ${formatDateTime(lastSyncedAt, store.timeZone)}.`
-        : `${name} has never synced.`,
-    ),
+    ...describeStaleDevices(staleDevices, store.timeZone),
   ];
   return {
     warnings,

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Header} from '../../../components/Screen';
 import {formatCount} from '../../../domain/text';
 import {selectClosingDrawers} from '../../../features/shifts/drawerSelectors';
 import {useAppSelector} from '../../../hooks/redux';
@@ -7,6 +6,7 @@ import {DrawerCountSheet} from '../../drawer/components/DrawerCountSheet';
 import {DrawerList} from '../../drawer/components/DrawerList';
 import type {StepProps} from '../useClosingSteps';
 import {FinishedStep} from './FinishedStep';
+import {StepHeader} from './StepHeader';
 
 export function DrawerStep({businessDate}: StepProps) {
   const drawers = useAppSelector(state =>
@@ -28,14 +28,14 @@ export function DrawerStep({businessDate}: StepProps) {
   return (
     <>
       {openCount > 0 ? (
-        <Header
+        <StepHeader
           title={`${formatCount(openCount, 'drawer')} to count`}
-          subtitle="Tap a drawer and count its cash. You’ll see what was expected afterwards."
+          message="Tap a drawer and count its cash. You’ll see what was expected afterwards."
         />
       ) : (
-        <Header
+        <StepHeader
           title="Every drawer is counted"
-          subtitle="Tap a drawer to see its breakdown."
+          message="Tap a drawer to see its breakdown."
         />
       )}
       <DrawerList title="Drawers" drawers={drawers} onSelect={setSelectedId} />

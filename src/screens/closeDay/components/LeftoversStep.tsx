@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
-import {Illustration} from '../../../components/illustrations/Illustration';
+import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {ListGroup, ListRow} from '../../../components/ListRow';
-import {Header} from '../../../components/Screen';
 import {LeftoversSheet} from '../../../components/stock/LeftoversSheet';
 import {Text} from '../../../components/Text';
 import {sumBy} from '../../../domain/collections';
@@ -10,6 +9,10 @@ import {selectLeftovers} from '../../../features/stock/leftoverSelectors';
 import {useAppSelector} from '../../../hooks/redux';
 import type {StepProps} from '../useClosingSteps';
 import {FinishedStep} from './FinishedStep';
+import {StepHeader} from './StepHeader';
+
+/** The sheet lists every product. */
+const MAX_ROW_COUNT = 20;
 
 export function LeftoversStep({businessDate}: StepProps) {
   const leftovers = useAppSelector(state =>
@@ -26,21 +29,21 @@ export function LeftoversStep({businessDate}: StepProps) {
   }
   return (
     <>
-      <Header
+      <StepHeader
         title={`${sumBy(leftovers, leftover => leftover.qty)} left on the shelf`}
-        subtitle="Log what you throw out. What you keep is offered to the baker in the morning."
-      />
-      <Button
-        variant="tinted"
-        icon="trash-outline"
-        label="Choose what to waste"
-        onPress={() => setIsSheetOpen(true)}
-      />
+        message="Log what you throw out. What you keep is offered to the baker in the morning.">
+        <Button
+          variant="tinted"
+          icon="trash-outline"
+          label="Choose what to waste"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </StepHeader>
       <ListGroup title="Kept for tomorrow">
-        {leftovers.map(({item, qty}) => (
+        {leftovers.slice(0, MAX_ROW_COUNT).map(({item, qty}) => (
           <ListRow
             key={item.id}
-            leading={<Illustration name={item.illustration} size={40} />}
+            leading={<ItemPicture itemId={item.id} size={40} />}
             title={item.name}
             trailing={
               <Text variant="bodyStrong" tabular>
@@ -49,6 +52,12 @@ export function LeftoversStep({businessDate}: StepProps) {
             }
           />
         ))}
+        {leftovers.length > MAX_ROW_COUNT && (
+          <ListRow
+            title={`And ${leftovers.length - MAX_ROW_COUNT} more`}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
       </ListGroup>
       {isSheetOpen && (
         <LeftoversSheet

@@ -2,7 +2,6 @@ import {Button} from '../../../components/Button';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {OrderRow} from '../../../components/orders/OrderRow';
 import {useConfirm} from '../../../components/overlays/useConfirm';
-import {Header} from '../../../components/Screen';
 import {formatMoney} from '../../../domain/money';
 import {canHandOffInBulk} from '../../../domain/shifts/closingOrders';
 import {formatCount} from '../../../domain/text';
@@ -18,6 +17,7 @@ import {useRuntime} from '../../../hooks/useRuntime';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {StepProps} from '../useClosingSteps';
 import {FinishedStep} from './FinishedStep';
+import {StepHeader} from './StepHeader';
 
 /** A store that does not use the board ends the day with every order unfinished. */
 const MAX_ROW_COUNT = 30;
@@ -58,18 +58,18 @@ export function OrdersStep({businessDate}: StepProps) {
   }
   return (
     <>
-      <Header
+      <StepHeader
         title={formatCount(orders.length, 'unfinished order')}
-        subtitle="Open one to take payment, void or refund it. Any that you leave are still there tomorrow."
-      />
-      {paidOrders.length > 0 && (
-        <Button
-          icon="checkmark-done"
-          label={handOffLabel}
-          busy={isRunning}
-          onPress={() => runAction(requestHandOff)}
-        />
-      )}
+        message="Open one to take payment, void or refund it. Any that you leave are still there tomorrow.">
+        {paidOrders.length > 0 && (
+          <Button
+            icon="checkmark-done"
+            label={handOffLabel}
+            busy={isRunning}
+            onPress={() => runAction(requestHandOff)}
+          />
+        )}
+      </StepHeader>
       <ListGroup>
         {orders.slice(0, MAX_ROW_COUNT).map(order => (
           <OrderRow

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {ListGroup} from '../../../components/ListRow';
 import {useConfirm} from '../../../components/overlays/useConfirm';
-import {Header} from '../../../components/Screen';
 import {MissedClockOuts} from '../../../components/shifts/MissedClockOuts';
 import {StaffRow} from '../../../components/shifts/StaffRow';
 import {TimeEntrySheet} from '../../../components/shifts/TimeEntrySheet';
@@ -14,6 +13,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useOpenTimeEntries} from '../../../hooks/useOpenTimeEntries';
 import {FinishedStep} from './FinishedStep';
+import {StepHeader} from './StepHeader';
 
 export function StaffStep() {
   const dispatch = useAppDispatch();
@@ -47,16 +47,16 @@ export function StaffStep() {
     <>
       {running.length > 0 && (
         <>
-          <Header
+          <StepHeader
             title={`${peopleLabel} on the clock`}
-            subtitle="If someone has already left, tap their name and enter the time."
-          />
-          <Button
-            icon="time-outline"
-            label="Clock everyone out now"
-            busy={isRunning}
-            onPress={() => runAction(requestClockOut)}
-          />
+            message="If someone has already left, tap their name and enter the time.">
+            <Button
+              icon="time-outline"
+              label="Clock everyone out now"
+              busy={isRunning}
+              onPress={() => runAction(requestClockOut)}
+            />
+          </StepHeader>
           <ListGroup>
             {running.map(entry => (
               <StaffRow

@@ -8,6 +8,9 @@ import {useIsWide} from '../../../hooks/useIsWide';
 import {radii, spacing} from '../../../theme/tokens';
 import type {ClosingStep, StepName} from '../useClosingSteps';
 
+/** Five names share a phone's width. */
+const MAX_STRIP_FONT_SCALE = 1.15;
+
 interface StepPickerProps {
   steps: ClosingStep[];
   value: StepName;
@@ -43,7 +46,11 @@ export function StepPicker({steps, value, onChange}: StepPickerProps) {
           </Text>
         </Column>
       ) : (
-        <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="badge"
+          maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
+          numberOfLines={1}
+          adjustsFontSizeToFit>
           {name}
         </Text>
       )}

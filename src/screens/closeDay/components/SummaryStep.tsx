@@ -1,5 +1,6 @@
-import {Button} from '../../../components/Button';
+import {IconTile} from '../../../components/IconTile';
 import {Grid} from '../../../components/layout';
+import {ListGroup, ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
 import {selectDayReport} from '../../../features/reports/selectors';
 import {selectIsOffline} from '../../../features/syncStatus/selectors';
@@ -26,22 +27,19 @@ export function SummaryStep({
           message="No order, drawer or shift is still open."
         />
       )}
-      {blockingSteps.map(({name, icon, status}) => (
-        <Notice
-          key={name}
-          tone="warning"
-          icon={icon}
-          title={`${name}: ${status}`}
-          action={
-            <Button
-              variant="warning"
-              label="Review"
-              accessibilityLabel={`Review ${name.toLowerCase()}`}
+      {blockingSteps.length > 0 && (
+        <ListGroup title="Still open">
+          {blockingSteps.map(({name, icon, status}) => (
+            <ListRow
+              key={name}
+              leading={<IconTile icon={icon} tone="warning" size={40} />}
+              title={name}
+              detail={status}
               onPress={() => onSelectStep(name)}
             />
-          }
-        />
-      ))}
+          ))}
+        </ListGroup>
+      )}
       {isOffline && (
         <Notice
           tone="neutral"

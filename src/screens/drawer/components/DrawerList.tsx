@@ -1,4 +1,5 @@
 import {Badge} from '../../../components/Badge';
+import {IconTile} from '../../../components/IconTile';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {describeVariance} from '../../../domain/shifts/cashCount';
 import {getFirstName, joinDetails} from '../../../domain/text';
@@ -24,7 +25,13 @@ export function DrawerList({
   return (
     <ListGroup title={title}>
       {drawers.length === 0 && (
-        <ListRow title="None yet" detail={emptyMessage} />
+        <ListRow
+          leading={
+            <IconTile icon="calculator-outline" tone="neutral" size={40} />
+          }
+          title="None yet"
+          detail={emptyMessage}
+        />
       )}
       {drawers.map(drawer => (
         <DrawerRow

@@ -21,7 +21,7 @@ interface OpenDrawerCardProps {
 
 /** Shows neither cash sales nor expected cash, because the count is blind. */
 export function OpenDrawerCard({
-  drawer: {session},
+  drawer: {session, summary},
   onCount,
 }: OpenDrawerCardProps) {
   const currency = useCurrency();
@@ -43,6 +43,14 @@ export function OpenDrawerCard({
       <ValueRow
         label="Opening float"
         value={formatMoney(session.floatCents, currency)}
+      />
+      <ValueRow
+        label="Total paid in"
+        value={formatMoney(summary.paidInCents, currency)}
+      />
+      <ValueRow
+        label="Total paid out"
+        value={formatMoney(summary.paidOutCents, currency)}
       />
       <ValueRow
         label="Cash expected"

@@ -8,7 +8,9 @@ import {useCurrency} from '../../../hooks/useCurrency';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 
 const LABEL_HEIGHT = 24;
-const LABEL_CHARACTER_WIDTH = 8;
+const MAX_LABEL_FONT_SCALE = 1.15;
+/** At `MAX_LABEL_FONT_SCALE`. */
+const LABEL_CHARACTER_WIDTH = 8.5;
 const BAR_RADIUS = 6;
 
 interface BarChartProps {
@@ -21,7 +23,7 @@ interface BarChartProps {
 export function BarChart({points, hasBaseline, describePoint}: BarChartProps) {
   const styles = useStyles();
   const currency = useCurrency();
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
   const [plotWidth, setPlotWidth] = useState(width);
   const ticks = listAxisTicks(
     Math.max(...points.flatMap(point => [point.cents, point.baselineCents])),
@@ -30,7 +32,6 @@ export function BarChart({points, hasBaseline, describePoint}: BarChartProps) {
     `${(100 * cents) / Math.max(...ticks)}%` as const;
   const labelWidth =
     LABEL_CHARACTER_WIDTH *
-    fontScale *
     Math.max(...points.map(point => point.axisLabel.length + 1));
   const labelStep = Math.ceil((labelWidth * points.length) / plotWidth);
 
@@ -39,7 +40,12 @@ export function BarChart({points, hasBaseline, describePoint}: BarChartProps) {
       <Column aria-hidden justify="space-between" style={styles.valueAxis}>
         {ticks.map(cents => (
           <View key={cents} style={styles.label}>
-            <Text tabular variant="caption" color="textMuted" align="right">
+            <Text
+              tabular
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              variant="caption"
+              color="textMuted"
+              align="right">
               {formatCompactMoney(cents, currency)}
             </Text>
           </View>
@@ -81,6 +87,7 @@ export function BarChart({points, hasBaseline, describePoint}: BarChartProps) {
                 <Text
                   variant="caption"
                   color="textMuted"
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                   align="center"
                   style={[styles.axisLabel, {width: labelWidth}]}>
                   {point.axisLabel}

@@ -97,6 +97,6 @@ export function PeriodControls({
 
 // Fixed widths keep the arrows under the finger while the label changes.
 const styles = StyleSheet.create({
-  kindControl: {width: 210},
-  dateControl: {width: 310},
+  kindControl: {width: 280},
+  dateControl: {width: 360},
 });

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {Column, Row} from '../../../components/layout';
@@ -7,7 +7,7 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../domain/text';
-import type {ColorName} from '../../../theme/tokens';
+import {type ColorName, spacing} from '../../../theme/tokens';
 import {ReportCard} from './ReportCard';
 
 interface RankedItem {
@@ -68,9 +68,7 @@ export function RankingCard({
   emptyMessage,
 }: RankingCardProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const rows = items.map(item => (
-    <RankedItemRow key={item.itemId} item={item} barColor={barColor} />
-  ));
+
   return (
     <ReportCard
       title={title}
@@ -84,15 +82,31 @@ export function RankingCard({
           />
         )
       }>
-      {rows.slice(0, visibleCount)}
+      {items.slice(0, visibleCount).map(item => (
+        <RankedItemRow key={item.itemId} item={item} barColor={barColor} />
+      ))}
       {items.length === 0 && <Text color="textMuted">{emptyMessage}</Text>}
       {isSheetOpen && (
-        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
-          {rows}
+        <Sheet holdsList title={title} onClose={() => setIsSheetOpen(false)}>
+          <FlatList
+            tabIndex={0}
+            data={items}
+            keyExtractor={item => item.itemId}
+            renderItem={({item}) => (
+              <Column style={styles.sheetRow}>
+                <RankedItemRow item={item} barColor={barColor} />
+              </Column>
+            )}
+            initialNumToRender={16}
+            windowSize={5}
+          />
         </Sheet>
       )}
     </ReportCard>
   );
 }
 
-const styles = StyleSheet.create({name: {flexShrink: 1, marginRight: 8}});
+const styles = StyleSheet.create({
+  name: {flexShrink: 1, marginRight: spacing.sm},
+  sheetRow: {paddingBottom: spacing.lg},
+});
