@@ -23,7 +23,7 @@ export function formatTimeOfDay(timeOfDay: string): string {
   return moment.utc(timeOfDay, 'HH:mm').format('h:mm A');
 }
 
-function closesAfterMidnight(hours: DayHours): boolean {
+export function closesAfterMidnight(hours: DayHours): boolean {
   return hours.isOpen && hours.closesAt <= hours.opensAt;
 }
 

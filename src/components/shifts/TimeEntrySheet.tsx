@@ -3,6 +3,7 @@ import {
   buildCorrectionValues,
   reasonSchema,
 } from '../../domain/shifts/correctionForm';
+import {joinDetails} from '../../domain/text';
 import {formatDateTime} from '../../domain/time';
 import type {TimeEntry} from '../../domain/types';
 import {selectStore} from '../../features/session/selectors';
@@ -17,11 +18,14 @@ import {useRuntime} from '../../hooks/useRuntime';
 import {useStaffName} from '../../hooks/useStaffName';
 import {Button} from '../Button';
 import {FormSelectField, FormTextField} from '../form/formFields';
+import {FormReasonField} from '../form/FormReasonField';
 import {FormSheet} from '../form/FormSheet';
 import {useZodForm} from '../form/useZodForm';
 import {Grid} from '../layout';
 import {useConfirm} from '../overlays/useConfirm';
 import {EntryDateField} from './EntryDateField';
+
+const COMMON_REASONS = ['Forgot to clock', 'Wrong time'];
 
 const TIME_INPUT_PROPS = {
   autoCapitalize: 'characters',
@@ -83,7 +87,11 @@ export function TimeEntrySheet({
     <FormSheet
       form={form}
       title={entry ? 'Correct entry' : 'Add a missed entry'}
-      subtitle={entry && staffName}
+      subtitle={
+        entry
+          ? joinDetails(staffName, 'saved with your name')
+          : 'Saved with your name'
+      }
       onSubmit={correction => dispatch(correctTimeEntry(entry, correction))}
       onClose={onClose}>
       {!entry && (
@@ -116,11 +124,10 @@ export function TimeEntrySheet({
           hint={isClockOutRequired ? undefined : 'Empty if still working'}
         />
       </Grid>
-      <FormTextField
+      <FormReasonField
         control={control}
         name="reason"
-        label="Reason"
-        hint="Saved with your name."
+        commonReasons={COMMON_REASONS}
       />
       {entry && (
         <Button

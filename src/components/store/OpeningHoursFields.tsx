@@ -2,6 +2,7 @@ import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import type {z} from 'zod';
 import {
+  closesAfterMidnight,
   formatTimeOfDay,
   listTimesOfDay,
   WEEKDAY_NAMES,
@@ -34,42 +35,50 @@ export function OpeningHoursFields() {
 
   return (
     <Column gap="sm">
-      {week.map(({isOpen, opensAt, closesAt}, dayIndex) => {
+      {week.map((hours, dayIndex) => {
+        const {isOpen, opensAt, closesAt} = hours;
         const dayName = WEEKDAY_NAMES[dayIndex];
         return (
-          <Row key={dayName} gap="sm">
-            <Touchable
-              role="checkbox"
-              label={`Open on ${dayName}`}
-              aria-checked={isOpen}
-              onPress={() => changeDay(dayIndex, {isOpen: !isOpen})}
-              style={styles.day}>
-              <Icon
-                name={isOpen ? 'checkbox' : 'square-outline'}
-                size={24}
-                color={isOpen ? 'primaryText' : 'textMuted'}
-              />
-              <Text variant="bodyStrong">{dayName.slice(0, 3)}</Text>
-            </Touchable>
-            {isOpen ? (
-              <>
-                <TimeButton
-                  label={`${dayName} opens`}
-                  value={opensAt}
-                  onChange={time => changeDay(dayIndex, {opensAt: time})}
+          <Column key={dayName} gap="xxs">
+            <Row gap="sm">
+              <Touchable
+                role="checkbox"
+                label={`Open on ${dayName}`}
+                aria-checked={isOpen}
+                onPress={() => changeDay(dayIndex, {isOpen: !isOpen})}
+                style={styles.day}>
+                <Icon
+                  name={isOpen ? 'checkbox' : 'square-outline'}
+                  size={24}
+                  color={isOpen ? 'primaryText' : 'textMuted'}
                 />
-                <TimeButton
-                  label={`${dayName} closes`}
-                  value={closesAt}
-                  onChange={time => changeDay(dayIndex, {closesAt: time})}
-                />
-              </>
-            ) : (
-              <Text fill color="textMuted" align="center">
-                Closed
+                <Text variant="bodyStrong">{dayName.slice(0, 3)}</Text>
+              </Touchable>
+              {isOpen ? (
+                <>
+                  <TimeButton
+                    label={`${dayName} opens`}
+                    value={opensAt}
+                    onChange={time => changeDay(dayIndex, {opensAt: time})}
+                  />
+                  <TimeButton
+                    label={`${dayName} closes`}
+                    value={closesAt}
+                    onChange={time => changeDay(dayIndex, {closesAt: time})}
+                  />
+                </>
+              ) : (
+                <Text fill color="textMuted" align="center">
+                  Closed
+                </Text>
+              )}
+            </Row>
+            {closesAfterMidnight(hours) && (
+              <Text variant="caption" color="warningText" align="right">
+                Open overnight, until {WEEKDAY_NAMES[(dayIndex + 1) % 7]}
               </Text>
             )}
-          </Row>
+          </Column>
         );
       })}
       <Button

@@ -1,7 +1,6 @@
 import {sortBy, sumBy} from '../../domain/collections';
 import {
   countRemainingPieces,
-  formatDoughName,
   getRetardWindow,
   getStateStart,
   isDoughUnfinished,
@@ -66,11 +65,7 @@ export const selectRecipeUsage = createSelector(
     (_state: RootState, recipeId: string) => recipeId,
   ],
   (items, batches, recipeId) => ({
-    itemNames: items
-      .filter(item => item.recipeId === recipeId)
-      .map(item => item.name),
-    batchNames: batches
-      .filter(dough => dough.recipeId === recipeId)
-      .map(formatDoughName),
+    items: items.filter(item => item.recipeId === recipeId),
+    batches: batches.filter(dough => dough.recipeId === recipeId),
   }),
 );

@@ -23,6 +23,8 @@ import {
 export type MenuRecordType =
   'category' | 'menuItem' | 'modifierGroup' | 'discountPreset';
 
+export type TypedMenuRecord = Extract<TypedRecord, {type: MenuRecordType}>;
+
 function selectNextSortOrder(state: RootState, type: MenuRecordType): number {
   return getNextSortOrder([...selectTable(state, type).values()]);
 }
@@ -41,10 +43,7 @@ export function loadStarterMenu(): AppThunk {
 }
 
 /** Saves a new record after all others of its type. */
-export function appendMenuRecord({
-  type,
-  record,
-}: Extract<TypedRecord, {type: MenuRecordType}>): AppThunk {
+export function appendMenuRecord({type, record}: TypedMenuRecord): AppThunk {
   return saveRecords(state =>
     tagRecords(type, [
       {...record, sortOrder: selectNextSortOrder(state, type)},

@@ -21,6 +21,7 @@ import {
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import type {AdminPageProps} from '../AdminPageProps';
+import {PageColumns} from '../PageColumns';
 import {BiometricsRow} from './BiometricsRow';
 import {DeviceNameSheet} from './DeviceNameSheet';
 import {SoundsGroup} from './SoundsGroup';
@@ -49,34 +50,38 @@ export function DevicePage({onBack}: AdminPageProps) {
       title="This device"
       subtitle="Settings that apply only here"
       onBack={onBack}>
-      <ListGroup>
-        <ListRow
-          leading={<IconTile icon="tablet-portrait-outline" size={40} />}
-          title="Device name"
-          detail={device.name}
-          onPress={renameDevice}
-        />
-        <BiometricsRow />
-      </ListGroup>
-      <Field label="Theme">
-        <SegmentedControl
-          label="Theme"
-          choices={THEME_CHOICES}
-          value={theme}
-          onChange={nextTheme => dispatch(themeChanged(nextTheme))}
-        />
-      </Field>
-      <SoundsGroup />
-      <SyncStatusGroup />
-      {session && (
-        <ListGroup title="Account">
-          <ListRow
-            title={session.email}
-            detail={session.serverUrl}
-            trailing={<SignOutButton deviceName={device.name} />}
-          />
-        </ListGroup>
-      )}
+      <PageColumns>
+        <>
+          <ListGroup title="General">
+            <ListRow
+              leading={<IconTile icon="tablet-portrait-outline" size={40} />}
+              title="Device name"
+              detail={device.name}
+              onPress={renameDevice}
+            />
+            <BiometricsRow />
+          </ListGroup>
+          <Field label="Theme">
+            <SegmentedControl
+              label="Theme"
+              choices={THEME_CHOICES}
+              value={theme}
+              onChange={nextTheme => dispatch(themeChanged(nextTheme))}
+            />
+          </Field>
+          <SoundsGroup />
+        </>
+        <>
+          <SyncStatusGroup />
+          {session && (
+            <ListGroup title="Account">
+              <ListRow truncate title="Signed in as" detail={session.email} />
+              <ListRow truncate title="Server" detail={session.serverUrl} />
+            </ListGroup>
+          )}
+          <SignOutButton deviceName={device.name} />
+        </>
+      </PageColumns>
     </Screen>
   );
 }
@@ -107,8 +112,8 @@ function SignOutButton({deviceName}: {deviceName: string}) {
   return (
     <Button
       variant="danger"
-      label="Sign out"
-      accessibilityLabel="Sign out this device"
+      icon="log-out-outline"
+      label="Sign out this device"
       busy={isRunning}
       onPress={confirmSignOut}
     />

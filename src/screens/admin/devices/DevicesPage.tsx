@@ -4,7 +4,10 @@ import {Notice} from '../../../components/Notice';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {Screen} from '../../../components/Screen';
 import {ServerDataView} from '../../../components/ServerDataView';
+import {sortBy} from '../../../domain/collections';
 import type {Schemas} from '../../../domain/types';
+import {selectDevice} from '../../../features/session/selectors';
+import {useAppSelector} from '../../../hooks/redux';
 import {useServerData} from '../../../hooks/useServerData';
 import {fetchDevices} from '../../../services/devicesApi';
 import type {AdminPageProps} from '../AdminPageProps';
@@ -15,6 +18,7 @@ const RELOAD_INTERVAL_MS = 30_000;
 
 export function DevicesPage({onBack}: AdminPageProps) {
   const showDialog = useDialog();
+  const ownDevice = useAppSelector(selectDevice);
   const devicesState = useServerData(fetchDevices);
   const {data, reload} = devicesState;
   // Without it, a device that keeps syncing would appear to fall behind.
@@ -38,13 +42,15 @@ export function DevicesPage({onBack}: AdminPageProps) {
         {devices => (
           <>
             <ListGroup>
-              {devices.map(device => (
-                <DeviceRow
-                  key={device.id}
-                  device={device}
-                  onPress={() => openDevice(device)}
-                />
-              ))}
+              {sortBy(devices, ({id}) => Number(id !== ownDevice.id)).map(
+                device => (
+                  <DeviceRow
+                    key={device.id}
+                    device={device}
+                    onPress={() => openDevice(device)}
+                  />
+                ),
+              )}
             </ListGroup>
             <Notice
               tone="primary"

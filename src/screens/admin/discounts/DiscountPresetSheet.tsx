@@ -1,7 +1,6 @@
 import {useController} from 'react-hook-form';
 import {listChoices} from '../../../components/choices';
 import {FormTextField} from '../../../components/form/formFields';
-import {FormSheet} from '../../../components/form/FormSheet';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {CURRENCIES} from '../../../domain/currencies';
@@ -10,16 +9,13 @@ import {
   buildPresetSchema,
   getPresetFormValues,
   mergePresetEdit,
-  type PresetEdit,
 } from '../../../domain/menu/presetForm';
 import {DISCOUNT_KIND_LABELS} from '../../../domain/orders/discounts';
 import type {DiscountPreset} from '../../../domain/types';
 import {selectDiscountPresets} from '../../../features/menu/selectors';
-import {appendMenuRecord} from '../../../features/menu/thunks';
-import {updateRecord} from '../../../features/records/thunks';
-import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
-import {DeleteButton} from '../menu/components/DeleteButton';
+import {RecordSheet} from '../menu/components/RecordSheet';
 
 interface DiscountPresetSheetProps {
   /** Undefined to add a new preset. */
@@ -31,7 +27,6 @@ export function DiscountPresetSheet({
   preset,
   onClose,
 }: DiscountPresetSheetProps) {
-  const dispatch = useAppDispatch();
   const currency = useCurrency();
   const presets = useAppSelector(selectDiscountPresets);
   const form = useZodForm(
@@ -44,25 +39,21 @@ export function DiscountPresetSheet({
   });
   const isPercent = kindField.value === 'percent';
 
-  function savePreset(edit: PresetEdit): Promise<void> {
-    return dispatch(
-      preset
-        ? updateRecord('discountPreset', preset.id, latest =>
-            mergePresetEdit(latest, preset, edit),
-          )
-        : appendMenuRecord({
-            type: 'discountPreset',
-            record: {id: createId(), sortOrder: 0, deletedAt: null, ...edit},
-          }),
-    );
-  }
-
   return (
-    <FormSheet
-      title={preset?.name ?? 'New discount'}
+    <RecordSheet
+      type="discountPreset"
+      record={preset}
+      noun="discount"
       width="narrow"
       form={form}
-      onSubmit={savePreset}
+      createRecord={edit => ({
+        id: createId(),
+        sortOrder: 0,
+        deletedAt: null,
+        ...edit,
+      })}
+      mergeEdit={mergePresetEdit}
+      deleteMessage="The register stops offering it. Past orders keep it."
       onClose={onClose}>
       <FormTextField
         control={form.control}
@@ -88,15 +79,6 @@ export function DiscountPresetSheet({
         suffix={isPercent ? '%' : undefined}
         inputMode="decimal"
       />
-      {preset && (
-        <DeleteButton
-          label="Delete discount"
-          type="discountPreset"
-          record={preset}
-          message="The register stops offering it. Past orders keep it."
-          onDeleted={onClose}
-        />
-      )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

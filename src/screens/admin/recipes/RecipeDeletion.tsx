@@ -1,6 +1,8 @@
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {useConfirm} from '../../../components/overlays/useConfirm';
+import {summarizeNames} from '../../../domain/names';
+import {formatDoughName} from '../../../domain/production/dough';
 import type {Recipe} from '../../../domain/types';
 import {selectRecipeUsage} from '../../../features/dough/selectors';
 import {deleteRecipe} from '../../../features/dough/thunks';
@@ -17,12 +19,13 @@ export function RecipeDeletion({recipe, onDeleted}: RecipeDeletionProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const runAction = useRunAction('Not deleted');
-  const {itemNames, batchNames} = useAppSelector(state =>
+  const {items, batches} = useAppSelector(state =>
     selectRecipeUsage(state, recipe.id),
   );
   const usageLines = [
-    itemNames.length > 0 && `Menu items: ${itemNames.join(', ')}`,
-    batchNames.length > 0 && `Dough in progress: ${batchNames.join(', ')}`,
+    items.length > 0 && `Menu items: ${summarizeNames(items)}`,
+    batches.length > 0 &&
+      `Dough in progress: ${batches.map(formatDoughName).join(', ')}`,
   ].filter(Boolean);
 
   async function requestDeletion(): Promise<void> {

@@ -1,3 +1,4 @@
+import {FormColumns} from '../../../components/form/FormColumns';
 import {FormTextField} from '../../../components/form/formFields';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {useZodForm} from '../../../components/form/useZodForm';
@@ -10,6 +11,7 @@ import type {Recipe} from '../../../domain/types';
 import {addRecipe, editRecipe} from '../../../features/dough/thunks';
 import {selectRecipes} from '../../../features/production/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {FormSection} from '../menu/components/FormSection';
 import {IngredientFields} from './IngredientFields';
 import {RecipeDeletion} from './RecipeDeletion';
 import {RecipeSummary} from './RecipeSummary';
@@ -48,47 +50,61 @@ export function RecipeSheet({recipe, onClose}: RecipeSheetProps) {
     recipe ? convertToInput(recipe) : NEW_RECIPE_INPUT,
   );
   const {control} = form;
-  const integerProps = {control, keyboardType: 'number-pad'} as const;
+  const integerProps = {
+    control,
+    keyboardType: 'number-pad',
+    selectTextOnFocus: true,
+  } as const;
 
   return (
     <FormSheet
       title={recipe?.name ?? 'New recipe'}
       subtitle={recipe && 'Changes apply to new batches only'}
+      width="wide"
       form={form}
       onSubmit={formula =>
         dispatch(recipe ? editRecipe(recipe, formula) : addRecipe(formula))
       }
       onClose={onClose}>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoComplete="off"
-      />
-      <RecipeSummary control={control} />
-      <IngredientFields control={control} />
-      <FormTextField
-        {...integerProps}
-        name="pieceWeightG"
-        label="Piece weight"
-        suffix="g"
-      />
-      <Grid columnCount={2}>
-        <FormTextField
-          {...integerProps}
-          name="minRetardH"
-          dependentName="maxRetardH"
-          label="Shortest retard"
-          suffix="hours"
-        />
-        <FormTextField
-          {...integerProps}
-          name="maxRetardH"
-          label="Longest retard"
-          suffix="hours"
-        />
-      </Grid>
-      {recipe && <RecipeDeletion recipe={recipe} onDeleted={onClose} />}
+      <FormColumns>
+        <>
+          <FormTextField
+            control={control}
+            name="name"
+            label="Name"
+            autoComplete="off"
+            autoFocus={!recipe}
+          />
+          <IngredientFields control={control} />
+        </>
+        <>
+          <FormTextField
+            {...integerProps}
+            name="pieceWeightG"
+            label="Piece weight"
+            suffix="g"
+          />
+          <RecipeSummary control={control} />
+          <FormSection title="Time in the cooler">
+            <Grid columnCount={2}>
+              <FormTextField
+                {...integerProps}
+                name="minRetardH"
+                dependentName="maxRetardH"
+                label="At least"
+                suffix="hours"
+              />
+              <FormTextField
+                {...integerProps}
+                name="maxRetardH"
+                label="At most"
+                suffix="hours"
+              />
+            </Grid>
+          </FormSection>
+          {recipe && <RecipeDeletion recipe={recipe} onDeleted={onClose} />}
+        </>
+      </FormColumns>
     </FormSheet>
   );
 }

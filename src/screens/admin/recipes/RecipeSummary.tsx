@@ -48,7 +48,11 @@ function SummaryTile({label, value}: {label: string; value: string}) {
       role="group"
       aria-label={`${label} ${value}`}
       style={styles.tile}>
-      <Text variant="title" color="primaryText">
+      <Text
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        color="primaryText">
         {value}
       </Text>
       <Text variant="caption" color="primaryText">

@@ -2,6 +2,7 @@ import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconTile} from '../../../components/IconTile';
 import {Illustration} from '../../../components/illustrations/Illustration';
+import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {Screen} from '../../../components/Screen';
@@ -11,6 +12,7 @@ import {
 } from '../../../domain/production/recipe';
 import {formatCount, joinDetails} from '../../../domain/text';
 import type {Recipe} from '../../../domain/types';
+import {selectRecipeUsage} from '../../../features/dough/selectors';
 import {selectRecipes} from '../../../features/production/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import type {AdminPageProps} from '../AdminPageProps';
@@ -51,7 +53,7 @@ export function RecipesPage({onBack}: AdminPageProps) {
         {recipes.map(recipe => (
           <ListRow
             key={recipe.id}
-            leading={<IconTile icon="layers" size={40} />}
+            leading={<RecipePicture recipeId={recipe.id} />}
             title={recipe.name}
             detail={joinDetails(
               `${calculateHydrationPct(recipe.ingredients)}% hydration`,
@@ -63,5 +65,16 @@ export function RecipesPage({onBack}: AdminPageProps) {
         ))}
       </ListGroup>
     </Screen>
+  );
+}
+
+function RecipePicture({recipeId}: {recipeId: string}) {
+  const item = useAppSelector(state =>
+    selectRecipeUsage(state, recipeId).items.at(0),
+  );
+  return item ? (
+    <ItemPicture itemId={item.id} size={40} />
+  ) : (
+    <IconTile icon="layers" size={40} />
   );
 }

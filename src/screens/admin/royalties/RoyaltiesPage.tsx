@@ -7,6 +7,7 @@ import type {Schemas} from '../../../domain/types';
 import {useServerData} from '../../../hooks/useServerData';
 import {fetchRoyalties} from '../../../services/royaltiesApi';
 import type {AdminPageProps} from '../AdminPageProps';
+import {PageColumns} from '../PageColumns';
 import {CurrentWeekCard} from './CurrentWeekCard';
 import {StatementList} from './StatementList';
 
@@ -36,7 +37,7 @@ function RoyaltiesContent({currentWeek, statements}: Schemas['Royalties']) {
     );
   }
   return (
-    <>
+    <PageColumns>
       {currentWeek ? (
         <CurrentWeekCard charge={currentWeek} />
       ) : (
@@ -47,6 +48,6 @@ function RoyaltiesContent({currentWeek, statements}: Schemas['Royalties']) {
         />
       )}
       <StatementList statements={statements} />
-    </>
+    </PageColumns>
   );
 }

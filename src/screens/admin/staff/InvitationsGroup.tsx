@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/Button';
 import {IconTile} from '../../../components/IconTile';
 import {Column} from '../../../components/layout';
 import {LIST_ROW_HEIGHT, ListGroup, ListRow} from '../../../components/ListRow';
@@ -90,8 +90,8 @@ export function InvitationsGroup() {
           title="Couldn’t load invitations"
           message={invitations.errorMessage}
           action={
-            <Button
-              variant="secondary"
+            <IconButton
+              icon="refresh"
               label="Try again"
               onPress={invitations.reload}
             />

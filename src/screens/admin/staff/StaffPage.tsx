@@ -34,7 +34,7 @@ export function StaffPage({onBack}: AdminPageProps) {
       title={member.displayName}
       detail={joinDetails(
         ROLE_LABELS[member.role],
-        member.authUserId && 'signs devices in',
+        member.authUserId && 'has an account',
       )}
       onPress={() => openEditor(member)}
     />

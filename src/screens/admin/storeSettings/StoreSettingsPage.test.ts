@@ -153,3 +153,21 @@ test('a rename keeps a tax rate that another device saved meanwhile', async () =
     taxRatePct: '7.000',
   });
 });
+
+test('a typed tax rate shows its effect on a sale', async () => {
+  await openSettingsEditor('Edit store');
+
+  await fillField('Tax rate', '0.08');
+
+  expect(screen.getByText('$0.08 on $100')).toBeOnTheScreen();
+});
+
+test('a closing time before the opening time is marked as overnight', async () => {
+  await openSettingsEditor('Edit opening hours');
+
+  await pressButton(/^Sunday closes/);
+  await fillField('Search', '3:00 AM');
+  await pressControl('radio', '3:00 AM');
+
+  expect(screen.getByText('Open overnight, until Monday')).toBeOnTheScreen();
+});

@@ -1,23 +1,23 @@
 import type {ComponentType, PropsWithChildren} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Grid, Row} from '../../../components/layout';
+import {Row} from '../../../components/layout';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {ValueRow} from '../../../components/ValueRow';
 import {CURRENCIES} from '../../../domain/currencies';
 import {mergeFields} from '../../../domain/edits';
-import {formatTimeOfDay, WEEKDAY_NAMES} from '../../../domain/openingHours';
+import {SHORT_WEEKDAY_NAMES} from '../../../domain/forecast/labels';
+import {formatTimeOfDay} from '../../../domain/openingHours';
 import {formatTaxRate} from '../../../domain/tax';
 import {formatMinutes} from '../../../domain/time';
 import {formatTimeZone} from '../../../domain/timeZones';
-import {selectStore} from '../../../features/session/selectors';
 import {updateRecord} from '../../../features/records/thunks';
+import {selectStore} from '../../../features/session/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
-import {useIsMedium, useIsWide} from '../../../hooks/useIsWide';
 import type {AdminPageProps} from '../AdminPageProps';
+import {PageColumns} from '../PageColumns';
 import {
   OpeningHoursSheet,
   OrderSettingsSheet,
@@ -25,59 +25,64 @@ import {
   StoreDetailsSheet,
 } from './settingsSheets';
 
-const TWO_COLUMNS_BESIDE_SIDEBAR_MIN_WIDTH = 1100;
-
 export function StoreSettingsPage({onBack}: AdminPageProps) {
   const store = useAppSelector(selectStore);
-  const {width} = useWindowDimensions();
-  const isMedium = useIsMedium();
-  const hasTwoColumns = useIsWide()
-    ? width >= TWO_COLUMNS_BESIDE_SIDEBAR_MIN_WIDTH
-    : isMedium;
+
   return (
     <Screen
       scroll
       title="Store settings"
       subtitle="Shared by every device in the store"
       onBack={onBack}>
-      <Grid columnCount={hasTwoColumns ? 2 : 1}>
-        <SettingsCard title="Store" SettingsSheet={StoreDetailsSheet}>
-          <ValueRow label="Name" value={store.name} />
-          <ValueRow label="Tax rate" value={formatTaxRate(store.taxRatePct)} />
-          <ValueRow label="Currency" value={CURRENCIES[store.currency].name} />
-          <ValueRow label="Time zone" value={formatTimeZone(store.timeZone)} />
-        </SettingsCard>
-        <SettingsCard title="Orders" SettingsSheet={OrderSettingsSheet}>
-          <ValueRow
-            label="Late after"
-            value={formatMinutes(store.lateThresholdMin)}
-          />
-          <ValueRow
-            label="New day starts at"
-            value={formatTimeOfDay(`${store.dayStartHour}:00`)}
-          />
-          <ValueRow
-            label="Scheduled orders show"
-            value={
-              store.scheduledLeadMin > 0
-                ? `${formatMinutes(store.scheduledLeadMin)} ahead`
-                : 'When due'
-            }
-          />
-          <ValueRow
-            label="Nothing to prepare"
-            value={
-              store.autoCompleteOrders
-                ? 'Completes at once'
-                : 'Goes to the board'
-            }
-          />
-        </SettingsCard>
+      <PageColumns>
+        <>
+          <SettingsCard title="Store" SettingsSheet={StoreDetailsSheet}>
+            <ValueRow label="Name" value={store.name} />
+            <ValueRow
+              label="Tax rate"
+              value={formatTaxRate(store.taxRatePct)}
+            />
+            <ValueRow
+              label="Currency"
+              value={CURRENCIES[store.currency].name}
+            />
+            <ValueRow
+              label="Time zone"
+              value={formatTimeZone(store.timeZone)}
+            />
+          </SettingsCard>
+          <SettingsCard title="Orders" SettingsSheet={OrderSettingsSheet}>
+            <ValueRow
+              label="Late after"
+              value={formatMinutes(store.lateThresholdMin)}
+            />
+            <ValueRow
+              label="New day starts at"
+              value={formatTimeOfDay(`${store.dayStartHour}:00`)}
+            />
+            <ValueRow
+              label="Scheduled orders show"
+              value={
+                store.scheduledLeadMin > 0
+                  ? `${formatMinutes(store.scheduledLeadMin)} ahead`
+                  : 'When due'
+              }
+            />
+            <ValueRow
+              label="Nothing to prepare"
+              value={
+                store.autoCompleteOrders
+                  ? 'Completes at once'
+                  : 'Goes to the board'
+              }
+            />
+          </SettingsCard>
+        </>
         <SettingsCard title="Opening hours" SettingsSheet={OpeningHoursSheet}>
           {store.openingHours.map(({isOpen, opensAt, closesAt}, dayIndex) => (
             <ValueRow
               key={dayIndex}
-              label={WEEKDAY_NAMES[dayIndex]}
+              label={SHORT_WEEKDAY_NAMES[dayIndex]}
               value={
                 isOpen
                   ? `${formatTimeOfDay(opensAt)} – ${formatTimeOfDay(closesAt)}`
@@ -86,7 +91,7 @@ export function StoreSettingsPage({onBack}: AdminPageProps) {
             />
           ))}
         </SettingsCard>
-      </Grid>
+      </PageColumns>
     </Screen>
   );
 }

@@ -8,7 +8,8 @@ import {
   TimeEntrySheet,
 } from '../../../components/shifts/TimeEntrySheet';
 import {Text} from '../../../components/Text';
-import {formatShiftDate, listWeekDates} from '../../../domain/shifts/hours';
+import {formatPeriod, getPeriod} from '../../../domain/reports/periods';
+import {listWeekDates} from '../../../domain/shifts/hours';
 import {addDays} from '../../../domain/time';
 import {selectTimeEntries} from '../../../features/shifts/timeClockSelectors';
 import {useAppSelector} from '../../../hooks/redux';
@@ -52,10 +53,9 @@ export function TimeClockPage({onBack}: AdminPageProps) {
           <Text variant="heading" align="center">
             {RECENT_WEEK_NAMES[weeksAgo] ?? `${weeksAgo} weeks ago`}
           </Text>
-          <Text
-            variant="caption"
-            color="textMuted"
-            align="center">{`${formatShiftDate(dates[0])} – ${formatShiftDate(dates[6])}`}</Text>
+          <Text variant="caption" color="textMuted" align="center">
+            {formatPeriod(getPeriod('week', date), today)}
+          </Text>
         </Column>
         <IconButton
           icon="chevron-forward"

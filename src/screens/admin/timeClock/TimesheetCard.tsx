@@ -16,6 +16,7 @@ import type {StaffMember, TimeEntry} from '../../../domain/types';
 import {useOpenTimeEntries} from '../../../hooks/useOpenTimeEntries';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radii, spacing} from '../../../theme/tokens';
+import {useIsWidePage} from '../PageColumns';
 import {TimeEntryRow} from './TimeEntryRow';
 
 interface TimesheetCardProps {
@@ -32,34 +33,47 @@ export function TimesheetCard({
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const {running, missed} = useOpenTimeEntries();
-  const isOnClock = timesheet.workedEntries.some(({entry}) =>
+  const isWidePage = useIsWidePage();
+  const runningDate = timesheet.workedEntries.find(({entry}) =>
     running.some(({id}) => id === entry.id),
-  );
+  )?.entry.businessDate;
   return (
-    <Card gap="sm" style={styles.card}>
-      <StaffRow
-        role="button"
-        staffId={member.id}
-        detail={isOnClock ? 'On the clock' : ROLE_LABELS[member.role]}
-        trailing={
-          <Row gap="xs">
-            <Text variant="bodyStrong" tabular>
-              {formatWorkedTime(timesheet.totalMinutes)}
-            </Text>
-            <Icon
-              name={isExpanded ? 'chevron-up' : 'chevron-down'}
-              size={18}
-              color="textMuted"
+    <Card gap="sm" style={[styles.card, isWidePage && styles.wideCard]}>
+      <Column
+        gap={isWidePage ? 'xl' : 'sm'}
+        style={isWidePage && styles.summaryRow}>
+        <Column style={isWidePage && styles.person}>
+          <StaffRow
+            role="button"
+            staffId={member.id}
+            detail={runningDate ? 'On the clock' : ROLE_LABELS[member.role]}
+            trailing={
+              <Row gap="xs">
+                <Text variant="bodyStrong" tabular>
+                  {isWidePage
+                    ? formatWorkedTime(timesheet.totalMinutes)
+                    : formatCompactWorkedTime(timesheet.totalMinutes)}
+                </Text>
+                <Icon
+                  name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                  size={18}
+                  color="textMuted"
+                />
+              </Row>
+            }
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </Column>
+        <Row fill={isWidePage} gap="xs">
+          {timesheet.days.map(day => (
+            <DayCell
+              key={day.date}
+              {...day}
+              isOnClock={day.date === runningDate}
             />
-          </Row>
-        }
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      <Row gap="xs">
-        {timesheet.days.map(day => (
-          <DayCell key={day.date} {...day} />
-        ))}
-      </Row>
+          ))}
+        </Row>
+      </Column>
       {isExpanded && (
         <Column>
           {timesheet.workedEntries.map((row, index) => (
@@ -78,11 +92,17 @@ export function TimesheetCard({
   );
 }
 
-function DayCell({date, workedMinutes}: Timesheet['days'][number]) {
+function DayCell({
+  date,
+  workedMinutes,
+  isOnClock,
+}: Timesheet['days'][number] & {isOnClock: boolean}) {
   const styles = useStyles();
   const weekdayName = WEEKDAY_NAMES[getWeekdayIndex(date)];
   const hasHours = workedMinutes > 0;
-  const color = hasHours ? 'primaryText' : 'textMuted';
+  const isWorked = hasHours || isOnClock;
+  const emptyText = isOnClock ? 'Now' : '–';
+  const color = isWorked ? 'primaryText' : 'textMuted';
   return (
     <Column
       fill
@@ -91,7 +111,7 @@ function DayCell({date, workedMinutes}: Timesheet['days'][number]) {
       aria-label={`${weekdayName} ${formatWorkedTime(workedMinutes)}`}
       gap="xxs"
       align="center"
-      style={[styles.day, hasHours && styles.workedDay]}>
+      style={[styles.day, isWorked && styles.workedDay]}>
       <Text
         variant="caption"
         color={color}
@@ -105,7 +125,7 @@ function DayCell({date, workedMinutes}: Timesheet['days'][number]) {
         tabular
         numberOfLines={1}
         adjustsFontSizeToFit>
-        {hasHours ? formatCompactWorkedTime(workedMinutes) : '–'}
+        {hasHours ? formatCompactWorkedTime(workedMinutes) : emptyText}
       </Text>
     </Column>
   );
@@ -113,6 +133,9 @@ function DayCell({date, workedMinutes}: Timesheet['days'][number]) {
 
 const useStyles = createThemedStyles(colors => ({
   card: {paddingTop: spacing.sm},
+  wideCard: {paddingBottom: spacing.sm},
+  summaryRow: {flexDirection: 'row'},
+  person: {width: '44%'},
   day: {
     paddingVertical: spacing.sm,
     borderRadius: radii.badge,

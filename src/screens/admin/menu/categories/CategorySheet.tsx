@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {FormTextField} from '../../../../components/form/formFields';
-import {FormSheet} from '../../../../components/form/FormSheet';
 import {useZodForm} from '../../../../components/form/useZodForm';
 import {Notice} from '../../../../components/Notice';
 import {mergeFields} from '../../../../domain/edits';
@@ -12,10 +11,8 @@ import {createCategory} from '../../../../domain/menu/records';
 import {summarizeNames} from '../../../../domain/names';
 import type {Category} from '../../../../domain/types';
 import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
-import {appendMenuRecord} from '../../../../features/menu/thunks';
-import {updateRecord} from '../../../../features/records/thunks';
-import {useAppDispatch, useAppSelector} from '../../../../hooks/redux';
-import {DeleteButton} from '../components/DeleteButton';
+import {useAppSelector} from '../../../../hooks/redux';
+import {RecordSheet} from '../components/RecordSheet';
 
 interface CategorySheetProps {
   /** Undefined to add a new category. */
@@ -24,7 +21,6 @@ interface CategorySheetProps {
 }
 
 export function CategorySheet({category, onClose}: CategorySheetProps) {
-  const dispatch = useAppDispatch();
   const categories = useAppSelector(selectCategoriesWithItems);
   const items = categories.find(({id}) => id === category?.id)?.items ?? [];
   const form = useZodForm(
@@ -34,22 +30,18 @@ export function CategorySheet({category, onClose}: CategorySheetProps) {
     {name: category?.name ?? ''},
   );
 
-  function saveCategory(edit: {name: string}): Promise<void> {
-    return dispatch(
-      category
-        ? updateRecord('category', category.id, latest =>
-            mergeFields(latest, category, edit),
-          )
-        : appendMenuRecord({type: 'category', record: createCategory(edit)}),
-    );
-  }
-
   return (
-    <FormSheet
-      title={category?.name ?? 'New category'}
+    <RecordSheet
+      type="category"
+      record={category}
+      noun="category"
       width="narrow"
       form={form}
-      onSubmit={saveCategory}
+      createRecord={createCategory}
+      mergeEdit={mergeFields}
+      deleteMessage={
+        items.length > 0 ? null : 'It has no items, so nothing else changes.'
+      }
       onClose={onClose}>
       <FormTextField
         control={form.control}
@@ -65,15 +57,6 @@ export function CategorySheet({category, onClose}: CategorySheetProps) {
           message={`First move its items to another one: ${summarizeNames(items)}.`}
         />
       )}
-      {category && items.length === 0 && (
-        <DeleteButton
-          label="Delete category"
-          type="category"
-          record={category}
-          message="It has no items, so nothing else changes."
-          onDeleted={onClose}
-        />
-      )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

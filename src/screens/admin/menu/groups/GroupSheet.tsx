@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
+import {FormColumns} from '../../../../components/form/FormColumns';
 import {FormTextField} from '../../../../components/form/formFields';
-import {FormSheet} from '../../../../components/form/FormSheet';
 import {useZodForm} from '../../../../components/form/useZodForm';
 import {
   buildGroupSchema,
@@ -15,11 +15,9 @@ import {
 } from '../../../../domain/menu/records';
 import type {ModifierGroup} from '../../../../domain/types';
 import {selectModifierGroups} from '../../../../features/menu/selectors';
-import {appendMenuRecord} from '../../../../features/menu/thunks';
-import {updateRecord} from '../../../../features/records/thunks';
-import {useAppDispatch, useAppSelector} from '../../../../hooks/redux';
+import {useAppSelector} from '../../../../hooks/redux';
 import {useCurrency} from '../../../../hooks/useCurrency';
-import {DeleteButton} from '../components/DeleteButton';
+import {RecordSheet} from '../components/RecordSheet';
 import {OptionsSection} from './OptionsSection';
 import {RuleSection} from './RuleSection';
 import {ServedItemsSection} from './ServedItemsSection';
@@ -31,7 +29,6 @@ interface GroupSheetProps {
 }
 
 export function GroupSheet({group, onClose}: GroupSheetProps) {
-  const dispatch = useAppDispatch();
   const currency = useCurrency();
   const groups = useAppSelector(selectModifierGroups);
   const [original] = useState(
@@ -56,43 +53,31 @@ export function GroupSheet({group, onClose}: GroupSheetProps) {
     }
   }, [isSubmitted, watch, trigger]);
 
-  function saveGroup(edit: GroupEdit): Promise<void> {
-    return dispatch(
-      group
-        ? updateRecord('modifierGroup', group.id, latest =>
-            mergeGroupEdit(latest, group, edit),
-          )
-        : appendMenuRecord({
-            type: 'modifierGroup',
-            record: {...original, ...edit},
-          }),
-    );
-  }
-
   return (
-    <FormSheet
-      title={group?.name ?? 'New modifier group'}
+    <RecordSheet
+      type="modifierGroup"
+      record={group}
+      noun="modifier group"
+      width="wide"
       form={form}
-      onSubmit={saveGroup}
+      createRecord={edit => ({...original, ...edit})}
+      mergeEdit={mergeGroupEdit}
+      deleteMessage="The register stops offering its options on every item. Past orders keep them."
       onClose={onClose}>
-      <FormTextField
-        control={form.control}
-        name="name"
-        label="Name"
-        autoComplete="off"
-      />
-      <ServedItemsSection control={form.control} />
-      <RuleSection control={form.control} />
-      <OptionsSection control={form.control} />
-      {group && (
-        <DeleteButton
-          label="Delete group"
-          type="modifierGroup"
-          record={group}
-          message="The register stops offering its options on every item. Past orders keep them."
-          onDeleted={onClose}
-        />
-      )}
-    </FormSheet>
+      <FormColumns>
+        <>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label="Name"
+            autoComplete="off"
+            autoFocus={!group}
+          />
+          <ServedItemsSection control={form.control} />
+          <RuleSection control={form.control} />
+        </>
+        <OptionsSection control={form.control} />
+      </FormColumns>
+    </RecordSheet>
   );
 }

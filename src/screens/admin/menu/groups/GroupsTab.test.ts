@@ -161,7 +161,7 @@ test('a new option survives the idle lock', async () => {
 
 test('after its group is deleted, an item goes into the cart on one tap', async () => {
   await openGroupEditor();
-  await pressButton('Delete group');
+  await pressButton('Delete modifier group');
   await pressButton('Delete');
   expect(screen.getByText('No modifiers yet')).toBeOnTheScreen();
 

@@ -23,12 +23,15 @@ export function GroupsTab() {
       }}
       getRowProps={group => ({
         detail: summarizeNames(group.options),
-        trailing: (
-          <Badge
-            label={describeGroupRule(group)}
-            tone={group.minSelect > 0 ? 'primary' : 'neutral'}
-          />
-        ),
+        trailing:
+          group.itemIds.length === 0 ? (
+            <Badge tone="warning" label="On no items" />
+          ) : (
+            <Badge
+              label={describeGroupRule(group)}
+              tone={group.minSelect > 0 ? 'primary' : 'neutral'}
+            />
+          ),
       })}
       renderEditor={(group, close) => (
         <GroupSheet group={group} onClose={close} />

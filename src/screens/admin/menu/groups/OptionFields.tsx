@@ -10,6 +10,7 @@ import {
   FormSwitchRow,
   FormTextField,
 } from '../../../../components/form/formFields';
+import {listItemChoices} from '../../../../components/form/itemChoices';
 import {Column, Row} from '../../../../components/layout';
 import {Text} from '../../../../components/Text';
 import {CURRENCIES} from '../../../../domain/currencies';
@@ -20,7 +21,7 @@ import {selectMenuItems} from '../../../../features/menu/selectors';
 import {selectRecord} from '../../../../features/records/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import {useCurrency} from '../../../../hooks/useCurrency';
-import {listRecordChoices, NONE_CHOICE} from '../components/recordChoices';
+import {NONE_CHOICE} from '../components/recordChoices';
 import type {GroupSectionProps} from './GroupSectionProps';
 
 // The iOS number pads have no minus key.
@@ -134,7 +135,7 @@ function OptionDetailFields({control, index}: OptionProps) {
         name={`options.${index}.stockItemId`}
         label="Uses stock of"
         hint="Each choice takes one piece of this baked item."
-        choices={[NONE_CHOICE, ...listRecordChoices(bakedItems)]}
+        choices={[NONE_CHOICE, ...listItemChoices(bakedItems)]}
       />
       <FormChipsField
         control={control}

@@ -27,7 +27,7 @@ export function OptionsSection({control}: GroupSectionProps) {
   }
 
   return (
-    <FormSection title="Options">
+    <FormSection startsColumn title="Options">
       <Column gap="lg">
         {fields.map((field, index) => (
           <OptionFields key={field.id} control={control} index={index}>

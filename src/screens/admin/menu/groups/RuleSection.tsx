@@ -22,12 +22,14 @@ export function RuleSection({control}: GroupSectionProps) {
           control={control}
           name="minSelect"
           label="At least"
+          selectTextOnFocus
           inputMode="numeric"
         />
         <FormTextField
           control={control}
           name="maxSelect"
           label="At most"
+          selectTextOnFocus
           inputMode="numeric"
         />
       </Grid>

@@ -1,10 +1,12 @@
 import {screen} from '@testing-library/react-native';
+import {selectChoice} from '../../../../../test/bakeActions';
 import {BAGEL, buildPaidOrder, COFFEE} from '../../../../../test/builders';
 import {getSavedRecord} from '../../../../../test/menuActions';
 import {launchSignedInApp} from '../../../../../test/renderApp';
 import {
   advanceTime,
   fillField,
+  getButton,
   pressButton,
   pressControl,
   unlockAs,
@@ -147,4 +149,41 @@ test('deleting an item with past orders deactivates it', async () => {
 
   expect(getSavedItem()).toMatchObject({active: false, deletedAt: null});
   expect(screen.getByText('Inactive')).toBeOnTheScreen();
+});
+
+describe('a new item', () => {
+  async function openNewItem() {
+    await launchSignedInApp({section: 'Admin'});
+    await pressButton('Add item');
+  }
+
+  test('takes its picture from its name', async () => {
+    await openNewItem();
+
+    await fillField('Name', 'Green tea');
+
+    expect(getButton('Picture: Tea')).toBeOnTheScreen();
+  });
+
+  test('keeps a chosen picture when its name changes', async () => {
+    await openNewItem();
+    await selectChoice('Picture', 'Cookie');
+
+    await fillField('Name', 'Green tea');
+
+    expect(getButton('Picture: Cookie')).toBeOnTheScreen();
+  });
+
+  test('starts in the category of the item added before it', async () => {
+    await openNewItem();
+    await fillField('Name', 'Borscht');
+    await fillField('Price', '6');
+    await selectChoice('Category', 'New category');
+    await fillField('Category name', 'Soups');
+    await pressButton('Save');
+
+    await pressButton('Add item');
+
+    expect(getButton('Category: Soups')).toBeOnTheScreen();
+  });
 });

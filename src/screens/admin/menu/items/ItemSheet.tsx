@@ -1,10 +1,13 @@
 import {useState} from 'react';
+import {FormColumns} from '../../../../components/form/FormColumns';
 import {FormSheet} from '../../../../components/form/FormSheet';
 import {useZodForm} from '../../../../components/form/useZodForm';
+import {showToast} from '../../../../components/overlays/toasts';
 import {
   buildItemSchema,
   getItemFormValues,
   getNewItemFormValues,
+  type ItemEdit,
   NEW_CATEGORY_ID,
 } from '../../../../domain/menu/itemForm';
 import type {MenuItem} from '../../../../domain/types';
@@ -52,18 +55,38 @@ export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
   const upload = usePhotoUpload(photoKey =>
     form.setValue('photoKey', photoKey, {shouldDirty: true}),
   );
+
+  async function saveEdit(edit: ItemEdit): Promise<void> {
+    await dispatch(saveItem(item, initialValues.groupIds, edit));
+    // A new item is the last of its category, and usually off screen.
+    if (!item) {
+      showToast({tone: 'success', title: `${edit.name} added`});
+    }
+  }
+
   return (
     <FormSheet
       title={item?.name ?? 'New item'}
+      width="wide"
       form={form}
       isBusy={upload.activeSource !== null}
-      onSubmit={edit => dispatch(saveItem(item, initialValues.groupIds, edit))}
+      onSubmit={saveEdit}
       onClose={onClose}>
-      <DetailsSection control={form.control} />
-      <PictureSection control={form.control} upload={upload} />
-      <SellingSection control={form.control} />
-      <ModifiersSection control={form.control} />
-      <BakingSection control={form.control} />
+      <FormColumns>
+        <>
+          <DetailsSection control={form.control} isNew={!item} />
+          <PictureSection
+            control={form.control}
+            isNew={!item}
+            upload={upload}
+          />
+          <SellingSection control={form.control} />
+        </>
+        <>
+          <BakingSection control={form.control} />
+          <ModifiersSection control={form.control} />
+        </>
+      </FormColumns>
       {item && <DeleteSection item={item} onDeleted={onClose} />}
     </FormSheet>
   );

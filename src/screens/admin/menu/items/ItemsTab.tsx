@@ -3,8 +3,12 @@ import {ChipRow} from '../../../../components/Chips';
 import {SearchField} from '../../../../components/form/SearchField';
 import {Column} from '../../../../components/layout';
 import {useDialog} from '../../../../components/overlays/dialogs';
+import {listIds, sortBy} from '../../../../domain/collections';
 import type {MenuItem} from '../../../../domain/types';
-import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
+import {
+  selectCategoriesWithItems,
+  selectMenuItems,
+} from '../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import {useGutter} from '../../../../hooks/useIsWide';
 import {AddButton} from '../components/AddButton';
@@ -17,6 +21,14 @@ import {StarterMenuPrompt} from './StarterMenuPrompt';
 
 const ALL_CHOICE = {value: 'all', label: 'All'};
 
+/** Returns the category of the last item that was added since the caller mounted. */
+function useLatestCategoryId(): string | undefined {
+  const items = useAppSelector(selectMenuItems);
+  const [initialIds] = useState(() => new Set(listIds(items)));
+  const addedItems = items.filter(({id}) => !initialIds.has(id));
+  return sortBy(addedItems, item => item.sortOrder).at(-1)?.categoryId;
+}
+
 export function ItemsTab() {
   const showDialog = useDialog();
   const gutter = useGutter();
@@ -28,17 +40,19 @@ export function ItemsTab() {
     ? undefined
     : categories.find(({id}) => id === filterId);
   const openCategoryId = openCategory?.id;
+  const latestCategoryId = useLatestCategoryId();
+  const defaultCategoryId = openCategoryId ?? latestCategoryId;
 
   const openEditor = useCallback(
     (item?: MenuItem) =>
       showDialog(close => (
         <ItemSheet
           item={item}
-          defaultCategoryId={openCategoryId}
+          defaultCategoryId={defaultCategoryId}
           onClose={close}
         />
       )),
-    [showDialog, openCategoryId],
+    [showDialog, defaultCategoryId],
   );
 
   function changeFilter(id: string): void {

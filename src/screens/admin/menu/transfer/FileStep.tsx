@@ -41,6 +41,8 @@ export function FileStep({onPicked}: {onPicked(file: PickedFile): void}) {
               leading={<IconTile icon={icon} size={40} />}
               title={title}
               detail={detail}
+              disabled={isReading}
+              onPress={pickFile}
             />
           ))}
         </ListGroup>

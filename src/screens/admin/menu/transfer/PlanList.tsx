@@ -13,7 +13,7 @@ import type {
   ImportPlan,
   Outcome,
 } from '../../../../domain/menu/transfer/types';
-import {spacing} from '../../../../theme/tokens';
+import {radii, spacing} from '../../../../theme/tokens';
 
 const TABS = [
   {
@@ -138,6 +138,12 @@ export function PlanList({plan}: {plan: ImportPlan}) {
 }
 
 const styles = StyleSheet.create({
-  tab: {flex: 1, alignItems: 'center', paddingVertical: spacing.sm},
+  tab: {
+    flexGrow: 1,
+    minWidth: 56,
+    borderRadius: radii.control,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+  },
   emptyText: {padding: spacing.xxl},
 });

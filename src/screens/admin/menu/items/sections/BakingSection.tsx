@@ -6,6 +6,7 @@ import {
 } from '../../../../../components/form/formFields';
 import {Grid} from '../../../../../components/layout';
 import {WEEKDAY_NAMES} from '../../../../../domain/openingHours';
+import {DEFAULT_OVEN_MINUTES} from '../../../../../domain/production/bake';
 import {selectRecipes} from '../../../../../features/production/selectors';
 import {useAppSelector} from '../../../../../hooks/redux';
 import {FormSection} from '../../components/FormSection';
@@ -16,7 +17,7 @@ export function BakingSection({control}: ItemSectionProps) {
   const isBaked = useWatch({control, name: 'bakedProduct'});
   const recipes = useAppSelector(selectRecipes);
   return (
-    <FormSection title="Baking">
+    <FormSection startsColumn title="Baking">
       <FormSwitchRow
         control={control}
         name="bakedProduct"
@@ -32,6 +33,7 @@ export function BakingSection({control}: ItemSectionProps) {
               name="baking.boilSeconds"
               label="Boil"
               suffix="sec"
+              selectTextOnFocus
               inputMode="numeric"
             />
             <FormTextField
@@ -40,7 +42,8 @@ export function BakingSection({control}: ItemSectionProps) {
               label="Oven"
               suffix="min"
               inputMode="numeric"
-              hint="Optional"
+              placeholder={String(DEFAULT_OVEN_MINUTES)}
+              selectTextOnFocus
             />
           </Grid>
           <FormSelectField
@@ -68,6 +71,7 @@ function ParFields({control}: ItemSectionProps) {
         name="baking.parLevel"
         label="Par"
         suffix="pieces"
+        selectTextOnFocus
         inputMode="numeric"
         hint="How many the Bake plan aims to have on hand."
       />

@@ -1,4 +1,5 @@
 import {Divider} from '../../../../../components/layout';
+import {formatProductName} from '../../../../../domain/forecast/labels';
 import type {MenuItem} from '../../../../../domain/types';
 import {selectHasLocalOrders} from '../../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../../hooks/redux';
@@ -19,7 +20,7 @@ export function DeleteSection({item, onDeleted}: DeleteSectionProps) {
       <DeleteButton
         label="Delete item"
         type="menuItem"
-        record={item}
+        record={{id: item.id, name: formatProductName(item)}}
         confirmLabel={hasOrders ? 'Deactivate' : 'Delete'}
         message={
           hasOrders

@@ -11,7 +11,10 @@ import {useCurrency} from '../../../../../hooks/useCurrency';
 import {listRecordChoices} from '../../components/recordChoices';
 import type {ItemSectionProps} from './ItemSectionProps';
 
-export function DetailsSection({control}: ItemSectionProps) {
+export function DetailsSection({
+  control,
+  isNew,
+}: ItemSectionProps & {isNew: boolean}) {
   const currency = useCurrency();
   const categories = useAppSelector(selectCategoriesWithItems);
   const categoryId = useWatch({control, name: 'categoryId'});
@@ -22,6 +25,7 @@ export function DetailsSection({control}: ItemSectionProps) {
         name="name"
         label="Name"
         autoComplete="off"
+        autoFocus={isNew}
       />
       <FormTextField
         control={control}
@@ -29,6 +33,7 @@ export function DetailsSection({control}: ItemSectionProps) {
         label="Price"
         prefix={CURRENCIES[currency].symbol}
         inputMode="decimal"
+        selectTextOnFocus
       />
       {categories.length > 0 && (
         <FormSelectField

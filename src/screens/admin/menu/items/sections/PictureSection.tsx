@@ -13,16 +13,19 @@ import type {IllustrationName} from '../../../../../domain/types';
 import {IllustrationSheet} from '../IllustrationSheet';
 import {PhotoButtons} from '../PhotoButtons';
 import type {PhotoUpload} from '../usePhotoUpload';
+import {useSuggestedIllustration} from '../useSuggestedIllustration';
 import type {ItemSectionProps} from './ItemSectionProps';
 
 export function PictureSection({
   control,
+  isNew,
   upload,
-}: ItemSectionProps & {upload: PhotoUpload}) {
+}: ItemSectionProps & {isNew: boolean; upload: PhotoUpload}) {
   const fieldStyles = useFieldStyles();
   const showDialog = useDialog();
   const {field: illustration} = useController({control, name: 'illustration'});
   const {field: photoKey} = useController({control, name: 'photoKey'});
+  useSuggestedIllustration(control, isNew);
   const label = photoKey.value
     ? 'Your photo'
     : ILLUSTRATION_LABELS[illustration.value];
@@ -33,6 +36,7 @@ export function PictureSection({
     ));
     if (name) {
       illustration.onChange(name);
+      illustration.onBlur();
       photoKey.onChange(null);
     }
   }
