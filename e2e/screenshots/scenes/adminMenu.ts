@@ -1,4 +1,5 @@
 import {test} from '../support/fixtures';
+import {scrollToText} from '../support/scrollToText';
 import {
   chooseCsvFile,
   fillFields,
@@ -11,12 +12,22 @@ import {
 test('the menu editor', async ({captureScenes}) => {
   await captureScenes({
     items: [startAs('manager'), 'Admin', 'Menu editor'],
-    item: 'Everything',
+    noMatch: fillFields({'Search items': 'babka'}),
+    item: ['Clear search', 'Everything'],
+    itemSelling: scrollToText('Selling'),
     itemEnd: scrollToEnd,
-    pictures: /^Picture:/,
+    deleteItem: 'Delete item',
+    weekdayPars: [
+      'Cancel',
+      'Different par on some days',
+      scrollToText('Different par on some days'),
+    ],
+    taxClasses: /^Sales tax:/,
+    pictures: ['Close', /^Picture:/],
     itemErrors: [
       'Close',
       'Close',
+      'Discard',
       'Add item',
       fillFields({Price: 'free'}),
       'Save',
@@ -28,7 +39,17 @@ test('the menu editor', async ({captureScenes}) => {
     groups: ['Close', 'Modifiers'],
     group: 'Spread',
     groupEnd: scrollToEnd,
+    deleteGroup: 'Delete modifier group',
+    option: ['Cancel', 'Option 1 details', scrollToText('Options')],
     groupItems: /^Offered on:/,
+    groupErrors: [
+      'Done',
+      'Close',
+      'Add modifier group',
+      fillFields({'Option 1 price change': 'free'}),
+      'Save',
+      scrollToEnd,
+    ],
   });
 });
 
@@ -47,7 +68,9 @@ test('importing a menu', async ({captureScenes}) => {
       ),
       waitForText('Columns'),
     ],
+    importSkipped: /^Skipped:/,
     importColumns: 'Columns',
+    importColumnChoice: /^Price:/,
   });
 });
 
@@ -56,7 +79,10 @@ test('recipes and discounts', async ({captureScenes}) => {
     recipes: [startAs('manager'), 'Admin', 'Recipes'],
     recipe: 'Classic dough',
     recipeEnd: scrollToEnd,
+    recipeErrors: ['Close', 'Add recipe', 'Save'],
     discounts: ['Close', switchAdminPage('Discounts')],
     discount: 'Neighbor',
+    discountError: [fillFields({'Percent off': '110'}), 'Save'],
+    deleteDiscount: 'Delete discount',
   });
 });

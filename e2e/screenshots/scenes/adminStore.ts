@@ -1,16 +1,28 @@
 import {test} from '../support/fixtures';
-import {stallRequests} from '../support/networkSteps';
-import {startAs, switchAdminPage} from '../support/steps';
+import {failRequests, goOffline, stallRequests} from '../support/networkSteps';
+import {
+  fillFields,
+  scrollToEnd,
+  startAs,
+  switchAdminPage,
+  waitForText,
+} from '../support/steps';
 
 test('store settings and royalties', async ({captureScenes}) => {
   await captureScenes({
     pages: [startAs('manager'), 'Admin'],
+    pagesEnd: scrollToEnd,
     settings: 'Store settings',
+    settingsEnd: scrollToEnd,
     details: 'Edit store',
     timeZones: /^Time zone:/,
-    orders: ['Close', 'Close', 'Edit orders'],
+    currencies: ['Close', /^Currency:/],
+    detailsErrors: [/^EUR/, fillFields({'Tax rate': '887'}), 'Save'],
+    orders: ['Close', 'Discard', 'Edit orders'],
     hours: ['Close', 'Edit opening hours'],
-    royalties: ['Close', switchAdminPage('Royalties')],
+    times: /^Monday opens/,
+    closedDay: ['Close', 'Open on Sunday'],
+    royalties: ['Close', 'Discard', switchAdminPage('Royalties')],
     statement: /\d.*–/,
     royaltiesLoading: [
       'Close',
@@ -18,5 +30,12 @@ test('store settings and royalties', async ({captureScenes}) => {
       stallRequests('/royalties'),
       switchAdminPage('Royalties'),
     ],
+    royaltiesError: [
+      switchAdminPage('Store settings'),
+      failRequests('/royalties'),
+      switchAdminPage('Royalties'),
+    ],
+    royaltiesOffline: [goOffline(), waitForText('You’re offline')],
+    storesOffline: switchAdminPage('Your stores'),
   });
 });
