@@ -5,6 +5,8 @@ export interface Choice<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** Further words that a search matches. */
+  keywords?: string;
   icon?: IconName;
   /** Shown in place of `icon` in a `ChoiceSheet`. */
   picture?: ReactNode;

@@ -41,3 +41,11 @@ test.each(['', '0', '241', '1.5', '-3', 'ten'])(
     ]);
   },
 );
+
+test.each(['1,200', '1 200'])('reads %j as 1200', text => {
+  expect(buildIntegerSchema(0, 9999).parse(text)).toBe(1200);
+});
+
+test.each(['14,5', '0,500'])('refuses the decimal comma in %j', text => {
+  expect(buildIntegerSchema(0, 9999).safeParse(text).success).toBe(false);
+});

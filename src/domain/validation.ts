@@ -37,9 +37,17 @@ export function buildParsedTextSchema<Value>(
   });
 }
 
+/** Accepts a thousands separator, as in "1,200". */
+function parseInteger(text: string): number | null {
+  return parseDecimal(
+    text.trim().replace(/^([1-9]\d{0,2})[, ](\d{3})$/, '$1$2'),
+    0,
+  );
+}
+
 export function buildIntegerSchema(min: number, max: number) {
   const message = `Enter a whole number from ${min} to ${max}.`;
-  return buildParsedTextSchema(text => parseDecimal(text, 0), message).refine(
+  return buildParsedTextSchema(parseInteger, message).refine(
     value => value >= min && value <= max,
     message,
   );

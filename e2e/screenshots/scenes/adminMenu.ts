@@ -1,9 +1,9 @@
 import {test} from '../support/fixtures';
-import {scrollToText} from '../support/scrollToText';
 import {
   chooseCsvFile,
   fillFields,
   scrollToEnd,
+  scrollToText,
   startAs,
   switchAdminPage,
   waitForText,

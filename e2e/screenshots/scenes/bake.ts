@@ -1,9 +1,9 @@
 import {test} from '../support/fixtures';
 import {addEndedBakes} from '../support/headless';
 import {goOffline} from '../support/networkSteps';
-import {scrollToText} from '../support/scrollToText';
 import {
   scrollToEnd,
+  scrollToText,
   signInTo,
   startAs,
   unlockAs,

@@ -1,7 +1,12 @@
 import {test} from '../support/fixtures';
 import {failRequests, goOffline, stallRequests} from '../support/networkSteps';
-import {scrollToText} from '../support/scrollToText';
-import {scrollToEnd, startAs, type Step, waitForText} from '../support/steps';
+import {
+  scrollToEnd,
+  scrollToText,
+  startAs,
+  type Step,
+  waitForText,
+} from '../support/steps';
 
 function pickDate(date: string): Step {
   return [({page}) => page.locator('input[type=date]').fill(date), 'Done'];

@@ -71,6 +71,15 @@ export function scrollToEnd(device: Device) {
     );
 }
 
+export function scrollToText(text: string): Step {
+  return ({page}) =>
+    page
+      .getByText(text, {exact: true})
+      .filter({visible: true})
+      .last()
+      .evaluate(element => element.scrollIntoView());
+}
+
 export function chooseCsvFile(buttonLabel: string, text: string): Step {
   return async device => {
     const [chooser] = await Promise.all([

@@ -72,7 +72,10 @@ export function ChoiceSheet<Value extends string | number>({
         // Each query starts at the top of its results.
         key={query}
         data={choices.filter(choice =>
-          matchesQuery(`${choice.label} ${choice.detail ?? ''}`, query),
+          matchesQuery(
+            [choice.label, choice.detail, choice.keywords].join(' '),
+            query,
+          ),
         )}
         keyExtractor={choice => String(choice.value)}
         renderItem={({item}) => (

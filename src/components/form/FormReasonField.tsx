@@ -1,6 +1,5 @@
 import {type FieldValues, useController} from 'react-hook-form';
-import {Chip} from '../Chips';
-import {Row} from '../layout';
+import {ChipGroup} from '../ChipGroup';
 import {Field} from './Field';
 import type {FieldBinding} from './formFields';
 import {TextField} from './TextField';
@@ -14,16 +13,12 @@ export function FormReasonField<Values extends FieldValues, Output>({
 
   return (
     <Field label="Reason">
-      <Row wrap gap="sm" role="radiogroup" aria-label="Common reasons">
-        {commonReasons.map(reason => (
-          <Chip
-            key={reason}
-            label={reason}
-            selected={reason === field.value}
-            onPress={() => field.onChange(reason)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label="Common reasons"
+        choices={commonReasons.map(reason => ({value: reason, label: reason}))}
+        value={field.value}
+        onChange={field.onChange}
+      />
       <TextField
         hideLabel
         label="Reason"

@@ -25,7 +25,7 @@ import {Grid} from '../layout';
 import {useConfirm} from '../overlays/useConfirm';
 import {EntryDateField} from './EntryDateField';
 
-const COMMON_REASONS = ['Forgot to clock', 'Wrong time'];
+const COMMON_REASONS = ['Forgot to clock in', 'Forgot to clock out'];
 
 const TIME_INPUT_PROPS = {
   autoCapitalize: 'characters',

@@ -4,7 +4,6 @@ import type {z} from 'zod';
 import {
   closesAfterMidnight,
   formatTimeOfDay,
-  listTimesOfDay,
   WEEKDAY_NAMES,
 } from '../../domain/openingHours';
 import type {openingHoursSchema} from '../../domain/storeSettings';
@@ -17,6 +16,7 @@ import {Column, Row} from '../layout';
 import {useDialog} from '../overlays/dialogs';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
+import {listTimeChoices} from './timeChoices';
 
 /** The field of `openingHoursSchema`. It needs a FormProvider above it. */
 export function OpeningHoursFields() {
@@ -101,12 +101,8 @@ function TimeButton(props: TimeButtonProps) {
   const time = formatTimeOfDay(props.value);
 
   function chooseTime(): void {
-    const choices = listTimesOfDay(15).map(value => ({
-      value,
-      label: formatTimeOfDay(value),
-    }));
     showDialog(close => (
-      <ChoiceSheet {...props} choices={choices} onClose={close} />
+      <ChoiceSheet {...props} choices={listTimeChoices(15)} onClose={close} />
     ));
   }
 

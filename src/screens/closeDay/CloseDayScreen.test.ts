@@ -1,4 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {launchBakePlan} from '../../../test/bakeActions';
+import {buildCountRecord} from '../../../test/bakeBuilders';
 import {buildPaidOrder} from '../../../test/builders';
 import {buildOpenOrder, buildOrderRecords} from '../../../test/orderBuilders';
 import {launchSignedInApp, restartApp} from '../../../test/renderApp';
@@ -7,6 +9,7 @@ import {buildDrawerSession} from '../../../test/shiftBuilders';
 import {
   pressButton,
   pressControl,
+  pressDigits,
   setOnline,
   unlockAs,
 } from '../../../test/userActions';
@@ -54,6 +57,21 @@ test('resumes at the first pending step after an offline restart', async () => {
   await pressButton('Close day');
 
   expect(screen.getByText('1 drawer to count')).toBeOnTheScreen();
+});
+
+test('a count corrects the leftovers', async () => {
+  await launchBakePlan([buildCountRecord(40, '07:00')], {
+    role: 'manager',
+    section: 'Home',
+  });
+  await pressButton('Close day');
+  await pressControl('radio', /^Leftovers/);
+
+  await pressButton('Plain');
+  await pressDigits('5');
+  await pressButton('Save count');
+
+  expect(screen.getByText('5 left on the shelf')).toBeOnTheScreen();
 });
 
 test('clocks everyone out as a correction, but does not end a missed entry', async () => {

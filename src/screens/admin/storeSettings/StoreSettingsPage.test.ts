@@ -171,3 +171,15 @@ test('a closing time before the opening time is marked as overnight', async () =
 
   expect(screen.getByText('Open overnight, until Monday')).toBeOnTheScreen();
 });
+
+test.each(['4pm', '4 PM', '4:00pm', '16:00'])(
+  'a search for %j finds 4:00 PM',
+  async query => {
+    await openSettingsEditor('Edit opening hours');
+    await pressButton(/^Monday opens/);
+
+    await fillField('Search', query);
+
+    expect(screen.getByRole('radio', {name: '4:00 PM'})).toBeOnTheScreen();
+  },
+);

@@ -9,7 +9,7 @@ import {useZodForm} from '../../../components/form/useZodForm';
 import {Notice} from '../../../components/Notice';
 import {OpeningHoursFields} from '../../../components/store/OpeningHoursFields';
 import {StoreDetailsFields} from '../../../components/store/StoreDetailsFields';
-import {formatTimeOfDay, listTimesOfDay} from '../../../domain/openingHours';
+import {listTimeChoices} from '../../../components/store/timeChoices';
 import {
   openingHoursSchema,
   orderSettingsSchema,
@@ -82,9 +82,9 @@ export function OrderSettingsSheet({store, ...sheetProps}: SettingsSheetProps) {
         name="dayStartHour"
         label="New day starts at"
         hint="Order numbers restart at 1 at this time."
-        choices={listTimesOfDay(60).map((time, hour) => ({
+        choices={listTimeChoices(60).map((choice, hour) => ({
+          ...choice,
           value: hour,
-          label: formatTimeOfDay(time),
         }))}
       />
       <FormTextField

@@ -36,7 +36,7 @@ export function ForecastSheet({dayLabels, rows, onClose}: ForecastSheetProps) {
         initialNumToRender={16}
         windowSize={5}
         renderItem={({item: row}) => (
-          <Column gap="sm" style={styles.row}>
+          <Column gap="md" style={styles.row}>
             <Divider />
             <WeekRow {...row} {...layoutProps} />
           </Column>
@@ -53,4 +53,4 @@ export function ForecastSheet({dayLabels, rows, onClose}: ForecastSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({row: {paddingBottom: spacing.sm}});
+const styles = StyleSheet.create({row: {paddingBottom: spacing.md}});

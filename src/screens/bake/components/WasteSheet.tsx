@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
+import {ChipGroup} from '../../../components/ChipGroup';
 import {ChipRow} from '../../../components/Chips';
 import {listChoices} from '../../../components/choices';
 import {Field} from '../../../components/form/Field';
@@ -16,6 +17,7 @@ import type {MenuItem} from '../../../domain/types';
 import {recordWaste} from '../../../features/stock/thunks';
 import {useAppDispatch} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useIsMedium} from '../../../hooks/useIsWide';
 import {spacing} from '../../../theme/tokens';
 import {ProductQuantityFields} from './ProductQuantityFields';
 
@@ -26,12 +28,19 @@ interface WasteSheetProps {
 
 export function WasteSheet({rows, onClose}: WasteSheetProps) {
   const dispatch = useAppDispatch();
+  const isMedium = useIsMedium();
   const {isRunning, runAction} = useAsyncAction('Waste not saved');
   const [item, setItem] = useState<MenuItem | null>(null);
   const [qty, setQty] = useState(0);
   const [reason, setReason] = useState<WasteReason | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const row = rows.find(candidate => candidate.item.id === item?.id);
+  const reasonProps = {
+    label: 'Reason',
+    choices: listChoices(WASTE_REASON_LABELS),
+    value: reason,
+    onChange: setReason,
+  };
 
   async function saveWaste(): Promise<void> {
     setIsSubmitted(true);
@@ -75,13 +84,11 @@ export function WasteSheet({rows, onClose}: WasteSheetProps) {
       <Field
         label="Reason"
         error={isSubmitted && !reason ? 'Choose a reason.' : undefined}>
-        <ChipRow
-          label="Reason"
-          choices={listChoices(WASTE_REASON_LABELS)}
-          value={reason}
-          onChange={setReason}
-          bleed={spacing.lg}
-        />
+        {isMedium ? (
+          <ChipGroup {...reasonProps} />
+        ) : (
+          <ChipRow {...reasonProps} bleed={spacing.lg} />
+        )}
       </Field>
       <IntegerKeypad value={qty} max={MAX_STOCK_QTY} onChange={setQty} />
     </EditSheet>

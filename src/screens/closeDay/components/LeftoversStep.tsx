@@ -2,11 +2,16 @@ import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {ListGroup, ListRow} from '../../../components/ListRow';
+import {useDialog} from '../../../components/overlays/dialogs';
 import {LeftoversSheet} from '../../../components/stock/LeftoversSheet';
 import {Text} from '../../../components/Text';
 import {sumBy} from '../../../domain/collections';
+import type {MenuItem} from '../../../domain/types';
 import {selectLeftovers} from '../../../features/stock/leftoverSelectors';
 import {useAppSelector} from '../../../hooks/redux';
+import {useBakePlan} from '../../../hooks/useBakePlan';
+import {useBusinessDate} from '../../../hooks/useBusinessDate';
+import {CountSheet} from '../../bake/components/CountSheet';
 import type {StepProps} from '../useClosingSteps';
 import {FinishedStep} from './FinishedStep';
 import {StepHeader} from './StepHeader';
@@ -18,7 +23,17 @@ export function LeftoversStep({businessDate}: StepProps) {
   const leftovers = useAppSelector(state =>
     selectLeftovers(state, businessDate),
   );
+  const showDialog = useDialog();
+  const planRows = useBakePlan();
+  // A count is dated today, so it cannot correct a day that has ended.
+  const isCountable = businessDate === useBusinessDate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  function openCountSheet(item: MenuItem): void {
+    showDialog(close => (
+      <CountSheet items={[item]} rows={planRows} onClose={close} />
+    ));
+  }
+
   if (leftovers.length === 0) {
     return (
       <FinishedStep
@@ -31,7 +46,7 @@ export function LeftoversStep({businessDate}: StepProps) {
     <>
       <StepHeader
         title={`${sumBy(leftovers, leftover => leftover.qty)} left on the shelf`}
-        message="Log what you throw out. What you keep is offered to the baker in the morning.">
+        message="Tap a product to correct its count, then log what you throw out. The baker is offered the rest in the morning.">
         <Button
           variant="tinted"
           icon="trash-outline"
@@ -50,6 +65,7 @@ export function LeftoversStep({businessDate}: StepProps) {
                 {qty}
               </Text>
             }
+            onPress={isCountable ? () => openCountSheet(item) : undefined}
           />
         ))}
         {leftovers.length > MAX_ROW_COUNT && (

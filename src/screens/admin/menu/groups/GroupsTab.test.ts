@@ -100,6 +100,15 @@ test('saves every field of an option and keeps its id', async () => {
   ]);
 });
 
+test('removes a blank option without opening its details', async () => {
+  await openGroupEditor();
+  await pressButton('Add option');
+
+  await pressButton('Remove option 2');
+
+  expect(screen.queryByLabelText('Option 2 name')).toBeNull();
+});
+
 test('reorders and removes options', async () => {
   const {getSavedGroup} = await openGroupEditor();
   await addOption(2, 'Jam');

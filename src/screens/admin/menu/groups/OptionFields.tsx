@@ -1,4 +1,4 @@
-import {type PropsWithChildren, useState} from 'react';
+import {type PropsWithChildren, type ReactNode, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Platform, StyleSheet} from 'react-native';
 import {IconButton} from '../../../../components/Button';
@@ -32,14 +32,16 @@ interface OptionProps extends GroupSectionProps {
   index: number;
 }
 
-/** An option's name and price. Its other fields, and `children`, show once it is expanded. */
+/** An option's name and price. Its other fields, and `children`, show once it is expanded. A blank option shows `removeButton` instead. */
 export function OptionFields({
   control,
   index,
+  removeButton,
   children,
-}: PropsWithChildren<OptionProps>) {
+}: PropsWithChildren<OptionProps & {removeButton: ReactNode}>) {
   const currency = useCurrency();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isBlank = useWatch({control, name: `options.${index}.name`}) === '';
   const label = `Option ${index + 1}`;
   return (
     <Column gap="xs">
@@ -65,12 +67,16 @@ export function OptionFields({
             keyboardType={SIGNED_KEYBOARD_TYPE}
           />
         </Column>
-        <IconButton
-          variant={isExpanded ? 'tinted' : 'plain'}
-          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          label={`${label} details`}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        {isBlank && removeButton && !isExpanded ? (
+          removeButton
+        ) : (
+          <IconButton
+            variant={isExpanded ? 'tinted' : 'plain'}
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            label={`${label} details`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </Row>
       {isExpanded ? (
         <Card padding="md" gap="lg">

@@ -26,11 +26,24 @@ export function OptionsSection({control}: GroupSectionProps) {
     });
   }
 
+  const renderRemoveButton = (index: number) => (
+    <IconButton
+      variant="danger"
+      icon="trash-outline"
+      label={`Remove option ${index + 1}`}
+      onPress={() => remove(index)}
+    />
+  );
+
   return (
     <FormSection startsColumn title="Options">
       <Column gap="lg">
         {fields.map((field, index) => (
-          <OptionFields key={field.id} control={control} index={index}>
+          <OptionFields
+            key={field.id}
+            control={control}
+            index={index}
+            removeButton={fields.length > 1 && renderRemoveButton(index)}>
             {fields.length > 1 && (
               <Row gap="sm">
                 <MoveButtons
@@ -40,12 +53,7 @@ export function OptionsSection({control}: GroupSectionProps) {
                   onMove={toIndex => move(index, toIndex)}
                 />
                 <Spacer />
-                <IconButton
-                  variant="danger"
-                  icon="trash-outline"
-                  label={`Remove option ${index + 1}`}
-                  onPress={() => remove(index)}
-                />
+                {renderRemoveButton(index)}
               </Row>
             )}
           </OptionFields>

@@ -8,7 +8,7 @@ import {Text} from '../../../../components/Text';
 import {Touchable} from '../../../../components/Touchable';
 import {ILLUSTRATION_LABELS} from '../../../../domain/menu/illustrations';
 import type {IllustrationName} from '../../../../domain/types';
-import {useIsWide} from '../../../../hooks/useIsWide';
+import {useIsMedium} from '../../../../hooks/useIsWide';
 import {spacing} from '../../../../theme/tokens';
 
 interface IllustrationSheetProps {
@@ -21,10 +21,10 @@ export function IllustrationSheet({
   onClose,
 }: IllustrationSheetProps) {
   const cardStyles = useCardStyles();
-  const isWide = useIsWide();
+  const isMedium = useIsMedium();
   return (
     <Sheet title="Choose a picture" width="wide" onClose={() => onClose()}>
-      <Grid columnCount={isWide ? 6 : 3} gap="sm">
+      <Grid columnCount={isMedium ? 6 : 3} gap="sm">
         {listChoices(ILLUSTRATION_LABELS).map(({value, label}) => (
           <Touchable
             key={value}

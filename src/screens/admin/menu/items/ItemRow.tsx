@@ -27,6 +27,7 @@ export const ItemRow = memo(({item, onPress}: ItemRowProps) => {
     <ListRow
       leading={<ItemPicture itemId={item.id} size={44} />}
       title={item.name}
+      truncate="detail"
       detail={joinDetails(item.bakedProduct && 'Baked', groupNames)}
       trailing={
         <Column align="flex-end" gap="xxs">

@@ -72,6 +72,20 @@ test('saves the pars, times and recipe of a baked product', async () => {
   });
 });
 
+test('the first recipe can be added from an item, which then uses it', async () => {
+  await openCoffeeEditor();
+  await pressControl('switch', 'Baked here');
+
+  await pressButton('Add recipe');
+  await fillField('Name', 'House dough');
+  await fillField('Water percentage', '57');
+  await fillField('Salt percentage', '2');
+  await fillField('Yeast percentage', '1');
+  await pressButton('Save');
+
+  expect(getButton('Dough recipe: House dough')).toBeOnTheScreen();
+});
+
 test('links the item to a modifier group, and unlinks it', async () => {
   const {serverStore} = await openCoffeeEditor();
   const getItemIds = () =>

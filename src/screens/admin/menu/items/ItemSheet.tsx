@@ -80,10 +80,10 @@ export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
             isNew={!item}
             upload={upload}
           />
-          <SellingSection control={form.control} />
+          <BakingSection control={form.control} />
         </>
         <>
-          <BakingSection control={form.control} />
+          <SellingSection control={form.control} />
           <ModifiersSection control={form.control} />
         </>
       </FormColumns>

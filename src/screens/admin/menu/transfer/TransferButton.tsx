@@ -11,7 +11,7 @@ import {useAppSelector} from '../../../../hooks/redux';
 import {useRunAction} from '../../../../hooks/useAsyncAction';
 import {useBusinessDate} from '../../../../hooks/useBusinessDate';
 import {useCurrency} from '../../../../hooks/useCurrency';
-import {useIsWide} from '../../../../hooks/useIsWide';
+import {useIsMedium} from '../../../../hooks/useIsWide';
 import {useRuntime} from '../../../../hooks/useRuntime';
 import {ImportSheet} from './ImportSheet';
 
@@ -19,7 +19,7 @@ const TITLE = 'Import or export';
 
 export function TransferButton() {
   const showDialog = useDialog();
-  const HeaderButton = useIsWide() ? Button : IconButton;
+  const HeaderButton = useIsMedium() ? Button : IconButton;
 
   async function openSheet(): Promise<void> {
     const startsImport = await showDialog<boolean>(close => (

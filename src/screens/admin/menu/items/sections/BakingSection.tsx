@@ -1,23 +1,20 @@
 import {useWatch} from 'react-hook-form';
 import {
-  FormSelectField,
   FormSwitchRow,
   FormTextField,
 } from '../../../../../components/form/formFields';
 import {Grid} from '../../../../../components/layout';
 import {WEEKDAY_NAMES} from '../../../../../domain/openingHours';
 import {DEFAULT_OVEN_MINUTES} from '../../../../../domain/production/bake';
-import {selectRecipes} from '../../../../../features/production/selectors';
-import {useAppSelector} from '../../../../../hooks/redux';
 import {FormSection} from '../../components/FormSection';
-import {listRecordChoices, NONE_CHOICE} from '../../components/recordChoices';
 import type {ItemSectionProps} from './ItemSectionProps';
+import {RecipeField} from './RecipeField';
 
 export function BakingSection({control}: ItemSectionProps) {
   const isBaked = useWatch({control, name: 'bakedProduct'});
-  const recipes = useAppSelector(selectRecipes);
+
   return (
-    <FormSection startsColumn title="Baking">
+    <FormSection title="Baking">
       <FormSwitchRow
         control={control}
         name="bakedProduct"
@@ -46,13 +43,7 @@ export function BakingSection({control}: ItemSectionProps) {
               selectTextOnFocus
             />
           </Grid>
-          <FormSelectField
-            control={control}
-            name="baking.recipeId"
-            label="Dough recipe"
-            hint="Recipes are kept in Admin, under Recipes."
-            choices={[NONE_CHOICE, ...listRecordChoices(recipes)]}
-          />
+          <RecipeField control={control} />
         </>
       )}
     </FormSection>

@@ -22,7 +22,7 @@ const TAX_CLASS_CHOICES: Choice<TaxClass>[] = [
 
 export function SellingSection({control}: ItemSectionProps) {
   return (
-    <FormSection title="Selling">
+    <FormSection startsColumn title="Selling">
       <Column>
         <FormSwitchRow
           control={control}
