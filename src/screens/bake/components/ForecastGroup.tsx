@@ -1,5 +1,5 @@
-import {useState} from 'react';
 import {ListGroup, ListRow} from '../../../components/ListRow';
+import {useDialog} from '../../../components/overlays/dialogs';
 import {sumBy} from '../../../domain/collections';
 import {
   explainMissingForecast,
@@ -28,7 +28,7 @@ export function ForecastGroup() {
     useAppSelector(selectForecasts),
     today,
   );
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const showDialog = useDialog();
   if (missingReason) {
     return (
       <ListGroup title="Forecast">
@@ -49,24 +49,23 @@ export function ForecastGroup() {
       quantities: dates.map(date => suggestDayQty(item, forecast, date)),
     };
   });
+  const dayLabels = dates.map(
+    date => SHORT_WEEKDAY_NAMES[getWeekdayIndex(date)],
+  );
+
+  function openSheet(): void {
+    showDialog(close => (
+      <ForecastSheet dayLabels={dayLabels} rows={rows} onClose={close} />
+    ));
+  }
+
   return (
-    <>
-      <ListGroup title="Forecast">
-        <ListRow
-          title="Next 7 days"
-          detail={`${formatPieces(sumBy(rows, row => row.quantities[0]))} suggested today`}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </ListGroup>
-      {isSheetOpen && (
-        <ForecastSheet
-          dayLabels={dates.map(
-            date => SHORT_WEEKDAY_NAMES[getWeekdayIndex(date)],
-          )}
-          rows={rows}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <ListGroup title="Forecast">
+      <ListRow
+        title="Next 7 days"
+        detail={`${formatPieces(sumBy(rows, row => row.quantities[0]))} suggested today`}
+        onPress={openSheet}
+      />
+    </ListGroup>
   );
 }

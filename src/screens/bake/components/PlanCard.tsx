@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {Column, Row} from '../../../components/layout';
@@ -53,11 +54,11 @@ export const PlanCard = memo(
                 key={name}
                 row={row}
                 onCount={onCount}
-                style={[styles.cell, styles.countButton]}>
+                style={[styles.cell, columnStyles[name], styles.countButton]}>
                 {content}
               </CountButton>
             ) : (
-              <Column key={name} style={styles.cell}>
+              <Column key={name} style={[styles.cell, columnStyles[name]]}>
                 {content}
               </Column>
             );
@@ -69,11 +70,18 @@ export const PlanCard = memo(
   },
 );
 
+const columnStyles = StyleSheet.create({
+  par: {flex: 4},
+  onHand: {flex: 6},
+  plannedQty: {flex: 6},
+  bakedQty: {flex: 4},
+  toBakeQty: {flex: 6},
+});
+
 const useStyles = createThemedStyles(colors => ({
   grow: {flexGrow: 1},
-  cell: {flex: 1, paddingVertical: spacing.xs},
+  cell: {paddingVertical: spacing.xs},
   countButton: {
-    flex: 1.3,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
   },
