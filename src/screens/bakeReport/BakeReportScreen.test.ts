@@ -79,7 +79,7 @@ test('one confirmation takes the suggestions of every product', async () => {
   ]);
 
   await pressButton('Use all suggested pars');
-  await pressButton('Use pars');
+  await pressButton('Change pars');
 
   await openSection('Bake');
   expectLabel('Plain: Par 190');

@@ -1,5 +1,6 @@
 import {Button} from '../../../components/Button';
 import type {Choice} from '../../../components/choices';
+import {FormColumns} from '../../../components/form/FormColumns';
 import {
   FormSelectField,
   FormSwitchRow,
@@ -8,8 +9,8 @@ import {
 import {FormSheet} from '../../../components/form/FormSheet';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {useConfirm} from '../../../components/overlays/useConfirm';
-import {type PrinterSettings} from '../../../domain/printing/printers';
 import {printerSchema} from '../../../domain/printing/printerForm';
+import type {PrinterSettings} from '../../../domain/printing/printers';
 import {
   printerRemoved,
   printerSaved,
@@ -81,59 +82,69 @@ export function PrinterSheet({printer, isNew, onClose}: PrinterSheetProps) {
   return (
     <FormSheet
       title={isNew ? 'New printer' : printer.name}
+      width="wide"
       form={form}
       onSubmit={values => {
         dispatch(printerSaved(values));
       }}
       onClose={onClose}>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoComplete="off"
-        autoFocus={isNew}
-      />
-      <FormTextField
-        control={control}
-        name="address"
-        label="Address"
-        hint="Most printers print it if you hold Feed while you turn them on."
-        inputMode="url"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-      <FormTextField
-        control={control}
-        name="port"
-        label="Port"
-        inputMode="numeric"
-      />
-      <FormSelectField
-        control={control}
-        name="columnCount"
-        label="Paper width"
-        choices={PAPER_CHOICES}
-      />
-      <FormSelectField
-        control={control}
-        name="receipts"
-        label="Print receipts"
-        choices={RECEIPT_CHOICES}
-      />
-      <FormSelectField
-        control={control}
-        name="kitchenTickets"
-        label="Print kitchen tickets"
-        choices={TICKET_CHOICES}
-      />
-      <FormSwitchRow
-        control={control}
-        name="hasDrawer"
-        label="Cash drawer"
-        detail="Open the drawer plugged into this printer"
-      />
-      <TestPrintButton submitForm={onValid => form.handleSubmit(onValid)()} />
+      <FormColumns>
+        <>
+          <FormTextField
+            control={control}
+            name="name"
+            label="Name"
+            autoComplete="off"
+            autoFocus={isNew}
+          />
+          <FormTextField
+            control={control}
+            name="address"
+            label="Address"
+            placeholder="192.168.1.50"
+            hint="Most printers print it if you hold Feed while you turn them on."
+            inputMode="url"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+          />
+          <FormTextField
+            control={control}
+            name="port"
+            label="Port"
+            inputMode="numeric"
+          />
+          <FormSelectField
+            control={control}
+            name="columnCount"
+            label="Paper width"
+            choices={PAPER_CHOICES}
+          />
+        </>
+        <>
+          <FormSelectField
+            control={control}
+            name="receipts"
+            label="Print receipts"
+            choices={RECEIPT_CHOICES}
+          />
+          <FormSelectField
+            control={control}
+            name="kitchenTickets"
+            label="Print kitchen tickets"
+            choices={TICKET_CHOICES}
+          />
+          <FormSwitchRow
+            control={control}
+            name="hasDrawer"
+            label="Cash drawer"
+            detail="Open the drawer plugged into this printer"
+          />
+          <TestPrintButton
+            submitForm={onValid => form.handleSubmit(onValid)()}
+          />
+        </>
+      </FormColumns>
       {!isNew && (
         <Button
           variant="danger"

@@ -146,6 +146,7 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
         label="Name"
         autoCapitalize="words"
         autoComplete="off"
+        autoFocus={!member}
       />
       {!isOnlyManager && (
         <FormSelectField

@@ -31,7 +31,7 @@ export function AllParsButton() {
       title: `Change the pars of ${parsByItemId.size} products?`,
       message:
         'The suggestions replace their pars for each day of the week, starting with today’s bake plan.',
-      confirmLabel: 'Use pars',
+      confirmLabel: 'Change pars',
     });
     if (isConfirmed) {
       await dispatch(saveWeekdayPars(parsByItemId));
