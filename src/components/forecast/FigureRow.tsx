@@ -10,7 +10,7 @@ interface FigureRowProps {
 
 export function FigureRow({subject, figures}: FigureRowProps) {
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap="sm" align="flex-start">
       {Object.entries(figures).map(([label, value]) => (
         <Column
           key={label}
@@ -18,10 +18,18 @@ export function FigureRow({subject, figures}: FigureRowProps) {
           accessible
           role="group"
           aria-label={`${subject}: ${label} ${value}`}>
-          <Text tabular variant="heading">
+          <Text
+            tabular
+            variant="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit>
             {value}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            adjustsFontSizeToFit>
             {label}
           </Text>
         </Column>

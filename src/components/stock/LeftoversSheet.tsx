@@ -104,6 +104,7 @@ export function LeftoversSheet({
           keyExtractor={({item}) => item.id}
           initialNumToRender={12}
           windowSize={5}
+          ItemSeparatorComponent={Divider}
           ListEmptyComponent={<ListRow title="Nothing is left to decide" />}
           renderItem={({item: {item, qty}}) => (
             <DecisionRow

@@ -59,12 +59,25 @@ test('resumes at the first pending step after an offline restart', async () => {
   expect(screen.getByText('1 drawer to count')).toBeOnTheScreen();
 });
 
-test('a count corrects the leftovers', async () => {
+/** Opens Close day with 40 Plain on the shelf and no other step pending. */
+async function launchWithLeftovers() {
   await launchBakePlan([buildCountRecord(40, '07:00')], {
     role: 'manager',
     section: 'Home',
   });
   await pressButton('Close day');
+}
+
+test('the summary leads to the leftovers', async () => {
+  await launchWithLeftovers();
+
+  await pressButton('Leftovers');
+
+  expect(screen.getByText('40 left on the shelf')).toBeOnTheScreen();
+});
+
+test('a count corrects the leftovers', async () => {
+  await launchWithLeftovers();
   await pressControl('radio', /^Leftovers/);
 
   await pressButton('Plain');

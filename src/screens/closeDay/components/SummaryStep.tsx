@@ -2,7 +2,9 @@ import {IconTile} from '../../../components/IconTile';
 import {Grid} from '../../../components/layout';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
+import {formatQty} from '../../../domain/text';
 import {selectDayReport} from '../../../features/reports/selectors';
+import {selectLeftoverQty} from '../../../features/stock/leftoverSelectors';
 import {selectIsOffline} from '../../../features/syncStatus/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useIsMedium} from '../../../hooks/useIsWide';
@@ -17,6 +19,9 @@ export function SummaryStep({
 }: StepProps) {
   const isMedium = useIsMedium();
   const report = useAppSelector(state => selectDayReport(state, businessDate));
+  const leftoverQty = useAppSelector(state =>
+    selectLeftoverQty(state, businessDate),
+  );
   const isOffline = useAppSelector(selectIsOffline);
   return (
     <>
@@ -38,6 +43,16 @@ export function SummaryStep({
               onPress={() => onSelectStep(name)}
             />
           ))}
+        </ListGroup>
+      )}
+      {leftoverQty > 0 && (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="basket-outline" size={40} />}
+            title="Leftovers"
+            detail={`${formatQty(leftoverQty)} kept for tomorrow`}
+            onPress={() => onSelectStep('Leftovers')}
+          />
         </ListGroup>
       )}
       {isOffline && (
