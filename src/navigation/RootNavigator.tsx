@@ -13,8 +13,13 @@ import {SCREENS} from './screenRegistry';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-// A native transition blocks touches until it ends, which would slow the register.
-const SCREEN_OPTIONS = {headerShown: false, animation: 'none'} as const;
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // A native transition blocks touches until it ends, which would slow the register.
+  animation: 'none',
+  // From iOS 26, a finger that slides on a key would otherwise go back and leave Checkout.
+  fullScreenGestureEnabled: false,
+} as const;
 
 function renderShell(props: ComponentProps<typeof NavigationShell>) {
   return <NavigationShell {...props} />;
