@@ -12,12 +12,15 @@ import {selectPinFailures} from '../../features/staff/selectors';
 import {checkPin} from '../../features/staff/thunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
 import {useClockValue} from '../../hooks/useClockValue';
+import {useIosAnnouncement} from '../../hooks/useIosAnnouncement';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {radii} from '../../theme/tokens';
 import {Keypad} from '../Keypad';
 import {Column, Row} from '../layout';
 import {Text} from '../Text';
 import {ForgotPinButton} from './ForgotPinButton';
+
+const LOCKOUT_MESSAGE = 'Too many wrong tries.';
 
 interface PinEntryProps {
   staffId: string;
@@ -30,7 +33,7 @@ function describeProblem(
   failureCount: number,
 ): string | null {
   if (lockoutSeconds > 0) {
-    return `Too many wrong tries. Try again in ${lockoutSeconds} s.`;
+    return `${LOCKOUT_MESSAGE} Try again in ${lockoutSeconds} s.`;
   }
   if (failureCount > 0) {
     return `Wrong PIN. ${formatCount(MAX_PIN_ATTEMPTS - failureCount, 'try', 'tries')} left.`;
@@ -55,6 +58,8 @@ export function PinEntry({
     lockoutSeconds,
     hasFailed ? failures.count : 0,
   );
+  // The countdown would be read every second.
+  useIosAnnouncement(lockoutSeconds > 0 ? LOCKOUT_MESSAGE : problem);
 
   async function submitPin(): Promise<void> {
     setPin('');
