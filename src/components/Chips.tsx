@@ -2,6 +2,7 @@ import {ScrollView} from 'react-native';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {radii, sizes, spacing} from '../theme/tokens';
 import type {ChoiceProps} from './choices';
+import {Row} from './layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -31,6 +32,33 @@ export function Chip({label, selected, role = 'radio', onPress}: ChipProps) {
   );
 }
 
+function ChoiceChips<Value extends string>({
+  choices,
+  value,
+  onChange,
+}: Omit<ChoiceProps<Value>, 'label'>) {
+  return choices.map(choice => (
+    <Chip
+      key={choice.value}
+      label={choice.label}
+      selected={choice.value === value}
+      onPress={() => onChange(choice.value)}
+    />
+  ));
+}
+
+/** A single choice in chips that wrap. */
+export function ChipGroup<Value extends string>({
+  label,
+  ...choiceProps
+}: ChoiceProps<Value>) {
+  return (
+    <Row wrap gap="sm" role="radiogroup" aria-label={label}>
+      <ChoiceChips {...choiceProps} />
+    </Row>
+  );
+}
+
 interface ChipRowProps<Value> extends ChoiceProps<Value> {
   /** The parent's horizontal padding, over which the chips scroll. */
   bleed?: number;
@@ -39,10 +67,8 @@ interface ChipRowProps<Value> extends ChoiceProps<Value> {
 /** A single choice in one horizontally scrolling row. */
 export function ChipRow<Value extends string>({
   label,
-  choices,
-  value,
-  onChange,
   bleed = 0,
+  ...choiceProps
 }: ChipRowProps<Value>) {
   const styles = useStyles();
   return (
@@ -54,14 +80,7 @@ export function ChipRow<Value extends string>({
       keyboardShouldPersistTaps="handled"
       style={[styles.row, {marginHorizontal: -bleed}]}
       contentContainerStyle={{gap: spacing.sm, paddingHorizontal: bleed}}>
-      {choices.map(choice => (
-        <Chip
-          key={choice.value}
-          label={choice.label}
-          selected={choice.value === value}
-          onPress={() => onChange(choice.value)}
-        />
-      ))}
+      <ChoiceChips {...choiceProps} />
     </ScrollView>
   );
 }

@@ -1,5 +1,6 @@
 import {type FieldValues, useController} from 'react-hook-form';
-import {ChipGroup} from '../ChipGroup';
+import {ChipGroup} from '../Chips';
+
 import {Field} from './Field';
 import type {FieldBinding} from './formFields';
 import {TextField} from './TextField';

@@ -16,6 +16,7 @@ import {selectDiscountPresets} from '../../../features/menu/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {RecordSheet} from '../menu/components/RecordSheet';
+import {NameField} from '../NameField';
 
 interface DiscountPresetSheetProps {
   /** Undefined to add a new preset. */
@@ -55,13 +56,7 @@ export function DiscountPresetSheet({
       mergeEdit={mergePresetEdit}
       deleteMessage="The register stops offering it. Past orders keep it."
       onClose={onClose}>
-      <FormTextField
-        control={form.control}
-        name="name"
-        label="Name"
-        autoComplete="off"
-        autoFocus={!preset}
-      />
+      <NameField control={form.control} isNew={!preset} />
       <SegmentedControl
         label="Kind of discount"
         choices={listChoices(DISCOUNT_KIND_LABELS)}

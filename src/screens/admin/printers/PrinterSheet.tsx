@@ -16,6 +16,7 @@ import {
   printerSaved,
 } from '../../../features/preferences/slice';
 import {useAppDispatch} from '../../../hooks/redux';
+import {NameField} from '../NameField';
 import {TestPrintButton} from './TestPrintButton';
 
 const PAPER_CHOICES: Choice<PrinterSettings['columnCount']>[] = [
@@ -90,13 +91,7 @@ export function PrinterSheet({printer, isNew, onClose}: PrinterSheetProps) {
       onClose={onClose}>
       <FormColumns>
         <>
-          <FormTextField
-            control={control}
-            name="name"
-            label="Name"
-            autoComplete="off"
-            autoFocus={isNew}
-          />
+          <NameField control={control} isNew={isNew} />
           <FormTextField
             control={control}
             name="address"

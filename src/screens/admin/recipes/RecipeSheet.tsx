@@ -12,6 +12,7 @@ import {addRecipe, editRecipe} from '../../../features/dough/thunks';
 import {selectRecipes} from '../../../features/production/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {FormSection} from '../menu/components/FormSection';
+import {NameField} from '../NameField';
 import {IngredientFields} from './IngredientFields';
 import {RecipeDeletion} from './RecipeDeletion';
 import {RecipeSummary} from './RecipeSummary';
@@ -68,13 +69,7 @@ export function RecipeSheet({recipe, onClose}: RecipeSheetProps) {
       onClose={onClose}>
       <FormColumns>
         <>
-          <FormTextField
-            control={control}
-            name="name"
-            label="Name"
-            autoComplete="off"
-            autoFocus={!recipe}
-          />
+          <NameField control={control} isNew={!recipe} />
           <IngredientFields control={control} />
         </>
         <>

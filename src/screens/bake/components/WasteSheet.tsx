@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
-import {ChipGroup} from '../../../components/ChipGroup';
-import {ChipRow} from '../../../components/Chips';
+
+import {ChipGroup, ChipRow} from '../../../components/Chips';
 import {listChoices} from '../../../components/choices';
 import {Field} from '../../../components/form/Field';
 import {IntegerKeypad} from '../../../components/Keypad';

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {FormTextField} from '../../../../components/form/formFields';
 import {useZodForm} from '../../../../components/form/useZodForm';
 import {Notice} from '../../../../components/Notice';
 import {mergeFields} from '../../../../domain/edits';
@@ -12,6 +11,7 @@ import {summarizeNames} from '../../../../domain/names';
 import type {Category} from '../../../../domain/types';
 import {selectCategoriesWithItems} from '../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
+import {NameField} from '../../NameField';
 import {RecordSheet} from '../components/RecordSheet';
 
 interface CategorySheetProps {
@@ -43,13 +43,7 @@ export function CategorySheet({category, onClose}: CategorySheetProps) {
         items.length > 0 ? null : 'It has no items, so nothing else changes.'
       }
       onClose={onClose}>
-      <FormTextField
-        control={form.control}
-        name="name"
-        label="Name"
-        autoComplete="off"
-        autoFocus={!category}
-      />
+      <NameField control={form.control} isNew={!category} />
       {items.length > 0 && (
         <Notice
           tone="neutral"

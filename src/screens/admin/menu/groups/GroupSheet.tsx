@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {FormColumns} from '../../../../components/form/FormColumns';
-import {FormTextField} from '../../../../components/form/formFields';
 import {useZodForm} from '../../../../components/form/useZodForm';
 import {
   buildGroupSchema,
@@ -17,6 +16,7 @@ import type {ModifierGroup} from '../../../../domain/types';
 import {selectModifierGroups} from '../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import {useCurrency} from '../../../../hooks/useCurrency';
+import {NameField} from '../../NameField';
 import {RecordSheet} from '../components/RecordSheet';
 import {OptionsSection} from './OptionsSection';
 import {RuleSection} from './RuleSection';
@@ -66,13 +66,7 @@ export function GroupSheet({group, onClose}: GroupSheetProps) {
       onClose={onClose}>
       <FormColumns>
         <>
-          <FormTextField
-            control={form.control}
-            name="name"
-            label="Name"
-            autoComplete="off"
-            autoFocus={!group}
-          />
+          <NameField control={form.control} isNew={!group} />
           <ServedItemsSection control={form.control} />
           <RuleSection control={form.control} />
         </>

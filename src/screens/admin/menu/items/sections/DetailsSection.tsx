@@ -8,6 +8,7 @@ import {NEW_CATEGORY_ID} from '../../../../../domain/menu/itemForm';
 import {selectCategoriesWithItems} from '../../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../../hooks/redux';
 import {useCurrency} from '../../../../../hooks/useCurrency';
+import {NameField} from '../../../NameField';
 import {listRecordChoices} from '../../components/recordChoices';
 import type {ItemSectionProps} from './ItemSectionProps';
 
@@ -20,13 +21,7 @@ export function DetailsSection({
   const categoryId = useWatch({control, name: 'categoryId'});
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoComplete="off"
-        autoFocus={isNew}
-      />
+      <NameField control={control} isNew={isNew} />
       <FormTextField
         control={control}
         name="priceCents"
