@@ -23,6 +23,8 @@ export class LedgerEntry {
   readonly valuesByField = new Map<string, unknown[]>();
   /** The server's state must not precede any of these. */
   readonly states = new Set<string>();
+  /** When a device with a right clock first moved the record to each state. */
+  readonly firstTimesByState = new Map<string, string>();
   /** Whether a device with a wrong clock has written the record since the last verification. */
   hasSkewedWrite = false;
   readonly contents: OrderContent[] = [];
@@ -48,7 +50,12 @@ export class Ledger {
   readonly entries = new Map<string, LedgerEntry>();
   /** The dates whose totals changed since the last verification. */
   readonly changedDates = new Set<string>();
-  currentOperation = {label: '', isClockSkewed: false};
+  currentOperation = {
+    label: '',
+    time: '',
+    businessDate: '',
+    isClockSkewed: false,
+  };
   private readonly totalsByDate = new Map<string, DayTotals>();
 
   /** Records values of which the first or a concurrent one stays. */
@@ -81,12 +88,21 @@ export class Ledger {
   }
 
   addState(type: RecordType, id: string, state: string): void {
-    this.logWrite(type, id, {state}).states.add(state);
+    const {time, isClockSkewed} = this.currentOperation;
+    const {states, firstTimesByState} = this.logWrite(type, id, {state});
+    states.add(state);
+    if (!isClockSkewed && !firstTimesByState.has(state)) {
+      firstTimesByState.set(state, time);
+    }
   }
 
   addOrderContent(orderId: string, {lines, totalCents}: OrderContent): void {
     const details = {qtys: lines.map(line => line.qty), totalCents};
-    this.logWrite('order', orderId, details).contents.push({lines, totalCents});
+    const {contents, valuesByField} = this.logWrite('order', orderId, details);
+    if (contents.length === 0) {
+      valuesByField.set('businessDate', [this.currentOperation.businessDate]);
+    }
+    contents.push({lines, totalCents});
   }
 
   addLineRemoval(orderId: string, removedLineId: string): void {

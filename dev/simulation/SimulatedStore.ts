@@ -1,5 +1,5 @@
 import {createStaffMember} from '../../src/domain/staff';
-import type {Schemas, Store} from '../../src/domain/types';
+import type {Role, Schemas, Store} from '../../src/domain/types';
 import {selectBakedItems} from '../../src/features/menu/selectors';
 import {loadStarterMenu} from '../../src/features/menu/thunks';
 import {saveRecords} from '../../src/features/records/thunks';
@@ -16,7 +16,12 @@ import {
   BACK_OFFICE_OPERATIONS,
   RELIEF_CASHIER_NAME,
 } from './operations/backOffice';
-import type {QrCode, WeightedOperation} from './operations/Operation';
+import {CONFLICT_OPERATIONS} from './operations/conflicts';
+import type {
+  Operation,
+  QrCode,
+  WeightedOperation,
+} from './operations/Operation';
 import {PRODUCTION_OPERATIONS} from './operations/production';
 import {REFUND_OPERATIONS} from './operations/refunds';
 import {SELLING_OPERATIONS} from './operations/selling';
@@ -26,13 +31,19 @@ import {StoreCalendar} from './StoreCalendar';
 const DEVICE_COUNT = 4;
 const INITIAL_ON_HAND = 60;
 const GROUP_CHANGE_PROBABILITY = 0.1;
+// By weight alone, a short run would never reach a rare operation, such as finishing a bake.
+const MIN_COUNT_PER_OPERATION = 3;
+const RARE_OPERATION_PROBABILITY = 0.6;
 
 /** A device stays in one group for several operations, as a user stays on one screen. */
 const OPERATION_GROUPS = [
-  {operations: [...SELLING_OPERATIONS, ...REFUND_OPERATIONS], weight: 8},
-  {operations: PRODUCTION_OPERATIONS, weight: 1},
-  {operations: BACK_OFFICE_OPERATIONS, weight: 1},
+  {operations: [...SELLING_OPERATIONS, ...REFUND_OPERATIONS], weight: 32},
+  {operations: PRODUCTION_OPERATIONS, weight: 4},
+  {operations: BACK_OFFICE_OPERATIONS, weight: 4},
+  {operations: CONFLICT_OPERATIONS, weight: 1},
 ];
+
+const OPERATIONS = OPERATION_GROUPS.flatMap(group => group.operations);
 
 export class SimulatedStore {
   readonly ledger = new Ledger();
@@ -115,30 +126,55 @@ export class SimulatedStore {
   async runOperation(): Promise<void> {
     const {random, run} = this.environment;
     const device = random.pickItem(this.devices);
-    await device.runDueTimers();
     const [operation, role] = this.pickOperation(device);
-    const appTimeMs = Date.parse(device.getAppTime());
-    const clockErrorMs = appTimeMs - run.nowMs;
-    this.ledger.currentOperation = {
-      label: `#${run.getTotals().operationCount + 1} ${run.getNow()} ${device.name} (clock error ${clockErrorMs} ms) ${operation.name}`,
-      isClockSkewed: clockErrorMs !== 0,
-    };
-    device.unlockAs(role);
-    const result = await operation({
-      ...this.environment,
-      device,
-      ledger: this.ledger,
-      managerId: this.setup.manager.id,
-      businessDate: this.calendar.getBusinessDate(appTimeMs),
-      unpaidQrCodes: this.unpaidQrCodes,
-    });
-    return result === 'skipped'
+    return (await this.runStep(operation, device, role)) === 'skipped'
       ? this.runOperation()
       : run.countOperation(operation.name);
   }
 
+  private async runStep(
+    operation: Operation,
+    device: SimulatedDevice,
+    role: Role,
+    targetId?: string,
+  ): ReturnType<Operation> {
+    const {run} = this.environment;
+    await device.runDueTimers();
+    const appTimeMs = Date.parse(device.getAppTime());
+    const clockErrorMs = appTimeMs - run.nowMs;
+    const businessDate = this.calendar.getBusinessDate(appTimeMs);
+    this.ledger.currentOperation = {
+      label: `#${run.getTotals().operationCount + 1} ${run.getNow()} ${device.name} (clock error ${clockErrorMs} ms) ${operation.name}`,
+      time: run.getNow(),
+      businessDate,
+      isClockSkewed: clockErrorMs !== 0,
+    };
+    device.unlockAs(role);
+    return operation({
+      ...this.environment,
+      device,
+      devices: this.devices,
+      targetId,
+      ledger: this.ledger,
+      managerId: this.setup.manager.id,
+      businessDate,
+      unpaidQrCodes: this.unpaidQrCodes,
+      runStep: (step, stepDevice, stepTargetId) =>
+        this.runStep(step, stepDevice, role, stepTargetId),
+    });
+  }
+
   private pickOperation(device: SimulatedDevice): WeightedOperation {
-    const {random} = this.environment;
+    const {random, run} = this.environment;
+    const rareOperations = OPERATIONS.filter(
+      ([{name}]) => (run.operationCounts[name] ?? 0) < MIN_COUNT_PER_OPERATION,
+    );
+    if (
+      rareOperations.length > 0 &&
+      random.pickBoolean(RARE_OPERATION_PROBABILITY)
+    ) {
+      return random.pickItem(rareOperations);
+    }
     let operations = this.operationsByDevice.get(device);
     if (!operations || random.pickBoolean(GROUP_CHANGE_PROBABILITY)) {
       ({operations} = random.pickWeightedItem(

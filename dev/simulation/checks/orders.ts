@@ -10,7 +10,7 @@ import {
 import type {SimulatedStore} from '../SimulatedStore';
 import {listDifferences, reportProblems} from './violations';
 
-function calculateLineCents({
+export function calculateLineCents({
   unitPriceCents,
   modifiers,
   qty,
@@ -129,6 +129,28 @@ function listBalanceProblems(order: Order): string[] {
     : [];
 }
 
+/** A sale's lines are frozen at a price that its payments covered, on the date of one of them. */
+function listSaleProblems({
+  state,
+  payments,
+  totalCents,
+  paidDate,
+}: Order): string[] {
+  if (state === 'open' || state === 'voided') {
+    return listDifferences(paidDate, null, 'paidDate');
+  }
+  return listDifferences(
+    {
+      isCovered: sumBy(payments, payment => payment.amountCents) >= totalCents,
+      hasPaymentOnPaidDate: payments.some(
+        ({businessDate}) => businessDate === paidDate,
+      ),
+    },
+    {isCovered: true, hasPaymentOnPaidDate: true},
+    'sale',
+  );
+}
+
 export function checkOrders(store: SimulatedStore): void {
   for (const [key, {type, record}] of store.replica.records) {
     const entry = store.ledger.entries.get(key);
@@ -142,6 +164,7 @@ export function checkOrders(store: SimulatedStore): void {
         ),
         ...listTotalProblems(record),
         ...listBalanceProblems(record),
+        ...listSaleProblems(record),
       ]);
     }
   }

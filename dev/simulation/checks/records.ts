@@ -50,6 +50,26 @@ function listReachedStates({type, record}: ConfirmedRecord): string[] {
   }
 }
 
+function getTimesByState({
+  type,
+  record,
+}: ConfirmedRecord): Record<string, string | null | undefined> {
+  switch (type) {
+    case 'order':
+      return Object.fromEntries(
+        record.events.map(({toState, at}) => [toState, at]),
+      );
+    case 'bakeBatch':
+      return {
+        baking: record.ovenStartAt,
+        cancelled: record.cancelledAt,
+        done: record.doneAt,
+      };
+    default:
+      return {};
+  }
+}
+
 function listRecordProblems(
   entry: LedgerEntry,
   confirmed: ConfirmedRecord | undefined,
@@ -58,10 +78,14 @@ function listRecordProblems(
     return ['The server lacks this record'];
   }
   const reachedStates = listReachedStates(confirmed);
+  const timesByState = getTimesByState(confirmed);
   return [
     ...[...entry.states]
       .filter(state => !reachedStates.includes(state))
       .map(state => `The server lost the move to state ${state}`),
+    ...[...entry.firstTimesByState]
+      .filter(([state, time]) => (timesByState[state] ?? time) > time)
+      .map(([state, time]) => `The move to ${state} is later than ${time}`),
     ...[...entry.valuesByField]
       .filter(
         ([field, values]) =>

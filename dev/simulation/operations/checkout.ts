@@ -1,7 +1,10 @@
 /** The steps of taking a payment, which several operations share. */
 import {createId} from '../../../src/domain/ids';
 import {listPendingPayments} from '../../../src/domain/orders/onlinePayments';
-import type {Tender} from '../../../src/domain/orders/payments';
+import {
+  calculateChangeCents,
+  type Tender,
+} from '../../../src/domain/orders/payments';
 import {splitEvenly} from '../../../src/domain/orders/split';
 import {selectCart} from '../../../src/features/cart/selectors';
 import {
@@ -23,16 +26,18 @@ const QR_PROBABILITY = 0.03;
 const SPLIT_PROBABILITY = 0.12;
 
 function pickTipCents(random: Random): number {
-  return random.pickBoolean(0.3) ? random.pickInteger(1, 400) : 0;
+  return random.pickBoolean(0.5) ? random.pickInteger(1, 400) : 0;
 }
 
-function buildTender(random: Random, amountCents: number): Tender {
+function buildTender(
+  random: Random,
+  amountCents: number,
+  changeCents: number,
+): Tender {
   const tipCents = pickTipCents(random);
   const method = random.pickItem(['cash', 'card'] as const);
   const tenderedCents =
-    method === 'cash'
-      ? amountCents + tipCents + random.pickInteger(0, 500)
-      : null;
+    method === 'cash' ? amountCents + tipCents + changeCents : null;
   return {id: createId(), method, amountCents, tipCents, tenderedCents};
 }
 
@@ -54,7 +59,12 @@ async function payAtCounter(
   target: CheckoutTarget,
   amountCents: number,
 ): Promise<boolean> {
-  const tender = buildTender(random, amountCents);
+  const changeCents = random.pickInteger(0, 500);
+  const tender = buildTender(random, amountCents, changeCents);
+  const findPayment = () =>
+    device
+      .getRecord('order', target.orderId)
+      ?.payments.find(({id}) => id === tender.id);
   const tapCount = random.pickBoolean(0.1) ? 2 : 1;
   const wasSaved = await device.runSave(
     dispatch =>
@@ -63,13 +73,20 @@ async function payAtCounter(
           dispatch(takePayment(target, tender)),
         ),
       ),
-    () =>
-      device
-        .getRecord('order', target.orderId)
-        ?.payments.some(({id}) => id === tender.id) ?? false,
+    () => findPayment() !== undefined,
   );
   if (wasSaved) {
     ledger.addPayment(target.orderId, {...tender, businessDate});
+  }
+  const payment = findPayment();
+  if (
+    payment?.method === 'cash' &&
+    calculateChangeCents(payment) !== changeCents
+  ) {
+    device.reportViolation(
+      'money',
+      `payment ${payment.id} does not give ${changeCents} cents of change`,
+    );
   }
   return wasSaved;
 }

@@ -16,8 +16,10 @@ import {
 } from '../../../src/features/dough/thunks';
 import {selectBakedItems} from '../../../src/features/menu/selectors';
 import {updateRecord} from '../../../src/features/records/thunks';
+import type {AppThunk} from '../../../src/features/reduxStore';
 import {recordCount, recordWaste} from '../../../src/features/stock/thunks';
 import {
+  listCandidates,
   type Operation,
   type OperationContext,
   pickRecord,
@@ -89,7 +91,7 @@ const moveDoughBatch: Operation = async ({
   }
 };
 
-const addBake: Operation = async context => {
+export const addBake: Operation = async context => {
   const {device, ledger, random} = context;
   const bakes = device.listRecords('bakeBatch');
   const dough = pickRecord(
@@ -118,38 +120,63 @@ const addBake: Operation = async context => {
   }
 };
 
-const moveBakeBatch: Operation = async ({
-  device,
-  ledger,
-  random,
-  businessDate,
-}) => {
-  const bake = pickRecord(
-    random,
-    device.listRecords('bakeBatch').filter(isBakeUnfinished),
+function pickBake(
+  context: OperationContext,
+  states: BakeBatch['state'][],
+): BakeBatch | undefined {
+  return pickRecord(
+    context.random,
+    listCandidates(context, 'bakeBatch').filter(({state}) =>
+      states.includes(state),
+    ),
   );
+}
+
+/** Runs `thunk`, and returns whether it moved the batch to `toState`. */
+async function moveBake(
+  {device, ledger}: OperationContext,
+  bakeId: string,
+  toState: BakeBatch['state'],
+  thunk: AppThunk,
+): Promise<boolean> {
+  const isMoved = () =>
+    device.getRecord('bakeBatch', bakeId)?.state === toState;
+  const wasMoved = await device.runSave(thunk, isMoved);
+  if (wasMoved) {
+    ledger.addState('bakeBatch', bakeId, toState);
+  }
+  return wasMoved;
+}
+
+export const loadOven: Operation = async context => {
+  const bake = pickBake(context, ['planned', 'boiling']);
   if (!bake) {
     return 'skipped';
   }
-  const lostQty = random.pickInteger(0, Math.min(2, bake.qty));
-  const thunks = {
-    baking: updateRecord('bakeBatch', bake.id, moveToOven),
-    cancelled: updateRecord('bakeBatch', bake.id, cancelBake),
-    done: finishBakeBatch(bake.id, lostQty),
-  } satisfies Partial<Record<BakeBatch['state'], unknown>>;
-  const nextState = bake.state === 'baking' ? 'done' : 'baking';
-  const toState = random.pickBoolean(0.08) ? 'cancelled' : nextState;
-  if (
-    await device.runSave(
-      thunks[toState],
-      () => device.getRecord('bakeBatch', bake.id)?.state === toState,
-    )
-  ) {
-    ledger.addState('bakeBatch', bake.id, toState);
-    if (toState === 'done') {
-      ledger.addValues('bakeBatch', bake.id, {lostQty, businessDate});
-    }
+  const thunk = updateRecord('bakeBatch', bake.id, moveToOven);
+  await moveBake(context, bake.id, 'baking', thunk);
+};
+
+export const unloadOven: Operation = async context => {
+  const {ledger, random, businessDate} = context;
+  const bake = pickBake(context, ['baking']);
+  if (!bake) {
+    return 'skipped';
   }
+  const lostQty = random.pickInteger(0, Math.min(5, bake.qty));
+  const thunk = finishBakeBatch(bake.id, lostQty);
+  if (await moveBake(context, bake.id, 'done', thunk)) {
+    ledger.addValues('bakeBatch', bake.id, {lostQty, businessDate});
+  }
+};
+
+export const cancelBakeBatch: Operation = async context => {
+  const bake = pickBake(context, ['planned', 'boiling', 'baking']);
+  if (!bake) {
+    return 'skipped';
+  }
+  const thunk = updateRecord('bakeBatch', bake.id, cancelBake);
+  await moveBake(context, bake.id, 'cancelled', thunk);
 };
 
 const countStock: Operation = async context => {
@@ -190,7 +217,9 @@ export const PRODUCTION_OPERATIONS: WeightedOperation[] = [
   [mixDough, 'baker', 2],
   [moveDoughBatch, 'baker', 7],
   [addBake, 'baker', 3],
-  [moveBakeBatch, 'baker', 6],
+  [loadOven, 'baker', 3],
+  [unloadOven, 'baker', 3],
+  [cancelBakeBatch, 'baker', 1],
   [countStock, 'baker', 2],
   [logWaste, 'baker', 2],
 ];

@@ -1,3 +1,4 @@
+import {sumBy} from '../../../src/domain/collections';
 import {
   canCorrectTender,
   getOtherMethod,
@@ -19,6 +20,7 @@ import {
 } from '../../../src/features/orders/moneyThunks';
 import {selectFlaggedOrders} from '../../../src/features/orders/selectors';
 import {selectIsOffline} from '../../../src/features/syncStatus/selectors';
+import {calculateLineCents} from '../checks/orders';
 import {
   type Operation,
   type OperationContext,
@@ -68,7 +70,40 @@ async function returnMoney(
   }
 }
 
-const refundOrder: Operation = async context => {
+/** Checks the first refund of an exactly paid order: all that was paid, or one unit's share. */
+function checkRefundAmount(
+  {device}: OperationContext,
+  order: Order,
+  drafts: RefundDraft[],
+): void {
+  const paidCents = sumBy(order.payments, payment => payment.amountCents);
+  if (order.refunds.length > 0 || paidCents !== order.totalCents) {
+    return;
+  }
+  const valueCents = sumBy(order.lines, line => {
+    const qty =
+      drafts[0].lines.find(({lineId}) => lineId === line.id)?.qty ?? 0;
+    return (
+      ((calculateLineCents(line) - line.discountCents + line.taxCents) * qty) /
+      line.qty
+    );
+  });
+  const amountCents = sumBy(drafts, draft => draft.amountCents);
+  const tipCents = sumBy(drafts, draft => draft.tipCents);
+  const expectedTipCents =
+    amountCents === paidCents
+      ? sumBy(order.payments, payment => payment.tipCents)
+      : 0;
+  // A unit's price and its tax are each rounded.
+  if (Math.abs(amountCents - valueCents) > 1 || tipCents !== expectedTipCents) {
+    device.reportViolation(
+      'money',
+      `order ${order.id} refunds ${amountCents} + ${tipCents} cents, expected ${valueCents} + ${expectedTipCents}`,
+    );
+  }
+}
+
+export const refundOrder: Operation = async context => {
   const {random} = context;
   const order = pickRecentOrder(
     context,
@@ -81,11 +116,9 @@ const refundOrder: Operation = async context => {
   const refundedLines = random.pickBoolean(0.5)
     ? lines
     : [{...random.pickItem(lines), qty: 1}];
-  await returnMoney(
-    context,
-    order,
-    draftSaleRefunds(order, refundedLines, 'Wrong item'),
-  );
+  const drafts = draftSaleRefunds(order, refundedLines, 'Wrong item');
+  checkRefundAmount(context, order, drafts);
+  await returnMoney(context, order, drafts);
 };
 
 const correctTender: Operation = async context => {

@@ -24,6 +24,7 @@ import {buildRandomCart} from '../../seed/demoCart';
 import {HOUR_MS} from '../RunState';
 import {checkOut, isContentSaved, payQrCode} from './checkout';
 import {
+  listCandidates,
   type Operation,
   type OperationContext,
   pickRecord,
@@ -93,16 +94,19 @@ async function saveUnpaid(
 }
 
 function pickOrder(
-  {device, random}: OperationContext,
+  context: OperationContext,
   isMatch: (order: Order) => boolean,
 ): Order | undefined {
-  return pickRecord(random, device.listRecords('order').filter(isMatch));
+  return pickRecord(
+    context.random,
+    listCandidates(context, 'order').filter(isMatch),
+  );
 }
 
-const sellOrder: Operation = async context =>
+export const sellOrder: Operation = async context =>
   checkOut(context, {orderId: await fillCart(context), source: 'cart'});
 
-const holdOrder: Operation = async context =>
+export const holdOrder: Operation = async context =>
   saveUnpaid(context, await fillCart(context));
 
 const scheduleOrder: Operation = async context => {
@@ -117,7 +121,7 @@ const scheduleOrder: Operation = async context => {
     : saveUnpaid(context, orderId));
 };
 
-const editHeldOrder: Operation = async context => {
+export const editHeldOrder: Operation = async context => {
   const {device, ledger, random} = context;
   const order = pickOrder(context, isOrderEditable);
   if (!order) {
@@ -139,7 +143,7 @@ const editHeldOrder: Operation = async context => {
     : saveUnpaid(context, order.id));
 };
 
-const payHeldOrder: Operation = async context => {
+export const payHeldOrder: Operation = async context => {
   const order = pickOrder(context, ({state}) => state === 'open');
   if (!order) {
     return 'skipped';
@@ -156,7 +160,7 @@ const payQrCodeLate: Operation = async context => {
   return qrCode ? payQrCode(context, qrCode) : 'skipped';
 };
 
-const voidHeldOrder: Operation = async context => {
+export const voidHeldOrder: Operation = async context => {
   const {device, ledger, managerId} = context;
   const order = pickOrder(context, ({state}) => state === 'open');
   if (!order) {
@@ -176,8 +180,9 @@ function isMovable(order: Order): boolean {
   );
 }
 
-const moveBoardCard: Operation = async ({device, ledger, random}) => {
-  const orders = device.listRecords('order').filter(isMovable);
+export const moveBoardCard: Operation = async context => {
+  const {device, ledger, random} = context;
+  const orders = listCandidates(context, 'order').filter(isMovable);
   const order = pickRecord(random, orders);
   const move = order && getBoardMove(order);
   if (!order || !move) {
