@@ -4,6 +4,8 @@ import type {KeyValueStorage} from '../platform/types';
 // SQLite on older Android versions allows 999 variables per statement.
 const MAX_KEYS_PER_CALL = 900;
 
+export type StorageEntry = [key: string, value: unknown];
+
 export async function readJson<Value>(
   storage: KeyValueStorage,
   key: string,
@@ -37,7 +39,7 @@ export async function readManyJson<Value>(
 /** Writes `entries` in order. Up to 900 entries are written atomically. */
 export async function writeManyJson(
   storage: KeyValueStorage,
-  entries: [key: string, value: unknown][],
+  entries: StorageEntry[],
 ): Promise<void> {
   for (const chunk of splitIntoChunks(entries, MAX_KEYS_PER_CALL)) {
     await storage.setMany(

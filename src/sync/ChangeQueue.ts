@@ -1,7 +1,12 @@
 import {groupBy, sortBy} from '../domain/collections';
 import type {Change} from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
-import {readManyJson, removeKeys, writeManyJson} from '../services/storage';
+import {
+  readManyJson,
+  removeKeys,
+  type StorageEntry,
+  writeManyJson,
+} from '../services/storage';
 import type {ChangeKind} from '../services/syncApi';
 import {getRecordKey} from './recordKey';
 
@@ -104,13 +109,15 @@ export class ChangeQueue {
     };
   }
 
-  appendChanges(changes: Change[]): Promise<void> {
+  /** `attachments` are stored in the same write. */
+  appendChanges(changes: Change[], attachments: StorageEntry[]): Promise<void> {
     return this.writeEntries(
       changes.map(change => ({
         sequence: ++this.lastSequence,
         change,
         rejectionReason: null,
       })),
+      attachments,
     );
   }
 
@@ -130,11 +137,17 @@ export class ChangeQueue {
     [...entries, ...laterEntries].forEach(entry => this.indexEntry(entry));
   }
 
-  async writeEntries(entries: QueueEntry[]): Promise<void> {
-    await writeManyJson(
-      this.storage,
-      entries.map(entry => [this.keyPrefix + entry.sequence, entry]),
-    );
+  async writeEntries(
+    entries: QueueEntry[],
+    attachments: StorageEntry[] = [],
+  ): Promise<void> {
+    await writeManyJson(this.storage, [
+      ...entries.map((entry): StorageEntry => [
+        this.keyPrefix + entry.sequence,
+        entry,
+      ]),
+      ...attachments,
+    ]);
     entries.forEach(entry => this.indexEntry(entry));
   }
 

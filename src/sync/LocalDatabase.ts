@@ -1,23 +1,40 @@
 import {createId} from '../domain/ids';
+import type {PrintJob} from '../domain/printing/jobs';
 import type {
   Change,
   ChangeResult,
   ConfirmedRecord,
+  Order,
   Schemas,
   TypedRecord,
 } from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
+import type {StorageEntry} from '../services/storage';
 import type {ChangeKind} from '../services/syncApi';
 import {buildChange, type ChangeAuthor} from './buildChange';
 import type {ChangeQueue} from './ChangeQueue';
+import type {PrintJobStorage} from './PrintJobStorage';
 import type {PullPosition, RecordCache} from './RecordCache';
+import {getRecordKey} from './recordKey';
 import {buildRestoreChanges} from './restore';
-import {createChangeQueue, createRecordCache} from './storeStorage';
+import {
+  createChangeQueue,
+  createPrintJobStorage,
+  createRecordCache,
+} from './storeStorage';
 import {
   buildDatabaseUpdate,
   type DatabaseUpdate,
   findVisibleVersion,
 } from './visibleRecords';
+
+/** A version of an order that is about to be stored. */
+export interface OrderWrite {
+  order: Order;
+  source: 'device' | 'server';
+  /** The confirmed version before the write. */
+  cachedOrder: Order | undefined;
+}
 
 /**
  * One store's records on this device. Screens see a record's newest queued version,
@@ -27,6 +44,8 @@ import {
 export class LocalDatabase {
   private readonly cache: RecordCache;
   private readonly queue: ChangeQueue;
+  private readonly jobStorage: PrintJobStorage;
+  private readonly unreportedJobs: PrintJob[] = [];
   private lastWrite: Promise<unknown> = Promise.resolve();
   /** The `endCheckpoint` of the last page stored. It is not persisted, because each launch pulls. */
   private checkpoint: string | null = null;
@@ -35,18 +54,24 @@ export class LocalDatabase {
     private readonly storage: KeyValueStorage,
     storeId: string,
     private readonly onUpdate: (update: DatabaseUpdate) => void,
+    private readonly planPrintJobs: (
+      writes: OrderWrite[],
+    ) => PrintJob[] = () => [],
   ) {
     this.cache = createRecordCache(storage, storeId);
     this.queue = createChangeQueue(storage, storeId);
+    this.jobStorage = createPrintJobStorage(storage, storeId);
   }
 
   loadRecords(): Promise<void> {
     return this.runWrite(async () => {
       const storageKeys = await this.storage.getAllKeys();
-      await Promise.all([
+      const [jobs] = await Promise.all([
+        this.jobStorage.loadJobs(storageKeys),
         this.cache.loadRecords(storageKeys),
         this.queue.loadEntries(storageKeys),
       ]);
+      this.unreportedJobs.push(...jobs);
       return [
         ...this.cache.listRecords(),
         ...this.queue.listEntries().map(entry => entry.change),
@@ -76,7 +101,9 @@ export class LocalDatabase {
           previousVersion: findVisibleVersion(this.cache, this.queue, record),
         }),
       );
-      await this.queue.appendChanges(changes);
+      await this.writeWithPrintJobs(changes, 'device', jobEntries =>
+        this.queue.appendChanges(changes, jobEntries),
+      );
       return changes;
     });
   }
@@ -99,7 +126,7 @@ export class LocalDatabase {
         }
       }
       // If the app dies between these writes, the changes are pushed again, which is harmless.
-      await this.cache.writeRecords(confirmedRecords);
+      await this.writeConfirmedRecords(confirmedRecords);
       await this.queue.writeEntries(rejectedEntries);
       await this.queue.removeEntries(settledEntries);
       return [
@@ -128,7 +155,7 @@ export class LocalDatabase {
   }
 
   cacheRecords(records: ConfirmedRecord[]): Promise<void> {
-    return this.runWrite(() => this.cache.writeRecords(records));
+    return this.runWrite(() => this.writeConfirmedRecords(records));
   }
 
   /** Queues a rejected change again. It gets a new id, because the server logged the old one. */
@@ -183,13 +210,44 @@ export class LocalDatabase {
     hasMore,
     endCheckpoint,
   }: Schemas['PullPage']): Promise<ConfirmedRecord[]> {
-    const newerRecords = await this.cache.writeRecords(records, {
+    const newerRecords = await this.writeConfirmedRecords(records, {
       cursor,
       hasCompletedFirstPull:
         this.cache.position.hasCompletedFirstPull || !hasMore,
     });
     this.checkpoint = endCheckpoint;
     return newerRecords;
+  }
+
+  private writeConfirmedRecords(
+    records: ConfirmedRecord[],
+    position?: PullPosition,
+  ): Promise<ConfirmedRecord[]> {
+    return this.writeWithPrintJobs(records, 'server', jobEntries =>
+      this.cache.writeRecords(records, position, jobEntries),
+    );
+  }
+
+  /** `write` stores `records` together with their print jobs, so that no crash separates them. */
+  private async writeWithPrintJobs<Result>(
+    records: TypedRecord[],
+    source: OrderWrite['source'],
+    write: (jobEntries: StorageEntry[]) => Promise<Result>,
+  ): Promise<Result> {
+    // A push returns an order once for each of its changes.
+    const writesByKey = new Map<string, OrderWrite>();
+    for (const typedRecord of records) {
+      if (typedRecord.type === 'order') {
+        const key = getRecordKey(typedRecord);
+        const cachedOrder = this.cache.getRecord(key)?.record as
+          Order | undefined;
+        writesByKey.set(key, {order: typedRecord.record, source, cachedOrder});
+      }
+    }
+    const jobs = this.planPrintJobs([...writesByKey.values()]);
+    const result = await write(this.jobStorage.buildEntries(jobs));
+    this.unreportedJobs.push(...jobs);
+    return result;
   }
 
   /** Runs `write` after all earlier writes, then reports the records that it returns. */
@@ -203,9 +261,10 @@ export class LocalDatabase {
 
   private reportUpdate(touchedRecords: TypedRecord[]): void {
     if (touchedRecords.length > 0) {
-      this.onUpdate(
-        buildDatabaseUpdate(this.cache, this.queue, touchedRecords),
-      );
+      this.onUpdate({
+        ...buildDatabaseUpdate(this.cache, this.queue, touchedRecords),
+        printJobs: this.unreportedJobs.splice(0),
+      });
     }
   }
 }

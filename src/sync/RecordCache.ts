@@ -5,6 +5,7 @@ import {
   readJson,
   readManyJson,
   removeKeys,
+  type StorageEntry,
   writeManyJson,
 } from '../services/storage';
 import {getRecordKey} from './recordKey';
@@ -45,17 +46,18 @@ export class RecordCache {
 
   /**
    * Stores those `records` whose revision is higher than the cached one, and
-   * returns them. `position` is stored in the same write.
+   * returns them. `position` and `attachments` are stored in the same write.
    */
   async writeRecords(
     records: ConfirmedRecord[],
     position = this.position,
+    attachments: StorageEntry[] = [],
   ): Promise<ConfirmedRecord[]> {
     const newerRecords = sortBy(records, record => record.revision).filter(
       record =>
         record.revision > (this.getRecord(getRecordKey(record))?.revision ?? 0),
     );
-    await this.storeRecords(newerRecords, position);
+    await this.storeRecords(newerRecords, position, attachments);
     return newerRecords;
   }
 
@@ -80,11 +82,13 @@ export class RecordCache {
   private async storeRecords(
     records: ConfirmedRecord[],
     position: PullPosition,
+    attachments: StorageEntry[] = [],
   ): Promise<void> {
-    const entries = records.map((record): [string, unknown] => [
+    const entries = records.map((record): StorageEntry => [
       this.keyPrefix + getRecordKey(record),
       record,
     ]);
+    entries.push(...attachments);
     if (
       position.cursor !== this.position.cursor ||
       position.hasCompletedFirstPull !== this.position.hasCompletedFirstPull

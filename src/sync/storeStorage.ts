@@ -1,6 +1,7 @@
 import type {Change} from '../domain/types';
 import type {KeyValueStorage} from '../platform/types';
 import {ChangeQueue} from './ChangeQueue';
+import {PrintJobStorage} from './PrintJobStorage';
 import {RecordCache} from './RecordCache';
 
 function getStorePrefix(storeId: string): string {
@@ -20,6 +21,17 @@ export function createChangeQueue(
   storeId: string,
 ): ChangeQueue {
   return new ChangeQueue(storage, `${getStorePrefix(storeId)}/change/`);
+}
+
+export function createPrintJobStorage(
+  storage: KeyValueStorage,
+  storeId: string,
+): PrintJobStorage {
+  return new PrintJobStorage(
+    storage,
+    `${getStorePrefix(storeId)}/printJob/`,
+    `printJobs/${storeId}`,
+  );
 }
 
 /** Reads the waiting and rejected changes of a store that is not open. */

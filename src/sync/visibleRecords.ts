@@ -1,3 +1,4 @@
+import type {PrintJob} from '../domain/printing/jobs';
 import type {Change, ConfirmedRecord, TypedRecord} from '../domain/types';
 import {
   type ChangeQueue,
@@ -13,6 +14,8 @@ export interface DatabaseUpdate {
   visibleRecords: TypedRecord[];
   removedRecords: TypedRecord[];
   queue: QueueSummary;
+  /** The jobs that were stored or loaded with the records. */
+  printJobs: PrintJob[];
 }
 
 /** A rejected order stays on screen, because its money was really taken. */
@@ -38,7 +41,7 @@ export function buildDatabaseUpdate(
   cache: RecordCache,
   queue: ChangeQueue,
   touchedRecords: TypedRecord[],
-): DatabaseUpdate {
+): Omit<DatabaseUpdate, 'printJobs'> {
   const visibleRecords = [];
   const removedRecords = [];
   for (const touchedRecord of touchedRecords) {

@@ -1,7 +1,7 @@
 import {HeadlessApp} from '../../dev/headless/HeadlessApp';
 import {selectCart} from '../../src/features/cart/selectors';
 import {createPlatform, createServerWithStore} from '../devices';
-import {countChanges, listOrderNumbers} from './harness';
+import {countChanges, listOrderNumbers, restartOffline} from './harness';
 // A device's storage as release 0.1.0 wrote it. A new format adds a migration; this file stays.
 import storageFormat1 from './storageFormat1.json';
 
@@ -26,4 +26,16 @@ test('format 1 opens with its cart', async () => {
   expect(selectCart(app.getState()).lines).toMatchObject([
     {nameSnapshot: 'Bagel', qty: 2, unitPriceCents: 250},
   ]);
+});
+
+test('format 1 opens with its print job, also a second time', async () => {
+  const app = await startOfflineFromFormat1();
+
+  const restarted = await restartOffline(app, createServerWithStore());
+
+  for (const {printing} of [app.getState(), restarted.getState()]) {
+    expect(printing.jobs).toMatchObject([
+      {kind: 'kitchenTicket', status: 'waiting'},
+    ]);
+  }
 });

@@ -1,6 +1,7 @@
 import {getBoardState, isScheduled} from '../orders/board';
 import {hasNumber} from '../orders/numbers';
 import {isUnfinished} from '../orders/order';
+import {isPaid} from '../orders/payments';
 import type {Order} from '../types';
 import {hasKitchenChanges, type KitchenContent} from './kitchenTicket';
 import type {PrinterSettings} from './printers';
@@ -8,12 +9,16 @@ import type {PrinterSettings} from './printers';
 /** A job holds no bytes: it prints its order as that is at the time of sending. */
 export interface PrintJob {
   id: string;
+  /** Orders the jobs after a restart. */
+  sequence: number;
   kind: 'receipt' | 'kitchenTicket';
   orderId: string;
   /** Null for a ticket on a device without a kitchen printer, which waits for the order to sync. */
   printerId: string | null;
   /** What the kitchen already knows, for a ticket that reports a change. */
   sentContent: KitchenContent | null;
+  /** The server has marked the order paid, which a queued version of it may still hide. */
+  awaitsPayment: boolean;
   status: 'waiting' | 'sending' | 'failed';
   /** An attempt was interrupted, so the next one may be a duplicate. */
   mayHavePrinted: boolean;
@@ -72,7 +77,11 @@ export function isJobDue(
   {job, order, printer, syncState}: JobDetails,
   now: string,
 ): boolean {
-  if (job.status !== 'waiting' || !hasNumber(order)) {
+  if (
+    job.status !== 'waiting' ||
+    !hasNumber(order) ||
+    (job.awaitsPayment && !isPaid(order))
+  ) {
     return false;
   }
   return (

@@ -2,44 +2,34 @@
 import {createId} from '../../domain/ids';
 import {listReceivedPayments} from '../../domain/orders/balances';
 import {getBoardState} from '../../domain/orders/board';
-import {isCorrectionReversal} from '../../domain/orders/corrections';
-import {calculateChargeCents, isPaid} from '../../domain/orders/payments';
+import {isPaid} from '../../domain/orders/payments';
 import {needsPreparation} from '../../domain/orders/preparation';
 import {isInKitchen, type PrintJob} from '../../domain/printing/jobs';
 import {
   getKitchenContent,
   hasKitchenChanges,
 } from '../../domain/printing/kitchenTicket';
-import {isCash} from '../../domain/shifts/drawer';
-import {getElapsedMs, SECOND_MS} from '../../domain/time';
-import type {Order, TypedRecord} from '../../domain/types';
+import type {Order} from '../../domain/types';
+import type {OrderWrite} from '../../sync/LocalDatabase';
 import {selectRecord, selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 import {selectPrinters} from './selectors';
 
-/** An older cash movement is a rejected change that a manager has queued again. */
-const MAX_MOVEMENT_AGE_MS = 5 * SECOND_MS;
+type JobDraft = Pick<PrintJob, 'kind' | 'orderId' | 'printerId'> &
+  Partial<PrintJob>;
 
-interface StateTransition {
-  previousState: RootState;
-  state: RootState;
-  now: string;
-}
-
-export function createJob(
-  fields: Pick<PrintJob, 'kind' | 'orderId' | 'printerId'> & Partial<PrintJob>,
-): PrintJob {
-  return {
+/** Returns jobs that follow those in `state`. */
+export function createJobs(state: RootState, drafts: JobDraft[]): PrintJob[] {
+  const lastSequence = state.printing.jobs.at(-1)?.sequence ?? 0;
+  return drafts.map((draft, index) => ({
     id: createId(),
+    sequence: lastSequence + 1 + index,
     sentContent: null,
+    awaitsPayment: false,
     status: 'waiting',
     mayHavePrinted: false,
-    ...fields,
-  };
-}
-
-function isSavedLocally(state: RootState, recordId: string): boolean {
-  return state.syncStatus.queue.waitingRecordIds.includes(recordId);
+    ...draft,
+  }));
 }
 
 /** The server, not the device, records the payment of a QR code. */
@@ -52,10 +42,11 @@ function isPaidByOwnQrCode(state: RootState, order: Order): boolean {
 }
 
 function planTickets(
-  {state, now}: StateTransition,
+  state: RootState,
   order: Order,
   previous: Order | undefined,
-): PrintJob[] {
+  now: string,
+): JobDraft[] {
   const sentContent =
     previous && isInKitchen(previous, now) ? getKitchenContent(previous) : null;
   const wasOnBoard = previous !== undefined && getBoardState(previous) !== null;
@@ -71,70 +62,50 @@ function planTickets(
   const printerIds = selectPrinters(state)
     .filter(({kitchenTickets}) => kitchenTickets !== 'never')
     .map(({id}) => id);
-  return (printerIds.length > 0 ? printerIds : [null]).map(printerId =>
-    createJob({
-      kind: 'kitchenTicket',
-      orderId: order.id,
-      printerId,
-      sentContent,
-    }),
-  );
+  return (printerIds.length > 0 ? printerIds : [null]).map(printerId => ({
+    kind: 'kitchenTicket',
+    orderId: order.id,
+    printerId,
+    sentContent,
+  }));
 }
 
-function planReceipts(state: RootState, orderId: string): PrintJob[] {
+function planReceipts(state: RootState, orderId: string): JobDraft[] {
   return selectPrinters(state)
     .filter(({receipts}) => receipts === 'always')
-    .map(({id}) => createJob({kind: 'receipt', orderId, printerId: id}));
+    .map(({id}) => ({kind: 'receipt', orderId, printerId: id}));
 }
 
-export function planOrderJobs(
-  transition: StateTransition,
-  order: Order,
-): PrintJob[] {
-  const {previousState, state} = transition;
-  const previous = selectRecord(previousState, 'order', order.id);
+function planOrderJobs(
+  state: RootState,
+  {order, source, cachedOrder}: OrderWrite,
+  now: string,
+): JobDraft[] {
+  const previous = selectRecord(state, 'order', order.id);
   const becamePaid = isPaid(order) && !(previous && isPaid(previous));
-  const isOwnChange =
-    isSavedLocally(state, order.id) ||
-    (previous !== undefined && becamePaid && isPaidByOwnQrCode(state, order));
-  if (!isOwnChange) {
+  const isOwnCapture =
+    source === 'server' &&
+    becamePaid &&
+    cachedOrder !== undefined &&
+    !isPaid(cachedOrder) &&
+    isPaidByOwnQrCode(state, order);
+  if (source === 'server' && !isOwnCapture) {
     return [];
   }
   return [
     ...(becamePaid ? planReceipts(state, order.id) : []),
-    ...planTickets(transition, order, previous),
-  ];
+    ...planTickets(state, order, previous, now),
+  ].map(draft => ({...draft, awaitsPayment: isOwnCapture}));
 }
 
-function countCashTransfers(order: Order | undefined): number {
-  const {payments = [], refunds = []} = order ?? {};
-  const cashRows = [...payments, ...refunds].filter(
-    row => isCash(row) && calculateChargeCents(row) > 0,
+/** `state` is the one before `writes`. */
+export function planJobs(
+  state: RootState,
+  writes: OrderWrite[],
+  now: string,
+): PrintJob[] {
+  return createJobs(
+    state,
+    writes.flatMap(write => planOrderJobs(state, write, now)),
   );
-  // A tender correction adds one cash row, but moves no money.
-  return cashRows.length - refunds.filter(isCorrectionReversal).length;
-}
-
-export function needsDrawerKick(
-  {previousState, state, now}: StateTransition,
-  {type, record}: TypedRecord,
-): boolean {
-  if (!isSavedLocally(state, record.id)) {
-    return false;
-  }
-
-  switch (type) {
-    case 'order':
-      return (
-        countCashTransfers(record) >
-        countCashTransfers(selectRecord(previousState, type, record.id))
-      );
-    case 'cashMovement':
-      return (
-        !selectRecord(previousState, type, record.id) &&
-        getElapsedMs(record.createdAt, now) < MAX_MOVEMENT_AGE_MS
-      );
-    default:
-      return false;
-  }
 }

@@ -4,8 +4,8 @@ import {databaseUpdated} from '../records/reducer';
 import {selectRecord} from '../records/selectors';
 import type {AppDispatch, RootState} from '../reduxStore';
 import {kickDrawer} from './directThunks';
-import {needsDrawerKick, planOrderJobs} from './planJobs';
-import {enqueueJobs, loadJobs} from './queueThunks';
+import {needsDrawerKick} from './planDrawerKick';
+import {processJobs} from './queueThunks';
 
 function hasLoadedRecords(state: RootState): boolean {
   return (
@@ -18,7 +18,7 @@ export function createPrintListener(getNow: () => string): Middleware {
   const listener = createListenerMiddleware<RootState, AppDispatch>();
   listener.startListening({
     actionCreator: storeOpened,
-    effect: ({payload: storeId}, {dispatch}) => dispatch(loadJobs(storeId)),
+    effect: (_action, {dispatch}) => dispatch(processJobs()),
   });
   listener.startListening({
     actionCreator: databaseUpdated,
@@ -38,13 +38,7 @@ export function createPrintListener(getNow: () => string): Middleware {
       if (visibleRecords.some(record => needsDrawerKick(transition, record))) {
         dispatch(kickDrawer());
       }
-      dispatch(
-        enqueueJobs(
-          visibleRecords.flatMap(({type, record}) =>
-            type === 'order' ? planOrderJobs(transition, record) : [],
-          ),
-        ),
-      );
+      dispatch(processJobs());
     },
   });
   return listener.middleware as Middleware;

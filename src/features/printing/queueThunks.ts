@@ -1,4 +1,3 @@
-import type {UnknownAction} from '@reduxjs/toolkit';
 import {buildReceipt} from '../../domain/orders/receipt';
 import type {PrintJob} from '../../domain/printing/jobs';
 import {buildKitchenTicket} from '../../domain/printing/kitchenTicket';
@@ -10,33 +9,42 @@ import {
   encodeKitchenTicket,
   encodeReceipt,
 } from '../../services/printing/escPos';
-import {readJson, writeJson} from '../../services/storage';
+import type {PrintJobStorage} from '../../sync/PrintJobStorage';
+import {createPrintJobStorage} from '../../sync/storeStorage';
 import type {AppThunk} from '../reduxStore';
 import {selectStore} from '../session/selectors';
-import {createJob} from './planJobs';
+import {createJobs} from './planJobs';
 import {type DueJob, selectActiveJobs, selectDueJobs} from './selectors';
-import {jobsAdded, jobsLoaded, jobsRemoved, jobUpdated} from './slice';
+import {jobAdded, jobsRemoved, jobUpdated} from './slice';
 
 const RECONNECT_DELAY_MS = 1000;
 
-function saveJobs(): AppThunk {
+/** Runs `write` after the earlier writes of jobs, unless the session has ended. */
+function runJobWrite(
+  write: (jobStorage: PrintJobStorage) => Promise<void>,
+): AppThunk {
   return async (_dispatch, getState, {platform, printMutex}) => {
-    const {storageKey, jobs} = getState().printing;
-    if (storageKey) {
-      await printMutex.runExclusive(storageKey, () =>
-        jobs.length > 0
-          ? writeJson(platform.storage, storageKey, jobs)
-          : platform.storage.removeItem(storageKey),
+    const storeId = getState().session.current?.storeId;
+    if (storeId) {
+      await printMutex.runExclusive(storeId, () =>
+        write(createPrintJobStorage(platform.storage, storeId)),
       );
     }
   };
 }
 
-/** Applies `action` and saves the jobs. If that write fails, the next one includes the change. */
-function changeJobs(action: UnknownAction): AppThunk {
+function saveJob(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const jobs = getState().printing.jobs.filter(job => job.id === id);
+    return dispatch(runJobWrite(jobStorage => jobStorage.writeJobs(jobs)));
+  };
+}
+
+/** If the write fails, a restart finds the job's earlier status, which never prints it twice. */
+function updateJob(fields: Pick<PrintJob, 'id'> & Partial<PrintJob>): AppThunk {
   return async dispatch => {
-    dispatch(action);
-    await dispatch(saveJobs()).catch(() => {});
+    dispatch(jobUpdated(fields));
+    await dispatch(saveJob(fields.id)).catch(() => {});
   };
 }
 
@@ -92,14 +100,12 @@ function sendJob(id: string): AppThunk {
       const bytes = encodeJob(dueJob, selectStore(getState()), api.serverUrl);
       dispatch(jobUpdated({id, status: 'sending'}));
       // `sending` must be on disk first, or a restart would print the job again.
-      await dispatch(saveJobs());
+      await dispatch(saveJob(id));
       await sendWithReconnect(platform.printer, dueJob.printer, bytes);
       await dispatch(dismissJobs([id]));
     } catch (error) {
       const mayHavePrinted = dueJob.job.mayHavePrinted || isInterruption(error);
-      await dispatch(
-        changeJobs(jobUpdated({id, status: 'failed', mayHavePrinted})),
-      );
+      await dispatch(updateJob({id, status: 'failed', mayHavePrinted}));
     }
   };
 }
@@ -123,35 +129,19 @@ export function processJobs(): AppThunk<void> {
   };
 }
 
-/** Restores the store's jobs. One that was being sent counts as interrupted. */
-export function loadJobs(storeId: string): AppThunk {
-  return async (dispatch, _getState, {platform}) => {
-    const storageKey = `printJobs/${storeId}`;
-    const storedJobs = await readJson<PrintJob[]>(platform.storage, storageKey);
-    const jobs = (storedJobs ?? []).map((job): PrintJob =>
-      job.status === 'sending'
-        ? {...job, status: 'failed', mayHavePrinted: true}
-        : job,
-    );
-    dispatch(jobsLoaded({storageKey, jobs}));
-    dispatch(processJobs());
-  };
-}
-
-export function enqueueJobs(jobs: PrintJob[]): AppThunk<void> {
-  return dispatch => {
-    if (jobs.length > 0) {
-      dispatch(changeJobs(jobsAdded(jobs)));
-    }
-    dispatch(processJobs());
-  };
-}
-
 export function printReceipt(
   orderId: string,
   printerId: string,
 ): AppThunk<void> {
-  return enqueueJobs([createJob({kind: 'receipt', orderId, printerId})]);
+  return (dispatch, getState) => {
+    const [job] = createJobs(getState(), [
+      {kind: 'receipt', orderId, printerId},
+    ]);
+    dispatch(jobAdded(job));
+    // `sendJob` saves it again, and reports a failure.
+    dispatch(saveJob(job.id)).catch(() => {});
+    dispatch(processJobs());
+  };
 }
 
 export function retryJob(id: string): AppThunk<void> {
@@ -161,12 +151,17 @@ export function retryJob(id: string): AppThunk<void> {
         job => job.id === id && job.status === 'failed',
       )
     ) {
-      dispatch(changeJobs(jobUpdated({id, status: 'waiting'})));
+      dispatch(updateJob({id, status: 'waiting'}));
       dispatch(processJobs());
     }
   };
 }
 
 export function dismissJobs(ids: string[]): AppThunk {
-  return changeJobs(jobsRemoved(ids));
+  return async dispatch => {
+    dispatch(jobsRemoved(ids));
+    await dispatch(runJobWrite(jobStorage => jobStorage.removeJobs(ids))).catch(
+      () => {},
+    );
+  };
 }

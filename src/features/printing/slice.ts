@@ -1,16 +1,14 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import type {PrintJob} from '../../domain/printing/jobs';
+import {databaseUpdated} from '../records/reducer';
 import {sessionEnded, sessionStarted} from '../session/slice';
 
 interface PrintingState {
-  /** Null until the stored jobs are loaded, so that no write replaces them. */
-  storageKey: string | null;
   jobs: PrintJob[];
   drawerFailureCount: number;
 }
 
 const initialState: PrintingState = {
-  storageKey: null,
   jobs: [],
   drawerFailureCount: 0,
 };
@@ -19,15 +17,8 @@ export const printingSlice = createSlice({
   name: 'printing',
   initialState,
   reducers: {
-    jobsLoaded(
-      state,
-      {payload}: PayloadAction<{storageKey: string; jobs: PrintJob[]}>,
-    ) {
-      state.storageKey = payload.storageKey;
-      state.jobs.unshift(...payload.jobs);
-    },
-    jobsAdded(state, action: PayloadAction<PrintJob[]>) {
-      state.jobs.push(...action.payload);
+    jobAdded(state, action: PayloadAction<PrintJob>) {
+      state.jobs.push(action.payload);
     },
     jobUpdated(
       state,
@@ -45,16 +36,12 @@ export const printingSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(
-      isAnyOf(sessionStarted, sessionEnded),
-      () => initialState,
-    ),
+    builder
+      .addCase(databaseUpdated, (state, {payload}) => {
+        state.jobs.push(...payload.printJobs);
+      })
+      .addMatcher(isAnyOf(sessionStarted, sessionEnded), () => initialState),
 });
 
-export const {
-  jobsLoaded,
-  jobsAdded,
-  jobUpdated,
-  jobsRemoved,
-  drawerKickFailed,
-} = printingSlice.actions;
+export const {jobAdded, jobUpdated, jobsRemoved, drawerKickFailed} =
+  printingSlice.actions;

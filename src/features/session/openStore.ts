@@ -13,6 +13,7 @@ import {
 } from '../orders/provisionalNumbers';
 import {selectOrders} from '../orders/selectors';
 import {storeOpened} from '../preferences/slice';
+import {planJobs} from '../printing/planJobs';
 import {databaseUpdated} from '../records/reducer';
 import {selectRecord} from '../records/selectors';
 import type {AppThunk} from '../reduxStore';
@@ -27,8 +28,11 @@ export function openStore(
 ): AppThunk {
   return async (dispatch, getState, runtime) => {
     const {platform, api, tokenStore} = runtime;
-    const database = new LocalDatabase(platform.storage, storeId, update =>
-      dispatch(databaseUpdated(update)),
+    const database = new LocalDatabase(
+      platform.storage,
+      storeId,
+      update => dispatch(databaseUpdated(update)),
+      writes => planJobs(getState(), writes, runtime.clock.getNow()),
     );
     await database.loadRecords();
     dispatch(discardStaleCart(storeId));

@@ -169,8 +169,18 @@ test('a pruned order leaves nothing in the ledger', () => {
   const queue = {waitingRecordIds: [], rejectedEntries: []};
 
   const ledger = [
-    databaseUpdated({visibleRecords: [sale], removedRecords: [], queue}),
-    databaseUpdated({visibleRecords: [], removedRecords: [sale], queue}),
+    databaseUpdated({
+      visibleRecords: [sale],
+      removedRecords: [],
+      queue,
+      printJobs: [],
+    }),
+    databaseUpdated({
+      visibleRecords: [],
+      removedRecords: [sale],
+      queue,
+      printJobs: [],
+    }),
   ].reduce(stockLedgerReducer, stockLedgerReducer(undefined, {type: 'init'}));
 
   expect(ledger.byRecordId.size).toBe(0);
