@@ -17,6 +17,9 @@ from payments import gateway
 from stores.models import StaffMember, Store
 from sync.changes import Record
 
+# Half of the rows that a push accepts, so a device can always add the payment that ends the sale.
+MAX_PAYMENT_COUNT = 50
+
 
 def start_payment(*, scope: StoreScope, order_id: UUID, payment: Record) -> Record:
     """Add a pending payment to the order and return the order. Idempotent by the payment's id."""
@@ -25,6 +28,8 @@ def start_payment(*, scope: StoreScope, order_id: UUID, payment: Record) -> Reco
         return order
     _check_amount_is_due(order, payment)
     _check_payment_ids(scope, payment)
+    if len(order["payments"]) >= MAX_PAYMENT_COUNT:
+        raise ConflictError("This order has had too many payments. Take cash or card.")
 
     store = Store.objects.get(id=scope.store_id)
     created = gateway.create_payment(

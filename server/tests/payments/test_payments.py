@@ -173,3 +173,15 @@ def test_server_without_a_gateway_says_so(device_client, open_order, settings):
     response = start_payment(device_client, open_order)
 
     assert read_error(response) == (409, "Online payments are not set up for this store.")
+
+
+def test_qr_codes_leave_room_for_a_cash_payment(device_client, open_order, save_order):
+    order = open_order
+    for _ in range(99):
+        order = add_payment(order, 1)
+    save_order(order)
+
+    response = start_payment(device_client, order, amountCents=1)
+
+    assert save_order(pay_order(fetch_order(device_client)))["state"] == "paid"
+    assert read_error(response) == (409, "This order has had too many payments. Take cash or card.")

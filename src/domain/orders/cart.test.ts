@@ -89,3 +89,17 @@ test('a discount does not hide a subtotal over the limit', () => {
     findExceededLimit(buildCart(), {subtotalCents: 100_000_000, totalCents: 0}),
   ).toMatch('total is too large');
 });
+
+test.each([
+  [500, null],
+  [501, 'One line can have up to 500 choices. Split Bagel over two lines.'],
+])('a line with %i choices gets the message %j', (length, expected) => {
+  const modifiers = Array.from({length}, () =>
+    createLineModifier(CREAM_CHEESE),
+  );
+  const cart = buildCart({lines: [createLine(BAGEL, {modifiers})]});
+
+  expect(findExceededLimit(cart, {subtotalCents: 100, totalCents: 100})).toBe(
+    expected,
+  );
+});

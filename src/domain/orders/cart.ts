@@ -4,6 +4,7 @@ import type {MenuItem, Order, OrderLine} from '../types';
 export const MAX_LINE_QTY = 999;
 export const MAX_NOTE_LENGTH = 200;
 const MAX_LINE_COUNT = 200;
+const MAX_LINE_MODIFIER_COUNT = 500;
 export const MAX_ORDER_TOTAL_CENTS = 99_999_999;
 
 export type Customer = Pick<Order, 'customerName' | 'customerPhone'>;
@@ -115,6 +116,12 @@ export function findExceededLimit(
 ): string | null {
   if (cart.lines.length > MAX_LINE_COUNT) {
     return `An order can have up to ${MAX_LINE_COUNT} lines. Ring the rest as a second order.`;
+  }
+  const longLine = cart.lines.find(
+    line => line.modifiers.length > MAX_LINE_MODIFIER_COUNT,
+  );
+  if (longLine) {
+    return `One line can have up to ${MAX_LINE_MODIFIER_COUNT} choices. Split ${longLine.nameSnapshot} over two lines.`;
   }
   if (Math.max(subtotalCents, totalCents) > MAX_ORDER_TOTAL_CENTS) {
     return 'This total is too large for one order. Check the quantities.';
