@@ -7,6 +7,7 @@ import {selectMenuItems} from '../../../features/menu/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import type {AdminPageProps} from '../AdminPageProps';
 import {CategoriesTab} from './categories/CategoriesTab';
+import {NegativePriceNotice} from './components/NegativePriceNotice';
 import {GroupsTab} from './groups/GroupsTab';
 import {ItemsTab} from './items/ItemsTab';
 import {TransferButton} from './transfer/TransferButton';
@@ -26,6 +27,7 @@ export function MenuPage({onBack}: AdminPageProps) {
       subtitle={formatCount(itemCount, 'item')}
       actions={<TransferButton />}
       onBack={onBack}>
+      <NegativePriceNotice />
       <SegmentedControl
         label="Part of the menu"
         choices={listChoices(TAB_LABELS)}
