@@ -1237,12 +1237,13 @@ components:
           enum:
           - paid_in
           - paid_out
+          - no_sale
           type: string
-          x-spec-enum-id: 48ef3ef47dc25034
+          x-spec-enum-id: 781e592d8b4c187a
         amountCents:
           type: integer
           maximum: 99999999
-          minimum: 1
+          minimum: 0
         reason:
           type: string
           maxLength: 200
@@ -2308,6 +2309,9 @@ components:
           type: string
           description: A decimal percentage of the flour weight.
           pattern: ^[0-9]{1,3}(\.[0-9]{1,3})?$
+        isFlour:
+          type: boolean
+          description: Whether it is a share of the flour. If absent, its name decides.
       required:
       - bakersPct
       - name
@@ -4136,6 +4140,10 @@ components:
         autoCompleteOrders:
           type: boolean
           default: false
+        createdAt:
+          type: string
+          format: date-time
+          description: Set by the server. A record cached by release 0.1.0 lacks it.
       required:
       - currency
       - id

@@ -31,6 +31,9 @@ class IngredientSerializer(CamelCaseSerializer):
     bakers_pct = serializers.RegexField(
         r"^[0-9]{1,3}(\.[0-9]{1,3})?$", help_text="A decimal percentage of the flour weight."
     )
+    is_flour = serializers.BooleanField(
+        required=False, help_text="Whether it is a share of the flour. If absent, its name decides."
+    )
 
 
 class FormulaSerializer(RecordSerializer):

@@ -1,4 +1,4 @@
-from django.core.validators import MaxValueValidator, MinValueValidator
+from django.core.validators import MaxValueValidator
 from django.db import models
 
 from core.models import StoreRecord
@@ -38,14 +38,14 @@ class DrawerSession(StoreRecord):
 class CashMovementKind(models.TextChoices):
     PAID_IN = "paid_in"
     PAID_OUT = "paid_out"
+    # The drawer was opened, and no cash was recorded as moving.
+    NO_SALE = "no_sale"
 
 
 class CashMovement(StoreRecord):
     device_id = models.UUIDField()
     kind = models.CharField(max_length=16, choices=CashMovementKind.choices)
-    amount_cents = models.PositiveIntegerField(
-        validators=[MinValueValidator(1), MaxValueValidator(MAX_CASH_CENTS)]
-    )
+    amount_cents = models.PositiveIntegerField(validators=[MaxValueValidator(MAX_CASH_CENTS)])
     reason = models.CharField(max_length=200)
     business_date = models.DateField()
     staff_id = models.UUIDField()

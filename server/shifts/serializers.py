@@ -48,6 +48,8 @@ class CashMovementSerializer(RecordSerializer):
         ]
 
     def validate(self, attrs: Record) -> Record:
+        if (attrs["kind"] == CashMovementKind.NO_SALE) != (attrs["amount_cents"] == 0):
+            raise serializers.ValidationError("Cash paid in or out has an amount, and only that.")
         # The approver's role is not checked: cash that left the drawer is never dropped.
         if attrs["kind"] == CashMovementKind.PAID_OUT and attrs["approved_by_id"] is None:
             raise serializers.ValidationError("A paid out needs a manager to approve it.")

@@ -1,7 +1,9 @@
+from typing import Any
 from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
+from core.fields import TimestampField
 from core.serializers import CamelCaseSerializer, RecordSerializer
 from stores.models import StaffMember, Store
 
@@ -21,6 +23,10 @@ class StoreSerializer(RecordSerializer):
     opening_hours = serializers.ListField(
         child=DayHoursSerializer(), min_length=7, max_length=7, help_text="Monday first."
     )
+    # Not `read_only`, which OpenAPI would declare as always present.
+    created_at = TimestampField(
+        required=False, help_text="Set by the server. A record cached by release 0.1.0 lacks it."
+    )
 
     class Meta:
         model = Store
@@ -35,7 +41,12 @@ class StoreSerializer(RecordSerializer):
             "day_start_hour",
             "scheduled_lead_min",
             "auto_complete_orders",
+            "created_at",
         ]
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        attrs.pop("created_at", None)
+        return attrs
 
     def validate_time_zone(self, time_zone: str) -> str:
         if time_zone not in TIME_ZONES:

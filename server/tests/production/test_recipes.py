@@ -14,6 +14,13 @@ def push_deletion(client, recipe):
     return push_record(client, "recipe", recipe | {"deletedAt": TIMESTAMP})
 
 
+@pytest.mark.parametrize("is_flour", [True, False])
+def test_flour_flag_is_kept(device_client, is_flour):
+    recipe = build_recipe(ingredients=[{"name": "Malt", "bakersPct": "5", "isFlour": is_flour}])
+
+    assert save_record(device_client, "recipe", recipe) == recipe
+
+
 def test_recipe_reaches_another_device_unchanged(device_client, second_device_client):
     recipe = build_recipe(ingredients=[{"name": "Crème fraîche", "bakersPct": "1.125"}])
 

@@ -85,6 +85,21 @@ def test_invalid_close_is_rejected(device_client, overrides, expected_reason):
     assert get_rejection(result) == (400, expected_reason)
 
 
+def test_opening_without_a_sale_is_saved(device_client):
+    opening = build_cash_movement(kind="no_sale", amountCents=0, approvedById=None)
+
+    assert save_record(device_client, "cashMovement", opening) == opening
+
+
+@pytest.mark.parametrize(("kind", "amount_cents"), [("no_sale", 1), ("paid_in", 0)])
+def test_amount_that_contradicts_the_kind_is_rejected(device_client, kind, amount_cents):
+    movement = build_cash_movement(kind=kind, amountCents=amount_cents)
+
+    result = push_record(device_client, "cashMovement", movement)
+
+    assert get_rejection(result) == (400, "Cash paid in or out has an amount, and only that.")
+
+
 def test_paid_out_without_approver_is_rejected(device_client):
     result = push_record(device_client, "cashMovement", build_cash_movement(approvedById=None))
 

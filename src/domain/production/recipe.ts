@@ -25,10 +25,16 @@ export function createRecipe(formula: Formula): Recipe {
   return {id: createId(), ...formula, deletedAt: null};
 }
 
-/** Whether the ingredient is a share of the 100% of flour, rather than an addition to it. */
-export function isFlour({name}: Pick<Ingredient, 'name'>): boolean {
-  const text = normalizeText(name);
-  return FLOUR_WORD_PATTERN.test(text) || GRAIN_NAME_PATTERN.test(text);
+/**
+ * Whether the ingredient is a share of the 100% of flour, rather than an addition to it.
+ * Its name decides until a manager sets `isFlour`.
+ */
+export function isFlour(ingredient: Omit<Ingredient, 'bakersPct'>): boolean {
+  const text = normalizeText(ingredient.name);
+  return (
+    ingredient.isFlour ??
+    (FLOUR_WORD_PATTERN.test(text) || GRAIN_NAME_PATTERN.test(text))
+  );
 }
 
 /** Whether the ingredient restates the implicit flour. */

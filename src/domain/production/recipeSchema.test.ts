@@ -41,7 +41,7 @@ test.each<[Record<string, string>, string]>([
   ],
   [
     {'Mill No. 1': '100'},
-    'ingredients.0.bakersPct: Flour is already the 100%. If this is your flour, put “flour” in its name.',
+    'ingredients.0.bakersPct: Flour is already the 100%. If this is your flour, turn on “Part of the flour”.',
   ],
   [
     {Salt: '2', 'salt ': '1'},

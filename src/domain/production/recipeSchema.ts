@@ -34,7 +34,7 @@ function findPercentageError(
   if (!isFlour(ingredient)) {
     // Catches a flour typed by its brand name, which would be counted twice.
     return Number(ingredient.bakersPct) >= 100 && !isWater(ingredient)
-      ? 'Flour is already the 100%. If this is your flour, put “flour” in its name.'
+      ? 'Flour is already the 100%. If this is your flour, turn on “Part of the flour”.'
       : null;
   }
   const flourMilliPct = sumMilliPct(flours);
@@ -48,13 +48,22 @@ function findPercentageError(
 
 const ingredientsSchema = z
   .array(
-    z.object({
-      name: buildRequiredTextSchema(60, 'Name this ingredient, or remove it.'),
-      bakersPct: buildParsedTextSchema(
-        parseBakersPct,
-        `Enter a percentage from 0.001 to ${MAX_BAKERS_PCT}.`,
+    z
+      .object({
+        name: buildRequiredTextSchema(
+          60,
+          'Name this ingredient, or remove it.',
+        ),
+        bakersPct: buildParsedTextSchema(
+          parseBakersPct,
+          `Enter a percentage from 0.001 to ${MAX_BAKERS_PCT}.`,
+        ),
+        isFlour: z.boolean().optional(),
+      })
+      // An untouched switch must not make the ingredient differ from its saved version.
+      .transform(({isFlour: flag, ...fields}): Ingredient =>
+        flag === undefined ? fields : {...fields, isFlour: flag},
       ),
-    }),
   )
   .superRefine((ingredients, context) => {
     const flours = ingredients.filter(isFlour);

@@ -9,6 +9,7 @@ export const MAX_CASH_CENTS = 99_999_999;
 export const MOVEMENT_LABELS: Record<CashMovement['kind'], string> = {
   paid_in: 'Paid in',
   paid_out: 'Paid out',
+  no_sale: 'No sale',
 };
 
 export const movementSchema = z.object({

@@ -63,6 +63,18 @@ export const selectDrawers = createSelector(
     }),
 );
 
+/** The movements of all devices that belong to no session, newest first. */
+export const selectSessionlessMovements = createSelector(
+  [selectDrawerSessions, createListSelector('cashMovement')],
+  (sessions, movements) =>
+    sortBy(
+      movements.filter(
+        movement => !sessions.some(session => isInSession(session, movement)),
+      ),
+      movement => movement.createdAt,
+    ).reverse(),
+);
+
 /** The drawers that are open, or were closed since `businessDate` began. */
 export const selectClosingDrawers = createSelector(
   [selectDrawers, selectDayStart],

@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {Column, Grid} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {selectDevice} from '../../features/session/selectors';
-import {selectDrawers} from '../../features/shifts/drawerSelectors';
+import {
+  selectDrawers,
+  selectSessionlessMovements,
+} from '../../features/shifts/drawerSelectors';
 import {selectCurrentStaff} from '../../features/staff/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useIsMedium} from '../../hooks/useIsWide';
@@ -17,9 +20,14 @@ export function DrawerScreen({navigation}: ScreenProps<'Drawer'>) {
   const isMedium = useIsMedium();
   const device = useAppSelector(selectDevice);
   const {role} = useAppSelector(selectCurrentStaff);
-  const drawers = useAppSelector(selectDrawers).filter(
-    ({session}) => role === 'manager' || session.deviceId === device.id,
+  const isVisible = ({deviceId}: {deviceId: string}) =>
+    role === 'manager' || deviceId === device.id;
+  const drawers = useAppSelector(selectDrawers).filter(({session}) =>
+    isVisible(session),
   );
+  const sessionlessMovements = useAppSelector(
+    selectSessionlessMovements,
+  ).filter(isVisible);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedDrawer = drawers.find(({session}) => session.id === selectedId);
   const openDrawers = drawers.filter(({session}) => session.state === 'open');
@@ -61,6 +69,10 @@ export function DrawerScreen({navigation}: ScreenProps<'Drawer'>) {
             emptyMessage="No drawer was counted today or yesterday."
             drawers={drawers.filter(({session}) => session.state === 'closed')}
             onSelect={setSelectedId}
+          />
+          <MovementList
+            title="Opened between shifts"
+            movements={sessionlessMovements}
           />
         </Column>
       </Grid>

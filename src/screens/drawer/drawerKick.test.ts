@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {DRAWER_KICK, listPrintouts} from '../../../test/printing';
 import {launchSignedInApp} from '../../../test/renderApp';
 import {saveTotalCount} from '../../../test/shiftActions';
@@ -52,5 +53,40 @@ test('counting the drawer of another device leaves this one shut', async () => {
 
   await pressButton('Removed device');
 
+  expect(listPrintouts(platform)).toEqual([]);
+});
+
+test('opening the drawer for the float is on record before any count is saved', async () => {
+  const {serverStore} = await launchWithDrawerPrinter();
+
+  await pressButton('Open drawer');
+
+  expect(
+    screen.getByText('Opened between shifts', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+  expect(serverStore.listRecords('cashMovement')).toMatchObject([
+    {kind: 'no_sale', amountCents: 0, reason: 'Opened to count the float'},
+  ]);
+});
+
+test('the count’s result lists the opening, which changes no amount', async () => {
+  await launchWithDrawerPrinter();
+  await pressButton('Open drawer');
+  await pressButton('Open with $0.00');
+  await pressButton('Count and close');
+
+  await saveTotalCount('1');
+
+  expect(screen.getByText('Opened to count')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Cash expected $0.00')).toBeOnTheScreen();
+});
+
+test('the drawer stays shut if its opening cannot be recorded', async () => {
+  const {platform} = await launchWithDrawerPrinter();
+  platform.storage.isFull = true;
+
+  await pressButton('Open drawer');
+
+  expect(screen.getByText('The drawer did not open')).toBeOnTheScreen();
   expect(listPrintouts(platform)).toEqual([]);
 });

@@ -5,7 +5,7 @@ import type {
   ModifierGroup,
   ModifierOption,
 } from '../../types';
-import {formatList} from './cells';
+import {formatIngredient, formatList} from './cells';
 import {
   type Cells,
   formatFields,
@@ -76,7 +76,7 @@ export class MenuFormatter {
 export function formatRecipe(recipe: Formula): Cells {
   return {
     [RECIPE_HEADERS.ingredients]: formatList(
-      recipe.ingredients.map(({name, bakersPct}) => `${name} ${bakersPct}%`),
+      recipe.ingredients.map(formatIngredient),
     ),
     [RECIPE_HEADERS.pieceWeightG]: String(recipe.pieceWeightG),
     [RECIPE_HEADERS.minRetardH]: String(recipe.minRetardH),

@@ -8,11 +8,13 @@ import {
   parseMoney,
 } from '../../money';
 import {cleanText} from '../../text';
-import type {Currency} from '../../types';
+import type {Currency, Ingredient} from '../../types';
 
 const MAX_QUOTED_LENGTH = 40;
 const TRUE_WORDS = ['y', 'yes', 'true', '1'];
 const FALSE_WORDS = ['n', 'no', 'false', '0'];
+const TOTAL_ROW_PATTERN = /^(grand |sub)?total:?$/i;
+const FLOUR_MARKER_PATTERN = /\[(not )?flour\]$/i;
 
 /** Includes text that only looks escaped, so that unescaping restores it. Excludes negative numbers. */
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
@@ -77,6 +79,29 @@ export function parseList(text: string): string[] {
   return rows.flat().map(cleanText).filter(Boolean);
 }
 
+/** Returns "Water 57%", or "Sir Lancelot 80% [flour]" if `isFlour` is set. */
+export function formatIngredient({
+  name,
+  bakersPct,
+  isFlour,
+}: Ingredient): string {
+  const text = `${name} ${bakersPct}%`;
+  return isFlour === undefined
+    ? text
+    : `${text} [${isFlour ? 'flour' : 'not flour'}]`;
+}
+
+/** The result is not validated. */
+export function parseIngredient(text: string): Ingredient {
+  const marker = FLOUR_MARKER_PATTERN.exec(text);
+  const words = text.slice(0, marker?.index).trim().split(' ');
+  return {
+    name: words.slice(0, -1).join(' '),
+    bakersPct: words[words.length - 1],
+    ...(marker && {isFlour: !marker[1]}),
+  };
+}
+
 /** `label` names the cell in the error message. */
 export function readText(
   text: string,
@@ -96,6 +121,14 @@ export function readName(text: string, maxLength: number): string {
     throw new RowError('It has no name.');
   }
   return name;
+}
+
+export function checkIsNotTotal(itemName: string, categoryName: string): void {
+  if (TOTAL_ROW_PATTERN.test(itemName) && !categoryName) {
+    throw new RowError(
+      'It looks like a total. If it’s an item, give it a category.',
+    );
+  }
 }
 
 /** Reads a signed amount as a spreadsheet saves it, such as "2.5000" or "2,50 EUR". */

@@ -69,6 +69,22 @@ test('an export changes nothing in the store that it came from', () => {
   );
 });
 
+test('an export keeps which ingredients are flour', () => {
+  const ingredients = [
+    {name: 'Sir Lancelot', bakersPct: '100', isFlour: true},
+    {name: 'Malt flour', bakersPct: '2', isFlour: false},
+    {name: 'Water', bakersPct: '57'},
+  ];
+  const recipes = STARTER_MENU.recipes.map(recipe => ({
+    ...recipe,
+    ingredients,
+  }));
+
+  const {menu} = importCsv(formatMenuCsv({...STARTER_MENU, recipes}, 'USD'));
+
+  expect(menu.recipes[0].ingredients).toStrictEqual(ingredients);
+});
+
 test('an export gives an empty store the same menu', () => {
   const {menu} = importCsv(formatMenuCsv(STARTER_MENU, 'USD'));
 

@@ -8,6 +8,8 @@ import {
 import type {Currency, MenuItem} from '../../types';
 import {MAX_ITEM_NAME_LENGTH, MAX_NAME_LENGTH} from '../fieldSchemas';
 import {
+  checkIsNotTotal,
+  parseIngredient,
   parseList,
   readAmount,
   readName,
@@ -31,7 +33,6 @@ import {
 import type {ColumnIndexes, MenuRow, RowReader} from './types';
 
 const TAX_HEADERS = [ITEM_COLUMNS.taxClass.header, 'Taxable', 'Tax'];
-const TOTAL_ROW_PATTERN = /^(grand |sub)?total:?$/i;
 const recipeSchema = buildRecipeSchema([]);
 
 function mapHeadersToIndexes(
@@ -54,11 +55,7 @@ function mapHeadersToIndexes(
 }
 
 function readItem(cells: Cells, currency: Currency) {
-  if (TOTAL_ROW_PATTERN.test(cells[HEADERS.name]) && !cells[HEADERS.category]) {
-    throw new RowError(
-      'It looks like a total. If it’s an item, give it a category.',
-    );
-  }
+  checkIsNotTotal(cells[HEADERS.name], cells[HEADERS.category]);
   return {
     fields: {
       priceCents: readPrice(cells[HEADERS.price], currency),
@@ -97,10 +94,7 @@ function readOption(cells: Cells, currency: Currency) {
 
 function readRecipe(cells: Cells) {
   const ingredients = parseList(cells[RECIPE_HEADERS.ingredients]).map(
-    entry => {
-      const words = entry.split(' ');
-      return {name: words.slice(0, -1).join(' '), bakersPct: words.at(-1)};
-    },
+    parseIngredient,
   );
   if (ingredients.length > MAX_INGREDIENT_COUNT) {
     throw new RowError(`It has more than ${MAX_INGREDIENT_COUNT} ingredients.`);

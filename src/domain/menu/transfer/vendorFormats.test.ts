@@ -36,6 +36,20 @@ tea,,,Large,Iced,N,3.00,`;
   ]);
 });
 
+test('a variant’s name follows the options’ numbers, not the order of their columns', () => {
+  expect(
+    readItems(
+      'Handle,Name,Option 2 value,Option 1 value,Price\ntea,Tea,Hot,Small,2.00',
+    ),
+  ).toMatchObject([{name: 'Tea (Small, Hot)'}]);
+});
+
+test('a total that was typed below an export is not an item', () => {
+  expect(
+    readItems('Token,Item Name,Price\nA,Tea,2.00\n,Total,2.00'),
+  ).toMatchObject([{name: 'Tea'}]);
+});
+
 test('the user picks the price column if Loyverse’s stores have different prices', () => {
   const text = 'Handle,Name,Price [North],Price [South]\ntea,Tea,2.00,3.00';
 

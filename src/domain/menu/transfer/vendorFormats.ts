@@ -1,10 +1,17 @@
 /** Reads Square's and Loyverse's item exports. Both have one row per variation. */
-import {groupBy} from '../../collections';
+import {groupBy, sortBy} from '../../collections';
 import {type CsvRow, type CsvTable, normalizeName} from '../../csv';
 import {formatCount, normalizeText} from '../../text';
 import type {Currency, MenuItem} from '../../types';
 import {MAX_ITEM_NAME_LENGTH, MAX_NAME_LENGTH} from '../fieldSchemas';
-import {parseFlag, readName, readPrice, readText, RowError} from './cells';
+import {
+  checkIsNotTotal,
+  parseFlag,
+  readName,
+  readPrice,
+  readText,
+  RowError,
+} from './cells';
 import {defineFlagColumn, getTaxClass, readCell} from './columns';
 import type {ColumnIndexes, RowReader} from './types';
 
@@ -19,7 +26,10 @@ function indexVendorColumns(header: string[]) {
   return {
     handle: findIndexes(/^handle$/),
     variation: findIndexes(/^variationname$/),
-    optionValues: findIndexes(/^option(\dvalue|value\d)$/),
+    optionValues: sortBy(
+      findIndexes(/^option(\dvalue|value\d)$/),
+      index => names[index],
+    ),
     categoryList: findIndexes(/^categories$/),
     basePrice: findIndexes(/^(default)?price$/),
     locationPrices: findIndexes(/^price./),
@@ -161,6 +171,12 @@ export function createVendorRowReader(
             ? itemRows[0].cells[index]
             : cell,
         );
+    const categoryName = readCategoryName(
+      cells,
+      columns.category,
+      vendorColumns,
+    );
+    checkIsNotTotal(cells[columns.name], categoryName);
     return {
       rowNumber: row.rowNumber,
       type: 'item',
@@ -170,7 +186,7 @@ export function createVendorRowReader(
         itemRows.length,
         vendorColumns,
       ),
-      categoryName: readCategoryName(cells, columns.category, vendorColumns),
+      categoryName,
       fields: {
         priceCents: readPrice(
           getPriceText(cells, columns.price, vendorColumns),

@@ -2,13 +2,25 @@ import {useController, useFieldArray, useFormState} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
 import {Field} from '../../../components/form/Field';
+import {SwitchRow} from '../../../components/form/SwitchRow';
 import {TextField} from '../../../components/form/TextField';
 import {Column, Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
-import {isFlour, listFlours} from '../../../domain/production/recipe';
-import {MAX_INGREDIENT_COUNT} from '../../../domain/production/recipeSchema';
+import {
+  isBaseFlour,
+  isFlour,
+  isWater,
+  listFlours,
+} from '../../../domain/production/recipe';
+import {
+  MAX_INGREDIENT_COUNT,
+  parseBakersPct,
+} from '../../../domain/production/recipeSchema';
+import type {Ingredient} from '../../../domain/types';
 import {type RecipeControlProps, useParsedIngredients} from './recipeForm';
+
+const MIN_BLEND_PCT = 5;
 
 export function IngredientFields({control}: RecipeControlProps) {
   const {fields, append, remove} = useFieldArray({
@@ -60,6 +72,16 @@ function FlourNotice({control}: RecipeControlProps) {
   );
 }
 
+/** Keeps the switch off the rows that need none, such as water, salt and yeast. */
+function mayBeFlour(ingredient: Ingredient): boolean {
+  return (
+    ingredient.isFlour !== undefined ||
+    (isFlour(ingredient)
+      ? !isBaseFlour(ingredient)
+      : Number(ingredient.bakersPct) >= MIN_BLEND_PCT && !isWater(ingredient))
+  );
+}
+
 interface IngredientRowProps extends RecipeControlProps {
   index: number;
   onRemove(): void;
@@ -79,15 +101,20 @@ function IngredientRow({control, index, onRemove}: IngredientRowProps) {
     rules,
     name: `ingredients.${index}.bakersPct`,
   });
+  const flag = useController({
+    control,
+    rules,
+    name: `ingredients.${index}.isFlour`,
+  });
+  const ingredient = {
+    name: name.field.value,
+    bakersPct: parseBakersPct(percentage.field.value) ?? '0',
+    isFlour: flag.field.value,
+  };
   const indexLabel = `Ingredient ${index + 1}`;
   const rowLabel = name.field.value.trim() || indexLabel;
   return (
     <Field
-      hint={
-        isFlour({name: name.field.value})
-          ? 'Counted as part of the flour'
-          : undefined
-      }
       error={(name.fieldState.error ?? percentage.fieldState.error)?.message}>
       <Row gap="sm">
         <Column fill>
@@ -118,6 +145,14 @@ function IngredientRow({control, index, onRemove}: IngredientRowProps) {
           onPress={onRemove}
         />
       </Row>
+      {mayBeFlour(ingredient) && (
+        <SwitchRow
+          label="Part of the flour"
+          detail={`${rowLabel} ${isFlour(ingredient) ? 'is a share of' : 'is added to'} the 100%`}
+          value={isFlour(ingredient)}
+          onChange={flag.field.onChange}
+        />
+      )}
     </Field>
   );
 }

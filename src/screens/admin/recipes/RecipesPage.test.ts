@@ -7,7 +7,11 @@ import {
 } from '../../../../test/doughBuilders';
 import {launchSignedInApp} from '../../../../test/renderApp';
 import {addRecordsRemotely} from '../../../../test/shiftActions';
-import {fillField, pressButton} from '../../../../test/userActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../../test/userActions';
 import {createMenuItem} from '../../../domain/menu/records';
 
 async function openRecipeEditor(records = buildDoughRecords()) {
@@ -42,6 +46,33 @@ test('hydration and yield follow the typed percentages, with flour counted once'
     screen.getByLabelText('Per 10 kg of flour 145 pieces'),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  {name: 'Sir Lancelot', bakersPct: '80', isFlour: true, pieceCount: 148},
+  {
+    name: 'Malted barley flour',
+    bakersPct: '2',
+    isFlour: false,
+    pieceCount: 150,
+  },
+])(
+  'the switch overrides what the name $name suggests',
+  async ({pieceCount, ...ingredient}) => {
+    const {serverStore} = await openRecipeEditor();
+    await addIngredient(4, ingredient.name, ingredient.bakersPct);
+
+    await pressControl('switch', 'Part of the flour');
+    expect(
+      screen.getByLabelText(`Per 10 kg of flour ${pieceCount} pieces`),
+    ).toBeOnTheScreen();
+    await pressButton('Save');
+
+    expect(serverStore.listRecords('recipe')[0].ingredients).toStrictEqual([
+      ...CLASSIC_RECIPE.ingredients,
+      ingredient,
+    ]);
+  },
+);
 
 test('the error of a flour blend clears when another of its rows is corrected', async () => {
   await openRecipeEditor();

@@ -15,6 +15,6 @@ export function useParsedIngredients(
 ): Ingredient[] {
   return useWatch({control, name: 'ingredients'}).flatMap(ingredient => {
     const bakersPct = parseBakersPct(ingredient.bakersPct);
-    return bakersPct === null ? [] : [{name: ingredient.name, bakersPct}];
+    return bakersPct === null ? [] : [{...ingredient, bakersPct}];
   });
 }

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {listChoices} from '../../../components/choices';
 import {Column} from '../../../components/layout';
@@ -11,7 +11,6 @@ import {
   sumPieceCounts,
 } from '../../../domain/shifts/cashCount';
 import {joinDetails} from '../../../domain/text';
-import {kickDrawer} from '../../../features/printing/directThunks';
 import {selectDevice} from '../../../features/session/selectors';
 import type {Drawer} from '../../../features/shifts/drawerSelectors';
 import {closeDrawer} from '../../../features/shifts/drawerThunks';
@@ -19,6 +18,7 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
+import {useOpenForCounting} from '../useOpenForCounting';
 import {CashEntry} from './CashEntry';
 import {DenominationEntry} from './DenominationEntry';
 import {DrawerResult} from './DrawerResult';
@@ -51,11 +51,7 @@ export function DrawerCountSheet({drawer, onClose}: DrawerCountSheetProps) {
   const isOpen = varianceCents === null;
   const isOwnDrawer = useAppSelector(selectDevice).id === session.deviceId;
 
-  useEffect(() => {
-    if (isOpen && isOwnDrawer) {
-      dispatch(kickDrawer());
-    }
-  }, [dispatch, isOpen, isOwnDrawer]);
+  useOpenForCounting('Opened to count', isOpen && isOwnDrawer);
 
   async function saveCount(): Promise<void> {
     const isConfirmed = await confirm({

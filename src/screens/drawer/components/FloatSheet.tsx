@@ -1,13 +1,13 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {EditSheet} from '../../../components/overlays/EditSheet';
 import {formatMoney} from '../../../domain/money';
-import {kickDrawer} from '../../../features/printing/directThunks';
 import {selectOwnSession} from '../../../features/shifts/drawerSelectors';
 import {openDrawer} from '../../../features/shifts/drawerThunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
+import {useOpenForCounting} from '../useOpenForCounting';
 import {CashEntry} from './CashEntry';
 
 export function FloatSheet({onClose}: {onClose(): void}) {
@@ -17,7 +17,7 @@ export function FloatSheet({onClose}: {onClose(): void}) {
   const [floatCents, setFloatCents] = useState(0);
   const {isRunning, runAction} = useAsyncAction('The drawer was not opened');
 
-  useEffect(() => dispatch(kickDrawer()), [dispatch]);
+  useOpenForCounting('Opened to count the float');
   return (
     <EditSheet
       title="Open drawer"

@@ -1,16 +1,25 @@
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {formatSignedMoney} from '../../../domain/money';
+import {MOVEMENT_LABELS} from '../../../domain/shifts/drawerRecords';
 import {joinDetails} from '../../../domain/text';
 import type {CashMovement} from '../../../domain/types';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {useFormatTimestamp} from '../../../hooks/useFormatTimestamp';
 import {useStaffName} from '../../../hooks/useStaffName';
 
-export function MovementList({movements}: {movements: CashMovement[]}) {
+interface MovementListProps {
+  title?: string;
+  movements: CashMovement[];
+}
+
+export function MovementList({
+  title = 'Drawer activity',
+  movements,
+}: MovementListProps) {
   return (
     movements.length > 0 && (
-      <ListGroup title="Paid in and out">
+      <ListGroup title={title}>
         {movements.map(movement => (
           <MovementRow key={movement.id} movement={movement} />
         ))}
@@ -29,12 +38,16 @@ function MovementRow({movement}: {movement: CashMovement}) {
       title={reason}
       detail={joinDetails(formatTimestamp(createdAt), staffName)}
       trailing={
-        <Text variant="bodyStrong" tabular>
-          {formatSignedMoney(
-            kind === 'paid_in' ? amountCents : -amountCents,
-            currency,
-          )}
-        </Text>
+        kind === 'no_sale' ? (
+          <Text color="textMuted">{MOVEMENT_LABELS[kind]}</Text>
+        ) : (
+          <Text variant="bodyStrong" tabular>
+            {formatSignedMoney(
+              kind === 'paid_in' ? amountCents : -amountCents,
+              currency,
+            )}
+          </Text>
+        )
       }
     />
   );

@@ -16,15 +16,13 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrency} from '../../../hooks/useCurrency';
 import {CashEntry} from './CashEntry';
 
-const TEXTS_BY_KIND = {
-  paid_in: {
-    subtitle: 'Cash added that is not a sale',
-    placeholder: 'Like change from the bank',
-  },
-  paid_out: {
-    subtitle: 'Cash taken out, with a manager’s approval',
-    placeholder: 'Like milk or a safe drop',
-  },
+const PAID_IN_TEXTS = {
+  subtitle: 'Cash added that is not a sale',
+  placeholder: 'Like change from the bank',
+};
+const PAID_OUT_TEXTS = {
+  subtitle: 'Cash taken out, with a manager’s approval',
+  placeholder: 'Like milk or a safe drop',
 };
 
 interface MovementSheetProps {
@@ -43,7 +41,8 @@ export function MovementSheet({kind, onClose}: MovementSheetProps) {
   });
   const {isDirty} = useFormState({control});
   const amount = useController({control, name: 'amountCents'});
-  const {subtitle, placeholder} = TEXTS_BY_KIND[kind];
+  const {subtitle, placeholder} =
+    kind === 'paid_out' ? PAID_OUT_TEXTS : PAID_IN_TEXTS;
 
   const submitForm = handleSubmit(async ({amountCents, reason}) => {
     const approvedById =
