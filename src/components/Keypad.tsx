@@ -14,19 +14,27 @@ const DIGIT_ROWS = [
 interface KeypadProps {
   onDigits(digits: string): void;
   onDelete(): void;
-  /** Adds an Enter key in place of the 00 key. */
+  /** Adds an Enter key in place of the corner key. */
   enterKey?: {disabled: boolean; onPress(): void};
+  /** What the key left of 0 types. By default, 00. */
+  cornerKey?: '00' | '.';
   disabled?: boolean;
 }
 
 /** A numeric keypad that grows to fill its parent's spare height. */
-export function Keypad({onDigits, onDelete, enterKey, disabled}: KeypadProps) {
+export function Keypad({
+  onDigits,
+  onDelete,
+  enterKey,
+  cornerKey = '00',
+  disabled,
+}: KeypadProps) {
   const styles = useStyles();
 
   const renderDigitKey = (digits: string) => (
     <Touchable
       key={digits}
-      label={digits}
+      label={digits === '.' ? 'Decimal point' : digits}
       disabled={disabled}
       onPress={() => onDigits(digits)}
       style={styles.key}>
@@ -53,7 +61,7 @@ export function Keypad({onDigits, onDelete, enterKey, disabled}: KeypadProps) {
         </Row>
       ))}
       <Row gap="sm" align="stretch" style={styles.grow}>
-        {enterKey ? deleteKey : renderDigitKey('00')}
+        {enterKey ? deleteKey : renderDigitKey(cornerKey)}
         {renderDigitKey('0')}
         {enterKey ? (
           <Touchable
@@ -89,6 +97,30 @@ export function IntegerKeypad({value, max, onChange}: IntegerKeypadProps) {
     <Keypad
       onDigits={appendDigits}
       onDelete={() => onChange(Math.floor(value / 10))}
+    />
+  );
+}
+
+interface DecimalKeypadProps {
+  /** The number as typed so far, such as "0", "12." or "12.5". */
+  text: string;
+  /** A key whose result does not match is ignored. */
+  pattern: RegExp;
+  onChange(text: string): void;
+}
+
+export function DecimalKeypad({text, pattern, onChange}: DecimalKeypadProps) {
+  function appendKey(key: string): void {
+    const nextText = `${text}${key}`.replace(/^0(?=\d)/, '');
+    if (pattern.test(nextText)) {
+      onChange(nextText);
+    }
+  }
+  return (
+    <Keypad
+      cornerKey="."
+      onDigits={appendKey}
+      onDelete={() => onChange(text.slice(0, -1) || '0')}
     />
   );
 }

@@ -7,14 +7,14 @@ import {
 } from '../../domain/orders/discounts';
 import {calculateDiscountCents} from '../../domain/orders/totals';
 import {
+  convertToMilliPct,
   HUNDRED_PERCENT_MILLI_PCT,
-  MILLI_PCT_PER_PERCENT,
 } from '../../domain/percent';
 import type {Discount} from '../../domain/types';
 import {useCurrency} from '../../hooks/useCurrency';
 import {Button} from '../Button';
 import {listChoices} from '../choices';
-import {IntegerKeypad} from '../Keypad';
+import {DecimalKeypad, IntegerKeypad} from '../Keypad';
 import {Column} from '../layout';
 import {Sheet} from '../overlays/Sheet';
 import {SegmentedControl} from '../SegmentedControl';
@@ -22,8 +22,8 @@ import {useManagerApproval} from '../staff/useManagerApproval';
 import {Text} from '../Text';
 
 const KIND_CHOICES = listChoices(DISCOUNT_KIND_LABELS);
-/** Above 100, so that a typed 150 gets an error instead of becoming 15. */
-const MAX_TYPED_PERCENT = 999;
+/** Allows three whole digits, so that a typed 150 gets an error instead of becoming 15. */
+const PERCENT_PATTERN = /^\d{1,3}(\.\d{0,3})?$/;
 
 interface CustomDiscountSheetProps {
   targetName: string;
@@ -39,12 +39,13 @@ export function CustomDiscountSheet({
   const currency = useCurrency();
   const requestApproval = useManagerApproval();
   const [kind, setKind] = useState<Discount['kind']>('percent');
-  const [typedNumber, setTypedNumber] = useState(0);
+  const [percentText, setPercentText] = useState('0');
+  const [amountCents, setAmountCents] = useState(0);
 
   const isPercent = kind === 'percent';
   const draft = {
     kind,
-    value: isPercent ? typedNumber * MILLI_PCT_PER_PERCENT : typedNumber,
+    value: isPercent ? convertToMilliPct(percentText) : amountCents,
   };
   const limit = {
     kind,
@@ -52,11 +53,6 @@ export function CustomDiscountSheet({
   };
   const exceedsLimit = draft.value > limit.value;
   const valueLabel = formatDiscountValue(draft, currency);
-
-  function changeKind(nextKind: Discount['kind']): void {
-    setKind(nextKind);
-    setTypedNumber(0);
-  }
 
   async function applyDiscount(): Promise<void> {
     const approvedById = await requestApproval(
@@ -77,7 +73,7 @@ export function CustomDiscountSheet({
         <Button
           size="large"
           label="Apply discount"
-          disabled={typedNumber === 0 || exceedsLimit}
+          disabled={draft.value === 0 || exceedsLimit}
           onPress={applyDiscount}
         />
       }>
@@ -85,11 +81,11 @@ export function CustomDiscountSheet({
         label="Discount type"
         choices={KIND_CHOICES}
         value={kind}
-        onChange={changeKind}
+        onChange={setKind}
       />
       <Column align="center" aria-live="polite">
         <Text variant="statValue" tabular>
-          {valueLabel}
+          {isPercent ? `${percentText}%` : valueLabel}
         </Text>
         <Text
           variant="caption"
@@ -99,11 +95,19 @@ export function CustomDiscountSheet({
             : `Takes ${formatMoney(calculateDiscountCents(draft, baseCents), currency)} off ${formatMoney(baseCents, currency)}`}
         </Text>
       </Column>
-      <IntegerKeypad
-        value={typedNumber}
-        max={isPercent ? MAX_TYPED_PERCENT : MAX_PRICE_CENTS}
-        onChange={setTypedNumber}
-      />
+      {isPercent ? (
+        <DecimalKeypad
+          text={percentText}
+          pattern={PERCENT_PATTERN}
+          onChange={setPercentText}
+        />
+      ) : (
+        <IntegerKeypad
+          value={amountCents}
+          max={MAX_PRICE_CENTS}
+          onChange={setAmountCents}
+        />
+      )}
     </Sheet>
   );
 }

@@ -82,6 +82,21 @@ test('a custom discount stores the manager who approved it', async () => {
   });
 });
 
+test('a custom percentage can have decimals', async () => {
+  await launchWithCoffee();
+
+  await typeCustomDiscount('Percent', '12');
+  await pressButton('Decimal point');
+  await pressButton('Decimal point');
+  await pressDigits('5');
+  await pressButton('Apply discount');
+  await enterPin('1111');
+
+  expect(
+    screen.getByLabelText('Discount · 12.5% off −$0.38'),
+  ).toBeOnTheScreen();
+});
+
 test('an override does not approve a second discount', async () => {
   await launchWithCoffee();
   await typeCustomDiscount('Percent', '20');
