@@ -5,7 +5,12 @@ import {
   CLASSIC_RECIPE,
 } from '../../../../test/doughBuilders';
 import {launchSignedInApp} from '../../../../test/renderApp';
-import {getButton} from '../../../../test/userActions';
+import {
+  fillField,
+  getButton,
+  openSection,
+  pressButton,
+} from '../../../../test/userActions';
 import {createId} from '../../../domain/ids';
 import type {DoughBatch} from '../../../domain/types';
 import {NewBatchForm} from './NewBatchForm';
@@ -43,3 +48,19 @@ test('defaults to the recipe of the latest batch', async () => {
 
   expect(getButton('Recipe: Rye')).toBeOnTheScreen();
 });
+
+test.each([
+  ['Keep editing', 'Dough'],
+  ['Discard', 'Home'],
+])(
+  'leaving with a typed weight asks, and %s shows %s',
+  async (answer, expected) => {
+    await renderForm({});
+    await fillField('Flour weight', '12');
+
+    await openSection('Home');
+    await pressButton(answer);
+
+    expect(screen.getByRole('tab', {name: expected})).toBeSelected();
+  },
+);

@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {listChoices} from '../../../components/choices';
@@ -30,6 +31,7 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useIsMedium, useIsWide} from '../../../hooks/useIsWide';
+import {useAppNavigation} from '../../../navigation/routes';
 import {AmountField} from './AmountField';
 import {DockedPanel} from './DockedPanel';
 import {WeightTable} from './WeightTable';
@@ -58,6 +60,7 @@ export function NewBatchForm({
 }: NewBatchFormProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const navigation = useAppNavigation();
   // A phone needs the footer's height for the weights.
   const isYieldInFooter = useIsMedium();
   const Container = useIsWide() ? DockedPanel : Sheet;
@@ -74,6 +77,13 @@ export function NewBatchForm({
   const size = editedSize ?? createBatchSize('kg', initialFlourG);
   const flourG = parseFlourG(recipe, size);
   const yieldCard = <YieldCard formula={recipe} flourG={flourG} />;
+
+  // Unlike a sheet, the docked panel leaves the rail and the back button in reach.
+  usePreventRemove(editedSize !== null, async ({data}) => {
+    if (await confirm(DISCARD_EDITS)) {
+      navigation.dispatch(data.action);
+    }
+  });
 
   async function startBatch(): Promise<void> {
     if (flourG !== null) {
