@@ -14,6 +14,8 @@ export interface Segment<Value> extends Choice<Value> {
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   choices: Segment<Value>[];
+  /** Required inside a row, which Yoga would otherwise fill with the growing segments. */
+  fitsContent?: boolean;
 }
 
 /** Not a disabled Touchable, whose opacity would make the reason illegible. */
@@ -46,6 +48,7 @@ export function SegmentedControl<Value extends string>({
   choices,
   value,
   onChange,
+  fitsContent,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
@@ -63,7 +66,7 @@ export function SegmentedControl<Value extends string>({
             label={choice.label}
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={styles.segment}>
+            style={[styles.segment, fitsContent && styles.fittedSegment]}>
             <Row
               gap="sm"
               justify="center"
@@ -98,6 +101,7 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: sizes.minTouchTarget,
     paddingVertical: spacing.xs,
   },
+  fittedSegment: {flexGrow: 0},
   thumb: {
     minHeight: sizes.minTouchTarget - 2 * spacing.xs,
     paddingHorizontal: spacing.sm,

@@ -150,6 +150,7 @@ function DecisionRow({
         </Text>
       </Column>
       <SegmentedControl
+        fitsContent
         label={`${name} leftovers`}
         choices={DECISION_CHOICES}
         value={decision}
