@@ -1,4 +1,5 @@
 import {isEqual} from '../../domain/collections';
+import {mergeFields} from '../../domain/edits';
 import {
   addPinFailure,
   getRemainingLockoutMs,
@@ -7,15 +8,41 @@ import {
   type PinFailures,
   verifyPin,
 } from '../../domain/pin';
+import {
+  createStaffMember,
+  editStaffMember,
+  type StaffEdit,
+} from '../../domain/staff';
+import type {StaffMember} from '../../domain/types';
 import {postManagerPassword} from '../../services/authApi';
 import {readJson, writeJson} from '../../services/storage';
 import {selectRequiredRecord} from '../records/selectors';
-import {updateRecord} from '../records/thunks';
+import {saveRecords, updateRecord} from '../records/thunks';
 import type {AppThunk} from '../reduxStore';
 import {selectPinFailures} from './selectors';
 import {type PinFailuresByStaffId, pinFailuresChanged} from './slice';
 
 const PIN_FAILURES_KEY = 'pinFailures';
+
+export function addStaffMember(edit: StaffEdit): AppThunk {
+  return saveRecords((_state, {now}) => [
+    {type: 'staffMember', record: createStaffMember(edit, now)},
+  ]);
+}
+
+/** Saves the fields that differ from `original`, the version that the form opened with. */
+export function updateStaffMember(
+  original: StaffMember,
+  {displayName, role, active, pin}: StaffEdit,
+): AppThunk {
+  return updateRecord('staffMember', original.id, (latest, {now}) =>
+    editStaffMember(
+      latest,
+      {...mergeFields(latest, original, {displayName, role, active}), pin},
+      now,
+    ),
+  );
+}
 
 export function loadPinFailures(): AppThunk {
   return async (dispatch, _getState, {platform}) => {

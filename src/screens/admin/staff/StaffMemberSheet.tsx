@@ -14,15 +14,8 @@ import {
   PIN_MATCH_REFINEMENT,
   PinFields,
 } from '../../../components/staff/PinFields';
-import {mergeFields} from '../../../domain/edits';
 import {SECTIONS_BY_ROLE} from '../../../domain/permissions';
-import {
-  createStaffMember,
-  editStaffMember,
-  isNameTaken,
-  ROLE_LABELS,
-  type StaffEdit,
-} from '../../../domain/staff';
+import {isNameTaken, ROLE_LABELS} from '../../../domain/staff';
 import {
   NAME_TAKEN_MESSAGE,
   optionalPinSchema,
@@ -30,11 +23,14 @@ import {
   staffNameSchema,
 } from '../../../domain/staffForm';
 import type {Role, StaffMember} from '../../../domain/types';
-import {saveRecords, updateRecord} from '../../../features/records/thunks';
 import {
   selectActiveManagers,
   selectAllStaff,
 } from '../../../features/staff/selectors';
+import {
+  addStaffMember,
+  updateStaffMember,
+} from '../../../features/staff/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 
 const ROLE_CHOICES = listChoices(ROLE_LABELS).map(choice => ({
@@ -103,34 +99,6 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
     active: member?.active ?? true,
   });
 
-  function saveMember({
-    displayName,
-    role,
-    pin,
-    active,
-  }: StaffEdit): Promise<void> {
-    const fields = {displayName, role, active};
-    return dispatch(
-      member
-        ? updateRecord('staffMember', member.id, (latest, {now}) =>
-            editStaffMember(
-              latest,
-              {
-                ...mergeFields<Omit<StaffEdit, 'pin'>>(latest, member, fields),
-                pin,
-              },
-              now,
-            ),
-          )
-        : saveRecords((_state, {now}) => [
-            {
-              type: 'staffMember',
-              record: createStaffMember({...fields, pin}, now),
-            },
-          ]),
-    );
-  }
-
   return (
     <FormSheet
       title={member?.displayName ?? 'New staff member'}
@@ -138,7 +106,11 @@ export function StaffMemberSheet({member, onClose}: StaffMemberSheetProps) {
       getConfirmation={({active}) =>
         member?.active && !active ? buildDeactivationConfirmation(member) : null
       }
-      onSubmit={saveMember}
+      onSubmit={edit =>
+        dispatch(
+          member ? updateStaffMember(member, edit) : addStaffMember(edit),
+        )
+      }
       onClose={onClose}>
       <FormTextField
         control={form.control}
