@@ -1,7 +1,6 @@
 import type {TypedRecord} from '../src/domain/types';
 import {BAKERY_MENU} from './bakeBuilders';
 import {type AppOptions, launchSignedInApp} from './renderApp';
-import {pressButton, pressControl} from './userActions';
 
 export function launchBakePlan(
   records: TypedRecord[] = [],
@@ -15,9 +14,4 @@ export function launchBakePlan(
     records,
     ...options,
   });
-}
-
-export async function selectChoice(fieldLabel: string, choiceLabel: string) {
-  await pressButton(new RegExp(`^${fieldLabel}: `));
-  await pressControl('radio', choiceLabel);
 }

@@ -68,3 +68,8 @@ export async function returnFromBackground() {
   act(() => activeCalls.forEach(([, listener]) => listener('active')));
   await advanceTime(0);
 }
+
+export async function selectChoice(fieldLabel: string, choiceLabel: string) {
+  await pressButton(new RegExp(`^${fieldLabel}: `));
+  await pressControl('radio', choiceLabel);
+}

@@ -5,7 +5,7 @@ import type {InlineConfig} from 'vite';
 
 const HOST = '127.0.0.1';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -13,7 +13,7 @@ import type {Schemas} from '../../src/domain/types';
 // in the meantime would be reused, and its request would fail.
 http.globalAgent = new http.Agent({keepAlive: false});
 
-export const TABLET = {width: 1280, height: 800};
+const TABLET = {width: 1280, height: 800};
 export const PHONE = {width: 390, height: 844};
 
 interface Fixtures {

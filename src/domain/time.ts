@@ -70,6 +70,15 @@ export function getCalendarDate(timestamp: string, timeZone: string): string {
   return getBusinessDate(timestamp, {timeZone, dayStartHour: 0});
 }
 
+/** Returns the timestamp of `timeOfDay`, such as "07:30", on `date` in `timeZone`. */
+export function convertFromLocalTime(
+  date: string,
+  timeOfDay: string,
+  timeZone: string,
+): string {
+  return moment.tz(`${date}T${timeOfDay}`, timeZone).toISOString();
+}
+
 export function getDayStart(
   businessDate: string,
   {timeZone, dayStartHour}: StoreCalendar,

@@ -1,9 +1,9 @@
 import {type Control, useController} from 'react-hook-form';
+import {formatShortDate} from '../../domain/dateLabels';
 import type {
   Correction,
   CorrectionValues,
 } from '../../domain/shifts/correctionForm';
-import {formatShiftDate} from '../../domain/shifts/hours';
 import {getCalendarDate} from '../../domain/time';
 import {selectStore} from '../../features/session/selectors';
 import {useAppSelector} from '../../hooks/redux';
@@ -24,7 +24,7 @@ export function EntryDateField({
       label="Date"
       value={field.value}
       maximumDate={today}
-      formatValue={formatShiftDate}
+      formatValue={formatShortDate}
       onChange={field.onChange}
     />
   );

@@ -1,13 +1,5 @@
-import {WEEKDAY_NAMES} from '../openingHours';
 import {formatQty} from '../text';
-import {getWeekdayIndex} from '../time';
 import type {MenuItem} from '../types';
-
-export const SHORT_WEEKDAY_NAMES = WEEKDAY_NAMES.map(name => name.slice(0, 3));
-
-export function formatWeekday(date: string): string {
-  return WEEKDAY_NAMES[getWeekdayIndex(date)];
-}
 
 export function formatPieces(qty: number): string {
   return `${formatQty(qty)} ${qty === 1 ? 'piece' : 'pieces'}`;

@@ -1,5 +1,4 @@
-import moment from 'moment-timezone';
-import {addDays, getWeekdayIndex} from '../time';
+import {addDays, convertFromLocalTime, getWeekdayIndex} from '../time';
 import type {Store} from '../types';
 
 export interface OpeningTimes {
@@ -17,7 +16,7 @@ export function getOpeningTimes(
   const closingDate = closesAt <= opensAt ? addDays(date, 1) : date;
   return {
     isOpen,
-    opensAt: moment.tz(`${date}T${opensAt}`, timeZone).toISOString(),
-    closesAt: moment.tz(`${closingDate}T${closesAt}`, timeZone).toISOString(),
+    opensAt: convertFromLocalTime(date, opensAt, timeZone),
+    closesAt: convertFromLocalTime(closingDate, closesAt, timeZone),
   };
 }

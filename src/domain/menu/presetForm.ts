@@ -6,7 +6,7 @@ import {formatMilliPct} from '../percent';
 import type {Currency, DiscountPreset} from '../types';
 import {buildUniqueNameSchema} from './fieldSchemas';
 
-export type PresetEdit = Pick<DiscountPreset, 'name' | 'kind' | 'value'>;
+type PresetEdit = Pick<DiscountPreset, 'name' | 'kind' | 'value'>;
 
 /** `preset` is undefined for a new one. */
 export function getPresetFormValues(

@@ -1,8 +1,6 @@
-import {formatRelativeDate, SHORT_DATE_FORMAT} from '../dateLabels';
 import {ALLERGEN_LABELS} from '../menu/allergens';
 import {formatMoney} from '../money';
 import {formatTaxRate} from '../tax';
-import {addDays} from '../time';
 import type {
   Allergen,
   Currency,
@@ -60,11 +58,4 @@ export function formatTaxLabel(
   return taxableCents === 0
     ? 'Tax (nothing taxable)'
     : `${rateLabel} on ${formatMoney(taxableCents, currency)}`;
-}
-
-/** Formats a business date as "Today", "Tomorrow", "Yesterday" or "Fri, Jan 16, 2026". */
-export function formatDayHeading(date: string, today: string): string {
-  return date === addDays(today, -1)
-    ? 'Yesterday'
-    : formatRelativeDate(date, today, `${SHORT_DATE_FORMAT}, YYYY`);
 }

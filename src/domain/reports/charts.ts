@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import {SHORT_DATE_FORMAT} from '../dateLabels';
+import {formatShortDate} from '../dateLabels';
 import {listDates, type Period} from './periods';
 import type {SalesTrend} from './types';
 
@@ -67,7 +67,7 @@ export function listDayPoints(
   return listDates(period).map(date => {
     const axisLabel = formatAxisLabel(date);
     return {
-      name: moment.utc(date).format(SHORT_DATE_FORMAT),
+      name: formatShortDate(date),
       axisLabel,
       cents: centsByLabel.get(axisLabel) ?? 0,
       baselineCents: baselineCentsByLabel.get(axisLabel) ?? 0,

@@ -1,6 +1,11 @@
 import moment from 'moment-timezone';
 import {z} from 'zod';
-import {addDays, formatTime, getCalendarDate} from '../time';
+import {
+  addDays,
+  convertFromLocalTime,
+  formatTime,
+  getCalendarDate,
+} from '../time';
 import type {TimeEntry} from '../types';
 import {buildParsedTextSchema, buildRequiredTextSchema} from '../validation';
 import {calculateShiftMinutes} from './hours';
@@ -54,12 +59,14 @@ function resolveTimes(
   {date, clockIn, clockOut}: z.output<typeof fieldsSchema>,
   timeZone: string,
 ): ShiftTimes {
-  const buildTimestamp = (localDate: string, timeOfDay: string) =>
-    moment.tz(`${localDate} ${timeOfDay}`, timeZone).toISOString();
   return {
-    clockInAt: buildTimestamp(date, clockIn),
+    clockInAt: convertFromLocalTime(date, clockIn, timeZone),
     clockOutAt: clockOut
-      ? buildTimestamp(clockOut < clockIn ? addDays(date, 1) : date, clockOut)
+      ? convertFromLocalTime(
+          clockOut < clockIn ? addDays(date, 1) : date,
+          clockOut,
+          timeZone,
+        )
       : null,
   };
 }

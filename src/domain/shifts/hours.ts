@@ -1,6 +1,4 @@
-import moment from 'moment-timezone';
 import {groupBy, sortBy, sumBy} from '../collections';
-import {SHORT_DATE_FORMAT} from '../dateLabels';
 import {getPeriod, listDates} from '../reports/periods';
 import {MINUTE_MS} from '../time';
 import type {TimeEntry} from '../types';
@@ -105,9 +103,4 @@ export function formatWorkedTime(minutes: number): string {
 /** Formats paid time for a table cell: "7:05". */
 export function formatCompactWorkedTime(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
-
-/** Formats a date as "Fri, Jan 16". */
-export function formatShiftDate(date: string): string {
-  return moment.utc(date).format(SHORT_DATE_FORMAT);
 }

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {expectLabel, expectText} from '../../../test/assertions';
-import {launchBakePlan, selectChoice} from '../../../test/bakeActions';
+import {launchBakePlan} from '../../../test/bakeActions';
 import {
   buildContextAt,
   buildCountRecord,
@@ -20,6 +20,7 @@ import {
   pressButton,
   pressControl,
   pressDigits,
+  selectChoice,
 } from '../../../test/userActions';
 import {moveOnBoard} from '../../domain/orders/board';
 

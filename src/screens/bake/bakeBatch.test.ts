@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {expectLabel, expectText} from '../../../test/assertions';
-import {launchBakePlan, selectChoice} from '../../../test/bakeActions';
+import {launchBakePlan} from '../../../test/bakeActions';
 import {
   buildDoughRecord,
   buildOvenRecord,
@@ -17,6 +17,7 @@ import {
   openSection,
   pressButton,
   pressDigits,
+  selectChoice,
   setOnline,
   unlockAs,
 } from '../../../test/userActions';

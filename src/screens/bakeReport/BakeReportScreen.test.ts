@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {expectLabel, expectText} from '../../../test/assertions';
-import {launchBakePlan, selectChoice} from '../../../test/bakeActions';
+import {launchBakePlan} from '../../../test/bakeActions';
 import {POPPY} from '../../../test/bakeBuilders';
 import {attachForecastRoutes} from '../../../test/fakeServer/forecastRoutes';
 import {
@@ -11,6 +11,7 @@ import {
   openSection,
   pressButton,
   pressControl,
+  selectChoice,
   setOnline,
 } from '../../../test/userActions';
 

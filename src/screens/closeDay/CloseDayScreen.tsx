@@ -3,7 +3,7 @@ import {Button} from '../../components/Button';
 import {Column, ScrollColumn} from '../../components/layout';
 import {MainAction} from '../../components/MainAction';
 import {Screen} from '../../components/Screen';
-import {formatShiftDate} from '../../domain/shifts/hours';
+import {formatShortDate} from '../../domain/dateLabels';
 import {joinDetails} from '../../domain/text';
 import {useBusinessDate} from '../../hooks/useBusinessDate';
 import {useGutter, useIsWide} from '../../hooks/useIsWide';
@@ -48,7 +48,7 @@ export function CloseDayScreen({navigation}: ScreenProps<'CloseDay'>) {
     <Screen
       title="Close day"
       subtitle={joinDetails(
-        formatShiftDate(businessDate),
+        formatShortDate(businessDate),
         `step ${stepIndex + 1} of ${steps.length}`,
       )}
       onBack={navigation.goBack}>

@@ -5,9 +5,9 @@ import {showToast} from '../../components/overlays/toasts';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {PinEntry} from '../../components/staff/PinEntry';
 import {StaffAvatar} from '../../components/staff/StaffAvatar';
+import {formatShortDate} from '../../domain/dateLabels';
 import {
   calculateShiftMinutes,
-  formatShiftDate,
   formatWorkedTime,
 } from '../../domain/shifts/hours';
 import {ROLE_LABELS} from '../../domain/staff';
@@ -63,7 +63,7 @@ export function PinSheet({member, onClose}: PinSheetProps) {
       title: `Clocked in at ${formatTime(clock.getNow(), timeZone)}`,
       message:
         missedEntry &&
-        `You didn’t clock out on ${formatShiftDate(missedEntry.businessDate)}. Tell a manager.`,
+        `You didn’t clock out on ${formatShortDate(missedEntry.businessDate)}. Tell a manager.`,
     });
     dispatch(staffUnlocked(member.id));
   }

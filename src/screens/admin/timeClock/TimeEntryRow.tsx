@@ -2,11 +2,8 @@ import {Badge, type BadgeProps} from '../../../components/Badge';
 import {Column} from '../../../components/layout';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
-import {
-  formatShiftDate,
-  formatWorkedTime,
-  type WorkedEntry,
-} from '../../../domain/shifts/hours';
+import {formatShortDate} from '../../../domain/dateLabels';
+import {formatWorkedTime, type WorkedEntry} from '../../../domain/shifts/hours';
 import {joinDetails} from '../../../domain/text';
 import {formatTime} from '../../../domain/time';
 import {selectStore} from '../../../features/session/selectors';
@@ -47,7 +44,7 @@ export function TimeEntryRow(props: TimeEntryRowProps) {
   const badge = getBadge(props);
   return (
     <ListRow
-      title={formatShiftDate(entry.businessDate)}
+      title={formatShortDate(entry.businessDate)}
       detail={joinDetails(
         entry.clockOutAt
           ? `${clockInTime} – ${formatTime(entry.clockOutAt, timeZone)}`

@@ -1,15 +1,13 @@
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {sumBy} from '../../../domain/collections';
+import {SHORT_WEEKDAY_NAMES} from '../../../domain/dateLabels';
 import {
   explainMissingForecast,
   findDayForecast,
   suggestDayQty,
 } from '../../../domain/forecast/forecast';
-import {
-  formatPieces,
-  SHORT_WEEKDAY_NAMES,
-} from '../../../domain/forecast/labels';
+import {formatPieces} from '../../../domain/forecast/labels';
 import {addDays, getWeekdayIndex} from '../../../domain/time';
 import {
   selectForecasts,

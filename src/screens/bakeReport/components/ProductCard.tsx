@@ -8,15 +8,13 @@ import {ItemPicture} from '../../../components/illustrations/ItemPicture';
 import {Column, Divider, Row} from '../../../components/layout';
 import {showToast} from '../../../components/overlays/toasts';
 import {Text} from '../../../components/Text';
+import {SHORT_WEEKDAY_NAMES} from '../../../domain/dateLabels';
 import type {ResultSummary} from '../../../domain/forecast/bakeReport';
 import {
   hasWeekdayPars,
   suggestWeekdayPars,
 } from '../../../domain/forecast/forecast';
-import {
-  formatProductName,
-  SHORT_WEEKDAY_NAMES,
-} from '../../../domain/forecast/labels';
+import {formatProductName} from '../../../domain/forecast/labels';
 import {getWeekdayPars} from '../../../domain/production/par';
 import {formatQty} from '../../../domain/text';
 import type {MenuItem} from '../../../domain/types';

@@ -3,8 +3,9 @@ import {Column, Grid} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {SectionLabel, Text} from '../../../components/Text';
 import {sumBy} from '../../../domain/collections';
+import {formatWeekday} from '../../../domain/dateLabels';
 import {explainMissingForecast} from '../../../domain/forecast/forecast';
-import {formatPieces, formatWeekday} from '../../../domain/forecast/labels';
+import {formatPieces} from '../../../domain/forecast/labels';
 import {
   MIX_SHEET_METHOD,
   type MixRow,

@@ -1,5 +1,5 @@
 import {ValueRow} from '../../../components/ValueRow';
-import {formatWeekday} from '../../../domain/forecast/labels';
+import {formatWeekday} from '../../../domain/dateLabels';
 import {formatCount, formatQty} from '../../../domain/text';
 import {
   selectReadyPieceCount,

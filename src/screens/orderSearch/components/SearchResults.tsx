@@ -4,8 +4,8 @@ import {Column} from '../../../components/layout';
 import {OrderRow} from '../../../components/orders/OrderRow';
 import {SectionLabel} from '../../../components/Text';
 import {groupBy} from '../../../domain/collections';
+import {formatDayHeading} from '../../../domain/dateLabels';
 import {formatMoney} from '../../../domain/money';
-import {formatDayHeading} from '../../../domain/orders/labels';
 import {
   matchesOrderQuery,
   sortNewestFirst,

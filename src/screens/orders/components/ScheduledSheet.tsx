@@ -4,7 +4,7 @@ import {ListGroup} from '../../../components/ListRow';
 import {OrderRow} from '../../../components/orders/OrderRow';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {groupBy, sortBy} from '../../../domain/collections';
-import {formatDayHeading} from '../../../domain/orders/labels';
+import {formatDayHeading} from '../../../domain/dateLabels';
 import {formatMinutes, formatTime, getBusinessDate} from '../../../domain/time';
 import type {Order} from '../../../domain/types';
 import {selectStore} from '../../../features/session/selectors';

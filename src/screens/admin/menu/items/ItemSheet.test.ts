@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {selectChoice} from '../../../../../test/bakeActions';
 import {BAGEL, buildPaidOrder, COFFEE} from '../../../../../test/builders';
 import {getSavedRecord} from '../../../../../test/menuActions';
 import {launchSignedInApp} from '../../../../../test/renderApp';
@@ -9,6 +8,7 @@ import {
   getButton,
   pressButton,
   pressControl,
+  selectChoice,
   unlockAs,
 } from '../../../../../test/userActions';
 import {buildStarterMenu} from '../../../../domain/menu/starterMenu';
