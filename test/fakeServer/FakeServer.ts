@@ -92,10 +92,10 @@ export class FakeServer implements Transport {
   private readonly deviceIdsByToken = new Map<string, string>();
 
   createStore({store, manager}: Schemas['StoreSetup']): FakeStore {
-    const activeUpdatedAt = new Date().toISOString();
+    const createdAt = new Date().toISOString();
     this.store = new FakeStore(store.id);
     this.store.addRecords([
-      {type: 'store', record: store},
+      {type: 'store', record: {...store, createdAt}},
       {
         type: 'staffMember',
         record: {
@@ -103,7 +103,7 @@ export class FakeServer implements Transport {
           role: 'manager',
           authUserId: this.userId,
           active: true,
-          activeUpdatedAt,
+          activeUpdatedAt: createdAt,
         },
       },
     ]);
