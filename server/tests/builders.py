@@ -182,6 +182,10 @@ def build_paid_order(**overrides):
     return pay_order(order) | overrides | {"lines": order["lines"]}
 
 
+def build_completed_order(**overrides):
+    return transition_order(build_paid_order(**overrides), "completed")
+
+
 def edit_order(order, /, **overrides):
     """Return `order` with `overrides` and recalculated totals."""
     edited = order | overrides

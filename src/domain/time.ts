@@ -5,7 +5,7 @@ import type {Store} from './types';
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export type StoreCalendar = Pick<Store, 'timeZone' | 'dayStartHour'>;
 

@@ -2,11 +2,11 @@ import {isUnfinished} from '../domain/orders/order';
 import {isBakeUnfinished} from '../domain/production/bake';
 import {isDoughUnfinished} from '../domain/production/dough';
 import {isCash, isInSession} from '../domain/shifts/drawer';
-import {addMilliseconds, getBusinessDate, MINUTE_MS} from '../domain/time';
+import {addMilliseconds, DAY_MS, getBusinessDate} from '../domain/time';
 import type {ConfirmedRecord, DrawerSession} from '../domain/types';
 
 /** Time entries stay longer than other records, so this week's hours work offline. */
-const TIME_ENTRY_EXTRA_RETENTION_MS = 7 * 24 * 60 * MINUTE_MS;
+const TIME_ENTRY_EXTRA_RETENTION_MS = 7 * DAY_MS;
 
 /** What makes a record from before the window stay. */
 interface Retention {

@@ -1,6 +1,9 @@
-import {HeadlessApp} from '../../dev/headless/HeadlessApp';
 import {selectCart} from '../../src/features/cart/selectors';
-import {createPlatform, createServerWithStore} from '../devices';
+import {
+  createPlatform,
+  createServerWithStore,
+  startHeadlessApp,
+} from '../devices';
 import {countChanges, listOrderNumbers, restartOffline} from './harness';
 // A device's storage as release 0.1.0 wrote it. A new format adds a migration; this file stays.
 import storageFormat1 from './storageFormat1.json';
@@ -10,7 +13,7 @@ async function startOfflineFromFormat1() {
   platform.setOnline(false);
   platform.secret = JSON.stringify({token: 'access', refreshToken: 'refresh'});
   await platform.storage.setMany(storageFormat1);
-  return HeadlessApp.start(platform);
+  return startHeadlessApp(platform);
 }
 
 test('format 1 opens with its synced and its queued sale', async () => {

@@ -26,7 +26,7 @@ from tests.fuzzing.valid_requests import REQUEST_BUILDERS
 from tests.json_paths import get_value, list_paths, replace_value
 from tests.payments.conftest import gateway as gateway
 from tests.recovery.actions import notice_restore
-from tests.reports.requests import fetch_report
+from tests.reports.actions import fetch_report
 from tests.sync.samples import SAMPLE_BUILDERS, build_sample, save_sample
 
 each_operation_id = pytest.mark.parametrize("operation_id", REQUEST_BUILDERS)

@@ -31,7 +31,7 @@ from tests.payments.actions import (
     read_order,
     start_payment,
 )
-from tests.photos.uploads import build_image, upload_photo
+from tests.photos.actions import build_image, upload_photo
 from tests.sync.samples import save_sample
 
 DATE_RANGE = {"startDate": BUSINESS_DATE, "endDate": BUSINESS_DATE}

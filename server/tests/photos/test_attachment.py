@@ -5,7 +5,7 @@ from django.utils import timezone
 from catalog.models import MenuItem
 from photos.models import Photo
 from tests.clients import save_record
-from tests.photos.uploads import fetch_photo, upload_photo
+from tests.photos.actions import fetch_photo, upload_photo
 
 
 def attach_photo(client, item, key):

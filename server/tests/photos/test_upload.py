@@ -5,7 +5,7 @@ from rest_framework.test import APIClient
 from photos.models import Photo
 from photos.throttling import PhotoUploadRateLimit
 from tests.builders import generate_id
-from tests.photos.uploads import build_image, fetch_photo, open_photo, post_photo, upload_photo
+from tests.photos.actions import build_image, fetch_photo, open_photo, post_photo, upload_photo
 
 UNREADABLE = "This photo can’t be read. Use a JPEG, PNG or WebP."
 TOO_MANY_PIXELS = "This photo is too large. The limit is 16 megapixels."

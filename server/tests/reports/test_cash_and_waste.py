@@ -2,7 +2,7 @@ from tests.builders import TIMESTAMP, pay_order
 from tests.clients import save_record
 from tests.order_builders import add_payment, build_order_of_871
 from tests.production_builders import build_bake_batch, build_stock_count
-from tests.reports.requests import fetch_report
+from tests.reports.actions import fetch_report
 from tests.shift_builders import build_cash_movement, build_drawer_session
 
 

@@ -3,7 +3,7 @@ import pytest
 from orders.models import Refund
 from tests.builders import pay_order
 from tests.order_builders import add_payment, build_order_of_871, build_refunded_lines
-from tests.reports.requests import NEXT_DATE, fetch_report
+from tests.reports.actions import NEXT_DATE, fetch_report
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from rest_framework.test import APIClient
 from tests.builders import TIMESTAMP, build_paid_order, refund_order
 from tests.clients import save_record
 from tests.production_builders import build_bake_batch, build_stock_count
-from tests.reports.requests import fetch_report
+from tests.reports.actions import fetch_report
 from tests.shift_builders import build_cash_movement, build_drawer_session
 
 pytestmark = pytest.mark.parametrize("path", ["/reports/period", "/reports/trend"])

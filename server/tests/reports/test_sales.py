@@ -13,7 +13,7 @@ from tests.builders import (
 )
 from tests.clients import save_record
 from tests.order_builders import build_discounted_order, build_order_of_871, list_values
-from tests.reports.requests import NEXT_DATE, fetch_report
+from tests.reports.actions import NEXT_DATE, fetch_report
 
 
 def build_order_paid_at(timestamp, **overrides):

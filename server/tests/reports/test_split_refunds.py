@@ -10,7 +10,7 @@ from orders.models import Refund
 from royalties.models import Rate
 from royalties.selectors import calculate_week_charge
 from tests.builders import BUSINESS_DATE, build_order_line, build_paid_order, generate_id
-from tests.reports.requests import fetch_report
+from tests.reports.actions import fetch_report
 
 TAXABLE_LINE = {"lineId": generate_id(), "qty": 1}
 EXEMPT_LINE = {"lineId": generate_id(), "qty": 1}

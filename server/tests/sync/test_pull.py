@@ -4,6 +4,7 @@ from tests.builders import (
     TIMESTAMP,
     build_category,
     build_change,
+    build_completed_order,
     build_open_order,
     build_paid_order,
     transition_order,
@@ -29,10 +30,6 @@ def pull_all_pages(client, **query):
 
 def list_records(pages):
     return [entry["record"] for page in pages for entry in page["records"]]
-
-
-def build_completed_order():
-    return transition_order(build_paid_order(), "completed")
 
 
 def test_15_records_of_one_push_arrive_in_pages_of_10(device_client):

@@ -2,14 +2,10 @@
 
 import pytest
 
-from tests.builders import build_paid_order, transition_order
+from tests.builders import build_completed_order
 from tests.clients import pull_page, save_record
 from tests.production_builders import build_stock_count
 from tests.shift_builders import build_cash_movement
-
-
-def build_completed_order(**overrides):
-    return transition_order(build_paid_order(**overrides), "completed")
 
 
 @pytest.mark.parametrize(
