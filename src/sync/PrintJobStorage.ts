@@ -14,7 +14,7 @@ export class PrintJobStorage {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly keyPrefix: string,
-    /** Release 0.1.0 stored all jobs as one list under this key. */
+    /** Format version 1 stored all jobs as one list under this key. */
     private readonly listKey: string,
   ) {}
 

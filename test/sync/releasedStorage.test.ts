@@ -42,3 +42,9 @@ test('format 1 opens with its print job, also a second time', async () => {
     ]);
   }
 });
+
+test('format 1 becomes format 2', async () => {
+  const app = await startOfflineFromFormat1();
+
+  expect(await app.platform.storage.getItem('formatVersion')).toBe('2');
+});

@@ -9,13 +9,13 @@ import {
 } from './harness';
 
 // Installed apps hold this format. A change to it needs a new version and a migration.
-test('writes the keys and values of format version 1', async () => {
+test('writes the keys and values of format version 2', async () => {
   const {app, serverStore} = await startSyncedDevice();
   const [orderId] = await sellOffline(app, 1);
   const readValue = (key: string) => readJson(app.platform.storage, key);
   const prefix = `store/${serverStore.id}`;
 
-  expect(await readValue('formatVersion')).toBe(1);
+  expect(await readValue('formatVersion')).toBe(2);
   expect(await readValue('session')).toEqual({
     serverUrl: 'https://pos.example.test',
     email: 'dana@example.test',
@@ -50,7 +50,7 @@ test('writes the keys and values of format version 1', async () => {
 test('asks for an update and changes nothing when the storage has a newer format', async () => {
   const {app, server} = await startSyncedDevice();
   await sellOffline(app, 1);
-  app.platform.storage.values.set('formatVersion', '2');
+  app.platform.storage.values.set('formatVersion', '3');
 
   const restarted = await restartOffline(app, server);
 
