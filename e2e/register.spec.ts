@@ -35,19 +35,19 @@ test('an order held on a phone is resumed, changed and paid on a tablet', async 
   await pressButton(phone, 'Order options');
   await pressButton(phone, 'Hold order');
   await pressButton(phone, /^Unpaid/);
-  await expect(getButton(phone, /^#\d+ · Table 9$/)).toContainText('$3.67');
+  await expect(getButton(phone, /^#\d+ Table 9$/)).toContainText('$3.67');
 
   const tablet = await openDevice();
   await openRegister(tablet, demoAccount);
   await pressButton(tablet, /^Unpaid/);
-  await pressButton(tablet, /· Table 9$/);
+  await pressButton(tablet, / Table 9$/);
   await chooseOption(tablet, 'Drinks');
   await pressButton(tablet, 'Lemonade');
   await expect(getButton(tablet, '2 × Lemonade')).toBeVisible();
   await pressButton(tablet, 'Charge $7.35');
   await pressButton(tablet, /^Exact/);
 
-  await expect(getButton(phone, /· Table 9$/)).toBeHidden();
+  await expect(getButton(phone, / Table 9$/)).toBeHidden();
 });
 
 test('a new line scrolls into view in a full cart', async ({
