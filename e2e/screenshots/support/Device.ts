@@ -7,7 +7,7 @@ import {
   findSeriousViolations,
   findUnlabelledControls,
 } from './audits';
-import {setFontScale} from './fontScale';
+import {setFontScale, shrinkTextToFit} from './fontScale';
 import {listViewports, SCHEMES} from './variants';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots');
@@ -48,12 +48,12 @@ export class Device {
     const findings: string[] = [];
     for (const viewport of viewports) {
       await page.setViewportSize(viewport);
-      await this.waitUntilIdle();
       for (const {name, colorScheme, fontScale} of SCHEMES) {
         const variant = `${viewport.width}x${viewport.height}-${name}`;
         await page.emulateMedia({colorScheme});
         await setFontScale(page, fontScale);
         await this.waitUntilIdle();
+        await shrinkTextToFit(page);
         await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, variant, fileName),
         });

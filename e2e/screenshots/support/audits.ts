@@ -76,7 +76,11 @@ export function findClippedText(page: Page): Promise<string[]> {
               text.getBoundingClientRect().width + 0.05
             : overflowY !== 'visible' &&
               text.scrollHeight > text.clientHeight * 1.2;
-        return isTruncated && text.textContent.length <= maxLength;
+        return (
+          isTruncated &&
+          !text.matches('[data-adjusts-font-size=true]') &&
+          text.textContent.length <= maxLength
+        );
       }
 
       function hasSplitWord(text: Element): boolean {
