@@ -7,7 +7,7 @@ import {Icon} from '../../../components/Icon';
 import {Column, Divider, Row} from '../../../components/layout';
 import {NotSyncedBadge} from '../../../components/orders/NotSyncedBadge';
 import {OrderBadges} from '../../../components/orders/OrderBadges';
-import {Text} from '../../../components/Text';
+import {limitLines, Text} from '../../../components/Text';
 import {touchStyles} from '../../../components/Touchable';
 import {listModifierNames} from '../../../domain/menu/modifiers';
 import {getBoardMove, getWaitStart, isLate} from '../../../domain/orders/board';
@@ -86,17 +86,20 @@ export const OrderCard = memo(({order, onAdvance}: OrderCardProps) => {
           pressed && touchStyles.pressed,
         ]}>
         <Row gap="sm" style={[styles.header, isOrderLate && styles.lateHeader]}>
-          <Text variant="title" color={headerColor}>
-            {number}
-          </Text>
-          <Text
-            fill
-            variant="bodyStrong"
-            color={headerColor}
-            numberOfLines={2}
-            style={styles.customerName}>
-            {order.customerName}
-          </Text>
+          <Row fill wrap gap="none" style={styles.title}>
+            <Text variant="title" color={headerColor}>
+              {number}
+            </Text>
+            {order.customerName ? (
+              <Text
+                variant="bodyStrong"
+                color={headerColor}
+                {...limitLines(order.customerName, 2)}
+                style={styles.customerName}>
+                {order.customerName}
+              </Text>
+            ) : null}
+          </Row>
           {isOrderLate && <Icon name="alarm" size={16} color={headerColor} />}
           <Text variant="bodyStrong" color={headerColor} tabular>
             {formatMinutes(ageMinutes)}
@@ -171,7 +174,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     backgroundColor: colors.surfaceRaised,
   },
-  customerName: {minWidth: 0},
+  title: {columnGap: spacing.sm},
+  customerName: {maxWidth: '100%'},
   lateHeader: {backgroundColor: colors.warning},
   body: {paddingHorizontal: 14, paddingTop: spacing.md},
   footer: {minHeight: sizes.minTouchTarget, paddingHorizontal: 14},
