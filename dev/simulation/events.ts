@@ -27,16 +27,15 @@ async function serveDevicesConcurrently({
   await Promise.all(devices.map(device => device.serveRequests()));
 }
 
-/** `device` is idle while the others push, so only its socket can bring it their changes. */
-async function deliverLiveUpdates({
-  device,
-  devices,
-}: EventContext): Promise<void> {
-  await device.deliverSocketEvents();
-  await device.serveRequests();
-  for (const sender of devices.filter(other => other !== device)) {
+/** The devices sync in turn. Only the socket brings each one the pushes of those after it. */
+async function deliverLiveUpdates({devices}: EventContext): Promise<void> {
+  for (const [index, sender] of devices.entries()) {
+    await sender.deliverSocketEvents();
     await sender.serveRequests();
-    await device.deliverSocketEvents();
+    for (const receiver of devices.slice(0, index + 1)) {
+      await receiver.deliverSocketEvents();
+      await receiver.serveRequests();
+    }
   }
 }
 
@@ -124,7 +123,7 @@ async function expireSession({device, run}: EventContext): Promise<void> {
 export const DAILY_EVENT_RATES: [StoreEvent, number][] = [
   [serveDevice, 60],
   [serveDevicesConcurrently, 3],
-  [deliverLiveUpdates, 12],
+  [deliverLiveUpdates, 24],
   [deliverLatePushes, 12],
   [startOutage, 16],
   [endOutage, 24],
