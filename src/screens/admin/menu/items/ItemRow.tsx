@@ -5,7 +5,6 @@ import {Column} from '../../../../components/layout';
 import {ListRow} from '../../../../components/ListRow';
 import {Text} from '../../../../components/Text';
 import {formatMoney} from '../../../../domain/money';
-import {joinDetails} from '../../../../domain/text';
 import type {MenuItem} from '../../../../domain/types';
 import {selectItemModifierGroups} from '../../../../features/menu/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
@@ -28,7 +27,7 @@ export const ItemRow = memo(({item, onPress}: ItemRowProps) => {
       leading={<ItemPicture itemId={item.id} size={44} />}
       title={item.name}
       truncate="detail"
-      detail={joinDetails(item.bakedProduct && 'Baked', groupNames)}
+      detail={groupNames}
       trailing={
         <Column align="flex-end" gap="xxs">
           <Text
