@@ -71,6 +71,17 @@ test('importing a menu', async ({captureScenes}) => {
     importSkipped: /^Skipped:/,
     importColumns: 'Columns',
     importColumnChoice: /^Price:/,
+    importUnchanged: [
+      'Close',
+      'Close',
+      'Import or export',
+      'Import a menu',
+      chooseCsvFile(
+        'From a spreadsheet',
+        'Name,Category,Price\nPlain,Bagels,2.50',
+      ),
+      waitForText('Nothing to import'),
+    ],
   });
 });
 

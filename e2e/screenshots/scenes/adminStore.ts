@@ -1,12 +1,29 @@
+import type {Schemas} from '../../../src/domain/types';
 import {test} from '../support/fixtures';
 import {failRequests, goOffline, stallRequests} from '../support/networkSteps';
 import {
   fillFields,
   scrollToEnd,
   startAs,
+  type Step,
   switchAdminPage,
   waitForText,
 } from '../support/steps';
+
+/** Reopens Royalties with the server's response passed through `transform`. */
+function openRoyaltiesWith(
+  transform: (royalties: Schemas['Royalties']) => Schemas['Royalties'],
+): Step {
+  return [
+    switchAdminPage('Store settings'),
+    ({page}) =>
+      page.route('**/royalties', async route => {
+        const response = await route.fetch();
+        await route.fulfill({response, json: transform(await response.json())});
+      }),
+    switchAdminPage('Royalties'),
+  ];
+}
 
 test('store settings and royalties', async ({captureScenes}) => {
   await captureScenes({
@@ -24,8 +41,26 @@ test('store settings and royalties', async ({captureScenes}) => {
     closedDay: ['Close', 'Open on Sunday'],
     royalties: ['Close', 'Discard', switchAdminPage('Royalties')],
     statement: /\d.*–/,
-    royaltiesLoading: [
+    adjustedStatement: [
       'Close',
+      openRoyaltiesWith(({statements: [latest, previous]}) => ({
+        currentWeek: null,
+        statements: [
+          {
+            ...latest,
+            adjustments: [previous.charge],
+            totalCents: latest.totalCents + previous.totalCents,
+          },
+        ],
+      })),
+      /\d.*–/,
+    ],
+    royaltiesPaused: 'Close',
+    royaltiesEmpty: openRoyaltiesWith(() => ({
+      currentWeek: null,
+      statements: [],
+    })),
+    royaltiesLoading: [
       switchAdminPage('Store settings'),
       stallRequests('/royalties'),
       switchAdminPage('Royalties'),

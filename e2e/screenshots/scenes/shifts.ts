@@ -29,7 +29,8 @@ test('closing the day', async ({captureScenes, demoAccount}) => {
     closeSummary: /^Summary/,
     handOff: [/^Orders,/, /^Hand off \d/],
     closeLeftovers: ['Hand off', 'Next: Leftovers'],
-    leftovers: 'Choose what to waste',
+    leftoverCount: 'Plain',
+    leftovers: ['Close', 'Choose what to waste'],
     closeLeftoversDone: [
       'Waste',
       'Save leftovers',
