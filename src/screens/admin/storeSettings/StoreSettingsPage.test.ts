@@ -19,6 +19,14 @@ async function openSettingsEditor(buttonName: string) {
   };
 }
 
+test('shows the day on which the store was set up', async () => {
+  await launchSignedInApp({section: 'Admin'});
+
+  await pressButton('Store settings');
+
+  expect(screen.getByLabelText('Set up on Jan 16, 2026')).toBeOnTheScreen();
+});
+
 test('a new tax rate applies to the next sale', async () => {
   await openSettingsEditor('Edit store');
   await fillField('Tax rate', '8,25');

@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import type {ComponentType, PropsWithChildren} from 'react';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -50,6 +51,14 @@ export function StoreSettingsPage({onBack}: AdminPageProps) {
               label="Time zone"
               value={formatTimeZone(store.timeZone)}
             />
+            {store.createdAt && (
+              <ValueRow
+                label="Set up on"
+                value={moment
+                  .tz(store.createdAt, store.timeZone)
+                  .format('MMM D, YYYY')}
+              />
+            )}
           </SettingsCard>
           <SettingsCard title="Orders" SettingsSheet={OrderSettingsSheet}>
             <ValueRow
