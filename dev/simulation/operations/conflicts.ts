@@ -1,4 +1,8 @@
 /** Two devices change one version of a record. By chance alone, a short run has few such conflicts. */
+import {sumBy} from '../../../src/domain/collections';
+import type {ConfirmedRecord} from '../../../src/domain/types';
+import {cacheConfirmedRecords} from '../../../src/features/records/thunks';
+import {fetchOrderPage} from '../../../src/services/ordersApi';
 import type {SimulatedDevice} from '../devices/SimulatedDevice';
 import type {Operation, OperationContext, WeightedOperation} from './Operation';
 import {addBake, cancelBakeBatch, loadOven, unloadOven} from './production';
@@ -116,6 +120,37 @@ const finishAndCancelBake: Operation = context =>
     later: cancelBakeBatch,
   });
 
+/** The results of an order search arrive after a card has moved and synced, and must not undo that. */
+const searchAndMoveCard: Operation = async ({device, runStep}) => {
+  const countEvents = () =>
+    sumBy(device.listRecords('order'), order => order.events.length);
+  let results: ConfirmedRecord[] = [];
+  await syncInOrder([device]);
+  await device.runThunk(async (_dispatch, _getState, {api}) => {
+    results = (await fetchOrderPage(api, {})).records;
+  });
+  if (
+    results.length === 0 ||
+    (await runStep(moveBoardCard, device)) === 'skipped'
+  ) {
+    return 'skipped';
+  }
+  await syncInOrder([device]);
+  const eventCount = countEvents();
+  await device.runThunk(
+    cacheConfirmedRecords(
+      // The checks no longer know the orders that the devices have pruned.
+      results.filter(({record}) => device.getRecord('order', record.id)),
+    ),
+  );
+  if (countEvents() < eventCount) {
+    device.reportViolation(
+      'agreement',
+      'a stale search result moved an order back',
+    );
+  }
+};
+
 export const CONFLICT_OPERATIONS: WeightedOperation[] = [
   [payAndEditOrder, 'cashier', 1],
   [payAndVoidOrder, 'cashier', 1],
@@ -123,6 +158,7 @@ export const CONFLICT_OPERATIONS: WeightedOperation[] = [
   [editOrderTwice, 'cashier', 1],
   [moveCardTwice, 'cashier', 1],
   [refundOrderTwice, 'cashier', 1],
+  [searchAndMoveCard, 'cashier', 1],
   [finishBakeTwice, 'baker', 1],
   [finishAndCancelBake, 'baker', 1],
 ];
