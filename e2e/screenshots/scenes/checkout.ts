@@ -1,5 +1,4 @@
 import {PAYMENT_TIMEOUT_MS} from '../../../src/domain/orders/onlinePayments';
-import {showQrCode} from '../../support/actions';
 import type {Device} from '../support/Device';
 import {test} from '../support/fixtures';
 import {
@@ -9,30 +8,14 @@ import {
   refuseRequests,
 } from '../support/networkSteps';
 import {applyOrderScenario} from '../support/orderSteps';
+import {answerQrCode, OPEN_BILL, RING_UP} from '../support/paymentSteps';
 import {
   fillFields,
   restartApp,
-  runOnPhone,
   scrollToEnd,
   startAs,
-  type Step,
   waitForText,
 } from '../support/steps';
-
-const RING_UP = [
-  'Drinks',
-  'Lemonade',
-  'Spreads',
-  'Lox spread, 8 oz',
-  /^Charge/,
-];
-const OPEN_BILL = runOnPhone('Order, discount, split and tip');
-
-/** Shows the QR code, and answers it on the gateway as the customer. */
-function answerQrCode(status: 'captured' | 'failed'): Step {
-  return async ({page}) =>
-    page.request.post(await showQrCode(page), {form: {status}});
-}
 
 function expireQrCode({page}: Device) {
   return page.clock.setSystemTime(Date.now() + PAYMENT_TIMEOUT_MS);
@@ -156,6 +139,23 @@ test('orders that take no payment', async ({captureScenes, demoAccount}) => {
     paidElsewhere: [
       applyOrderScenario(demoAccount, 'Iris', 'cash'),
       waitForText('is already paid'),
+    ],
+  });
+});
+
+test('an order that another device voids', async ({
+  captureScenes,
+  demoAccount,
+}) => {
+  await captureScenes({
+    voidedElsewhere: [
+      startAs('cashier', demoAccount),
+      'Register',
+      /^Unpaid/,
+      / Iris$/,
+      /^Charge/,
+      applyOrderScenario(demoAccount, 'Iris', 'voided'),
+      waitForText('It was voided on another device'),
     ],
   });
 });

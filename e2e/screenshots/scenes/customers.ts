@@ -1,10 +1,12 @@
 import {createId} from '../../../src/domain/ids';
 import {buildTrackingUrl} from '../../../src/domain/orders/tracking';
+import {addDays} from '../../../src/domain/time';
 import type {Order} from '../../../src/domain/types';
 import {selectOrders} from '../../../src/features/orders/selectors';
+import {fetchOrderPage} from '../../../src/services/ordersApi';
 import {test} from '../support/fixtures';
 import {addStarterMenu, runHeadless} from '../support/headless';
-import {goOffline} from '../support/networkSteps';
+import {allowFailures, goOffline} from '../support/networkSteps';
 import {addPaidOrders} from '../support/orderSteps';
 import {SHARED_ACCOUNT} from '../support/seedSharedStore';
 import {startAs, type Step, waitForText} from '../support/steps';
@@ -38,6 +40,12 @@ test('the tracking page', async ({captureScenes, serverUrl}) => {
   const orders = await runHeadless(SHARED_ACCOUNT, app =>
     selectOrders(app.getState()),
   );
+  const lastWeek = await runHeadless(SHARED_ACCOUNT, app =>
+    fetchOrderPage(app.runtime.api, {
+      afterDate: addDays(orders[0].businessDate, -7),
+      afterNumber: 1,
+    }),
+  );
   function openTrackingPage(isMatch: (order: Order) => boolean): Step {
     const {id} = orders.findLast(isMatch)!;
     return ({page}) => page.goto(buildTrackingUrl(serverUrl, id));
@@ -55,5 +63,10 @@ test('the tracking page', async ({captureScenes, serverUrl}) => {
     trackingCompleted: openTrackingPage(({state}) => state === 'completed'),
     trackingVoided: openTrackingPage(({state}) => state === 'voided'),
     trackingRefunded: openTrackingPage(({state}) => state === 'refunded'),
+    trackingExpired: [
+      allowFailures('/'),
+      ({page}) =>
+        page.goto(buildTrackingUrl(serverUrl, lastWeek.records[0].record.id)),
+    ],
   });
 });

@@ -1,4 +1,5 @@
 import {test} from '../support/fixtures';
+import {goOnline, replaceReviewFlags} from '../support/networkSteps';
 import {applyOrderScenario} from '../support/orderSteps';
 import {startAs, waitForText} from '../support/steps';
 
@@ -14,5 +15,21 @@ test('settling flagged orders', async ({captureScenes, demoAccount}) => {
     collectConfirmation: ['Return it', 'Collect in cash'],
     writeOffConfirmation: ['Cancel', /^Write off \$/],
     empty: ['Write off', waitForText('Nothing needs review')],
+  });
+});
+
+test('flags that need only a check', async ({captureScenes}) => {
+  await captureScenes({
+    otherFlags: [
+      replaceReviewFlags([
+        'discarded_lines',
+        'doubtful_approval',
+        'amount_mismatch',
+      ]),
+      startAs('manager'),
+      goOnline,
+      /needs? review$/,
+      waitForText('Approval in doubt'),
+    ],
   });
 });

@@ -1,5 +1,5 @@
 import type {Route} from '@playwright/test';
-import type {Schemas} from '../../../src/domain/types';
+import type {Order, Schemas} from '../../../src/domain/types';
 import type {Device} from './Device';
 import type {Step} from './steps';
 
@@ -76,4 +76,24 @@ export function invalidatePushedNames(): Step {
         ?.replace(/"name":"[^"]*"/g, '"name":""'),
     }),
   );
+}
+
+/** Lets the requests reach the server, and drops their responses. */
+export function dropResponses(path: string): Step {
+  return interceptRequests(path, async route => {
+    await route.fetch();
+    await route.abort();
+  });
+}
+
+/** Replaces the flags of each flagged order that the device pulls. */
+export function replaceReviewFlags(flags: Order['reviewFlags']): Step {
+  return interceptRequests('/sync', async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(
+      /"reviewFlags":\[[^\]]+\]/g,
+      `"reviewFlags":${JSON.stringify(flags)}`,
+    );
+    await route.fulfill({response, body});
+  });
 }
