@@ -30,9 +30,10 @@ export function matchesOrderQuery(order: Order, query: string): boolean {
   );
 }
 
+/** Orders of the same instant follow their numbers. */
 export function sortNewestFirst(orders: Order[]): Order[] {
   return sortBy(
-    orders,
+    sortBy(orders, order => order.number ?? Infinity),
     order => order.businessDate + order.createdAt,
   ).reverse();
 }
