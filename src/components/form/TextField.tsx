@@ -12,6 +12,8 @@ export interface TextFieldProps
   label: string;
   /** Leaves the label to screen readers, where an icon and a placeholder explain the field. */
   hideLabel?: boolean;
+  /** Marks a field whose error its row shows. */
+  isInvalid?: boolean;
   icon?: IconName;
   prefix?: string;
   suffix?: string;
@@ -25,6 +27,7 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  isInvalid = Boolean(error),
   icon,
   prefix,
   suffix,
@@ -44,7 +47,7 @@ export function TextField({
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focusedBox,
-          !!error && fieldStyles.invalidBox,
+          isInvalid && fieldStyles.invalidBox,
           !!trailing && styles.boxWithButton,
         ]}>
         {icon && <Icon name={icon} color="textMuted" />}

@@ -123,6 +123,7 @@ function IngredientRow({control, index, onRemove}: IngredientRowProps) {
             label={indexLabel}
             placeholder="Ingredient"
             autoComplete="off"
+            isInvalid={name.fieldState.invalid}
             ref={name.field.ref}
             value={name.field.value}
             onChangeText={name.field.onChange}
@@ -134,6 +135,7 @@ function IngredientRow({control, index, onRemove}: IngredientRowProps) {
             label={`${rowLabel} percentage`}
             suffix="%"
             keyboardType="decimal-pad"
+            isInvalid={percentage.fieldState.invalid}
             ref={percentage.field.ref}
             value={percentage.field.value}
             onChangeText={percentage.field.onChange}
