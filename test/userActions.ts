@@ -25,9 +25,11 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
+/** Matches labels alone, because a button that shows a count can have the same text as a key. */
 export async function pressDigits(digits: string) {
   for (const digit of digits) {
-    await pressButton(digit);
+    fireEvent.press(screen.getByLabelText(digit));
+    await advanceTime(0);
   }
 }
 
