@@ -3,11 +3,11 @@ import {expect} from '@playwright/test';
 import fc from 'fast-check';
 import {HeadlessApp} from '../dev/headless/HeadlessApp';
 import {MemoryPlatform} from '../dev/headless/MemoryPlatform';
+import {payWithCash} from '../dev/headless/payWithCash';
 import {buildStoreSetup} from '../dev/seed/storeSetup';
 import {splitIntoChunks} from '../src/domain/collections';
 import {createId} from '../src/domain/ids';
 import {createOrder} from '../src/domain/orders/order';
-import {payWithCash} from '../src/domain/orders/payments';
 import type {
   ActionContext,
   Change,

@@ -1,3 +1,4 @@
+import {payWithCash} from '../dev/headless/payWithCash';
 import {createId} from '../src/domain/ids';
 import {
   createCategory,
@@ -7,7 +8,6 @@ import {
 } from '../src/domain/menu/records';
 import {type Cart, createCart, createLine} from '../src/domain/orders/cart';
 import {createOrder} from '../src/domain/orders/order';
-import {payWithCash} from '../src/domain/orders/payments';
 import {getBusinessDate, MINUTE_MS} from '../src/domain/time';
 import type {ActionContext, Order, TypedRecord} from '../src/domain/types';
 

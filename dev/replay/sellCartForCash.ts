@@ -1,7 +1,7 @@
-import {payWithCash} from '../../src/domain/orders/payments';
 import {selectCart} from '../../src/features/cart/selectors';
 import {saveOpenOrder} from '../../src/features/checkout/thunks';
 import type {AppThunk} from '../../src/features/reduxStore';
+import {payWithCash} from '../headless/payWithCash';
 
 /** Pays everything that the cart owes in cash. A repeated call saves nothing. */
 export function sellCartForCash(tenderedCents: number): AppThunk {

@@ -7,11 +7,7 @@ import {suggestCashAmounts} from '../../src/domain/orders/cashSuggestions';
 import {createPresetDiscount} from '../../src/domain/orders/discounts';
 import {sendToKitchen} from '../../src/domain/orders/kitchen';
 import {createOrder, moveOrder} from '../../src/domain/orders/order';
-import {
-  addPayment,
-  payWithCash,
-  type Tender,
-} from '../../src/domain/orders/payments';
+import {addPayment, type Tender} from '../../src/domain/orders/payments';
 import {listRefundableLines} from '../../src/domain/orders/refundAmounts';
 import {
   addRefunds,
@@ -28,6 +24,7 @@ import type {
 import {selectDiscountPresets} from '../../src/features/menu/selectors';
 import type {RootState} from '../../src/features/reduxStore';
 import {selectStore} from '../../src/features/session/selectors';
+import {payWithCash} from '../headless/payWithCash';
 import {buildRandomCart} from './demoCart';
 import {ORDER_PLANS, type OrderPlan} from './demoOrderPlans';
 import {buildPastContext} from './pastContext';

@@ -34,7 +34,7 @@ export class LedgerEntry {
   constructor(readonly type: RecordType) {}
 }
 
-export class DayTotals {
+class DayTotals {
   readonly tenders = {
     cash: {amountCents: 0, tipCents: 0},
     card: {amountCents: 0, tipCents: 0},

@@ -1,8 +1,8 @@
 import {HeadlessApp} from '../../dev/headless/HeadlessApp';
 import {MemoryPlatform} from '../../dev/headless/MemoryPlatform';
+import {payWithCash} from '../../dev/headless/payWithCash';
 import {createLine} from '../../src/domain/orders/cart';
 import {createOrder} from '../../src/domain/orders/order';
-import {payWithCash} from '../../src/domain/orders/payments';
 import {
   createBakeBatch,
   finishBake,

@@ -1,4 +1,5 @@
 /** Every kind of order that a device can record, built with the app's own functions. */
+import {payWithCash} from '../../dev/headless/payWithCash';
 import {createId} from '../../src/domain/ids';
 import {calculateDueCents} from '../../src/domain/orders/balances';
 import {
@@ -7,11 +8,7 @@ import {
 } from '../../src/domain/orders/corrections';
 import {moveKitchenState, sendToKitchen} from '../../src/domain/orders/kitchen';
 import {moveOrder} from '../../src/domain/orders/order';
-import {
-  addPayment,
-  payWithCash,
-  type Tender,
-} from '../../src/domain/orders/payments';
+import {addPayment, type Tender} from '../../src/domain/orders/payments';
 import {listRefundableLines} from '../../src/domain/orders/refundAmounts';
 import {
   draftExcessReversals,

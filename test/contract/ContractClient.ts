@@ -1,9 +1,9 @@
+import {payWithCash} from '../../dev/headless/payWithCash';
 import {buildStoreSetup} from '../../dev/seed/storeSetup';
 import {createId} from '../../src/domain/ids';
 import {createCategory, createMenuItem} from '../../src/domain/menu/records';
 import {createLine} from '../../src/domain/orders/cart';
 import {createOrder} from '../../src/domain/orders/order';
-import {payWithCash} from '../../src/domain/orders/payments';
 import type {
   ActionContext,
   Change,

@@ -1,6 +1,6 @@
+import {payWithCash} from '../../dev/headless/payWithCash';
 import {sumBy} from '../../src/domain/collections';
 import {createOrder} from '../../src/domain/orders/order';
-import {payWithCash} from '../../src/domain/orders/payments';
 import {advanceOrder} from '../../src/features/orders/thunks';
 import {saveRecords, updateRecord} from '../../src/features/records/thunks';
 import {

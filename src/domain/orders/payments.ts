@@ -1,5 +1,4 @@
 import {sortBy} from '../collections';
-import {createId} from '../ids';
 import type {ActionContext, Order, Payment} from '../types';
 import {calculateDueCents, listReceivedPayments} from './balances';
 import {isLaterState, moveOrder} from './order';
@@ -75,25 +74,6 @@ export function markPaidIfCovered(order: Order, context: ActionContext): Order {
     paidOrder = moveOrder(paidOrder, order.kitchenState, context);
   }
   return paidOrder;
-}
-
-/** Pays everything that is due in cash, without a tip. */
-export function payWithCash(
-  order: Order,
-  tenderedCents: number,
-  context: ActionContext,
-): Order {
-  return addPayment(
-    order,
-    {
-      id: createId(),
-      method: 'cash',
-      amountCents: calculateDueCents(order),
-      tipCents: 0,
-      tenderedCents,
-    },
-    context,
-  );
 }
 
 export function calculateChangeCents({

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {payWithCash} from '../../../dev/headless/payWithCash';
 import {BAGEL, buildCart, buildContext} from '../../../test/builders';
 import {showQrCode} from '../../../test/checkoutActions';
 import {launchSignedInApp} from '../../../test/renderApp';
@@ -10,7 +11,6 @@ import {
 } from '../../../test/userActions';
 import {createLine} from '../../domain/orders/cart';
 import {createOrder, moveOrder} from '../../domain/orders/order';
-import {payWithCash} from '../../domain/orders/payments';
 import type {Order} from '../../domain/types';
 
 /** Starts the hand-off of an unpaid order of 272 cents while the cart holds a coffee. */

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {payWithCash} from '../../../dev/headless/payWithCash';
 import {BAGEL, buildCart, buildContext} from '../../../test/builders';
 import {
   chooseOrderOption,
@@ -17,7 +18,7 @@ import {createId} from '../../domain/ids';
 import {addLine, createLine} from '../../domain/orders/cart';
 import {sendToKitchen} from '../../domain/orders/kitchen';
 import {createOrder, editOrder, moveOrder} from '../../domain/orders/order';
-import {addPayment, payWithCash} from '../../domain/orders/payments';
+import {addPayment} from '../../domain/orders/payments';
 import {convertOrderToCart} from '../../domain/orders/resumedCart';
 import type {Order} from '../../domain/types';
 
