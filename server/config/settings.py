@@ -92,13 +92,10 @@ CACHES: dict[str, Any] = {
 
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
-        "BACKEND": "core.redis_backends.TimeLimitedChannelLayer",
-        # With a socket_timeout, redis-py writes inside asyncio.wait_for, which on Python 3.11 can
-        # swallow a cancellation. A closed socket's consumer would then block shutdown forever.
-        # Each socket that is opening or closing takes a connection; the default limit is 100.
-        "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_timeout": None, "max_connections": 1000}],
-        },
+        # RedisChannelLayer makes several round trips for each message that a process receives,
+        # one message at a time, and falls behind under load.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
     },
 }
 

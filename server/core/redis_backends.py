@@ -1,12 +1,10 @@
-"""Backends that keep requests working while Redis is down or does not answer."""
+"""A cache backend that keeps requests working while Redis is down or does not answer."""
 
-import asyncio
 import logging
 import time
 from collections.abc import Callable
 from typing import Any, ClassVar, TypeVar
 
-from channels_redis.core import RedisChannelLayer  # type: ignore[import-untyped]
 from django.core.cache.backends.base import BaseCache
 from django.core.cache.backends.locmem import LocMemCache
 from django.core.cache.backends.redis import RedisCache
@@ -15,8 +13,6 @@ from redis import RedisError
 logger = logging.getLogger(__name__)
 
 RETRY_DELAY_SECONDS = 10
-GROUP_SEND_TIMEOUT_SECONDS = 1
-MEMBERSHIP_TIMEOUT_SECONDS = 15
 
 Result = TypeVar("Result")
 
@@ -61,19 +57,3 @@ class FailoverCache(BaseCache):
                 logger.error("Redis failed; using memory for %d s: %r", RETRY_DELAY_SECONDS, error)
                 self._retry_times[self._location] = time.monotonic() + RETRY_DELAY_SECONDS
         return operation(self._memory)
-
-
-class TimeLimitedChannelLayer(RedisChannelLayer):  # type: ignore[misc]
-    """Times out each group operation, because the connections have no socket timeout."""
-
-    async def group_add(self, group: str, channel: str) -> None:
-        async with asyncio.timeout(MEMBERSHIP_TIMEOUT_SECONDS):
-            await super().group_add(group, channel)
-
-    async def group_discard(self, group: str, channel: str) -> None:
-        async with asyncio.timeout(MEMBERSHIP_TIMEOUT_SECONDS):
-            await super().group_discard(group, channel)
-
-    async def group_send(self, group: str, message: dict[str, Any]) -> None:
-        async with asyncio.timeout(GROUP_SEND_TIMEOUT_SECONDS):
-            await super().group_send(group, message)

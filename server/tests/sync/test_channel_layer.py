@@ -2,9 +2,9 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from django.utils.module_loading import import_string
 
 from config import settings as production
-from core.redis_backends import TimeLimitedChannelLayer
 from sync.notifications import get_group_name
 from tests.concurrency import TIMEOUT_SECONDS
 
@@ -13,14 +13,19 @@ pytestmark = pytest.mark.skipif(not production.REDIS_URL, reason="REDIS_URL is n
 
 @pytest.fixture
 async def layer():
-    channel_layer = TimeLimitedChannelLayer(**production.CHANNEL_LAYERS["default"]["CONFIG"])
+    layer_settings = production.CHANNEL_LAYERS["default"]
+    channel_layer = import_string(layer_settings["BACKEND"])(**layer_settings["CONFIG"])
     yield channel_layer
-    await channel_layer.close_pools()
+    await channel_layer.flush()
 
 
 async def test_400_sockets_can_unsubscribe_at_once(layer):
+    channel_name = await layer.new_channel()
+    group_names = [get_group_name(uuid4()) for _ in range(400)]
+    await asyncio.gather(*(layer.group_add(name, channel_name) for name in group_names))
+
     results = await asyncio.gather(
-        *(layer.group_discard(get_group_name(uuid4()), "socket") for _ in range(400)),
+        *(layer.group_discard(name, channel_name) for name in group_names),
         return_exceptions=True,
     )
 
