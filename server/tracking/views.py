@@ -41,6 +41,8 @@ def _render_page(request: HttpRequest, status: Status, order: Order | None = Non
             "order": _get_public_fields(order) if order else None,
             "step_labels": STEP_LABELS,
             "nonce": nonce,
+            # The open page parses a poll's response, and its policy would block this nonce.
+            "is_poll": "poll" in request.GET,
         },
         status=HTTPStatus.GONE if status is EXPIRED else HTTPStatus.OK,
     )

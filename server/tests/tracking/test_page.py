@@ -149,3 +149,10 @@ def test_token_lookup_uses_its_index():
         cursor.execute("SET LOCAL enable_seqscan = off")
 
     assert "order_tracking_token" in filter_orders_by_token(TOKEN).explain()
+
+
+def test_poll_response_has_no_element_with_a_nonce(client):
+    response = client.get(f"{PATH}?poll")
+
+    assert "<main" in response.text
+    assert "nonce" not in response.text

@@ -11,7 +11,7 @@
     <noscript><meta http-equiv="refresh" content="15" /></noscript>
     {% endif %}
     <!-- prettier-ignore -->
-    <style nonce="{{ nonce }}">{% include "tracking/order.css" %}</style>
+    {% if not is_poll %}<style nonce="{{ nonce }}">{% include "tracking/order.css" %}</style>{% endif %}
   </head>
   <body aria-live="polite">
     <main class="{{ status.tone }}" data-final="{{ status.is_final }}">
@@ -70,6 +70,6 @@
     </main>
     <p id="connection" class="note" role="status" hidden>No connection. Trying again…</p>
     <!-- prettier-ignore -->
-    <script nonce="{{ nonce }}">{% include "tracking/poll.js" %}</script>
+    {% if not is_poll %}<script nonce="{{ nonce }}">{% include "tracking/poll.js" %}</script>{% endif %}
   </body>
 </html>

@@ -2,7 +2,7 @@ const POLL_INTERVAL_MS = 5000;
 const REQUEST_TIMEOUT_MS = 10000;
 
 async function refreshStatus() {
-  const response = await fetch(location.href, {signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)});
+  const response = await fetch('?poll', {signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)});
   const page = new DOMParser().parseFromString(await response.text(), 'text/html');
   const nextMain = page.querySelector('main[data-final]');
   if (!nextMain) {
