@@ -3,7 +3,7 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from accounts.models import Device
-from accounts.selectors import filter_active_devices
+from accounts.selectors import find_active_device
 
 DEVICE_CLAIM = "device_id"
 
@@ -17,10 +17,10 @@ def issue_tokens(device: Device) -> dict[str, str]:
 
 def get_active_device(device_id: str) -> Device:
     """Return the device, or raise AuthenticationFailed if it or its account has lost access."""
-    try:
-        return filter_active_devices().select_related("user", "store").get(id=device_id)
-    except Device.DoesNotExist as error:
-        raise AuthenticationFailed("This device has been signed out. Sign in again.") from error
+    device = find_active_device(device_id)
+    if device is None:
+        raise AuthenticationFailed("This device has been signed out. Sign in again.")
+    return device
 
 
 def decode_token(encoded_token: str, token_class: type[Token]) -> Token:

@@ -70,8 +70,7 @@ class SyncConsumer(AsyncWebsocketConsumer):
 
     async def send_page(self, event: dict[str, Any]) -> None:
         if self.subscription and (cursor := event["cursors"].get(self.subscription.device_id)):
-            page = json.loads(event["page"]) | {"cursor": cursor}
-            await self._send_unless_closed(json.dumps(page))
+            await self._send_unless_closed(_add_cursor(event["page"], cursor))
         else:
             await self._close_as_unauthorized()
 
@@ -88,6 +87,11 @@ class SyncConsumer(AsyncWebsocketConsumer):
     async def _close_after(self, delay_seconds: float) -> None:
         await asyncio.sleep(delay_seconds)
         await self._close_as_unauthorized()
+
+
+def _add_cursor(page_json: str, cursor: str) -> str:
+    """Append to the JSON object, so that the page is not encoded again for each socket."""
+    return f'{page_json.removesuffix("}")}, "cursor": {json.dumps(cursor)}}}'
 
 
 @database_sync_to_async

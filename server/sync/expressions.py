@@ -1,4 +1,9 @@
-from django.db.models import BooleanField, Func
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db.models import BooleanField, F, Func
+
+from core.compiled_queries import declare_parameter
 
 
 class EqualsAny(Func):
@@ -8,3 +13,12 @@ class EqualsAny(Func):
     arg_joiner = " = ANY("
     arity = 2
     output_field = BooleanField()
+
+
+def build_id_filter(column: str, parameter_name: str) -> EqualsAny:
+    """Match the rows whose `column` is in a parameter that `format_id_array` has formatted."""
+    return EqualsAny(F(column), declare_parameter(parameter_name))
+
+
+def format_id_array(ids: Iterable[UUID]) -> str:
+    return "{" + ",".join(map(str, ids)) + "}"

@@ -1,6 +1,7 @@
 from collections import defaultdict
 from dataclasses import replace
 from datetime import datetime, timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -8,19 +9,20 @@ from zoneinfo import ZoneInfo
 from django.db.models import QuerySet, Value
 from django.utils import timezone
 
+from core.compiled_queries import CompiledQuery, declare_parameter
 from stores.business_date import get_business_date, get_day_start
 from stores.models import Store
 from sync.cursor import Cursor
-from sync.models import StoreRevision
 from sync.pages import Page
 from sync.registry import RECORD_TYPES
 from sync.repository import load_records
+from sync.revisions import get_head_revision
 from sync.snapshots import read_snapshot
 
 
 def pull_records(*, store: Store, cursor: Cursor | None, limit: int) -> Page:
     """Return up to `limit` records changed after `cursor`; without one, start the working set."""
-    head_revision = StoreRevision.objects.get(store_id=store.id).revision
+    head_revision = get_head_revision(store.id)
     cursor = cursor or _create_first_cursor(store, head_revision)
     cursor.check_revision(head_revision)
     if cursor.revision == head_revision:
@@ -34,16 +36,19 @@ def pull_records(*, store: Store, cursor: Cursor | None, limit: int) -> Page:
     else:
         end_revision, window_start = head_revision, None
 
-    changed_keys = _query_changed_keys(store.id, (cursor.revision + 1, end_revision), window_start)
-    page_keys = list(changed_keys.order_by("revision")[:limit])
-    is_full_page = len(page_keys) == limit
-    reached_revision = page_keys[-1]["revision"] if is_full_page else end_revision
+    revision_range = (cursor.revision + 1, end_revision)
+    page_keys = _list_page_keys(store.id, revision_range, window_start, limit)
+    if len(page_keys) == limit:
+        reached_revision = page_keys[-1]["revision"]
+        key_count = _query_changed_keys(store.id, revision_range, window_start).count()
+    else:
+        reached_revision, key_count = end_revision, len(page_keys)
     return Page(
         records=_load_page(store.id, page_keys),
         start_revision=cursor.revision,
         cursor=replace(cursor, revision=reached_revision),
         has_more=reached_revision < head_revision,
-        remaining_count=max(0, changed_keys.count() - limit) if is_full_page else 0,
+        remaining_count=max(0, key_count - limit),
     )
 
 
@@ -54,6 +59,26 @@ def _create_first_cursor(store: Store, head_revision: int) -> Cursor:
         snapshot_revision=head_revision,
         window_start_seconds=int(get_day_start(store, yesterday).timestamp()),
     )
+
+
+def _list_page_keys(
+    store_id: UUID, revision_range: tuple[int, int], window_start: datetime | None, limit: int
+) -> list[dict[str, Any]]:
+    first_revision, last_revision = revision_range
+    # A revision belongs to at most one record, so a short range needs no LIMIT.
+    if window_start is None and last_revision - first_revision < limit:
+        return _compile_range_query().fetch_rows(
+            store_id=store_id, first_revision=first_revision, last_revision=last_revision
+        )
+    keys = _query_changed_keys(store_id, revision_range, window_start)
+    return list(keys.order_by("revision")[:limit])
+
+
+@cache
+def _compile_range_query() -> CompiledQuery:
+    revision_range = (declare_parameter("first_revision"), declare_parameter("last_revision"))
+    keys = _query_changed_keys(declare_parameter("store_id"), revision_range, window_start=None)
+    return CompiledQuery(keys.order_by("revision"))
 
 
 def _query_changed_keys(

@@ -1,13 +1,15 @@
 """Loads and saves records with a fixed number of queries per table."""
 
 from collections.abc import Iterable
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from django.db import IntegrityError, models
 
+from core.compiled_queries import CompiledQuery, declare_parameter
 from sync.changes import Record
-from sync.expressions import EqualsAny
+from sync.expressions import build_id_filter, format_id_array
 from sync.policies import pick_fields
 from sync.record_type import ChildTable, RecordType
 
@@ -16,7 +18,7 @@ RecordsById = dict[UUID, Record]
 
 def load_records(record_type: RecordType, store_id: UUID, ids: Iterable[UUID]) -> RecordsById:
     """Return those of `ids` that belong to the store, with their child rows."""
-    rows = record_type.filter_by_store(store_id).filter(_build_id_filter("id", ids)).values()
+    rows = _compile_root_query(record_type).fetch_rows(store_id=store_id, ids=format_id_array(ids))
     records = {row["id"]: row for row in rows}
     if records:
         for table in record_type.child_tables:
@@ -27,16 +29,22 @@ def load_records(record_type: RecordType, store_id: UUID, ids: Iterable[UUID]) -
 def _load_child_rows(table: ChildTable, records: RecordsById) -> None:
     for record in records.values():
         record[table.key] = []
-    children = table.model._default_manager.filter(_build_id_filter(table.parent_column, records))
-    for child in children.order_by("position").values():
+    for child in _compile_child_query(table).fetch_rows(ids=format_id_array(records)):
         for column in ("position", *table.inherited_columns):
             del child[column]
         records[child.pop(table.parent_column)][table.key].append(child)
 
 
-def _build_id_filter(column: str, ids: Iterable[UUID]) -> EqualsAny:
-    """Pass `ids` as one array literal. An `in` lookup would prepare a parameter for each."""
-    return EqualsAny(models.F(column), models.Value("{" + ",".join(map(str, ids)) + "}"))
+@cache
+def _compile_root_query(record_type: RecordType) -> CompiledQuery:
+    rows = record_type.filter_by_store(declare_parameter("store_id"))
+    return CompiledQuery(rows.filter(build_id_filter("id", "ids")).values())
+
+
+@cache
+def _compile_child_query(table: ChildTable) -> CompiledQuery:
+    rows = table.model._default_manager.filter(build_id_filter(table.parent_column, "ids"))
+    return CompiledQuery(rows.order_by("position").values())
 
 
 def save_records(record_type: RecordType, *, stored: RecordsById, merged: RecordsById) -> None:
