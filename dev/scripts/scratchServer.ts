@@ -26,6 +26,8 @@ export interface ScratchServer {
   databaseUrl: string;
   /** Starts a new API process on the same port and database. */
   restartApi(): Promise<void>;
+  /** Starts another API process on its own port and the same database, and returns its URL. */
+  startReplica(): Promise<string>;
   /** Stops the server and drops its database. */
   stop(): Promise<void>;
 }
@@ -38,6 +40,7 @@ function buildApiCommand(port: number): string[] {
     'config.asgi:application',
     `--port=${port}`,
     '--log-level=warning',
+    '--ws-per-message-deflate=false',
     // createAccount blocks the event loop, so Node would reuse a connection closed meanwhile.
     '--timeout-keep-alive=600',
   ];
@@ -81,6 +84,7 @@ export async function startScratchServer(
   };
   let stopApi: StopService | undefined;
   let stopGateway: StopService | undefined;
+  const replicaStops: StopService[] = [];
 
   async function restartApi(): Promise<void> {
     await stopApi?.();
@@ -88,8 +92,17 @@ export async function startScratchServer(
     await waitUntilResponding(`${url}/health`);
   }
 
+  async function startReplica(): Promise<string> {
+    const replicaPort = await getPort({host: HOST});
+    const replicaUrl = `http://${HOST}:${replicaPort}`;
+    replicaStops.push(startService(buildApiCommand(replicaPort), env));
+    await waitUntilResponding(`${replicaUrl}/health`);
+    return replicaUrl;
+  }
+
   async function stop(): Promise<void> {
-    await Promise.all([stopApi?.(), stopGateway?.()]);
+    const stops = [stopApi, stopGateway, ...replicaStops];
+    await Promise.all(stops.map(stopService => stopService?.()));
     runPythonModule(databaseUrl, 'manage_database', 'drop');
   }
 
@@ -107,7 +120,7 @@ export async function startScratchServer(
       throw error;
     }
   });
-  return {url, gatewayUrl, databaseUrl, restartApi, stop};
+  return {url, gatewayUrl, databaseUrl, restartApi, startReplica, stop};
 }
 
 /** Creates an account with a unique address and no store. */
