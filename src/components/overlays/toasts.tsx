@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
@@ -25,15 +25,12 @@ interface ToastContent {
   message?: string;
 }
 
-let latestContent: ToastContent | null = null;
+/** The receiver of each mounted host, topmost last. */
+const hostStack: ((content: ToastContent) => void)[] = [];
 
 export function showToast(content: ToastContent): void {
-  latestContent = content;
-  Toast.show({
-    type: 'card',
-    props: content,
-    visibilityTime: content.tone === 'danger' ? 6000 : 3000,
-  });
+  // A copy, so that showing the same content again is a change of state.
+  hostStack.at(-1)?.({...content});
 }
 
 export function showErrorToast(title: string, error: unknown): void {
@@ -75,7 +72,30 @@ const TOAST_CONFIG: ToastConfig = {
 /** Toasts appear in the most recently mounted host. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const [content, setContent] = useState<ToastContent | null>(null);
   const visibleContent = useRef<ToastContent | null>(null);
+
+  // A layout effect, so that the host is registered before a passive effect shows a toast.
+  useLayoutEffect(() => {
+    function receiveContent(nextContent: ToastContent): void {
+      visibleContent.current = nextContent;
+      setContent(nextContent);
+    }
+    hostStack.push(receiveContent);
+    return () => {
+      hostStack.splice(hostStack.indexOf(receiveContent), 1);
+    };
+  }, []);
+
+  useEffect(() => {
+    if (content) {
+      Toast.show({
+        props: content,
+        visibilityTime: content.tone === 'danger' ? 6000 : 3000,
+      });
+    }
+  }, [content]);
+
   // A closing sheet passes its toast to the host below, unless it reports that sheet's error.
   useEffect(
     () => () => {
@@ -85,19 +105,20 @@ export function ToastHost() {
     },
     [],
   );
+
+  // Most sheets never show a toast, and its animated container is slow to mount.
   return (
-    <Toast
-      type="card"
-      config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.xxs}
-      swipeable={false}
-      onShow={() => {
-        visibleContent.current = latestContent;
-      }}
-      onHide={() => {
-        visibleContent.current = null;
-      }}
-    />
+    content && (
+      <Toast
+        type="card"
+        config={TOAST_CONFIG}
+        topOffset={insets.top + spacing.xxs}
+        swipeable={false}
+        onHide={() => {
+          visibleContent.current = null;
+        }}
+      />
+    )
   );
 }
 
