@@ -74,3 +74,19 @@ test('a new line scrolls into view in a full cart', async ({
     getButton(tablet, '1 × Cream cheese, 8 oz'),
   ).not.toBeInViewport();
 });
+
+test('another category starts at its first item', async ({
+  openDevice,
+  demoAccount,
+}) => {
+  const phone = await openDevice({viewport: PHONE});
+  await openRegister(phone, demoAccount);
+  await getButton(phone, 'Mark items sold out').scrollIntoViewIfNeeded();
+  await expect(getButton(phone, 'Plain')).not.toBeInViewport();
+
+  await chooseOption(phone, 'Spreads');
+
+  await expect(getButton(phone, 'Cream cheese, 8 oz')).toBeInViewport({
+    ratio: 1,
+  });
+});

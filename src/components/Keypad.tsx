@@ -1,3 +1,5 @@
+import {memo} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {radii, sizes} from '../theme/tokens';
 import {Icon} from './Icon';
@@ -21,6 +23,25 @@ interface KeypadProps {
   disabled?: boolean;
 }
 
+interface DigitKeyProps extends Pick<KeypadProps, 'onDigits' | 'disabled'> {
+  digits: string;
+}
+
+const DigitKey = memo(({digits, disabled, onDigits}: DigitKeyProps) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={digits === '.' ? 'Decimal point' : digits}
+      disabled={disabled}
+      onPress={() => onDigits(digits)}
+      style={styles.key}>
+      <Text variant="title" style={styles.digit}>
+        {digits}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** A numeric keypad that grows to fill its parent's spare height. */
 export function Keypad({
   onDigits,
@@ -30,18 +51,15 @@ export function Keypad({
   disabled,
 }: KeypadProps) {
   const styles = useStyles();
+  const reportDigits = useLatestCallback(onDigits);
 
   const renderDigitKey = (digits: string) => (
-    <Touchable
+    <DigitKey
       key={digits}
-      label={digits === '.' ? 'Decimal point' : digits}
+      digits={digits}
       disabled={disabled}
-      onPress={() => onDigits(digits)}
-      style={styles.key}>
-      <Text variant="title" style={styles.digit}>
-        {digits}
-      </Text>
-    </Touchable>
+      onDigits={reportDigits}
+    />
   );
   const deleteKey = (
     <Touchable

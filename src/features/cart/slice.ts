@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {
   addLine,
   type Cart,
@@ -19,14 +19,15 @@ export const cartSlice = createSlice({
   name: 'cart',
   initialState: (): CartState => ({current: createCart(), base: null}),
   reducers: {
+    // `original` spares Immer a proxy for each line and modifier that a pure function reads.
     lineAdded(state, action: PayloadAction<OrderLine>) {
-      state.current = addLine(state.current, action.payload);
+      state.current = addLine(original(state).current, action.payload);
     },
     lineChanged(state, action: PayloadAction<OrderLine>) {
-      state.current = replaceLine(state.current, action.payload);
+      state.current = replaceLine(original(state).current, action.payload);
     },
     lineRemoved(state, action: PayloadAction<string>) {
-      state.current = removeLine(state.current, action.payload);
+      state.current = removeLine(original(state).current, action.payload);
     },
     orderTypeChanged(state, action: PayloadAction<OrderType>) {
       state.current.type = action.payload;

@@ -58,6 +58,16 @@ test.each([
   },
 );
 
+test('closing the search returns to the chosen category', async () => {
+  await launchRegister();
+  await pressControl('radio', 'Sweets');
+  await pressButton('Search');
+
+  await pressButton('Close search');
+
+  expect(screen.getByRole('radio', {name: 'Sweets'})).toBeChecked();
+});
+
 test('a group at its maximum disables its other options', async () => {
   await launchRegister();
   await pressButton('Lox sandwich');

@@ -55,7 +55,6 @@ export function SaleSummary({
   const needsCashier =
     calculateChangeCents(finalPayment) > 0 || problems.length > 0;
   const returnsAutomatically = isFocused && !needsCashier && hasNumber(order);
-  const showsReceipt = useHasElapsed(RECEIPT_DELAY_MS);
 
   useEffect(() => {
     if (returnsAutomatically) {
@@ -110,10 +109,16 @@ export function SaleSummary({
         </Column>
         <Card padding={isWide ? 'xl' : 'lg'} style={styles.grow}>
           <SectionLabel>Receipt</SectionLabel>
-          {showsReceipt && <ReceiptView hidesHeader order={order} />}
+          <DelayedReceipt order={order} />
         </Card>
       </Grid>
     </Screen>
+  );
+}
+
+function DelayedReceipt({order}: {order: Order}) {
+  return (
+    useHasElapsed(RECEIPT_DELAY_MS) && <ReceiptView hidesHeader order={order} />
   );
 }
 
