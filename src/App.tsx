@@ -21,7 +21,7 @@ export function App({platform}: {platform: Platform}) {
   const [{reduxStore, rehydration}] = useState(() => createReduxStore(runtime));
 
   useEffect(() => {
-    rehydration.then(() => reduxStore.dispatch(startApp()));
+    reduxStore.dispatch(startApp(rehydration));
     // JavaScript timers stop in the background, so the next poll may be far off.
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {

@@ -29,8 +29,7 @@ export class HeadlessApp {
   /** Starts the app on whatever `platform` has stored. */
   static async start(platform: MemoryPlatform): Promise<HeadlessApp> {
     const app = new HeadlessApp(platform);
-    await app.rehydration;
-    await app.dispatch(startApp());
+    await app.dispatch(startApp(app.rehydration));
     return app;
   }
 

@@ -91,6 +91,8 @@ export class MemoryPlatform implements Platform {
     confirmIdentity: async () => this.biometricSensor === 'accepts',
   };
 
+  async waitUntilIdle(): Promise<void> {}
+
   readonly keepScreenAwake = (): (() => void) => {
     this.isScreenKeptAwake = true;
     return () => {

@@ -1,4 +1,5 @@
 import * as idb from 'idb-keyval';
+import {waitUntilIdle} from '../../src/platform/idle';
 import type {KeyValueStorage, Platform} from '../../src/platform/types';
 import {openWebSocket} from '../../src/platform/webSocket';
 import {BrowserCalendar} from './BrowserCalendar';
@@ -47,6 +48,7 @@ export const browserPlatform: Platform = {
   },
   httpAdapter: 'xhr',
   openSocket: openWebSocket,
+  waitUntilIdle,
   biometrics: {
     isAvailable: async () => true,
     confirmIdentity: async promptMessage =>

@@ -21,6 +21,10 @@ export function getTimestampAfter(
   return previous && previous >= now ? addMilliseconds(previous, 1) : now;
 }
 
+export function getMinuteEnd(timestamp: string): string {
+  return new Date(new Date(timestamp).setUTCSeconds(59, 999)).toISOString();
+}
+
 export function getElapsedMs(start: string, end: string): number {
   return Date.parse(end) - Date.parse(start);
 }

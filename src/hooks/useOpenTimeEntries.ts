@@ -1,6 +1,6 @@
-import moment from 'moment-timezone';
 import {groupBy} from '../domain/collections';
 import {type OpenEntries, splitOpenEntries} from '../domain/shifts/timeClock';
+import {getMinuteEnd} from '../domain/time';
 import {selectTimeEntries} from '../features/shifts/timeClockSelectors';
 import {useAppSelector} from './redux';
 import {useClockValue} from './useClockValue';
@@ -9,9 +9,7 @@ import {useClockValue} from './useClockValue';
 export function useOpenTimeEntries(): OpenEntries {
   const entries = useAppSelector(selectTimeEntries);
   // Rounded up, so no entry is listed as running that `clockOut` already treats as missed.
-  const minuteEnd = useClockValue(now =>
-    moment.utc(now).endOf('minute').toISOString(),
-  );
+  const minuteEnd = useClockValue(getMinuteEnd);
   const {running, missed} = splitOpenEntries(entries, minuteEnd);
   const entriesByStaffId = groupBy(running, entry => entry.staffId);
   return {

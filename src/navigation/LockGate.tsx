@@ -14,6 +14,7 @@ import {LazyStaffScreens} from './lazyComponents';
 /** Shows the staff switch while locked. The screens stay mounted, so no edit is lost. */
 export function LockGate() {
   const isLocked = useAppSelector(selectIsLocked);
+  const isReady = useAppSelector(state => state.session.phase === 'ready');
   useSyncToasts();
   useDrawerFailureToast();
   useEffect(() => {
@@ -23,16 +24,16 @@ export function LockGate() {
   }, [isLocked]);
 
   return (
-    <Column fill>
+    <>
       <SyncFailureBanner />
       <Column fill aria-hidden={isLocked} style={isLocked && styles.hidden}>
         <Suspense fallback={!isLocked && <StartingScreen />}>
-          <LazyStaffScreens />
+          {isReady && <LazyStaffScreens />}
         </Suspense>
       </Column>
       {isLocked && <EndedTimerBanner />}
-      {isLocked && <StaffSwitchScreen />}
-    </Column>
+      {isLocked && <StaffSwitchScreen canUnlock={isReady} />}
+    </>
   );
 }
 

@@ -19,6 +19,7 @@ const SCREENS_BY_PHASE: Record<SessionPhase, ComponentType> = {
   signedOut: LazySignInScreen,
   storeSetup: LazyStoreSetupScreen,
   firstSync: FirstSyncScreen,
+  loadingOrders: ModeGate,
   ready: ModeGate,
 };
 
@@ -28,8 +29,8 @@ export function SessionGate() {
   return (
     <>
       <AlarmScheduler />
-      {/* The key closes any open dialog when the phase changes. */}
-      <DialogProvider key={phase}>
+      {/* The key closes any open dialog when `PhaseScreen` changes. */}
+      <DialogProvider key={phase === 'loadingOrders' ? 'ready' : phase}>
         <Suspense fallback={<StartingScreen />}>
           <PhaseScreen />
         </Suspense>

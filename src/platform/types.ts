@@ -143,6 +143,8 @@ export interface Platform {
   network: NetworkMonitor;
   httpAdapter: AxiosRequestConfig['adapter'];
   openSocket(url: string, handlers: SocketHandlers): Socket;
+  /** Resolves once pending renders are done, so that the work that follows delays none. */
+  waitUntilIdle(): Promise<void>;
   biometrics: Biometrics;
   notifications: Notifications;
   /** Keeps the screen on until the returned function is called. */

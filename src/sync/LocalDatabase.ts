@@ -63,19 +63,30 @@ export class LocalDatabase {
     this.jobStorage = createPrintJobStorage(storage, storeId);
   }
 
-  loadRecords(): Promise<void> {
+  /** Orders are most of the data, so `onPreload` receives all other records first. */
+  loadRecords(
+    onPreload: (records: TypedRecord[]) => Promise<void>,
+  ): Promise<void> {
+    const {cache, queue} = this;
+    const listRecords = () => [
+      ...cache.listRecords(),
+      ...queue.listEntries().map(entry => entry.change),
+    ];
     return this.runWrite(async () => {
       const storageKeys = await this.storage.getAllKeys();
       const [jobs] = await Promise.all([
         this.jobStorage.loadJobs(storageKeys),
-        this.cache.loadRecords(storageKeys),
-        this.queue.loadEntries(storageKeys),
+        cache.loadPosition(),
+        cache.loadRecords(storageKeys.filter(key => !cache.isOrderKey(key))),
+        queue.loadEntries(storageKeys),
       ]);
+      const otherRecords = listRecords().filter(({type}) => type !== 'order');
+      await onPreload(
+        buildDatabaseUpdate(cache, queue, otherRecords).visibleRecords,
+      );
+      await cache.loadRecords(storageKeys.filter(key => cache.isOrderKey(key)));
       this.unreportedJobs.push(...jobs);
-      return [
-        ...this.cache.listRecords(),
-        ...this.queue.listEntries().map(entry => entry.change),
-      ];
+      return listRecords();
     });
   }
 

@@ -15,6 +15,7 @@ function buildVersion(revision: number): ConfirmedRecord {
 async function loadCache(storage: MemoryStorage): Promise<RecordCache> {
   const cache = new RecordCache(storage, 'record/', 'position');
   await cache.loadRecords(await storage.getAllKeys());
+  await cache.loadPosition();
   return cache;
 }
 

@@ -32,6 +32,13 @@ export class RecordCache {
       storageKeys.filter(key => key.startsWith(this.keyPrefix)),
     );
     records.forEach(record => this.records.set(getRecordKey(record), record));
+  }
+
+  isOrderKey(storageKey: string): boolean {
+    return storageKey.startsWith(`${this.keyPrefix}order/`);
+  }
+
+  async loadPosition(): Promise<void> {
     this.position =
       (await readJson(this.storage, this.positionKey)) ?? this.position;
   }

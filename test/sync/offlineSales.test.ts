@@ -190,3 +190,17 @@ test('keeps a change that is saved while its record is being pushed', async () =
   ]);
   expect(countChanges(app).waiting).toBe(0);
 });
+
+test('the poll pushes a sale if the device never becomes idle', async () => {
+  const {app, serverStore} = await startSyncedDevice();
+  jest
+    .spyOn(app.platform, 'waitUntilIdle')
+    .mockReturnValue(new Promise(() => {}));
+  await sellItem(app);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(serverStore.listRecords('order')).toHaveLength(0);
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(serverStore.listRecords('order')).toHaveLength(1);
+});

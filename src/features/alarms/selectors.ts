@@ -12,6 +12,7 @@ import {
 } from '../production/selectors';
 import {selectTable} from '../records/selectors';
 import type {RootState} from '../reduxStore';
+import {selectIsStoreOpen} from '../session/selectors';
 
 const NO_TIMERS: Timer[] = [];
 
@@ -50,7 +51,7 @@ const selectTimers = createSelector(
 
 /** Returns the running and ended timers for which this device raises alarms, in deadline order. */
 export function selectAlarmTimers(state: RootState): Timer[] {
-  return state.session.phase === 'ready' &&
+  return selectIsStoreOpen(state) &&
     !state.preferences.isPickupScreenOn &&
     selectIsChannelEnabled(state, 'timers')
     ? selectTimers(state)

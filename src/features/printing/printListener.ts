@@ -8,8 +8,10 @@ import {needsDrawerKick} from './planDrawerKick';
 import {processJobs} from './queueThunks';
 
 function hasLoadedRecords(state: RootState): boolean {
+  const {phase, current} = state.session;
   return (
-    selectRecord(state, 'store', state.session.current?.storeId) !== undefined
+    (phase === 'ready' || phase === 'firstSync') &&
+    selectRecord(state, 'store', current?.storeId) !== undefined
   );
 }
 

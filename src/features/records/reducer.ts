@@ -1,5 +1,5 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
-import type {RecordOf, RecordType} from '../../domain/types';
+import type {RecordOf, RecordType, TypedRecord} from '../../domain/types';
 import type {DatabaseUpdate} from '../../sync/visibleRecords';
 import {sessionEnded} from '../session/slice';
 
@@ -15,9 +15,15 @@ export const databaseUpdated = createAction<DatabaseUpdate>(
   'records/databaseUpdated',
 );
 
+/** Holds every record except the orders. The first `databaseUpdated` repeats them. */
+export const recordsPreloaded = createAction<TypedRecord[]>(
+  'records/recordsPreloaded',
+);
+
 function applyUpdate(
   state: RecordsState,
-  {visibleRecords, removedRecords}: DatabaseUpdate,
+  visibleRecords: TypedRecord[],
+  removedRecords: TypedRecord[] = [],
 ): RecordsState {
   const copies: Partial<Record<RecordType, Map<string, RecordOf<RecordType>>>> =
     {};
@@ -35,6 +41,10 @@ export function recordsReducer(
   action: UnknownAction,
 ): RecordsState {
   if (databaseUpdated.match(action)) {
+    const {visibleRecords, removedRecords} = action.payload;
+    return applyUpdate(state, visibleRecords, removedRecords);
+  }
+  if (recordsPreloaded.match(action)) {
     return applyUpdate(state, action.payload);
   }
   return sessionEnded.match(action) ? {} : state;

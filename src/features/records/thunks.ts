@@ -11,7 +11,7 @@ import {buildActionContext} from './actionContext';
 import {selectRequiredRecord} from './selectors';
 
 /**
- * The only way to write records: persists them, updates Redux, then starts a sync.
+ * The only way to write records: persists them, updates Redux, and syncs once they show.
  * `buildRecords` runs after all earlier saves, so `state` holds the latest versions.
  * Rejects, with nothing changed, if the device cannot write.
  */
@@ -31,7 +31,7 @@ export function saveRecords(
       {staffId: context.staffId, approvedById: author.approvedById ?? null},
       context.now,
     );
-    engine.requestSync();
+    runtime.platform.waitUntilIdle().then(() => engine.requestSync());
   };
 }
 

@@ -1,5 +1,6 @@
 import {hasNumber} from '../../domain/orders/numbers';
 import {addDays, getBusinessDate, getDayStart} from '../../domain/time';
+import type {TypedRecord} from '../../domain/types';
 import {isRefusal, RefusalError, UnreachableError} from '../../services/errors';
 import {subscribeToLiveUpdates} from '../../sync/liveUpdates';
 import {LocalDatabase} from '../../sync/LocalDatabase';
@@ -14,9 +15,9 @@ import {
 import {selectOrders} from '../orders/selectors';
 import {storeOpened} from '../preferences/slice';
 import {planJobs} from '../printing/planJobs';
-import {databaseUpdated} from '../records/reducer';
+import {databaseUpdated, recordsPreloaded} from '../records/reducer';
 import {selectRecord} from '../records/selectors';
-import type {AppThunk} from '../reduxStore';
+import type {AppThunk, RootState} from '../reduxStore';
 import {pullProgressed, syncFailed, syncSucceeded} from '../syncStatus/slice';
 import {selectStore} from './selectors';
 import {phaseChanged} from './slice';
@@ -34,7 +35,9 @@ export function openStore(
       update => dispatch(databaseUpdated(update)),
       writes => planJobs(getState(), writes, runtime.clock.getNow()),
     );
-    await database.loadRecords();
+    await database.loadRecords(records =>
+      dispatch(showLockScreenEarly(database, records)),
+    );
     dispatch(discardStaleCart(storeId));
     dispatch(storeOpened(storeId));
 
@@ -48,12 +51,11 @@ export function openStore(
     );
     runtime.closeConnection();
     runtime.connection = {database, engine, abortController};
-    // Each sign-in registers a new device, whose record the earlier session's data lacks.
-    const deviceId = getState().session.current?.deviceId;
-    const isReady =
-      database.getPullPosition().hasCompletedFirstPull &&
-      selectRecord(getState(), 'device', deviceId) !== undefined;
-    dispatch(phaseChanged(isReady ? 'ready' : 'firstSync'));
+    dispatch(
+      phaseChanged(
+        needsFirstSync(getState(), database) ? 'firstSync' : 'ready',
+      ),
+    );
 
     const requestSync = () => engine.requestSync();
     signal.addEventListener('abort', platform.network.subscribe(requestSync));
@@ -69,6 +71,31 @@ export function openStore(
     selectOrders(getState())
       .filter(order => !hasNumber(order))
       .forEach(order => dispatch(scheduleProvisionalNumber(order.id)));
+  };
+}
+
+function needsFirstSync(state: RootState, database: LocalDatabase): boolean {
+  return (
+    !database.getPullPosition().hasCompletedFirstPull ||
+    // Each sign-in registers a new device, whose record the earlier session's data lacks.
+    !selectRecord(state, 'device', state.session.current?.deviceId)
+  );
+}
+
+/** At launch, lets the orders load while the user looks for their name. */
+function showLockScreenEarly(
+  database: LocalDatabase,
+  records: TypedRecord[],
+): AppThunk {
+  return async (dispatch, getState, {platform}) => {
+    const {session, preferences} = getState();
+    if (session.phase === 'starting' && !preferences.isPickupScreenOn) {
+      dispatch(recordsPreloaded(records));
+      if (!needsFirstSync(getState(), database)) {
+        dispatch(phaseChanged('loadingOrders'));
+        await platform.waitUntilIdle();
+      }
+    }
   };
 }
 

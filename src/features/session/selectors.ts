@@ -4,12 +4,16 @@ import {createSelector, selectDateArgument} from '../createSelector';
 import {selectRequiredRecord} from '../records/selectors';
 import type {RootState} from '../reduxStore';
 
-/** Valid only in the `ready` phase. */
+export function selectIsStoreOpen({session}: RootState): boolean {
+  return session.phase === 'loadingOrders' || session.phase === 'ready';
+}
+
+/** Valid only while `selectIsStoreOpen`. */
 export function selectStore(state: RootState): Store {
   return selectRequiredRecord(state, 'store', state.session.current?.storeId);
 }
 
-/** Valid only in the `ready` phase. */
+/** Valid only while `selectIsStoreOpen`. */
 export function selectDevice(state: RootState): Device {
   return selectRequiredRecord(state, 'device', state.session.current?.deviceId);
 }

@@ -14,6 +14,8 @@ export type SessionPhase =
   | 'signedOut'
   | 'storeSetup'
   | 'firstSync'
+  /** The lock screen shows, but nobody can unlock it yet. */
+  | 'loadingOrders'
   | 'ready';
 
 interface SessionState {

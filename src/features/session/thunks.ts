@@ -17,8 +17,8 @@ import {buildStoreChoices, type StoreChoice} from './storeChoices';
 
 const SESSION_KEY = 'session';
 
-/** Resumes the stored session, without the network. */
-export function startApp(): AppThunk {
+/** Resumes the stored session, without the network. Its first reads overlap `rehydration`. */
+export function startApp(rehydration?: Promise<void>): AppThunk {
   return async (dispatch, _getState, {platform, clock, tokenStore}) => {
     try {
       const [session] = await Promise.all([
@@ -27,6 +27,7 @@ export function startApp(): AppThunk {
         clock.loadOffset(),
         tokenStore.loadTokens(),
         dispatch(loadPinFailures()),
+        rehydration,
       ]);
       // Both are required: iOS keeps keychain items after the app is deleted.
       if (session && tokenStore.getTokens()) {

@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform as ReactNativePlatform} from 'react-native';
 import {defaultServerUrl} from '../../../app.json';
+import {waitUntilIdle} from '../idle';
 import type {Platform} from '../types';
 import {openWebSocket} from '../webSocket';
 import {biometrics} from './biometrics';
@@ -21,6 +22,7 @@ export const nativePlatform: Platform = {
   network,
   httpAdapter: 'xhr',
   openSocket: openWebSocket,
+  waitUntilIdle,
   biometrics,
   notifications,
   keepScreenAwake,

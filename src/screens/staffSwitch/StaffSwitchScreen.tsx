@@ -18,7 +18,8 @@ import {spacing} from '../../theme/tokens';
 const TILE_WIDTH = 200;
 const MAX_COLUMN_COUNT = 4;
 
-export function StaffSwitchScreen() {
+/** A name that is tapped before `canUnlock` opens its keypad then. */
+export function StaffSwitchScreen({canUnlock}: {canUnlock: boolean}) {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMember = useAppSelector(selectActiveStaff).find(
     member => member.id === selectedId,
@@ -27,10 +28,12 @@ export function StaffSwitchScreen() {
     <>
       <StaffList onSelect={setSelectedId} />
       <Suspense>
-        <LazyPinPrompt
-          member={selectedMember}
-          onClose={() => setSelectedId(null)}
-        />
+        {canUnlock && (
+          <LazyPinPrompt
+            member={selectedMember}
+            onClose={() => setSelectedId(null)}
+          />
+        )}
       </Suspense>
     </>
   );
