@@ -1,4 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {mapValues} from '../domain/collections';
+import {createThemedStyles} from '../theme/createThemedStyles';
 import {useTheme} from '../theme/ThemeProvider';
 import {type ColorName, radii, sizes, spacing} from '../theme/tokens';
 import {Icon, type IconName} from './Icon';
@@ -36,16 +38,6 @@ interface ButtonProps extends BaseButtonProps {
   fill?: boolean;
 }
 
-function useVariantColors(variant: ButtonVariant) {
-  const {colors} = useTheme();
-  const {background, foreground} = VARIANTS[variant];
-  return {
-    backgroundColor: background ? colors[background] : undefined,
-    foreground,
-    spinnerColor: colors[foreground],
-  };
-}
-
 export function Button({
   label,
   accessibilityLabel = label,
@@ -57,21 +49,18 @@ export function Button({
   busy,
   fill,
 }: ButtonProps) {
-  const {backgroundColor, foreground, spinnerColor} = useVariantColors(variant);
+  const {colors} = useTheme();
+  const variantStyle = useVariantStyles()[variant];
+  const {foreground} = VARIANTS[variant];
   return (
     <Touchable
       label={accessibilityLabel}
       onPress={() => onPress()}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[
-        styles.base,
-        styles[size],
-        {backgroundColor},
-        fill && styles.fill,
-      ]}>
+      style={[styles.base, styles[size], variantStyle, fill && styles.fill]}>
       {busy ? (
-        <ActivityIndicator color={spinnerColor} aria-hidden />
+        <ActivityIndicator color={colors[foreground]} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={foreground} />
       )}
@@ -93,17 +82,24 @@ export function IconButton({
   variant = 'secondary',
   disabled,
 }: BaseButtonProps & {icon: IconName}) {
-  const {backgroundColor, foreground} = useVariantColors(variant);
+  const variantStyle = useVariantStyles()[variant];
+  const {foreground} = VARIANTS[variant];
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.base, {backgroundColor}]}>
+      style={[styles.base, variantStyle]}>
       <Icon name={icon} color={foreground} />
     </Touchable>
   );
 }
+
+const useVariantStyles = createThemedStyles(colors =>
+  mapValues(VARIANTS, ({background}) => ({
+    backgroundColor: background ? colors[background] : undefined,
+  })),
+);
 
 const styles = StyleSheet.create({
   base: {

@@ -1,4 +1,6 @@
 import type {ComponentProps} from 'react';
+import {StyleSheet} from 'react-native';
+import {mapValues} from '../domain/collections';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {radii, spacing, type SpacingName} from '../theme/tokens';
 import {Column} from './layout';
@@ -12,11 +14,15 @@ export function Card({padding = 'lg', gap = 'md', style, ...props}: CardProps) {
   return (
     <Column
       gap={gap}
-      style={[styles.card, {padding: spacing[padding]}, style]}
+      style={[styles.card, paddingStyles[padding], style]}
       {...props}
     />
   );
 }
+
+const paddingStyles = StyleSheet.create(
+  mapValues(spacing, padding => ({padding})),
+);
 
 /** Also for controls that look like a card. */
 export const useCardStyles = createThemedStyles(colors => ({

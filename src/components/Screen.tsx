@@ -1,7 +1,8 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {mapValues} from '../domain/collections';
 import {preventBreaksAfterNumbers} from '../domain/text';
-import {useGutter, useIsWide} from '../hooks/useIsWide';
+import {GUTTERS, useIsWide} from '../hooks/useIsWide';
 import {sizes} from '../theme/tokens';
 import {IconButton} from './Button';
 import {Column, Row, ScrollColumn} from './layout';
@@ -53,11 +54,13 @@ export function Screen({
   children,
   ...headerProps
 }: PropsWithChildren<ScreenProps>) {
-  const gutter = useGutter();
-  const gap = useIsWide() ? 'lg' : 'md';
-  const sidePadding = {paddingHorizontal: gutter};
+  const isWide = useIsWide();
+  const gap = isWide ? 'lg' : 'md';
+  const {topPadding, sidePadding, bottomPadding} = isWide
+    ? gutterStyles.wide
+    : gutterStyles.narrow;
   return (
-    <Column fill gap={gap} style={{paddingTop: gutter - 4}}>
+    <Column fill gap={gap} style={topPadding}>
       <Column style={sidePadding}>
         <Header
           {...headerProps}
@@ -71,7 +74,7 @@ export function Screen({
       {scroll ? (
         <ScrollColumn
           gap={gap}
-          contentContainerStyle={[sidePadding, {paddingBottom: gutter}]}>
+          contentContainerStyle={[sidePadding, bottomPadding]}>
           {children}
         </ScrollColumn>
       ) : (
@@ -80,12 +83,20 @@ export function Screen({
         </Column>
       )}
       {footer ? (
-        <Column gap="sm" style={[sidePadding, {paddingBottom: gutter}]}>
+        <Column gap="sm" style={[sidePadding, bottomPadding]}>
           {footer}
         </Column>
       ) : null}
     </Column>
   );
 }
+
+const gutterStyles = mapValues(GUTTERS, gutter =>
+  StyleSheet.create({
+    topPadding: {paddingTop: gutter - 4},
+    sidePadding: {paddingHorizontal: gutter},
+    bottomPadding: {paddingBottom: gutter},
+  }),
+);
 
 const styles = StyleSheet.create({header: {minHeight: sizes.minTouchTarget}});

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {mapValues, splitIntoChunks} from '../domain/collections';
-import {useTheme} from '../theme/ThemeProvider';
+import {createThemedStyles} from '../theme/createThemedStyles';
 import {spacing, type SpacingName} from '../theme/tokens';
 
 interface StackProps extends ViewProps {
@@ -104,8 +104,7 @@ export function ScrollColumn({
 }
 
 export function Divider() {
-  const {colors} = useTheme();
-  return <View style={[styles.divider, {backgroundColor: colors.border}]} />;
+  return <View style={useDividerStyles().divider} />;
 }
 
 export function Spacer() {
@@ -133,5 +132,8 @@ const styles = StyleSheet.create({
   wrappingRow: {flexDirection: 'row', flexWrap: 'wrap'},
   fill: {flex: 1},
   grow: {flexGrow: 1},
-  divider: {height: 1},
 });
+
+const useDividerStyles = createThemedStyles(colors => ({
+  divider: {height: 1, backgroundColor: colors.border},
+}));

@@ -2,6 +2,7 @@ import {useWindowDimensions} from 'react-native';
 import {sizes} from '../theme/tokens';
 
 const MEDIUM_MIN_WINDOW_WIDTH = 700;
+export const GUTTERS = {wide: 20, narrow: 16};
 
 /** Whether the window has room for the tablet layout. Follows rotation and split view. */
 export function useIsWide(): boolean {
@@ -15,5 +16,5 @@ export function useIsMedium(): boolean {
 
 /** Returns the padding between the screen's edge and its content. */
 export function useGutter(): number {
-  return useIsWide() ? 20 : 16;
+  return useIsWide() ? GUTTERS.wide : GUTTERS.narrow;
 }
