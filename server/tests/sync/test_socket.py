@@ -9,7 +9,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.models import User
 from config.asgi import application
-from tests.builders import build_change, build_paid_order, build_staff_member
+from tests.builders import build_category, build_change, build_paid_order, build_staff_member
 from tests.clients import DeviceClient, pull_page, push_changes, push_record, sign_in
 from tests.concurrency import TIMEOUT_SECONDS
 from tests.factories import StaffMemberFactory, UserFactory
@@ -91,6 +91,15 @@ async def test_push_over_64_kb_sends_a_notice(socket, device_client):
     await authenticate_socket(socket, device_client.tokens["token"])
 
     await push_orders(device_client, [build_paid_order() for _ in range(50)])
+
+    assert await socket.receive_output(TIMEOUT_SECONDS) == PULL_NOTICE
+
+
+async def test_push_of_51_small_records_sends_a_notice(socket, device_client):
+    await authenticate_socket(socket, device_client.tokens["token"])
+    changes = [build_change("category", build_category()) for _ in range(51)]
+
+    await database_sync_to_async(push_changes)(device_client, changes)
 
     assert await socket.receive_output(TIMEOUT_SECONDS) == PULL_NOTICE
 
