@@ -5,7 +5,6 @@ from collections.abc import Iterable
 from dataclasses import fields
 from datetime import timedelta
 from typing import Any
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.contrib.postgres.expressions import ArraySubquery
@@ -13,6 +12,7 @@ from django.db.models import Count, F, Max, Q, QuerySet, Sum, Value
 from django.db.models.functions import Coalesce, ExtractHour, Greatest
 
 from catalog.models import TaxClass
+from catalog.selectors import get_item_names
 from orders.models import Order, OrderLine, OrderState, OrderType
 from orders.selectors import query_state_time
 from reports.expressions import Median, ModifierCents
@@ -92,7 +92,7 @@ def list_hour_sales(scope: ReportScope) -> list[HourSales]:
     return [HourSales(**row) for row in rows]
 
 
-def list_item_sales(scope: ReportScope, item_names: dict[UUID, str]) -> list[ItemSales]:
+def list_item_sales(scope: ReportScope) -> list[ItemSales]:
     """Return the items sold, highest gross sales first."""
     rows: Iterable[Any] = (
         _filter_sold_lines(scope)
@@ -100,6 +100,7 @@ def list_item_sales(scope: ReportScope, item_names: dict[UUID, str]) -> list[Ite
         .annotate(Max("name_snapshot"), Sum("qty"), gross_cents=Sum(LINE_GROSS_CENTS))
         .order_by("-gross_cents", "item_id")
     )
+    item_names = get_item_names(scope.store_id, [item_id for item_id, *_ in rows])
     return [
         ItemSales(item_id, item_names.get(item_id, sold_name), qty, gross_cents)
         for item_id, sold_name, qty, gross_cents in rows

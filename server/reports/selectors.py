@@ -4,7 +4,6 @@ from dataclasses import replace
 from datetime import date, datetime
 from uuid import UUID
 
-from catalog.models import MenuItem
 from reports.refunds import SalesReduction, list_sales_reductions
 from reports.sales import (
     get_typical_wait_minutes,
@@ -53,13 +52,9 @@ def _list_net_day_sales(scope: ReportScope) -> list[DaySales]:
     return list_day_sales(scope, list_sales_reductions(scope))
 
 
-def _get_item_names(store_id: UUID) -> dict[UUID, str]:
-    return dict(MenuItem.objects.filter(store_id=store_id).values_list("id", "name"))
-
-
 @read_snapshot()
 def get_item_sales(*, store_id: UUID, start_date: date, end_date: date) -> list[ItemSales]:
-    return list_item_sales(ReportScope(store_id, start_date, end_date), _get_item_names(store_id))
+    return list_item_sales(ReportScope(store_id, start_date, end_date))
 
 
 @read_snapshot()
@@ -89,7 +84,6 @@ def _build_tax_report(
 @read_snapshot()
 def get_period_report(*, store_id: UUID, start_date: date, end_date: date) -> PeriodReport:
     scope = ReportScope(store_id, start_date, end_date)
-    item_names = _get_item_names(store_id)
     reductions = list_sales_reductions(scope)
     days = list_day_sales(scope, reductions)
     totals = sum_day_sales(days)
@@ -103,6 +97,6 @@ def get_period_report(*, store_id: UUID, start_date: date, end_date: date) -> Pe
         typical_wait_minutes=get_typical_wait_minutes(scope),
         tenders=tenders,
         cash=cash,
-        items=list_item_sales(scope, item_names),
-        waste=list_product_waste(scope, item_names),
+        items=list_item_sales(scope),
+        waste=list_product_waste(scope),
     )

@@ -3,13 +3,14 @@ from uuid import UUID
 
 from django.db.models import QuerySet, Sum
 
+from catalog.selectors import get_item_names
 from production.models import BakeBatch, BakeState, StockCount
 from reports.types import ProductWaste, ReportScope
 
 UNKNOWN_ITEM_NAME = "Removed item"
 
 
-def list_product_waste(scope: ReportScope, item_names: dict[UUID, str]) -> list[ProductWaste]:
+def list_product_waste(scope: ReportScope) -> list[ProductWaste]:
     """Return the products with logged waste or oven losses, largest quantity first."""
     entries = StockCount.objects.filter(store_id=scope.store_id, date__range=scope.date_range)
     bakes = BakeBatch.objects.filter(
@@ -19,6 +20,7 @@ def list_product_waste(scope: ReportScope, item_names: dict[UUID, str]) -> list[
     oven_loss_qtys = _sum_by_item(bakes, "lost_qty")
     # Adding counters drops the items whose sum is 0.
     wasted_qtys = _sum_by_item(entries, "wasted") + oven_loss_qtys
+    item_names = get_item_names(scope.store_id, wasted_qtys.keys())
     rows = [
         ProductWaste(
             item_id=item_id,
