@@ -1,4 +1,6 @@
+import {memo} from 'react';
 import {FlatList} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {Column} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import type {BoardState} from '../../../domain/orders/board';
@@ -16,13 +18,22 @@ const EMPTY_MESSAGES: Record<BoardState, string> = {
   completed: 'None completed yet',
 };
 
-export function BoardColumn({
-  state,
-  orders,
-}: {
+interface BoardColumnProps {
   state: BoardState;
   orders: Order[];
-}) {
+}
+
+/** Each change of an order rebuilds every column's array, though it affects at most two. */
+function arePropsEqual(
+  previous: BoardColumnProps,
+  next: BoardColumnProps,
+): boolean {
+  return (
+    previous.state === next.state && shallowEqual(previous.orders, next.orders)
+  );
+}
+
+export const BoardColumn = memo(({state, orders}: BoardColumnProps) => {
   const styles = useStyles();
   const advanceOrder = useAdvanceOrder();
   return (
@@ -48,7 +59,7 @@ export function BoardColumn({
       }
     />
   );
-}
+}, arePropsEqual);
 
 const useStyles = createThemedStyles(colors => ({
   list: {gap: spacing.md, paddingBottom: spacing.lg},
