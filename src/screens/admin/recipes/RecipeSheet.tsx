@@ -1,39 +1,16 @@
 import {FormColumns} from '../../../components/form/FormColumns';
 import {FormTextField} from '../../../components/form/formFields';
 import {FormSheet} from '../../../components/form/FormSheet';
-import {useZodForm} from '../../../components/form/useZodForm';
 import {Grid} from '../../../components/layout';
-import {
-  buildRecipeSchema,
-  type RecipeInput,
-} from '../../../domain/production/recipeSchema';
 import type {Recipe} from '../../../domain/types';
 import {addRecipe, editRecipe} from '../../../features/dough/thunks';
-import {selectRecipes} from '../../../features/production/selectors';
-import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {useAppDispatch} from '../../../hooks/redux';
 import {FormSection} from '../menu/components/FormSection';
 import {NameField} from '../NameField';
 import {IngredientFields} from './IngredientFields';
 import {RecipeDeletion} from './RecipeDeletion';
+import {type RecipeForm, useRecipeForm} from './recipeForm';
 import {RecipeSummary} from './RecipeSummary';
-
-const NEW_RECIPE_INPUT: RecipeInput = {
-  name: '',
-  ingredients: ['Water', 'Salt', 'Yeast'].map(name => ({name, bakersPct: ''})),
-  pieceWeightG: '110',
-  minRetardH: '12',
-  maxRetardH: '36',
-};
-
-function convertToInput(recipe: Recipe): RecipeInput {
-  return {
-    name: recipe.name,
-    ingredients: recipe.ingredients,
-    pieceWeightG: String(recipe.pieceWeightG),
-    minRetardH: String(recipe.minRetardH),
-    maxRetardH: String(recipe.maxRetardH),
-  };
-}
 
 interface RecipeSheetProps {
   /** Undefined to add a new recipe. */
@@ -41,15 +18,17 @@ interface RecipeSheetProps {
   onClose(): void;
 }
 
-export function RecipeSheet({recipe, onClose}: RecipeSheetProps) {
+export function RecipeSheet(props: RecipeSheetProps) {
+  return <RecipeFormSheet {...props} form={useRecipeForm(props.recipe)} />;
+}
+
+/** For a caller whose `form` must outlive the sheet. */
+export function RecipeFormSheet({
+  recipe,
+  form,
+  onClose,
+}: RecipeSheetProps & {form: RecipeForm}) {
   const dispatch = useAppDispatch();
-  const otherRecipes = useAppSelector(selectRecipes).filter(
-    ({id}) => id !== recipe?.id,
-  );
-  const form = useZodForm(
-    buildRecipeSchema(otherRecipes),
-    recipe ? convertToInput(recipe) : NEW_RECIPE_INPUT,
-  );
   const {control} = form;
   const integerProps = {
     control,

@@ -141,6 +141,37 @@ test('edits survive the idle lock', async () => {
   expect(getSavedItem().priceCents).toBe(325);
 });
 
+describe('an unfinished recipe', () => {
+  beforeEach(async () => {
+    await openCoffeeEditor();
+    await pressControl('switch', 'Baked here');
+    await pressButton('Add recipe');
+    await fillField('Name', 'House dough');
+    await fillField('Water percentage', '57');
+  });
+
+  test('can be finished after the idle lock', async () => {
+    await advanceTime(3 * MINUTE_MS);
+    await unlockAs('manager');
+
+    await pressButton('Finish the recipe');
+    await fillField('Salt percentage', '2');
+    await fillField('Yeast percentage', '1');
+    await pressButton('Save');
+
+    expect(getButton('Dough recipe: House dough')).toBeOnTheScreen();
+  });
+
+  test('starts empty after it is discarded', async () => {
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await pressButton('Add recipe');
+
+    expect(screen.queryByDisplayValue('57')).toBeNull();
+  });
+});
+
 test('deletes an unsold item after a confirmation by name', async () => {
   const {getSavedItem} = await openCoffeeEditor();
   await pressButton('Delete item');

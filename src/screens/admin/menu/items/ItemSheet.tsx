@@ -19,6 +19,7 @@ import {
 import {saveItem} from '../../../../features/menu/thunks';
 import {useAppDispatch, useAppSelector} from '../../../../hooks/redux';
 import {useCurrency} from '../../../../hooks/useCurrency';
+import {useRecipeForm} from '../../recipes/recipeForm';
 import {BakingSection} from './sections/BakingSection';
 import {DeleteSection} from './sections/DeleteSection';
 import {DetailsSection} from './sections/DetailsSection';
@@ -52,6 +53,8 @@ export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
     buildItemSchema({item, items, categories, currency}),
     initialValues,
   );
+  // The idle lock unmounts the sheet's fields and dialogs, but not this component.
+  const newRecipeForm = useRecipeForm();
   const upload = usePhotoUpload(photoKey =>
     form.setValue('photoKey', photoKey, {shouldDirty: true}),
   );
@@ -80,7 +83,7 @@ export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
             isNew={!item}
             upload={upload}
           />
-          <BakingSection control={form.control} />
+          <BakingSection control={form.control} newRecipeForm={newRecipeForm} />
         </>
         <>
           <SellingSection control={form.control} />

@@ -8,9 +8,9 @@ import {WEEKDAY_NAMES} from '../../../../../domain/openingHours';
 import {DEFAULT_OVEN_MINUTES} from '../../../../../domain/production/bake';
 import {FormSection} from '../../components/FormSection';
 import type {ItemSectionProps} from './ItemSectionProps';
-import {RecipeField} from './RecipeField';
+import {RecipeField, type RecipeFieldProps} from './RecipeField';
 
-export function BakingSection({control}: ItemSectionProps) {
+export function BakingSection({control, newRecipeForm}: RecipeFieldProps) {
   const isBaked = useWatch({control, name: 'bakedProduct'});
 
   return (
@@ -43,7 +43,7 @@ export function BakingSection({control}: ItemSectionProps) {
               selectTextOnFocus
             />
           </Grid>
-          <RecipeField control={control} />
+          <RecipeField control={control} newRecipeForm={newRecipeForm} />
         </>
       )}
     </FormSection>

@@ -1,4 +1,4 @@
-import {useController} from 'react-hook-form';
+import {useController, useFormState} from 'react-hook-form';
 import {Button} from '../../../../../components/Button';
 import {Field} from '../../../../../components/form/Field';
 import {SelectField} from '../../../../../components/form/SelectField';
@@ -6,18 +6,32 @@ import {useDialog} from '../../../../../components/overlays/dialogs';
 import {listIds} from '../../../../../domain/collections';
 import {selectRecipes} from '../../../../../features/production/selectors';
 import {useAppSelector, useGetState} from '../../../../../hooks/redux';
-import {RecipeSheet} from '../../../recipes/RecipeSheet';
+import type {RecipeForm} from '../../../recipes/recipeForm';
+import {RecipeFormSheet} from '../../../recipes/RecipeSheet';
 import {listRecordChoices, NONE_CHOICE} from '../../components/recordChoices';
 import type {ItemSectionProps} from './ItemSectionProps';
 
-export function RecipeField({control}: ItemSectionProps) {
+export interface RecipeFieldProps extends ItemSectionProps {
+  newRecipeForm: RecipeForm;
+}
+
+export function RecipeField({control, newRecipeForm}: RecipeFieldProps) {
   const showDialog = useDialog();
   const getState = useGetState();
   const recipes = useAppSelector(selectRecipes);
   const {field} = useController({control, name: 'baking.recipeId'});
+  const {isDirty} = useFormState({control: newRecipeForm.control});
 
   async function addRecipe(): Promise<void> {
-    await showDialog(close => <RecipeSheet onClose={close} />);
+    await showDialog(close => (
+      <RecipeFormSheet
+        form={newRecipeForm}
+        onClose={() => {
+          close();
+          newRecipeForm.reset();
+        }}
+      />
+    ));
     const previousIds = listIds(recipes);
     const addedRecipe = selectRecipes(getState()).find(
       ({id}) => !previousIds.includes(id),
@@ -42,7 +56,7 @@ export function RecipeField({control}: ItemSectionProps) {
       <Button
         variant="tinted"
         icon="add"
-        label="Add recipe"
+        label={isDirty ? 'Finish the recipe' : 'Add recipe'}
         onPress={addRecipe}
       />
     </Field>
