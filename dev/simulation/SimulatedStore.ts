@@ -140,6 +140,7 @@ export class SimulatedStore {
   ): ReturnType<Operation> {
     const {run} = this.environment;
     await device.runDueTimers();
+    device.hasLostClockOffset = false;
     const appTimeMs = Date.parse(device.getAppTime());
     const clockErrorMs = appTimeMs - run.nowMs;
     const businessDate = this.calendar.getBusinessDate(appTimeMs);

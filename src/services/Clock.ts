@@ -8,6 +8,7 @@ const TOLERANCE_MS = 2000;
 /** The device's clock, corrected by its last known offset from the server's. */
 export class Clock {
   private offsetMs = 0;
+  private isOffsetStored = true;
   private lastServerTimeMs = 0;
 
   constructor(private readonly storage: KeyValueStorage) {}
@@ -44,8 +45,18 @@ export class Clock {
       this.offsetMs > maxOffsetMs + TOLERANCE_MS
     ) {
       this.offsetMs = minOffsetMs;
-      // If this write fails, the first response after a restart corrects the offset.
-      writeJson(this.storage, STORAGE_KEY, this.offsetMs).catch(() => {});
+      this.isOffsetStored = false;
+    }
+    this.storeOffset();
+  }
+
+  /** Writes a changed offset in the background. After a failure, the next call tries again. */
+  storeOffset(): void {
+    if (!this.isOffsetStored) {
+      this.isOffsetStored = true;
+      writeJson(this.storage, STORAGE_KEY, this.offsetMs).catch(() => {
+        this.isOffsetStored = false;
+      });
     }
   }
 }

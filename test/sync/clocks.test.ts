@@ -27,6 +27,38 @@ test('dates a sale by the server clock, also after an offline restart', async ()
   ]);
 });
 
+describe('a clock correction that a full disk could not store', () => {
+  async function correctClockOnFullDisk() {
+    const {app, server} = await startSyncedDevice();
+    interceptRequests(server, async ({forwardRequest}) => ({
+      ...(await forwardRequest()),
+      headers: {'server-time': '2026-01-16T09:00:00.000Z'},
+    }));
+    app.platform.storage.isFull = true;
+    await app.runSyncCycle();
+    app.platform.storage.isFull = false;
+    return {app, server};
+  }
+
+  test('is stored after the next response', async () => {
+    const {app, server} = await correctClockOnFullDisk();
+
+    await app.runSyncCycle();
+
+    const {runtime} = await restartOffline(app, server);
+    expect(runtime.clock.getNow()).toBe('2026-01-16T09:00:00.000Z');
+  });
+
+  test('is stored with the next offline sale', async () => {
+    const {app, server} = await correctClockOnFullDisk();
+
+    await sellOffline(app, 1);
+
+    const {runtime} = await restartOffline(app, server);
+    expect(runtime.clock.getNow()).toBe('2026-01-16T09:00:00.000Z');
+  });
+});
+
 test('applies an edit from a clock that is behind the version it edits', async () => {
   const {app, serverStore} = await startSyncedDevice();
   await setOnlineAndSync(app, false);

@@ -26,6 +26,8 @@ export class SimulatedDevice {
   readonly platform: KillablePlatform;
   clockSkewMs = 0;
   launchCount = 0;
+  /** Whether a kill during the current operation lost a clock correction that was not yet on disk. */
+  hasLostClockOffset = false;
   app!: HeadlessApp;
   private appProcess!: AppProcess;
   private role: Role = 'manager';
@@ -118,6 +120,10 @@ export class SimulatedDevice {
     thunk: AppThunk<unknown>,
     isSaved: () => boolean,
   ): Promise<boolean> {
+    if (this.hasLostClockOffset) {
+      // The ledger has the operation's time and date from before the kill, so the operation ends.
+      return false;
+    }
     const outcome = await this.runThunk(thunk);
     const wasSaved = isSaved();
     if (outcome === (wasSaved ? 'failed' : 'confirmed')) {
@@ -186,7 +192,9 @@ export class SimulatedDevice {
     if (!this.appProcess.isAlive) {
       this.environment.run.countFault('appKill');
       this.network.abandonRequests();
+      const previousAppTime = this.getAppTime();
       await this.launchApp();
+      this.hasLostClockOffset ||= this.getAppTime() !== previousAppTime;
       this.unlockAs(this.role);
     }
   }

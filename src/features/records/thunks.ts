@@ -26,6 +26,7 @@ export function saveRecords(
       runtime.clock.getNow(),
       author.staffId,
     );
+    runtime.clock.storeOffset();
     await database.saveRecords(
       () => buildRecords(getState(), context),
       {staffId: context.staffId, approvedById: author.approvedById ?? null},
