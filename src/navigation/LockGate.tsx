@@ -24,7 +24,7 @@ export function LockGate() {
   }, [isLocked]);
 
   return (
-    <>
+    <Column fill>
       <SyncFailureBanner />
       <Column fill aria-hidden={isLocked} style={isLocked && styles.hidden}>
         <Suspense fallback={!isLocked && <StartingScreen />}>
@@ -33,7 +33,7 @@ export function LockGate() {
       </Column>
       {isLocked && <EndedTimerBanner />}
       {isLocked && <StaffSwitchScreen canUnlock={isReady} />}
-    </>
+    </Column>
   );
 }
 
