@@ -97,7 +97,10 @@ async def test_push_over_64_kb_sends_a_notice(socket, device_client):
 
 async def test_push_of_51_small_records_sends_a_notice(socket, device_client):
     await authenticate_socket(socket, device_client.tokens["token"])
-    changes = [build_change("category", build_category()) for _ in range(51)]
+    changes = [
+        build_change("category", build_category(), staffId=device_client.staff_id)
+        for _ in range(51)
+    ]
 
     await database_sync_to_async(push_changes)(device_client, changes)
 
