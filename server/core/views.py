@@ -1,9 +1,11 @@
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 
 from django.db import connection
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.exceptions import ValidationError
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -16,9 +18,15 @@ from core.throttling import AddressRateLimit
 
 def validate_input(serializer_class: type[Serializer[Any]], data: Any) -> dict[str, Any]:
     """Return the validated form of `data`, or raise ValidationError."""
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    if data is None:
+        raise ValidationError("No data provided")
+    return dict(_get_shared_serializer(serializer_class).run_validation(data))
+
+
+@cache
+def _get_shared_serializer(serializer_class: type[Serializer[Any]]) -> Serializer[Any]:
+    """Building a serializer's fields costs more than validating a request."""
+    return serializer_class()
 
 
 class PublicView(APIView):

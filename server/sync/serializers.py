@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from core.fields import PastTimestampField
 from core.serializers import CamelCaseSerializer
+from core.views import validate_input
 from sync.changes import Change, Record
 from sync.outcomes import ChangeOutcome
 from sync.registry import RECORD_TYPES
@@ -43,15 +44,9 @@ class PullQuerySerializer(CamelCaseSerializer):
     limit = serializers.IntegerField(min_value=1, max_value=MAX_PULL_SIZE, default=MAX_PULL_SIZE)
 
 
-# Shared instances: building a serializer's fields costs more than validating a request.
-PUSH_ENVELOPE = PushEnvelopeSerializer()
-PUSH_QUERY = PushQuerySerializer()
-PULL_QUERY = PullQuerySerializer()
-
-
 def parse_changes(data: Any) -> list[Change]:
     """Return the changes of a push's body. Their records are not yet validated."""
-    return [Change(**change) for change in PUSH_ENVELOPE.run_validation(data)["changes"]]
+    return [Change(**change) for change in validate_input(PushEnvelopeSerializer, data)["changes"]]
 
 
 def serialize_confirmed_record(type_name: str, record: Record) -> dict[str, Any]:

@@ -8,14 +8,13 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_device, get_store
 from core.serializers import ErrorSerializer
+from core.views import validate_input
 from sync.epochs import SINCE_PARAMETER, accept_cursor, issue_cursor
 from sync.pages import Page, serialize_page
 from sync.pull import pull_records
 from sync.push import push_changes
 from sync.schema import PUSH_REQUEST, PullPageSerializer, PushResponseSerializer
 from sync.serializers import (
-    PULL_QUERY,
-    PUSH_QUERY,
     PullQuerySerializer,
     PushQuerySerializer,
     parse_changes,
@@ -38,7 +37,7 @@ class SyncView(APIView):
     def get(self, request: Request) -> Response:
         """Return one page of the records that changed after the cursor."""
         store, device = get_store(request), get_device(request)
-        query = PULL_QUERY.run_validation(request.query_params)
+        query = validate_input(PullQuerySerializer, request.query_params)
         with accept_cursor(store=store, device=device, since=query.get("since")) as cursor:
             page = pull_records(store=store, cursor=cursor, limit=query["limit"])
         return Response(_issue_page(request, page))
@@ -52,7 +51,7 @@ class SyncView(APIView):
     def post(self, request: Request) -> Response:
         """Apply a queue of changes in order, and return one result per change."""
         store, device = get_store(request), get_device(request)
-        query = PUSH_QUERY.run_validation(request.query_params)
+        query = validate_input(PushQuerySerializer, request.query_params)
         since = request.query_params.get("since")
         with accept_cursor(store=store, device=device, since=since) as cursor:
             result = push_changes(
