@@ -14,8 +14,7 @@ from orders.models import Order
 from production.models import BakeBatch, StockCount
 from stores.business_date import get_business_date, get_day_start
 from stores.models import Store
-from sync.models import StoreRevision
-from sync.revisions import lock_store
+from sync.revisions import get_head_revision, lock_store
 
 # Today and the next seven.
 FORECAST_DAY_COUNT = 8
@@ -25,7 +24,7 @@ REPORT_DURATION = timedelta(days=28)
 def refresh_store_forecasts(store: Store) -> None:
     """Recalculate the store's forecasts and daily results, unless they are current."""
     today = get_business_date(store, timezone.now())
-    source_revision = StoreRevision.objects.get(store=store).revision
+    source_revision = get_head_revision(store.id)
     items = MenuItem.objects.filter(store=store, baked_product=True, active=True, deleted_at=None)
     item_ids = list(items.values_list("id", flat=True))
     if not item_ids or _are_forecasts_current(store, item_ids, today):
