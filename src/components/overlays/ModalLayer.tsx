@@ -7,20 +7,19 @@
 import {
   createContext,
   type PropsWithChildren,
-  type RefObject,
   useContext,
   useEffect,
-  useRef,
   useState,
 } from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import {Column} from '../layout';
 import {useDialogOutlet} from './dialogs';
 import {useIsSystemPickerOpen} from './systemPickers';
 
 /** The close handler of each layer in one Modal, topmost last. */
-type CloseStack = RefObject<() => void>[];
+type CloseStack = (() => void)[];
 
 /** What encloses a layer: nothing, another layer's children, or a Modal's dialog outlet. */
 const ParentContext = createContext<null | 'content' | CloseStack>(null);
@@ -70,7 +69,7 @@ function BaseLayer({label, ...props}: LayerProps & {label: string}) {
       navigationBarTranslucent
       aria-label={label}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={() => closeStack.at(-1)?.current()}>
+      onRequestClose={() => closeStack.at(-1)?.()}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         {isVisible && <LayerContent closeStack={closeStack} {...props} />}
@@ -85,16 +84,13 @@ function LayerContent({
   children,
 }: LayerProps & {closeStack: CloseStack}) {
   const dialog = useDialogOutlet();
-  const onCloseRef = useRef(onClose);
+  const closeLayer = useLatestCallback(onClose);
   useEffect(() => {
-    onCloseRef.current = onClose;
-  });
-  useEffect(() => {
-    closeStack.push(onCloseRef);
+    closeStack.push(closeLayer);
     return () => {
-      closeStack.splice(closeStack.indexOf(onCloseRef), 1);
+      closeStack.splice(closeStack.indexOf(closeLayer), 1);
     };
-  }, [closeStack]);
+  }, [closeStack, closeLayer]);
 
   return (
     <>
