@@ -7,6 +7,8 @@ from core.views import HealthView
 admin.site.site_header = "Poppyseed"
 
 urlpatterns = [
+    # First, because Django tries the patterns in order and most requests are for sync.
+    path("", include("sync.urls")),
     path("admin/login/", limit_rate(admin.site.login, AdminLoginRateLimit)),
     path("admin/", admin.site.urls),
     path("health", HealthView.as_view()),
@@ -21,6 +23,5 @@ urlpatterns = [
     path("", include("royalties.urls")),
     path("", include("shifts.urls")),
     path("", include("stores.urls")),
-    path("", include("sync.urls")),
     path("", include("tracking.urls")),
 ]

@@ -6,6 +6,7 @@ from django.db.models import Min, QuerySet
 from django.utils import timezone
 
 from catalog.models import MenuItem
+from core.inserts import insert_instances
 from forecasts.history import ItemDay, SalesHistory
 from forecasts.method import MAX_HISTORY_DAY_COUNT, fit_demand_model, fit_model_before
 from forecasts.models import DailyResult, Forecast
@@ -133,4 +134,4 @@ def _save_forecasts(store: Store, forecasts: list[Forecast], results: list[Daily
             ],
         )
         DailyResult.objects.filter(store=store).delete()
-        DailyResult.objects.bulk_create(results)
+        insert_instances(DailyResult, results)

@@ -8,6 +8,7 @@ from rest_framework.exceptions import APIException, ValidationError
 
 from accounts.authentication import StoreScope
 from accounts.models import Device
+from core.inserts import insert_instances
 from stores.models import Store
 from sync.changes import Change, Record
 from sync.cursor import Cursor
@@ -76,11 +77,12 @@ def _push_in_transaction(
         save_run = merge_and_save if is_optimistic else apply_run
         records, apply_errors = _apply_changes(new_changes, store_revision, save_run)
         errors |= apply_errors
-        new_entries = ChangeLogEntry.objects.bulk_create(
+        new_entries = [
             build_log_entry(scope, change, errors.get(change.id))
             for change in unique_changes.values()
             if change.id not in log
-        )
+        ]
+        insert_instances(ChangeLogEntry, new_entries)
         log |= {entry.change_id: entry for entry in new_entries}
         outcomes = build_outcomes(scope, [log[change.id] for change in changes], records)
     return PushResult(outcomes, _build_page(outcomes, start_revision, store_revision.revision))

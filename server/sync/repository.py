@@ -8,6 +8,7 @@ from uuid import UUID
 from django.db import IntegrityError, models
 
 from core.compiled_queries import CompiledQuery, declare_parameter
+from core.inserts import insert_instances
 from sync.changes import Record
 from sync.expressions import build_id_filter, format_id_array
 from sync.policies import pick_fields
@@ -89,7 +90,7 @@ def _save_rows(model: type[models.Model], old_rows: RecordsById, new_rows: Recor
     # Only rows loaded from this store are upserted. Any other id is a plain INSERT, which the
     # primary key refuses if the id belongs to another store or record.
     _upsert_rows(model, old_rows, [row for row in changed_rows if row["id"] in old_rows])
-    manager.bulk_create([model(**row) for row in changed_rows if row["id"] not in old_rows])
+    insert_instances(model, [model(**row) for row in changed_rows if row["id"] not in old_rows])
 
 
 def _upsert_rows(model: type[models.Model], old_rows: RecordsById, rows: list[Record]) -> None:
