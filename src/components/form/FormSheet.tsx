@@ -20,6 +20,8 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
   submitVariant?: ButtonVariant;
   /** Blocks submission while a field's value is pending, as during an upload. */
   isBusy?: boolean;
+  /** Whether closing would drop edits that `form` does not hold. */
+  hasOtherEdits?: boolean;
   /** Returns the question to confirm before `values` are submitted, or null if there is none. */
   getConfirmation?(values: Output): Confirmation | null;
   /** The sheet closes when this resolves. If it rejects, a toast says why and the edits stay. */
@@ -32,6 +34,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   submitLabel = 'Save',
   submitVariant,
   isBusy,
+  hasOtherEdits = false,
   getConfirmation,
   onSubmit,
   onClose,
@@ -52,7 +55,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   return (
     <EditSheet
       {...sheetProps}
-      isDirty={isDirty}
+      isDirty={isDirty || hasOtherEdits}
       onClose={onClose}
       footer={
         <>

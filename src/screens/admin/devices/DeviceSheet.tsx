@@ -1,7 +1,6 @@
 import {Button} from '../../../components/Button';
 import {IconTile} from '../../../components/IconTile';
 import {Row} from '../../../components/layout';
-import {useDialog} from '../../../components/overlays/dialogs';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {showToast} from '../../../components/overlays/toasts';
 import {useConfirm} from '../../../components/overlays/useConfirm';
@@ -15,30 +14,23 @@ import {useAppSelector} from '../../../hooks/redux';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {postDeviceRevocation} from '../../../services/devicesApi';
-import {DeviceNameSheet} from '../device/DeviceNameSheet';
 import {useDeviceDetails} from './useDeviceDetails';
 
 interface DeviceSheetProps {
   device: Schemas['SignedInDevice'];
+  onRename(currentName: string): void;
   onClose(): void;
 }
 
-export function DeviceSheet({device, onClose}: DeviceSheetProps) {
+export function DeviceSheet({device, onRename, onClose}: DeviceSheetProps) {
   const {api} = useRuntime();
   const confirm = useConfirm();
-  const showDialog = useDialog();
   const {isRunning, runAction} = useAsyncAction('Not revoked');
   const {timeZone} = useAppSelector(selectStore);
   const {name, isThisDevice, syncDescription} = useDeviceDetails(device);
   const accountHolder = useAppSelector(selectAllStaff).find(
     member => member.authUserId === device.userId,
   );
-
-  function renameDevice(): void {
-    showDialog(close => (
-      <DeviceNameSheet device={{id: device.id, name}} onClose={close} />
-    ));
-  }
 
   async function revokeDevice(): Promise<void> {
     const isConfirmed = await confirm({
@@ -69,7 +61,7 @@ export function DeviceSheet({device, onClose}: DeviceSheetProps) {
             size="large"
             variant="secondary"
             label="Rename"
-            onPress={renameDevice}
+            onPress={() => onRename(name)}
           />
           {!isThisDevice && (
             <Button

@@ -16,6 +16,7 @@ import {
   setOnline,
   unlockAs,
 } from '../../../../test/userActions';
+import {MINUTE_MS} from '../../../domain/time';
 
 /** Opens the page on Device 1. Device 2 has synced once and is offline. */
 async function openDevicesPage() {
@@ -52,11 +53,23 @@ test('renames another device', async () => {
   await fillField('Name', 'Kitchen');
   await pressButton('Save');
 
-  expect(getButton('Revoke Kitchen')).toBeOnTheScreen();
+  expect(getButton('Kitchen')).toBeOnTheScreen();
   expect(server.store!.listRecords('device').map(({name}) => name)).toEqual([
     'Device 1',
     'Kitchen',
   ]);
+});
+
+test('a new name survives the idle lock', async () => {
+  await openDevicesPage();
+  await pressButton('Device 2');
+  await pressButton('Rename');
+  await fillField('Name', 'Kitchen');
+
+  await advanceTime(3 * MINUTE_MS);
+  await unlockAs('manager');
+
+  expect(screen.getByDisplayValue('Kitchen')).toBeOnTheScreen();
 });
 
 test('revocation asks by name and can be cancelled', async () => {

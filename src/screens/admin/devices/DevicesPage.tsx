@@ -11,6 +11,7 @@ import {useAppSelector} from '../../../hooks/redux';
 import {useServerData} from '../../../hooks/useServerData';
 import {fetchDevices} from '../../../services/devicesApi';
 import type {AdminPageProps} from '../AdminPageProps';
+import {DeviceNameSheet} from '../device/DeviceNameSheet';
 import {DeviceRow} from './DeviceRow';
 import {DeviceSheet} from './DeviceSheet';
 
@@ -28,7 +29,15 @@ export function DevicesPage({onBack}: AdminPageProps) {
   }, [reload]);
 
   async function openDevice(device: Schemas['SignedInDevice']): Promise<void> {
-    await showDialog(close => <DeviceSheet device={device} onClose={close} />);
+    const name = await showDialog<string>(close => (
+      <DeviceSheet device={device} onRename={close} onClose={close} />
+    ));
+    // It replaces the first sheet, because the idle lock discards a stacked one.
+    if (name) {
+      await showDialog(close => (
+        <DeviceNameSheet device={{id: device.id, name}} onClose={close} />
+      ));
+    }
     reload();
   }
 

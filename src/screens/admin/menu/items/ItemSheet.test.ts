@@ -172,6 +172,26 @@ describe('an unfinished recipe', () => {
   });
 });
 
+describe('a recipe that the idle lock interrupted', () => {
+  beforeEach(async () => {
+    const record = {...COFFEE, bakedProduct: true};
+    await openCoffeeEditor([{type: 'menuItem', record}]);
+    await pressButton('Add recipe');
+    await fillField('Name', 'House dough');
+    await advanceTime(3 * MINUTE_MS);
+    await unlockAs('manager');
+  });
+
+  test.each([
+    ['Close', 'Discard your changes?'],
+    ['Save', 'Save without the recipe?'],
+  ])('is not dropped by %s without a question', async (label, question) => {
+    await pressButton(label);
+
+    expect(screen.getByText(question)).toBeOnTheScreen();
+  });
+});
+
 test('deletes an unsold item after a confirmation by name', async () => {
   const {getSavedItem} = await openCoffeeEditor();
   await pressButton('Delete item');

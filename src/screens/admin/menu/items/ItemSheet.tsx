@@ -3,6 +3,7 @@ import {FormColumns} from '../../../../components/form/FormColumns';
 import {FormSheet} from '../../../../components/form/FormSheet';
 import {useZodForm} from '../../../../components/form/useZodForm';
 import {showToast} from '../../../../components/overlays/toasts';
+import type {Confirmation} from '../../../../components/overlays/useConfirm';
 import {
   buildItemSchema,
   getItemFormValues,
@@ -27,6 +28,14 @@ import {ModifiersSection} from './sections/ModifiersSection';
 import {PictureSection} from './sections/PictureSection';
 import {SellingSection} from './sections/SellingSection';
 import {usePhotoUpload} from './usePhotoUpload';
+
+const DISCARD_RECIPE: Confirmation = {
+  title: 'Save without the recipe?',
+  message:
+    'The recipe that you started here is not finished, and will be discarded.',
+  confirmLabel: 'Save item',
+  cancelLabel: 'Keep editing',
+};
 
 interface ItemSheetProps {
   /** Undefined to add a new item. */
@@ -55,6 +64,7 @@ export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
   );
   // The idle lock unmounts the sheet's fields and dialogs, but not this component.
   const newRecipeForm = useRecipeForm();
+  const hasUnfinishedRecipe = newRecipeForm.formState.isDirty;
   const upload = usePhotoUpload(photoKey =>
     form.setValue('photoKey', photoKey, {shouldDirty: true}),
   );
@@ -73,6 +83,8 @@ export function ItemSheet({item, defaultCategoryId, onClose}: ItemSheetProps) {
       width="wide"
       form={form}
       isBusy={upload.activeSource !== null}
+      hasOtherEdits={hasUnfinishedRecipe}
+      getConfirmation={() => (hasUnfinishedRecipe ? DISCARD_RECIPE : null)}
       onSubmit={saveEdit}
       onClose={onClose}>
       <FormColumns>

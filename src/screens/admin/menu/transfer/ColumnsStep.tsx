@@ -1,8 +1,8 @@
+import type {UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
 import {Button} from '../../../../components/Button';
 import type {Choice} from '../../../../components/choices';
 import {FormSelectField} from '../../../../components/form/formFields';
-import {useZodForm} from '../../../../components/form/useZodForm';
 import {Text} from '../../../../components/Text';
 import type {CsvTable} from '../../../../domain/csv';
 import {DEFAULT_CATEGORY_NAME} from '../../../../domain/menu/transfer/applyItemRows';
@@ -17,7 +17,7 @@ const NO_CATEGORY_CHOICE = {
   detail: `New items go under ${DEFAULT_CATEGORY_NAME}`,
 };
 
-const columnsSchema = z
+export const columnsSchema = z
   .object({
     name: z.number().min(0, 'Choose the column with the names.'),
     price: z.number().min(0, 'Choose the column with the prices.'),
@@ -43,16 +43,15 @@ function listColumnChoices({header, rows}: CsvTable): Choice<number>[] {
 
 interface ColumnsStepProps {
   table: CsvTable;
-  initialColumns: ColumnIndexes;
+  form: UseFormReturn<ColumnIndexes, unknown>;
   onSubmit(columns: ColumnIndexes): void;
 }
 
 export function ColumnsStep({
   table,
-  initialColumns,
+  form: {control, handleSubmit},
   onSubmit,
 }: ColumnsStepProps) {
-  const {control, handleSubmit} = useZodForm(columnsSchema, initialColumns);
   const choices = listColumnChoices(table);
   return (
     <>

@@ -3,10 +3,14 @@ import {COFFEE} from '../../../../../test/builders';
 import {getSavedRecord} from '../../../../../test/menuActions';
 import {launchSignedInApp} from '../../../../../test/renderApp';
 import {
+  advanceTime,
+  getButton,
   pressButton,
   pressControl,
   setOnline,
+  unlockAs,
 } from '../../../../../test/userActions';
+import {MINUTE_MS} from '../../../../domain/time';
 
 async function startImport() {
   await pressButton('Import or export');
@@ -57,6 +61,17 @@ test('asks for the columns of a file with unknown headers', async () => {
   await pressButton('Continue');
 
   expect(screen.getByText('Getränke · $2.50 · Taxable')).toBeOnTheScreen();
+});
+
+test('chosen columns survive the idle lock', async () => {
+  await pickMenuFile('Artikel;Preis\nTee;2,50');
+  await pressButton('Name: Choose');
+  await pressControl('radio', 'Artikel');
+
+  await advanceTime(3 * MINUTE_MS);
+  await unlockAs('manager');
+
+  expect(getButton('Name: Artikel')).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,8 +1,9 @@
 import {useState} from 'react';
+import {useZodForm} from '../../../../components/form/useZodForm';
 import {Sheet} from '../../../../components/overlays/Sheet';
 import {listColumnsToPick} from '../../../../domain/menu/transfer/parseMenuFile';
 import type {ColumnIndexes} from '../../../../domain/menu/transfer/types';
-import {ColumnsStep} from './ColumnsStep';
+import {columnsSchema, ColumnsStep} from './ColumnsStep';
 import {FileStep} from './FileStep';
 import {PreviewStep} from './PreviewStep';
 import type {PickedFile} from './useMenuFilePicker';
@@ -19,9 +20,12 @@ const STEP_TITLES = {
 
 export function ImportSheet({onClose}: {onClose(): void}) {
   const [state, setState] = useState<ImportState>({step: 'file'});
+  // The idle lock unmounts the steps, but not this component.
+  const columnsForm = useZodForm(columnsSchema, {});
 
   function openFile(file: PickedFile): void {
     const columns = file.table.detectedColumns;
+    columnsForm.reset(columns);
     setState({
       step: listColumnsToPick(columns).length > 0 ? 'columns' : 'preview',
       file,
@@ -39,7 +43,7 @@ export function ImportSheet({onClose}: {onClose(): void}) {
       {state.step === 'columns' && (
         <ColumnsStep
           table={state.file.table}
-          initialColumns={state.columns}
+          form={columnsForm}
           onSubmit={columns => setState({...state, step: 'preview', columns})}
         />
       )}
