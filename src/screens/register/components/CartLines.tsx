@@ -1,5 +1,4 @@
 import {memo, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
 import {useCardStyles} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
@@ -18,6 +17,7 @@ import {selectCart} from '../../../features/cart/selectors';
 import {lineChanged, lineRemoved} from '../../../features/cart/slice';
 import {selectAllergyWarning} from '../../../features/cart/warnings';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radii, spacing} from '../../../theme/tokens';
 import {ModifierSheet} from './ModifierSheet';
 
@@ -27,11 +27,12 @@ export function CartLines() {
   const [expandedLineId, setExpandedLineId] = useState<string | null>(null);
   return (
     <Column>
-      {lines.map(line => (
+      {lines.map((line, index) => (
         <CartLine
           key={line.id}
           line={line}
           isExpanded={line.id === expandedLineId}
+          hasDivider={index > 0 && lines[index - 1].id !== expandedLineId}
           onExpand={setExpandedLineId}
         />
       ))}
@@ -42,36 +43,46 @@ export function CartLines() {
 interface CartLineProps {
   line: OrderLine;
   isExpanded: boolean;
+  /** Separates it from the line above. */
+  hasDivider: boolean;
   onExpand(lineId: string | null): void;
 }
 
-const CartLine = memo(({line, isExpanded, onExpand}: CartLineProps) => {
-  const cardStyles = useCardStyles();
-  const allergyWarning = useAppSelector(state =>
-    selectAllergyWarning(state, line),
-  );
-  return (
-    <Column style={isExpanded && [styles.expandedLine, cardStyles.selected]}>
-      <Touchable
-        label={formatLineName(line)}
-        accessibilityHint={allergyWarning ?? undefined}
-        aria-expanded={isExpanded}
-        onPress={() => onExpand(isExpanded ? null : line.id)}
-        style={styles.summary}>
-        <OrderLineRow line={line} />
-        {allergyWarning ? (
-          <Row gap="xs">
-            <Icon name="warning" size={16} color="dangerText" />
-            <Text fill variant="badge" color="dangerText">
-              {allergyWarning}
-            </Text>
-          </Row>
-        ) : null}
-      </Touchable>
-      {isExpanded && <LineControls line={line} />}
-    </Column>
-  );
-});
+const CartLine = memo(
+  ({line, isExpanded, hasDivider, onExpand}: CartLineProps) => {
+    const styles = useStyles();
+    const cardStyles = useCardStyles();
+    const allergyWarning = useAppSelector(state =>
+      selectAllergyWarning(state, line),
+    );
+    return (
+      <Column
+        style={
+          isExpanded
+            ? [styles.expandedLine, cardStyles.selected]
+            : hasDivider && styles.dividedLine
+        }>
+        <Touchable
+          label={formatLineName(line)}
+          accessibilityHint={allergyWarning ?? undefined}
+          aria-expanded={isExpanded}
+          onPress={() => onExpand(isExpanded ? null : line.id)}
+          style={styles.summary}>
+          <OrderLineRow line={line} />
+          {allergyWarning ? (
+            <Row gap="xs">
+              <Icon name="warning" size={16} color="dangerText" />
+              <Text fill variant="badge" color="dangerText">
+                {allergyWarning}
+              </Text>
+            </Row>
+          ) : null}
+        </Touchable>
+        {isExpanded && <LineControls line={line} />}
+      </Column>
+    );
+  },
+);
 
 function LineControls({line}: {line: OrderLine}) {
   const dispatch = useAppDispatch();
@@ -125,8 +136,9 @@ function LineControls({line}: {line: OrderLine}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   summary: {gap: spacing.xs, paddingVertical: 10},
+  dividedLine: {borderTopWidth: 1, borderColor: colors.border},
   expandedLine: {
     marginHorizontal: -spacing.sm,
     paddingHorizontal: spacing.md,
@@ -134,4 +146,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.card,
   },
-});
+}));
