@@ -43,59 +43,55 @@ const DigitKey = memo(({digits, disabled, onDigits}: DigitKeyProps) => {
 });
 
 /** A numeric keypad that grows to fill its parent's spare height. */
-export function Keypad({
-  onDigits,
-  onDelete,
-  enterKey,
-  cornerKey = '00',
-  disabled,
-}: KeypadProps) {
-  const styles = useStyles();
-  const reportDigits = useLatestCallback(onDigits);
+export const Keypad = memo(
+  ({onDigits, onDelete, enterKey, cornerKey = '00', disabled}: KeypadProps) => {
+    const styles = useStyles();
+    const reportDigits = useLatestCallback(onDigits);
 
-  const renderDigitKey = (digits: string) => (
-    <DigitKey
-      key={digits}
-      digits={digits}
-      disabled={disabled}
-      onDigits={reportDigits}
-    />
-  );
-  const deleteKey = (
-    <Touchable
-      label="Delete digit"
-      disabled={disabled}
-      onPress={onDelete}
-      style={styles.key}>
-      <Icon name="backspace-outline" size={26} />
-    </Touchable>
-  );
+    const renderDigitKey = (digits: string) => (
+      <DigitKey
+        key={digits}
+        digits={digits}
+        disabled={disabled}
+        onDigits={reportDigits}
+      />
+    );
+    const deleteKey = (
+      <Touchable
+        label="Delete digit"
+        disabled={disabled}
+        onPress={onDelete}
+        style={styles.key}>
+        <Icon name="backspace-outline" size={26} />
+      </Touchable>
+    );
 
-  return (
-    <Column gap="sm" style={styles.grow}>
-      {DIGIT_ROWS.map(row => (
-        <Row key={row[0]} gap="sm" align="stretch" style={styles.grow}>
-          {row.map(renderDigitKey)}
+    return (
+      <Column gap="sm" style={styles.grow}>
+        {DIGIT_ROWS.map(row => (
+          <Row key={row[0]} gap="sm" align="stretch" style={styles.grow}>
+            {row.map(renderDigitKey)}
+          </Row>
+        ))}
+        <Row gap="sm" align="stretch" style={styles.grow}>
+          {enterKey ? deleteKey : renderDigitKey(cornerKey)}
+          {renderDigitKey('0')}
+          {enterKey ? (
+            <Touchable
+              label="Enter"
+              disabled={disabled || enterKey.disabled}
+              onPress={enterKey.onPress}
+              style={[styles.key, styles.enterKey]}>
+              <Icon name="arrow-forward" size={26} color="onPrimary" />
+            </Touchable>
+          ) : (
+            deleteKey
+          )}
         </Row>
-      ))}
-      <Row gap="sm" align="stretch" style={styles.grow}>
-        {enterKey ? deleteKey : renderDigitKey(cornerKey)}
-        {renderDigitKey('0')}
-        {enterKey ? (
-          <Touchable
-            label="Enter"
-            disabled={disabled || enterKey.disabled}
-            onPress={enterKey.onPress}
-            style={[styles.key, styles.enterKey]}>
-            <Icon name="arrow-forward" size={26} color="onPrimary" />
-          </Touchable>
-        ) : (
-          deleteKey
-        )}
-      </Row>
-    </Column>
-  );
-}
+      </Column>
+    );
+  },
+);
 
 interface IntegerKeypadProps {
   value: number;
@@ -105,18 +101,14 @@ interface IntegerKeypadProps {
 
 /** Edits an integer, such as cents, from its last digit. A key that would exceed `max` is ignored. */
 export function IntegerKeypad({value, max, onChange}: IntegerKeypadProps) {
-  function appendDigits(digits: string): void {
+  const appendDigits = useLatestCallback((digits: string) => {
     const nextValue = Number(`${value}${digits}`);
     if (nextValue <= max) {
       onChange(nextValue);
     }
-  }
-  return (
-    <Keypad
-      onDigits={appendDigits}
-      onDelete={() => onChange(Math.floor(value / 10))}
-    />
-  );
+  });
+  const deleteDigit = useLatestCallback(() => onChange(Math.floor(value / 10)));
+  return <Keypad onDigits={appendDigits} onDelete={deleteDigit} />;
 }
 
 interface DecimalKeypadProps {

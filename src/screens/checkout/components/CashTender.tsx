@@ -1,24 +1,22 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {Button} from '../../../components/Button';
 import {IntegerKeypad} from '../../../components/Keypad';
 import {Column, Grid, Row, ScrollColumn} from '../../../components/layout';
-import {SectionLabel} from '../../../components/Text';
-import {formatCompactMoney} from '../../../domain/money';
 import {MAX_ORDER_TOTAL_CENTS} from '../../../domain/orders/cart';
-import {suggestCashAmounts} from '../../../domain/orders/cashSuggestions';
 import {
   calculateChargeCents,
   type Charge,
 } from '../../../domain/orders/payments';
 import {MAX_TIP_CENTS} from '../../../domain/orders/tips';
 import type {CheckoutTarget} from '../../../features/checkout/selectors';
-import {useCurrency} from '../../../hooks/useCurrency';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {useIsShort} from '../useIsShort';
 import {useTakePayment} from '../useTakePayment';
 import {useTenderGap} from '../useTenderGap';
 import {AmountPanel} from './AmountPanel';
+import {OneTapCash} from './OneTapCash';
 
 interface CashTenderProps {
   target: CheckoutTarget;
@@ -29,7 +27,6 @@ export function CashTender({target, charge}: CashTenderProps) {
   const isWide = useIsWide();
   const buttonSize = useIsShort() ? 'regular' : 'large';
   const gap = useTenderGap();
-  const currency = useCurrency();
   const [tenderedCents, setTenderedCents] = useState(0);
   const takePayment = useTakePayment(target);
   const dueCents = calculateChargeCents(charge);
@@ -37,14 +34,16 @@ export function CashTender({target, charge}: CashTenderProps) {
   const canKeepChange =
     tenderedCents > dueCents && surplusCents <= MAX_TIP_CENTS;
 
-  function takeCash(cashCents: number, tipCents = charge.tipCents): void {
-    takePayment({
-      ...charge,
-      method: 'cash',
-      tipCents,
-      tenderedCents: cashCents,
-    });
-  }
+  const takeCash = useLatestCallback(
+    (cashCents: number, tipCents: number = charge.tipCents) => {
+      takePayment({
+        ...charge,
+        method: 'cash',
+        tipCents,
+        tenderedCents: cashCents,
+      });
+    },
+  );
 
   const keypad = (
     <IntegerKeypad
@@ -75,26 +74,11 @@ export function CashTender({target, charge}: CashTenderProps) {
   return (
     <Column fill gap={gap}>
       <ScrollColumn gap={gap}>
-        {isWide && <SectionLabel>One-tap cash</SectionLabel>}
-        <Row gap={isWide ? 'md' : 'sm'}>
-          <Button
-            fill
-            size={buttonSize}
-            variant="tinted"
-            label="Exact"
-            onPress={() => takeCash(dueCents)}
-          />
-          {suggestCashAmounts(dueCents, currency).map(amountCents => (
-            <Button
-              key={amountCents}
-              fill
-              size={buttonSize}
-              variant="tinted"
-              label={formatCompactMoney(amountCents, currency)}
-              onPress={() => takeCash(amountCents)}
-            />
-          ))}
-        </Row>
+        <OneTapCash
+          dueCents={dueCents}
+          buttonSize={buttonSize}
+          onTender={takeCash}
+        />
         {isWide ? (
           <Row gap="lg" align="stretch" style={styles.entry}>
             <Column fill>{keypad}</Column>
