@@ -1,3 +1,5 @@
+import {memo} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {Badge} from '../../../components/Badge';
 import {Column, Grid, Row} from '../../../components/layout';
 import {SectionLabel} from '../../../components/Text';
@@ -25,62 +27,59 @@ interface ModifierGroupPickerProps {
   onChange(selection: LineModifier[]): void;
 }
 
-export function ModifierGroupPicker({
-  group,
-  selection,
-  onChange,
-}: ModifierGroupPickerProps) {
-  const isMedium = useIsMedium();
-  const businessDate = useBusinessDate();
-  const freeCount = group.maxSelect - countGroupChoices(selection, group);
-  const isRadioGroup = group.minSelect === 1 && group.maxSelect === 1;
+export const ModifierGroupPicker = memo(
+  ({group, selection, onChange}: ModifierGroupPickerProps) => {
+    const isMedium = useIsMedium();
+    const businessDate = useBusinessDate();
+    const freeCount = group.maxSelect - countGroupChoices(selection, group);
+    const isRadioGroup = group.minSelect === 1 && group.maxSelect === 1;
 
-  function pressOption(option: ModifierOption): void {
-    const togglesOff =
-      !group.allowRepeats &&
-      !isRadioGroup &&
-      countOptionChoices(selection, option.id) > 0;
-    onChange(
-      togglesOff
-        ? removeChoice(selection, option.id)
-        : addChoice(selection, group, option),
+    const pressOption = useLatestCallback((option: ModifierOption) => {
+      const togglesOff =
+        !group.allowRepeats &&
+        !isRadioGroup &&
+        countOptionChoices(selection, option.id) > 0;
+      onChange(
+        togglesOff
+          ? removeChoice(selection, option.id)
+          : addChoice(selection, group, option),
+      );
+    });
+    const decreaseOption = useLatestCallback((option: ModifierOption) =>
+      onChange(removeChoice(selection, option.id)),
     );
-  }
 
-  return (
-    <Column gap="md">
-      <Row>
-        <Column fill>
-          <SectionLabel>{group.name}</SectionLabel>
-        </Column>
-        <RuleBadge group={group} selection={selection} />
-      </Row>
-      <Grid columnCount={isMedium ? 3 : 2} gap="sm">
-        {group.options.map(option => {
-          const choiceCount = countOptionChoices(selection, option.id);
-          return (
-            <OptionButton
-              key={option.id}
-              option={option}
-              businessDate={businessDate}
-              choiceCount={choiceCount}
-              role={isRadioGroup ? 'radio' : 'checkbox'}
-              disabled={
-                freeCount <= 0 && group.maxSelect > 1 && choiceCount === 0
-              }
-              onPress={() => pressOption(option)}
-              onDecrease={
-                group.allowRepeats
-                  ? () => onChange(removeChoice(selection, option.id))
-                  : undefined
-              }
-            />
-          );
-        })}
-      </Grid>
-    </Column>
-  );
-}
+    return (
+      <Column gap="md">
+        <Row>
+          <Column fill>
+            <SectionLabel>{group.name}</SectionLabel>
+          </Column>
+          <RuleBadge group={group} selection={selection} />
+        </Row>
+        <Grid columnCount={isMedium ? 3 : 2} gap="sm">
+          {group.options.map(option => {
+            const choiceCount = countOptionChoices(selection, option.id);
+            return (
+              <OptionButton
+                key={option.id}
+                option={option}
+                businessDate={businessDate}
+                choiceCount={choiceCount}
+                role={isRadioGroup ? 'radio' : 'checkbox'}
+                disabled={
+                  freeCount <= 0 && group.maxSelect > 1 && choiceCount === 0
+                }
+                onPress={pressOption}
+                onDecrease={group.allowRepeats ? decreaseOption : undefined}
+              />
+            );
+          })}
+        </Grid>
+      </Column>
+    );
+  },
+);
 
 function RuleBadge({
   group,
