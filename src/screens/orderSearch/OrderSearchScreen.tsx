@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {Keyboard, useWindowDimensions} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {EmptyState} from '../../components/EmptyState';
 import {SearchField} from '../../components/form/SearchField';
 import {IconTile} from '../../components/IconTile';
@@ -21,16 +22,17 @@ export function OrderSearchScreen({navigation}: ScreenProps<'OrderSearch'>) {
   const {width} = useWindowDimensions();
   const [text, setText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const query = cleanText(text);
+  // Deferred, so that the next keystroke interrupts the render of stale results.
+  const query = useDeferredValue(cleanText(text));
 
-  function openOrder(orderId: string): void {
+  const openOrder = useLatestCallback((orderId: string) => {
     if (isWide) {
       Keyboard.dismiss();
       setSelectedId(orderId);
     } else {
       navigation.navigate('OrderDetail', {orderId});
     }
-  }
+  });
 
   return (
     <Row fill gap="none" align="stretch">
