@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Row} from '../../components/layout';
 import {Notice} from '../../components/Notice';
@@ -26,7 +26,7 @@ export function ReportsScreen() {
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const date = chosenDate ?? today;
-  const period = getPeriod(kind, date);
+  const period = useMemo(() => getPeriod(kind, date), [kind, date]);
   const report = useReport(period);
   const {warnings, areAllDevicesSynced} = useSyncWarnings(period);
 

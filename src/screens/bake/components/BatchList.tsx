@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ListGroup} from '../../../components/ListRow';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {moveToOven} from '../../../domain/production/bake';
@@ -15,7 +16,7 @@ import {FinishBatchSheet} from './FinishBatchSheet';
 import {PlannedBatchRow} from './PlannedBatchRow';
 import {RunningBatchCard} from './RunningBatchCard';
 
-export function BatchList() {
+export const BatchList = memo(() => {
   const runningBakes = useAppSelector(selectRunningBakes);
   const plannedBakes = useAppSelector(selectPlannedBakes);
   const showDialog = useDialog();
@@ -54,4 +55,4 @@ export function BatchList() {
       )}
     </>
   );
-}
+});

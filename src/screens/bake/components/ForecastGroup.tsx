@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {useDialog} from '../../../components/overlays/dialogs';
 import {sumBy} from '../../../domain/collections';
@@ -18,7 +19,7 @@ import {useAppSelector} from '../../../hooks/redux';
 import {useBusinessDate} from '../../../hooks/useBusinessDate';
 import {ForecastSheet} from './ForecastSheet';
 
-export function ForecastGroup() {
+export const ForecastGroup = memo(() => {
   const today = useBusinessDate();
   const items = useAppSelector(selectBakedItems);
   const forecastsByItemId = useAppSelector(selectForecastsByItemId);
@@ -66,4 +67,4 @@ export function ForecastGroup() {
       />
     </ListGroup>
   );
-}
+});

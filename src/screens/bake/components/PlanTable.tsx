@@ -22,7 +22,7 @@ import {
 
 const PICTURE_MIN_WINDOW_WIDTH = 1150;
 
-export function PlanTable({rows, ...actions}: PlanProps) {
+export const PlanTable = memo(({rows, ...actions}: PlanProps) => {
   const describeDemand = useScheduledDemand();
   return (
     <Card fill gap="none" padding="none">
@@ -57,7 +57,7 @@ export function PlanTable({rows, ...actions}: PlanProps) {
       />
     </Card>
   );
-}
+});
 
 const PlanTableRow = memo(
   ({row, scheduledDemand, onStart, onCount}: PlanRowProps) => {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ListGroup, ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {isSourceReady} from '../../../domain/production/bakeSource';
@@ -7,7 +8,7 @@ import {selectBakeSources} from '../../../features/bake/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {useAppNavigation} from '../../../navigation/routes';
 
-export function ReadyDoughList() {
+export const ReadyDoughList = memo(() => {
   const navigation = useAppNavigation();
   const sources = useAppSelector(selectBakeSources).filter(isSourceReady);
   return (
@@ -30,4 +31,4 @@ export function ReadyDoughList() {
       )}
     </ListGroup>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {useStockAlerts} from '../../../hooks/useStockAlerts';
 import {LowStockNotice} from './LowStockNotice';
@@ -5,7 +6,7 @@ import type {PlanActions} from './planRowParts';
 import {RunOutNotice} from './RunOutNotice';
 
 /** The most urgent alert. On a phone, the first product card already shows low stock. */
-export function StockAlert({onStart}: Pick<PlanActions, 'onStart'>) {
+export const StockAlert = memo(({onStart}: Pick<PlanActions, 'onStart'>) => {
   const isWide = useIsWide();
   const {runOuts, lowRows} = useStockAlerts();
   if (runOuts.length > 0) {
@@ -18,4 +19,4 @@ export function StockAlert({onStart}: Pick<PlanActions, 'onStart'>) {
   return isWide && lowRows.length > 0 ? (
     <LowStockNotice row={lowRows[0]} onStart={onStart} />
   ) : null;
-}
+});

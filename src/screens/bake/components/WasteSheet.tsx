@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
-
 import {ChipGroup, ChipRow} from '../../../components/Chips';
 import {listChoices} from '../../../components/choices';
 import {Field} from '../../../components/form/Field';

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconTile} from '../../../components/IconTile';
@@ -56,7 +57,7 @@ interface ReportBodyProps {
   period: Period;
 }
 
-export function ReportBody({report, period}: ReportBodyProps) {
+export const ReportBody = memo(({report, period}: ReportBodyProps) => {
   const layout = useReportLayout();
   const {dayStartHour} = useAppSelector(selectStore);
   const names = getPeriodNames(period, useBusinessDate());
@@ -130,7 +131,7 @@ export function ReportBody({report, period}: ReportBodyProps) {
       </Grid>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chartColumn: {flex: 3},

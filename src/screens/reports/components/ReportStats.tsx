@@ -1,4 +1,4 @@
-import {Children, type PropsWithChildren} from 'react';
+import {Children, memo, type PropsWithChildren} from 'react';
 import {Column, Grid} from '../../../components/layout';
 import {StatCard} from '../../../components/StatCard';
 import type {PeriodReport} from '../../../domain/reports/types';
@@ -36,7 +36,7 @@ interface ReportStatsProps {
   isDay: boolean;
 }
 
-export function ReportStats({report, isDay}: ReportStatsProps) {
+export const ReportStats = memo(({report, isDay}: ReportStatsProps) => {
   const formatCents = useFormatMoney();
   const {totals, cash} = report;
   return (
@@ -90,4 +90,4 @@ export function ReportStats({report, isDay}: ReportStatsProps) {
       )}
     </StatGrid>
   );
-}
+});

@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import type {ItemSales, ProductWaste} from '../../../domain/reports/types';
 import {formatQty} from '../../../domain/text';
 import {useFormatMoney} from '../useFormatMoney';
 import {RankingCard} from './RankingCard';
 
-export function ItemSalesCard({items}: {items: ItemSales[]}) {
+export const ItemSalesCard = memo(({items}: {items: ItemSales[]}) => {
   const formatCents = useFormatMoney();
   return (
     <RankingCard
@@ -19,9 +20,9 @@ export function ItemSalesCard({items}: {items: ItemSales[]}) {
       }))}
     />
   );
-}
+});
 
-export function WasteCard({waste}: {waste: ProductWaste[]}) {
+export const WasteCard = memo(({waste}: {waste: ProductWaste[]}) => {
   return (
     <RankingCard
       title="Waste by product"
@@ -41,4 +42,4 @@ export function WasteCard({waste}: {waste: ProductWaste[]}) {
       }))}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Divider} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {ValueRow} from '../../../components/ValueRow';
@@ -26,7 +27,7 @@ function MoneyRow({label, cents, isSum}: MoneyRowProps) {
   );
 }
 
-export function SalesCard({report}: {report: PeriodReport}) {
+export const SalesCard = memo(({report}: {report: PeriodReport}) => {
   const {totals} = report;
   return (
     <ReportCard title="Sales and tax">
@@ -46,9 +47,9 @@ export function SalesCard({report}: {report: PeriodReport}) {
       <MoneyRow isSum label="Tax" cents={totals.taxCents} />
     </ReportCard>
   );
-}
+});
 
-export function TendersCard({report}: {report: PeriodReport}) {
+export const TendersCard = memo(({report}: {report: PeriodReport}) => {
   const {tenders, totals} = report;
   const nonSalesCents = calculateNonSalesCents(report);
   return (
@@ -82,9 +83,9 @@ export function TendersCard({report}: {report: PeriodReport}) {
       )}
     </ReportCard>
   );
-}
+});
 
-export function CashCard({cash}: Pick<PeriodReport, 'cash'>) {
+export const CashCard = memo(({cash}: Pick<PeriodReport, 'cash'>) => {
   return (
     <ReportCard title="Cash" subtitle="All drawers together">
       <MoneyRow label="Opening float" cents={cash.floatCents} />
@@ -96,4 +97,4 @@ export function CashCard({cash}: Pick<PeriodReport, 'cash'>) {
       <MoneyRow isSum label="Cash expected" cents={cash.expectedCents} />
     </ReportCard>
   );
-}
+});
