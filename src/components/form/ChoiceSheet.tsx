@@ -92,6 +92,7 @@ export function ChoiceSheet<Value extends string | number>({
           query ? 0 : Math.max(0, selectedIndex - ROW_COUNT_ABOVE_SELECTION)
         }
         initialNumToRender={20}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text color="textMuted">

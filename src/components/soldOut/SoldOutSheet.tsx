@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {FlatList} from 'react-native';
 import {sortBy} from '../../domain/collections';
 import {joinDetails, matchesQuery} from '../../domain/text';
@@ -64,7 +64,8 @@ export function SoldOutSheet({onClose}: {onClose(): void}) {
             />
           )}
           ItemSeparatorComponent={Divider}
-          initialNumToRender={20}
+          initialNumToRender={12}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
         />
       )}
@@ -78,18 +79,22 @@ interface SoldOutRowProps {
   businessDate: string;
 }
 
-function SoldOutRow({sellable, groupName, businessDate}: SoldOutRowProps) {
-  const dispatch = useAppDispatch();
-  const runAction = useRunAction('Not saved');
-  const isSoldOut = useAppSelector(state =>
-    selectIsSoldOut(state, sellable, businessDate),
-  );
-  return (
-    <SwitchRow
-      label={sellable.name}
-      detail={joinDetails(groupName, isSoldOut ? 'Sold out' : 'On sale')}
-      value={isSoldOut}
-      onChange={value => runAction(() => dispatch(setSoldOut(sellable, value)))}
-    />
-  );
-}
+const SoldOutRow = memo(
+  ({sellable, groupName, businessDate}: SoldOutRowProps) => {
+    const dispatch = useAppDispatch();
+    const runAction = useRunAction('Not saved');
+    const isSoldOut = useAppSelector(state =>
+      selectIsSoldOut(state, sellable, businessDate),
+    );
+    return (
+      <SwitchRow
+        label={sellable.name}
+        detail={joinDetails(groupName, isSoldOut ? 'Sold out' : 'On sale')}
+        value={isSoldOut}
+        onChange={value =>
+          runAction(() => dispatch(setSoldOut(sellable, value)))
+        }
+      />
+    );
+  },
+);

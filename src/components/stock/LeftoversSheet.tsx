@@ -1,7 +1,10 @@
-import {type ReactNode, useState} from 'react';
+import {memo, type ReactNode, useCallback, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {sumBy} from '../../domain/collections';
-import type {LeftoverDecision} from '../../domain/production/leftovers';
+import type {
+  Leftover,
+  LeftoverDecision,
+} from '../../domain/production/leftovers';
 import {formatQty, joinDetails} from '../../domain/text';
 import {selectLeftovers} from '../../features/stock/leftoverSelectors';
 import {resolveLeftovers} from '../../features/stock/thunks';
@@ -46,6 +49,11 @@ export function LeftoversSheet({
   const {isRunning, runAction} = useAsyncAction('Leftovers not saved');
 
   const getDecision = (itemId: string) => decisions[itemId] ?? 'carryOver';
+  const setDecision = useCallback(
+    (itemId: string, decision: LeftoverDecision) =>
+      setDecisions(current => ({...current, [itemId]: decision})),
+    [],
+  );
   const sumQty = (decision: LeftoverDecision) =>
     sumBy(leftovers, ({item, qty}) =>
       getDecision(item.id) === decision ? qty : 0,
@@ -106,15 +114,11 @@ export function LeftoversSheet({
           windowSize={5}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={<ListRow title="Nothing is left to decide" />}
-          renderItem={({item: {item, qty}}) => (
-            <DecisionRow
-              name={item.name}
-              picture={<ItemPicture itemId={item.id} size={40} />}
-              qty={qty}
-              decision={getDecision(item.id)}
-              onChange={decision =>
-                setDecisions({...decisions, [item.id]: decision})
-              }
+          renderItem={({item: leftover}) => (
+            <LeftoverRow
+              leftover={leftover}
+              decision={getDecision(leftover.item.id)}
+              onChange={setDecision}
             />
           )}
         />
@@ -122,6 +126,24 @@ export function LeftoversSheet({
     </EditSheet>
   );
 }
+
+interface LeftoverRowProps {
+  leftover: Leftover;
+  decision: LeftoverDecision;
+  onChange(itemId: string, decision: LeftoverDecision): void;
+}
+
+const LeftoverRow = memo(
+  ({leftover: {item, qty}, decision, onChange}: LeftoverRowProps) => (
+    <DecisionRow
+      name={item.name}
+      picture={<ItemPicture itemId={item.id} size={40} />}
+      qty={qty}
+      decision={decision}
+      onChange={nextDecision => onChange(item.id, nextDecision)}
+    />
+  ),
+);
 
 interface DecisionRowProps {
   name: string;

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {Button} from '../../../../components/Button';
 import {SearchField} from '../../../../components/form/SearchField';
 import {Icon} from '../../../../components/Icon';
@@ -38,26 +39,9 @@ export function ItemPickerSheet({
     );
   }
 
-  function renderRow({id, name, active}: MenuItem) {
-    const isSelected = selectedIds.has(id);
-    return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isSelected}
-        leading={<ItemPicture itemId={id} size={40} />}
-        title={name}
-        detail={active ? undefined : 'Inactive'}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkbox' : 'square-outline'}
-            size={24}
-            color={isSelected ? 'primaryText' : 'textMuted'}
-          />
-        }
-        onPress={() => onChange(setIncluded(itemIds, [id], !isSelected))}
-      />
-    );
-  }
+  const setItemSelected = useLatestCallback((id: string, isSelected: boolean) =>
+    onChange(setIncluded(itemIds, [id], isSelected)),
+  );
 
   return (
     <Sheet
@@ -71,8 +55,38 @@ export function ItemPickerSheet({
         categories={categories}
         query={query}
         renderCategoryAction={renderCategoryAction}
-        renderRow={renderRow}
+        renderRow={item => (
+          <PickerRow
+            item={item}
+            isSelected={selectedIds.has(item.id)}
+            onChange={setItemSelected}
+          />
+        )}
       />
     </Sheet>
   );
 }
+
+interface PickerRowProps {
+  item: MenuItem;
+  isSelected: boolean;
+  onChange(itemId: string, isSelected: boolean): void;
+}
+
+const PickerRow = memo(({item, isSelected, onChange}: PickerRowProps) => (
+  <ListRow
+    role="checkbox"
+    aria-checked={isSelected}
+    leading={<ItemPicture itemId={item.id} size={40} />}
+    title={item.name}
+    detail={item.active ? undefined : 'Inactive'}
+    trailing={
+      <Icon
+        name={isSelected ? 'checkbox' : 'square-outline'}
+        size={24}
+        color={isSelected ? 'primaryText' : 'textMuted'}
+      />
+    }
+    onPress={() => onChange(item.id, !isSelected)}
+  />
+));

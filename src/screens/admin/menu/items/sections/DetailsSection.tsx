@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {
   FormSelectField,
@@ -12,43 +13,42 @@ import {NameField} from '../../../NameField';
 import {listRecordChoices} from '../../components/recordChoices';
 import type {ItemSectionProps} from './ItemSectionProps';
 
-export function DetailsSection({
-  control,
-  isNew,
-}: ItemSectionProps & {isNew: boolean}) {
-  const currency = useCurrency();
-  const categories = useAppSelector(selectCategoriesWithItems);
-  const categoryId = useWatch({control, name: 'categoryId'});
-  return (
-    <>
-      <NameField control={control} isNew={isNew} />
-      <FormTextField
-        control={control}
-        name="priceCents"
-        label="Price"
-        prefix={CURRENCIES[currency].symbol}
-        inputMode="decimal"
-        selectTextOnFocus
-      />
-      {categories.length > 0 && (
-        <FormSelectField
-          control={control}
-          name="categoryId"
-          label="Category"
-          choices={[
-            ...listRecordChoices(categories),
-            {value: NEW_CATEGORY_ID, label: 'New category', icon: 'add'},
-          ]}
-        />
-      )}
-      {categoryId === NEW_CATEGORY_ID && (
+export const DetailsSection = memo(
+  ({control, isNew}: ItemSectionProps & {isNew: boolean}) => {
+    const currency = useCurrency();
+    const categories = useAppSelector(selectCategoriesWithItems);
+    const categoryId = useWatch({control, name: 'categoryId'});
+    return (
+      <>
+        <NameField control={control} isNew={isNew} />
         <FormTextField
           control={control}
-          name="newCategoryName"
-          label="Category name"
-          hint="A tab on the register, such as Bagels or Drinks."
+          name="priceCents"
+          label="Price"
+          prefix={CURRENCIES[currency].symbol}
+          inputMode="decimal"
+          selectTextOnFocus
         />
-      )}
-    </>
-  );
-}
+        {categories.length > 0 && (
+          <FormSelectField
+            control={control}
+            name="categoryId"
+            label="Category"
+            choices={[
+              ...listRecordChoices(categories),
+              {value: NEW_CATEGORY_ID, label: 'New category', icon: 'add'},
+            ]}
+          />
+        )}
+        {categoryId === NEW_CATEGORY_ID && (
+          <FormTextField
+            control={control}
+            name="newCategoryName"
+            label="Category name"
+            hint="A tab on the register, such as Bagels or Drinks."
+          />
+        )}
+      </>
+    );
+  },
+);

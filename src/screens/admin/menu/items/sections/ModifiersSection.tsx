@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {FormChipsField} from '../../../../../components/form/FormChipsField';
 import {Text} from '../../../../../components/Text';
 import {selectModifierGroups} from '../../../../../features/menu/selectors';
@@ -6,7 +7,7 @@ import {FormSection} from '../../components/FormSection';
 import {listRecordChoices} from '../../components/recordChoices';
 import type {ItemSectionProps} from './ItemSectionProps';
 
-export function ModifiersSection({control}: ItemSectionProps) {
+export const ModifiersSection = memo(({control}: ItemSectionProps) => {
   const groups = useAppSelector(selectModifierGroups);
   return (
     <FormSection title="Modifiers">
@@ -25,4 +26,4 @@ export function ModifiersSection({control}: ItemSectionProps) {
       )}
     </FormSection>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {type Choice, listChoices} from '../../../../../components/choices';
 import {FormChipsField} from '../../../../../components/form/FormChipsField';
 import {
@@ -20,7 +21,7 @@ const TAX_CLASS_CHOICES: Choice<TaxClass>[] = [
   {value: 'exempt', label: 'Never taxed', detail: 'However it is served'},
 ];
 
-export function SellingSection({control}: ItemSectionProps) {
+export const SellingSection = memo(({control}: ItemSectionProps) => {
   return (
     <FormSection startsColumn title="Selling">
       <Column>
@@ -51,4 +52,4 @@ export function SellingSection({control}: ItemSectionProps) {
       />
     </FormSection>
   );
-}
+});
