@@ -29,7 +29,7 @@ export function PhotoButtons({
         hint={
           isOffline ? 'You can add a photo once you’re back online.' : undefined
         }>
-        <Row gap="sm">
+        <Row gap="sm" align="stretch">
           {SOURCE_CHOICES.map(({value, label, icon}) => (
             <Button
               key={value}
