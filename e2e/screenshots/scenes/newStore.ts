@@ -1,9 +1,12 @@
 import {test} from '../support/fixtures';
 import {
+  enterPinAs,
   fillFields,
   scrollToEnd,
+  scrollToText,
   signInTo,
   switchAdminPage,
+  triggerIdleLock,
   waitForText,
 } from '../support/steps';
 
@@ -33,7 +36,17 @@ test('store setup and empty states', async ({captureScenes, newAccount}) => {
     closeDrawer: /^Drawer,/,
     menu: ['Back', 'Home', 'Admin', 'Menu editor'],
     firstItem: 'Add your own item',
-    groups: ['Close', 'Modifiers'],
+    unfinishedRecipe: [
+      fillFields({Name: 'Plain', Price: '2.50', 'Category name': 'Bagels'}),
+      'Baked here',
+      'Add recipe',
+      fillFields({Name: 'House dough'}),
+      triggerIdleLock,
+      enterPinAs('manager'),
+      scrollToText('Baking'),
+    ],
+    saveWithoutRecipe: 'Save',
+    groups: ['Keep editing', 'Close', 'Discard', 'Modifiers'],
     categories: 'Categories',
     emptyCategory: [
       'Add category',

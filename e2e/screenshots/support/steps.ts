@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {DEMO_STAFF} from '../../../dev/seed/logins';
+import {MINUTE_MS} from '../../../src/domain/time';
 import type {Role, Schemas} from '../../../src/domain/types';
 import {signIn} from '../../support/actions';
 import type {Device} from './Device';
@@ -103,14 +104,17 @@ export function signInTo(account: Schemas['Credentials']): Step {
   return ({page}) => signIn(page, account);
 }
 
-export function unlockAs(role: Role): Step {
+export function enterPinAs(role: Role): Step {
   const {displayName, pin} = DEMO_STAFF.find(member => member.role === role)!;
-  return [
-    new RegExp(`^${displayName}`),
-    ...pin,
-    'Enter',
-    waitForText(/^Good (morning|afternoon|evening)/),
-  ];
+  return [new RegExp(`^${displayName}`), ...pin, 'Enter'];
+}
+
+export function unlockAs(role: Role): Step {
+  return [enterPinAs(role), waitForText(/^Good (morning|afternoon|evening)/)];
+}
+
+export function triggerIdleLock({page}: Device) {
+  return page.clock.setSystemTime(Date.now() + 3 * MINUTE_MS);
 }
 
 export function startAs(role: Role, account = SHARED_ACCOUNT): Step {
