@@ -29,8 +29,9 @@ def main() -> None:
     yesterday = get_business_date(store, timezone.now()) - timedelta(days=1)
     with connection.cursor() as cursor:
         with lock_store(store.id) as store_revision:
-            params: dict[str, UUID | date | int] = {
+            params: dict[str, UUID | date | int | str] = {
                 "store_id": store.id,
+                "time_zone": store.time_zone,
                 "start_date": yesterday - timedelta(days=day_count),
                 "day_count": day_count,
                 "orders_per_day": ORDERS_PER_DAY,

@@ -2,7 +2,7 @@
 CREATE TEMPORARY SEQUENCE next_revision START %(first_revision)s;
 
 CREATE TEMPORARY TABLE history_day AS
-SELECT business_date, (business_date + time '11:00') AT TIME ZONE 'UTC' AS opened_at
+SELECT business_date, (business_date + time '06:00') AT TIME ZONE %(time_zone)s AS opened_at
 FROM
   generate_series(0, %(day_count)s - 1) AS day_index,
   LATERAL (SELECT %(start_date)s + day_index AS business_date) AS derived;
@@ -75,7 +75,7 @@ FROM sale, LATERAL (
       )),
       'taxable_if_prepared', tax_cents
     ),
-    (gen_random_uuid(), 1, baked_item_id, 'Plain bagel', 250, '[]', 'taxable_if_prepared', 0)
+    (gen_random_uuid(), 1, baked_item_id, 'Plain bagel', 250, '[]', 'exempt', 0)
 ) AS line;
 
 INSERT INTO orders_payment (
