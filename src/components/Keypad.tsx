@@ -42,18 +42,16 @@ const DigitKey = memo(({digits, disabled, onDigits}: DigitKeyProps) => {
   );
 });
 
-/** A numeric keypad that grows to fill its parent's spare height. */
-export const Keypad = memo(
+const KeyGrid = memo(
   ({onDigits, onDelete, enterKey, cornerKey = '00', disabled}: KeypadProps) => {
     const styles = useStyles();
-    const reportDigits = useLatestCallback(onDigits);
 
     const renderDigitKey = (digits: string) => (
       <DigitKey
         key={digits}
         digits={digits}
         disabled={disabled}
-        onDigits={reportDigits}
+        onDigits={onDigits}
       />
     );
     const deleteKey = (
@@ -93,6 +91,13 @@ export const Keypad = memo(
   },
 );
 
+/** A numeric keypad that grows to fill its parent's spare height. */
+export function Keypad(props: KeypadProps) {
+  const onDigits = useLatestCallback(props.onDigits);
+  const onDelete = useLatestCallback(props.onDelete);
+  return <KeyGrid {...props} onDigits={onDigits} onDelete={onDelete} />;
+}
+
 interface IntegerKeypadProps {
   value: number;
   max: number;
@@ -101,14 +106,18 @@ interface IntegerKeypadProps {
 
 /** Edits an integer, such as cents, from its last digit. A key that would exceed `max` is ignored. */
 export function IntegerKeypad({value, max, onChange}: IntegerKeypadProps) {
-  const appendDigits = useLatestCallback((digits: string) => {
+  function appendDigits(digits: string): void {
     const nextValue = Number(`${value}${digits}`);
     if (nextValue <= max) {
       onChange(nextValue);
     }
-  });
-  const deleteDigit = useLatestCallback(() => onChange(Math.floor(value / 10)));
-  return <Keypad onDigits={appendDigits} onDelete={deleteDigit} />;
+  }
+  return (
+    <Keypad
+      onDigits={appendDigits}
+      onDelete={() => onChange(Math.floor(value / 10))}
+    />
+  );
 }
 
 interface DecimalKeypadProps {
