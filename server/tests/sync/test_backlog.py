@@ -14,8 +14,8 @@ from tests.builders import (
 from tests.clients import get_rejection, pull_records, push_changes
 from tests.sync.samples import SAMPLE_BUILDERS, save_sample
 
-# COPY's text format gives each of these a meaning.
-COPY_SYNTAX = ["\\N", "a\tb", "a\nb", "a\n\\.\nb", "a\\", '{"a",b}', "Café 🥯"]
+# COPY's null marker, delimiters, end marker and escape; an array literal; multibyte text.
+SPECIAL_TEXTS = ["\\N", "a\tb", "a\nb", "a\n\\.\nb", "a\\", '{"a",b}', "Café 🥯"]
 
 
 def build_backlog(build_order=build_paid_order):
@@ -34,14 +34,14 @@ def test_copied_record_equals_the_pulled_record(
     assert record in pull_records(device_client, record_type)
 
 
-@pytest.mark.parametrize("text", COPY_SYNTAX)
+@pytest.mark.parametrize("text", SPECIAL_TEXTS)
 def test_text_column_keeps_its_text(device_client, text):
     push_changes(device_client, build_backlog(lambda: build_paid_order(customerName=text)))
 
     assert {order.customer_name for order in Order.objects.all()} == {text}
 
 
-@pytest.mark.parametrize("text", COPY_SYNTAX)
+@pytest.mark.parametrize("text", SPECIAL_TEXTS)
 def test_json_column_keeps_its_text(device_client, text):
     modifiers = [build_line_modifier(name=text)]
     changes = build_backlog(lambda: build_paid_order(lines=[build_order_line(modifiers=modifiers)]))

@@ -7,6 +7,7 @@ import {
   getButton,
   pressButton,
   pressControl,
+  selectChoice,
   setOnline,
   unlockAs,
 } from '../../../../../test/userActions';
@@ -65,8 +66,7 @@ test('asks for the columns of a file with unknown headers', async () => {
 
 test('chosen columns survive the idle lock', async () => {
   await pickMenuFile('Artikel;Preis\nTee;2,50');
-  await pressButton('Name: Choose');
-  await pressControl('radio', 'Artikel');
+  await selectChoice('Name', 'Artikel');
 
   await advanceTime(3 * MINUTE_MS);
   await unlockAs('manager');
